@@ -1,0 +1,180 @@
+rules_version = '2';
+
+// The numeric bounds mirror src/domain. tests/rules runs one table of boundary values against both.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function getCaller() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    // A transfer increments tokenVersion, which invalidates the previous phone's unexpired ID token.
+    function hasCurrentSession(user) {
+      return user.deleted == false
+        && request.auth.token.get('tokenVersion', 0) == user.tokenVersion;
+    }
+
+    function hasUid(userId) {
+      return isSignedIn() && request.auth.uid == userId;
+    }
+
+    function isOwner(userId) {
+      return hasUid(userId) && hasCurrentSession(getCaller());
+    }
+
+    function isIntegerBetween(value, min, max) {
+      return value is int && value >= min && value <= max;
+    }
+
+    function isNumberBetween(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
+    function hasExactFields(data, fields) {
+      return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
+    }
+
+    function isValidProfile(user) {
+      return user.nickname is string
+        && user.nickname.matches('[^\\p{Cc}]{2,12}')
+        && user.nickname == user.nickname.trim()
+        && isIntegerBetween(user.birthYear, 1900, (request.time + duration.value(9, 'h')).year())
+        && user.sex in ['m', 'f', 'other']
+        && isNumberBetween(user.heightCm, 100, 250)
+        && user.municipalityId is string
+        && (user.municipalityId == resource.data.municipalityId
+          || exists(/databases/$(database)/documents/municipalities/$(user.municipalityId)))
+        && (user.dailyStepGoal == null || isIntegerBetween(user.dailyStepGoal, 1000, 30000))
+        && user.seenMilestoneIds is list
+        && user.seenMilestoneIds.size() <= 200
+        && user.seenMilestoneIds.join('').size() <= 10000;
+    }
+
+    function isValidDailySteps(day, userId, date) {
+      return hasExactFields(day, ['userId', 'date', 'steps', 'distanceKm', 'kcal', 'yenSaved',
+          'source', 'exceedsStepLimit', 'uploadedAt'])
+        && day.userId == userId
+        && day.date == date
+        && date.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && day.source in ['health', 'manual']
+        && isIntegerBetween(day.steps, 0, day.source == 'manual' ? 100000 : 10000000)
+        && isNumberBetween(day.distanceKm, 0, 10000000)
+        && isNumberBetween(day.kcal, 0, 10000000)
+        && isNumberBetween(day.yenSaved, 0, 10000000)
+        && day.exceedsStepLimit == (day.steps > 100000)
+        && day.uploadedAt == request.time;
+    }
+
+    function hasValuesOnlyIn(record, fields) {
+      let nullValues = {'weightKg': null, 'systolic': null, 'diastolic': null, 'pulse': null,
+        'dietItems': null, 'checkupKind': null};
+      return record.diff(nullValues).changedKeys().hasOnly(fields);
+    }
+
+    function isValidWeight(record) {
+      return record.type == 'weight'
+        && hasValuesOnlyIn(record, ['weightKg'])
+        && isNumberBetween(record.weightKg, 20, 300);
+    }
+
+    function isValidBloodPressure(record) {
+      return record.type == 'bp'
+        && hasValuesOnlyIn(record, ['systolic', 'diastolic', 'pulse'])
+        && isIntegerBetween(record.systolic, 60, 260)
+        && isIntegerBetween(record.diastolic, 30, 160)
+        && record.systolic > record.diastolic
+        && (record.pulse == null || isIntegerBetween(record.pulse, 30, 220));
+    }
+
+    function isValidDiet(record) {
+      return record.type == 'diet'
+        && hasValuesOnlyIn(record, ['dietItems'])
+        && record.dietItems is list
+        && record.dietItems.size() > 0
+        && record.dietItems.size() == record.dietItems.toSet().size()
+        && record.dietItems.hasOnly(['vegetables', 'breakfast', 'lessSalt']);
+    }
+
+    function isValidCheckup(record) {
+      return record.type == 'checkup'
+        && hasValuesOnlyIn(record, ['checkupKind'])
+        && record.checkupKind in ['specific', 'cancer', 'dental', 'other'];
+    }
+
+    function isValidRecord(record, userId, recordId) {
+      return hasExactFields(record, ['id', 'userId', 'type', 'recordedAt', 'weightKg', 'systolic',
+          'diastolic', 'pulse', 'dietItems', 'checkupKind', 'updatedAt', 'deleted'])
+        && record.id == recordId
+        && recordId.matches('[0-9a-fA-F-]{36}')
+        && record.userId == userId
+        && record.type in ['weight', 'bp', 'diet', 'checkup']
+        && record.recordedAt is timestamp
+        // The margin accepts a phone whose clock runs ahead of the server's.
+        && record.recordedAt <= request.time + duration.value(1, 'd')
+        && record.updatedAt is timestamp
+        && record.deleted is bool
+        && (record.deleted
+          ? hasValuesOnlyIn(record, [])
+          : isValidWeight(record) || isValidBloodPressure(record) || isValidDiet(record)
+            || isValidCheckup(record));
+    }
+
+    match /users/{userId} {
+      allow get: if hasUid(userId) && hasCurrentSession(resource.data);
+      allow update: if hasUid(userId)
+        && hasCurrentSession(resource.data)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['nickname',
+          'birthYear', 'sex', 'heightCm', 'municipalityId', 'dailyStepGoal', 'seenMilestoneIds'])
+        && isValidProfile(request.resource.data);
+
+      match /dailySteps/{date} {
+        allow read: if isOwner(userId);
+        allow create, update: if isOwner(userId)
+          && isValidDailySteps(request.resource.data, userId, date);
+      }
+
+      match /records/{recordId} {
+        allow read: if isOwner(userId);
+        allow create: if isOwner(userId) && isValidRecord(request.resource.data, userId, recordId);
+        allow update: if isOwner(userId)
+          && isValidRecord(request.resource.data, userId, recordId)
+          && request.resource.data.type == resource.data.type;
+      }
+
+      match /points/{entryId} {
+        allow read: if isOwner(userId);
+      }
+
+      match /checkIns/{eventId} {
+        allow read: if isOwner(userId);
+      }
+    }
+
+    match /groups/{groupId} {
+      allow get: if isSignedIn() && hasCurrentSession(getCaller()) && getCaller().groupId == groupId;
+    }
+
+    match /municipalities/{municipalityId} {
+      allow read: if true;
+    }
+
+    match /tiers/{tierId} {
+      allow read: if isSignedIn();
+    }
+
+    match /shops/{shopId} {
+      allow read: if isSignedIn();
+    }
+
+    match /rankings/{rankingId} {
+      allow read: if isSignedIn();
+
+      match /pages/{pageId} {
+        allow read: if isSignedIn();
+      }
+    }
+  }
+}

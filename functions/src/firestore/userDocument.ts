@@ -1,0 +1,75 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import type { CreateAccountInput } from '../../../src/domain/api/account';
+import type { DateKey, EpochMs } from '../../../src/domain/dates';
+import type { StepTotals } from '../../../src/domain/periods';
+import type { AccountStatus, User } from '../../../src/domain/user';
+import { generateCode } from '../codes/generateCode';
+
+const CARD_NUMBER_LENGTH = 12;
+
+/** Check `deleted` first: a deleted user's document has none of the profile fields. */
+export interface UserDocument extends Omit<User, 'createdAt'> {
+  authUid: string;
+  termsVersion: number;
+  createdAt: Timestamp;
+  restoredAt: Timestamp | null;
+  groupJoinedAt: Timestamp | null;
+  stepTotals: StepTotals;
+  /** The date of the last sync, or null before the first. */
+  lastActiveDate: DateKey | null;
+  /** The times of recent wrong join and check-in codes. */
+  failedCodeAttempts: Timestamp[];
+  deleted: boolean;
+}
+
+export function createUserDocument(
+  userId: string,
+  input: CreateAccountInput,
+  now: EpochMs,
+): UserDocument {
+  return {
+    ...input,
+    id: userId,
+    authUid: userId,
+    dailyStepGoal: null,
+    seenMilestoneIds: [],
+    pointsBalance: 0,
+    deferredPoints: 0,
+    checkupClaims: {},
+    cardNumber: generateCode(CARD_NUMBER_LENGTH, '0123456789'),
+    groupId: null,
+    groupJoinedAt: null,
+    isAnonymous: false,
+    isNameHidden: false,
+    tokenVersion: 0,
+    createdAt: Timestamp.fromMillis(now),
+    restoredAt: null,
+    stepTotals: {},
+    lastActiveDate: null,
+    failedCodeAttempts: [],
+    deleted: false,
+  };
+}
+
+export function toAccountStatus(document: UserDocument): AccountStatus {
+  const { pointsBalance, deferredPoints, checkupClaims, groupId, isNameHidden } = document;
+  return { pointsBalance, deferredPoints, checkupClaims, groupId, isNameHidden };
+}
+
+export function toUser(document: UserDocument): User {
+  return {
+    ...toAccountStatus(document),
+    id: document.id,
+    nickname: document.nickname,
+    birthYear: document.birthYear,
+    sex: document.sex,
+    heightCm: document.heightCm,
+    municipalityId: document.municipalityId,
+    dailyStepGoal: document.dailyStepGoal,
+    seenMilestoneIds: document.seenMilestoneIds,
+    cardNumber: document.cardNumber,
+    tokenVersion: document.tokenVersion,
+    isAnonymous: document.isAnonymous,
+    createdAt: document.createdAt.toMillis(),
+  };
+}

@@ -1,0 +1,26 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth, type Auth } from 'firebase-admin/auth';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import type { EpochMs } from '../../../src/domain/dates';
+
+/** The dependencies of every handler. Tests supply their own `now`; a request cannot. */
+export interface ServerContext {
+  firestore: Firestore;
+  auth: Auth;
+  now: EpochMs;
+}
+
+/** The context of a signed-in request. Both added fields come from the verified ID token. */
+export interface CallerContext extends ServerContext {
+  userId: string;
+  tokenVersion: number;
+}
+
+// The Firebase CLI's function discovery process does not inherit this variable from the shell.
+if (process.env.FUNCTIONS_EMULATOR === 'true') process.env.METADATA_SERVER_DETECTION = 'none';
+
+export function createServerContext(): ServerContext {
+  // Repeated calls without options return the existing default app.
+  const app = initializeApp();
+  return { firestore: getFirestore(app), auth: getAuth(app), now: Date.now() };
+}

@@ -1,0 +1,61 @@
+// Without this variable, jest-expo replaces fetch with a stub.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry/react-native',
+  'firebase',
+  '@firebase',
+  'gifted-charts-core',
+  '@shopify/flash-list',
+  '@kingstinct',
+  'lucide-react-native',
+];
+
+function createNodeProject(displayName, directories) {
+  return {
+    displayName,
+    testEnvironment: 'node',
+    testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
+    transform: { '\\.ts$': '@swc/jest' },
+  };
+}
+
+function createNativeProject(platform, testPatterns) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
+    testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test\\.' : '\\.ios\\.test\\.'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/firebase-(admin|functions)/',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setupNative.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  maxWorkers: '50%',
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    createNodeProject('unit', ['src/domain', 'functions/src', 'plugins', 'tests/config']),
+    createNodeProject('backend', ['tests/rules', 'tests/functions']),
+    createNodeProject('browser', ['tests/browser']),
+    createNativeProject('ios', [
+      'src/!(domain)/**/*.test.{ts,tsx}',
+      'tests/{acceptance,screens,services}/**/*.test.{ts,tsx}',
+    ]),
+    createNativeProject('android', [
+      'src/**/*.android.test.{ts,tsx}',
+      'tests/acceptance/**/*.test.tsx',
+    ]),
+  ],
+};

@@ -1,0 +1,11 @@
+import type { AccountCallables } from './account';
+import type { PointsCallables } from './points';
+
+export const FUNCTIONS_REGION = 'asia-northeast1';
+
+/** The input and result types of every callable function, by function name. */
+type Callables = AccountCallables & PointsCallables;
+
+export type CallableName = keyof Callables;
+export type CallableInput<Name extends CallableName> = Callables[Name]['input'];
+export type CallableResult<Name extends CallableName> = Callables[Name]['result'];

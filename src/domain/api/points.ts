@@ -1,0 +1,22 @@
+import type { DateKey } from '../dates';
+import type { PointEntry } from '../points/pointEntry';
+import type { AccountStatus } from '../user';
+
+export const MAX_AWARD_DATE_COUNT = 31;
+
+export interface AwardPointsInput {
+  dates: DateKey[];
+}
+
+export interface AwardPointsResult extends AccountStatus {
+  /**
+   * The dates for which `pointEntries` is complete: the client replaces its entries on them.
+   * Contains the server's current date, which is the latest, and every date whose entries changed.
+   */
+  settledDates: DateKey[];
+  pointEntries: PointEntry[];
+}
+
+export interface PointsCallables {
+  awardPoints: { input: AwardPointsInput; result: AwardPointsResult };
+}

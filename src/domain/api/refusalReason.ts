@@ -1,0 +1,20 @@
+/** The values of `details.reason` on a refused callable. */
+export const REFUSAL_REASONS = [
+  'invalid_argument',
+  'session_revoked',
+  'rate_limited',
+  'invalid_code',
+  'name_not_allowed',
+  'already_in_group',
+  'not_in_group',
+  'not_group_owner',
+  'group_full',
+  'event_not_found',
+  'event_not_started',
+  'event_ended',
+  'already_checked_in',
+  'invalid_credentials',
+  'code_locked',
+] as const;
+
+export type RefusalReason = (typeof REFUSAL_REASONS)[number];

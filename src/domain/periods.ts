@@ -1,0 +1,30 @@
+import {
+  addDays,
+  getMonthRange,
+  getWeekRange,
+  toMonthKey,
+  type DateKey,
+  type DateRange,
+} from './dates';
+
+export const PERIOD_TYPES = ['week', 'month'] as const;
+export type PeriodType = (typeof PERIOD_TYPES)[number];
+
+export interface Period extends DateRange {
+  type: PeriodType;
+}
+
+/** Ranked steps by period key. A key exists only if the resident synced or walked in the period. */
+export type StepTotals = Record<string, number>;
+
+export function getPeriod(type: PeriodType, date: DateKey): Period {
+  return { type, ...(type === 'week' ? getWeekRange(date) : getMonthRange(toMonthKey(date))) };
+}
+
+export function getPreviousPeriod({ type, startDate }: Period): Period {
+  return getPeriod(type, addDays(startDate, -1));
+}
+
+export function getPeriodKey({ type, startDate }: Period): string {
+  return `${type}_${startDate}`;
+}

@@ -1,0 +1,42 @@
+import { toDateKey, type DateKey, type EpochMs } from '../dates';
+
+export const RECORD_TYPES = ['bp', 'weight', 'diet', 'checkup'] as const;
+export type RecordType = (typeof RECORD_TYPES)[number];
+
+export const DIET_ITEMS = ['vegetables', 'breakfast', 'lessSalt'] as const;
+export type DietItem = (typeof DIET_ITEMS)[number];
+
+export const CHECKUP_KINDS = ['specific', 'cancer', 'dental', 'other'] as const;
+export type CheckupKind = (typeof CHECKUP_KINDS)[number];
+
+/** A value is null when the record's type does not use it, or the record is deleted. */
+export interface RecordValues {
+  weightKg: number | null;
+  systolic: number | null;
+  diastolic: number | null;
+  pulse: number | null;
+  dietItems: DietItem[] | null;
+  checkupKind: CheckupKind | null;
+}
+
+export interface HealthRecord extends RecordValues {
+  /** A UUID generated on the phone. */
+  id: string;
+  type: RecordType;
+  recordedAt: EpochMs;
+  updatedAt: EpochMs;
+  deleted: boolean;
+}
+
+export const EMPTY_RECORD_VALUES: RecordValues = {
+  weightKg: null,
+  systolic: null,
+  diastolic: null,
+  pulse: null,
+  dietItems: null,
+  checkupKind: null,
+};
+
+export function getRecordDate({ recordedAt }: Pick<HealthRecord, 'recordedAt'>): DateKey {
+  return toDateKey(recordedAt);
+}

@@ -1,0 +1,90 @@
+import type { EpochMs } from '../domain/dates';
+import type { HealthStore } from './health/HealthStore';
+import type { Notifications } from './notifications/Notifications';
+import type { NativeViews } from './views/NativeViews';
+
+export type Unsubscribe = () => void;
+
+/** Keys may contain only letters, digits, `.`, `-` and `_`. */
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface PlainStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+export interface Clock {
+  getTime(): EpochMs;
+  /** Calls `callback` once after `delayMs`. The returned function cancels it. */
+  setTimer(callback: () => void, delayMs: number): Unsubscribe;
+}
+
+/** A hint for retries and status text. Requests are sent regardless of it. */
+export interface NetworkMonitor {
+  fetchIsConnected(): Promise<boolean>;
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface AppLifecycle {
+  subscribeToForeground(listener: () => void): Unsubscribe;
+  hideSplashScreen(): void;
+}
+
+export interface BackgroundTask {
+  /** Must be called synchronously while the entry module loads. `task` rejects on failure. */
+  define(task: () => Promise<void>): void;
+  /** Asks the operating system to run the defined task periodically. Safe to repeat. */
+  register(): Promise<void>;
+}
+
+export interface CrashReporter {
+  /** Reports an unexpected error by its type and stack. */
+  reportError(error: unknown): void;
+  /** Reports an expected kind of failure. `code` and `tags` must hold no personal data. */
+  reportFailure(code: string, tags: Record<string, string>): void;
+}
+
+export interface SystemLinks {
+  openAppSettings(): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  /** Opens the phone's map app with a search for `query`. */
+  openMap(query: string): Promise<void>;
+}
+
+export interface Sharing {
+  copyText(text: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+  /** Writes `content` to a temporary UTF-8 file, unchanged, and opens the share sheet. */
+  shareCsv(fileName: string, content: string): Promise<void>;
+  /** Prints `html` to a temporary A4 PDF and opens the share sheet. */
+  sharePdf(fileName: string, html: string): Promise<void>;
+  deleteSharedFiles(): Promise<void>;
+}
+
+export type HapticEffect = 'selection' | 'success' | 'error';
+
+/** Everything that differs between a phone, the dev preview and a test. */
+export interface PlatformServices {
+  healthStore: HealthStore;
+  secureStorage: SecureStorage;
+  plainStorage: PlainStorage;
+  notifications: Notifications;
+  network: NetworkMonitor;
+  lifecycle: AppLifecycle;
+  backgroundTask: BackgroundTask;
+  crashReporter: CrashReporter;
+  clock: Clock;
+  links: SystemLinks;
+  sharing: Sharing;
+  views: NativeViews;
+  playHaptic(effect: HapticEffect): void;
+  createUuid(): string;
+  /** Returns an ISO 639 code such as `ja`. */
+  getDeviceLanguageCode(): string | null;
+}

@@ -1,0 +1,30 @@
+import type { EpochMs, MonthKey, TimeOfDay } from '../../domain/dates';
+import type { Unsubscribe } from '../PlatformServices';
+
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+/** The screen that a tap on the notification opens. */
+export type NotificationTarget =
+  { type: 'bloodPressure' } | { type: 'event'; eventId: string; month: MonthKey };
+
+export interface LocalNotification {
+  /** Scheduling an existing id replaces that notification. */
+  id: string;
+  title: string;
+  body: string;
+  /** A daily trigger uses the phone's time zone. */
+  trigger: ({ type: 'daily' } & TimeOfDay) | { type: 'once'; time: EpochMs };
+  target: NotificationTarget;
+}
+
+export interface Notifications {
+  /** Creates or renames the Android channel. Android 13 prompts only once a channel exists. */
+  setChannelName(name: string): Promise<void>;
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  listScheduledIds(): Promise<string[]>;
+  schedule(notification: LocalNotification): Promise<void>;
+  cancel(id: string): Promise<void>;
+  /** Also delivers, once, the tap that launched the app. */
+  subscribeToTaps(listener: (target: NotificationTarget) => void): Unsubscribe;
+}

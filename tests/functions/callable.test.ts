@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { createEmulatorContext } from '../../dev/emulators/adminContext';
+import { createTestUser, expectRefusal } from '../support/backend';
+import { callOverHttp, createIdToken } from '../support/httpCallable';
+
+async function callAwardPoints({ userFields = {}, claims = {}, input = { dates: [] } }) {
+  const { userId } = await createTestUser(createEmulatorContext(), userFields);
+  return callOverHttp('awardPoints', input, await createIdToken(userId, claims));
+}
+
+describe('callable wrapper', () => {
+  it('treats an absent tokenVersion claim as 0', async () => {
+    await expect(callAwardPoints({})).resolves.toMatchObject({ pointsBalance: 0 });
+  });
+
+  it('accepts a tokenVersion claim that equals the stored one', async () => {
+    const call = callAwardPoints({ userFields: { tokenVersion: 2 }, claims: { tokenVersion: 2 } });
+    await expect(call).resolves.toMatchObject({ pointsBalance: 0 });
+  });
+
+  it('refuses an outdated tokenVersion', async () => {
+    await expectRefusal(callAwardPoints({ userFields: { tokenVersion: 1 } }), 'session_revoked');
+  });
+
+  it('refuses a deleted user', async () => {
+    await expectRefusal(callAwardPoints({ userFields: { deleted: true } }), 'session_revoked');
+  });
+
+  it('refuses a caller without a user document', async () => {
+    const idToken = await createIdToken(randomUUID());
+    await expectRefusal(callOverHttp('awardPoints', { dates: [] }, idToken), 'session_revoked');
+  });
+
+  it('refuses a missing ID token without a reason', async () => {
+    await expect(callOverHttp('awardPoints', { dates: [] })).rejects.toEqual({
+      status: 'UNAUTHENTICATED',
+      message: 'ID token is missing',
+    });
+  });
+
+  it.each([
+    ['a wrong type', { dates: '2027-01-08' }],
+    ['an impossible date', { dates: ['2027-02-30'] }],
+    ['32 dates', { dates: Array(32).fill('2027-01-08') }],
+    ['a supplied time', { dates: [], now: 0 }],
+  ])('refuses %s with invalid_argument', async (_, input) => {
+    await expectRefusal(callAwardPoints({ input }), 'invalid_argument');
+  });
+});

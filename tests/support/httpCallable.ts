@@ -1,0 +1,29 @@
+import { AUTH_PORT, EMULATOR_HOST, getFunctionUrl } from '../../dev/emulators/addresses';
+import { createEmulatorContext } from '../../dev/emulators/adminContext';
+
+const SIGN_IN_URL = `http://${EMULATOR_HOST}:${AUTH_PORT}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo`;
+
+async function postJson(url, body, headers = {}) {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', connection: 'close', ...headers },
+    body: JSON.stringify(body),
+  });
+  return response.json();
+}
+
+export async function exchangeCustomToken(token) {
+  return (await postJson(SIGN_IN_URL, { token, returnSecureToken: true })).idToken;
+}
+
+export async function createIdToken(userId, claims = {}) {
+  return exchangeCustomToken(await createEmulatorContext().auth.createCustomToken(userId, claims));
+}
+
+/** Calls a function through the Functions emulator. Rejects with the reply's `error` object. */
+export async function callOverHttp(functionName, data, idToken?) {
+  const headers = idToken ? { authorization: `Bearer ${idToken}` } : {};
+  const reply = await postJson(getFunctionUrl(functionName), { data }, headers);
+  if (reply.error) throw reply.error;
+  return reply.result;
+}
