@@ -1,0 +1,50 @@
+import Constants from 'expo-constants';
+import type { AppConfig } from './AppConfig';
+import { requireSetting } from './requireSetting';
+import { getStaticPageUrl } from './staticPageUrl';
+
+// Expo inlines only literal `process.env.EXPO_PUBLIC_*` expressions, so no name is computed here.
+
+function readFirebaseConfig(): AppConfig['firebase'] {
+  return {
+    apiKey: requireSetting(
+      'EXPO_PUBLIC_FIREBASE_API_KEY',
+      process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+    ),
+    projectId: requireSetting(
+      'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+      process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    ),
+    appId: requireSetting('EXPO_PUBLIC_FIREBASE_APP_ID', process.env.EXPO_PUBLIC_FIREBASE_APP_ID),
+  };
+}
+
+function readPrefecture(): AppConfig['prefecture'] {
+  return {
+    name: requireSetting('EXPO_PUBLIC_PREFECTURE_NAME', process.env.EXPO_PUBLIC_PREFECTURE_NAME),
+    nameEn: requireSetting(
+      'EXPO_PUBLIC_PREFECTURE_NAME_EN',
+      process.env.EXPO_PUBLIC_PREFECTURE_NAME_EN,
+    ),
+  };
+}
+
+export function readAppConfig(): AppConfig {
+  const firebase = readFirebaseConfig();
+  return {
+    firebase,
+    prefecture: readPrefecture(),
+    contactEmail: requireSetting(
+      'EXPO_PUBLIC_CONTACT_EMAIL',
+      process.env.EXPO_PUBLIC_CONTACT_EMAIL,
+    ),
+    bloodPressurePageUrl:
+      process.env.EXPO_PUBLIC_BLOOD_PRESSURE_PAGE_URL ||
+      getStaticPageUrl(firebase.projectId, 'blood-pressure'),
+    appVersion: requireSetting('expoConfig.version', Constants.expoConfig?.version),
+  };
+}
+
+export function readSentryDsn(): string {
+  return requireSetting('EXPO_PUBLIC_SENTRY_DSN', process.env.EXPO_PUBLIC_SENTRY_DSN);
+}

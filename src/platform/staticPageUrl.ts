@@ -1,0 +1,5 @@
+import { FUNCTIONS_REGION } from '../domain/api/callables';
+
+export function getStaticPageUrl(projectId: string, page: 'blood-pressure' | 'privacy'): string {
+  return `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net/serveStaticPage/${page}`;
+}
