@@ -25,8 +25,8 @@ export function createSentryCrashReporter(dsn: string): CrashReporter {
       Sentry.captureException(error);
     },
     reportFailure(code, tags) {
-      // Sentry groups by stack by default, which would merge all codes of one call site.
-      Sentry.captureEvent({ message: code, level: 'warning', tags, fingerprint: [code] });
+      // The fingerprint groups events by `code`, and `redactSentryEvent` makes it the message.
+      Sentry.captureEvent({ level: 'warning', tags, fingerprint: [code] });
     },
   };
 }

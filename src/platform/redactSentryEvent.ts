@@ -2,7 +2,7 @@ import type { ErrorEvent, Exception } from '@sentry/react-native';
 
 /** Omits `value`, the error's message, which may hold a document path or a health value. */
 function redactException({ type, stacktrace, mechanism }: Exception): Exception {
-  // The stack parser turns a URL or path in a multi-line message into a frame without a position.
+  // The stack parser turns a message line that contains a URL into a frame without a position.
   const frames = stacktrace?.frames?.filter((frame) => frame.colno !== undefined);
   return { type: type ?? 'Error', mechanism, stacktrace: { frames } };
 }
@@ -21,7 +21,8 @@ export function redactSentryEvent(event: ErrorEvent): ErrorEvent {
     debug_meta: event.debug_meta,
     fingerprint: event.fingerprint,
     tags: event.tags,
-    message: event.message,
+    // `event.message` may be a thrown string; only a failure code is set as the fingerprint.
+    message: event.fingerprint?.[0],
     exception: event.exception && { values: event.exception.values?.map(redactException) },
   };
 }
