@@ -33,8 +33,8 @@ function toTriggerInput(
 }
 
 /** Scheduled notifications survive app updates, so `data` may come from another version. */
-function parseTarget(data: Record<string, unknown> = {}): NotificationTarget | null {
-  const { type, eventId, month } = data;
+function parseTarget(data: Record<string, unknown> | undefined): NotificationTarget | null {
+  const { type, eventId, month } = data ?? {};
   if (type === 'bloodPressure') return { type };
   if (type === 'event' && typeof eventId === 'string' && typeof month === 'string') {
     return { type, eventId, month };
