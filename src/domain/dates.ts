@@ -84,6 +84,10 @@ export function addMonths(month: MonthKey, monthCount: number): MonthKey {
   return toMonthKey(formatCalendarDate(addCalendarMonths(parseISO(month), monthCount)));
 }
 
+export function getDayRange(date: DateKey): DateRange {
+  return { startDate: date, endDate: date };
+}
+
 /** Returns the Monday-to-Sunday week that contains `date`. */
 export function getWeekRange(date: DateKey): DateRange {
   const startDate = formatCalendarDate(startOfISOWeek(parseISO(date)));

@@ -19,6 +19,15 @@ export interface Profile {
   municipalityId: string;
 }
 
+/** A profile as a form holds it, before validation. */
+export interface ProfileInput {
+  nickname: string;
+  birthYear: number | null;
+  sex: Sex | null;
+  heightCm: string;
+  municipalityId: string | null;
+}
+
 export const NICKNAME_LENGTH_BOUNDS: Bounds = { min: 2, max: 12 };
 export const HEIGHT_CM_BOUNDS: Bounds = { min: 100, max: 250 };
 const MIN_BIRTH_YEAR = 1900;

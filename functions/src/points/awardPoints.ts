@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { AwardPointsInput, AwardPointsResult } from '../../../src/domain/api/points';
-import { addDays, isInRange, toDateKey } from '../../../src/domain/dates';
+import { isInRange, toDateKey } from '../../../src/domain/dates';
+import { getEntryDateRange } from '../../../src/domain/entryDates';
 import { sumPoints, type PointEntry } from '../../../src/domain/points/pointEntry';
 import { calculateStepPoints } from '../../../src/domain/points/stepPoints';
 import { getDailyStepsCollection, getPointsCollection, getUserRef } from '../firestore/collections';
@@ -9,8 +10,6 @@ import { readCurrentUser } from '../runtime/currentUser';
 import type { CallerContext } from '../runtime/serverContext';
 import { readStepTotals } from './stepTotals';
 
-const MAX_AWARD_AGE_DAYS = 30;
-
 export function handleAwardPoints(
   context: CallerContext,
   input: AwardPointsInput,
@@ -18,7 +17,7 @@ export function handleAwardPoints(
   const { firestore, userId, now } = context;
   const today = toDateKey(now);
   const dates = [...new Set([...input.dates, today])];
-  const awardRange = { startDate: addDays(today, -MAX_AWARD_AGE_DAYS), endDate: today };
+  const awardRange = getEntryDateRange(today);
   const settledDates = dates.filter((date) => isInRange(date, awardRange)).sort();
   const points = getPointsCollection(firestore, userId);
   const dailySteps = getDailyStepsCollection(firestore, userId);

@@ -1,10 +1,12 @@
 import type { AccountCallables } from './account';
+import type { CommunityCallables } from './community';
+import type { EventCallables } from './events';
 import type { PointsCallables } from './points';
 
 export const FUNCTIONS_REGION = 'asia-northeast1';
 
 /** The input and result types of every callable function, by function name. */
-type Callables = AccountCallables & PointsCallables;
+type Callables = AccountCallables & CommunityCallables & EventCallables & PointsCallables;
 
 export type CallableName = keyof Callables;
 export type CallableInput<Name extends CallableName> = Callables[Name]['input'];

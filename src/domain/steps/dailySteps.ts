@@ -1,5 +1,4 @@
 import type { DateKey } from '../dates';
-import type { Bounds } from '../validation';
 
 export type StepSource = 'health' | 'manual';
 
@@ -24,7 +23,6 @@ export interface BodyMeasurements {
 
 /** A day above this count is flagged and excluded from rankings. */
 export const DAILY_STEP_LIMIT = 100_000;
-export const MANUAL_STEP_BOUNDS: Bounds = { min: 0, max: DAILY_STEP_LIMIT };
 export const YEN_SAVED_PER_STEP = 0.061;
 
 const STRIDE_TO_HEIGHT_RATIO = 0.45;

@@ -1,0 +1,71 @@
+import type { Language } from '../language';
+import type { LegalSection } from './legalDocuments';
+
+/** A change in substance needs a new `TERMS_VERSION`. */
+export function getPrivacyPolicy(
+  prefecture: string,
+  contactEmail: string,
+): Record<Language, LegalSection[]> {
+  return {
+    ja: [
+      {
+        heading: '1. 取得する情報',
+        body: `${prefecture}は、ニックネーム、生まれた年、性別、身長、お住まいの市町村、1日ごとの歩数と目標、入力された健康記録（血圧、脈拍、体重、食事、健診の種類と日付）、ポイント、グループ、イベントへの参加、名前の通報を取得します。氏名、住所、電話番号、メールアドレス、位置情報は取得しません。`,
+      },
+      {
+        heading: '2. ヘルスケア・ヘルスコネクトとカメラ',
+        body: '許可をいただいた場合に限り、歩数だけを読み取ります。書き込みは行いません。許可は、スマートフォンの設定からいつでも取り消せます。カメラはイベントのQRコードの読み取りだけに使い、画像は保存も送信もしません。',
+      },
+      {
+        heading: '3. 利用目的',
+        body: '記録の表示と引き継ぎ、ポイントとランキングの計算、目標歩数の提案、年代・性別ごとの平均歩数など個人を特定できない統計の作成、不正利用の防止に使います。広告に使うことや、販売することはありません。',
+      },
+      {
+        heading: '4. ほかの人に表示される情報',
+        body: 'ランキングとグループでは、ニックネーム、平均歩数、順位がほかの参加者に表示されます。ニックネームは、設定で匿名にできます。健康記録が、ほかの参加者や協力店に表示されることはありません。法令に基づく場合を除き、第三者には提供しません。',
+      },
+      {
+        heading: '5. 保管と委託先',
+        body: '情報は暗号化して送信し、Google の Firebase で保管します。ログインの処理は国外のサーバーで行われることがあります。不具合の報告は、個人を特定できる情報や健康記録を含めずに Sentry へ送ります。',
+      },
+      {
+        heading: '6. 保存期間、書き出しと削除',
+        body: '情報は、アカウントを削除するまで保管します。メニューから、データの書き出し、プロフィールの訂正、アカウントの削除ができます。削除すると、歩数、健康記録、ポイントは消去され、ランキングから名前がなくなります。バックアップ内の写しは、その保存期間が終わると消去されます。',
+      },
+      {
+        heading: '7. お問い合わせと削除の依頼',
+        body: `開示、訂正、削除のご依頼は ${contactEmail} へお送りください。アプリを使えない場合は、ニックネームとカード番号をお知らせください。`,
+      },
+    ],
+    en: [
+      {
+        heading: '1. What we collect',
+        body: `${prefecture} collects your nickname, birth year, sex, height, municipality, daily steps and goal, the health records you enter (blood pressure, pulse, weight, diet, and the kind and date of check-ups), points, group, event check-ins and name reports. We do not collect your real name, address, phone number, email address or location.`,
+      },
+      {
+        heading: '2. Apple Health, Health Connect and the camera',
+        body: 'With your permission, we read your steps and nothing else. We write nothing. You can withdraw permission at any time in your phone’s settings. The camera is used only to scan event QR codes; no image is stored or sent.',
+      },
+      {
+        heading: '3. How we use it',
+        body: 'We use it to show and transfer your records, work out points and rankings, suggest a step goal, produce statistics that identify no one, such as average steps by age and sex, and prevent misuse. We never use it for advertising and never sell it.',
+      },
+      {
+        heading: '4. What others see',
+        body: 'In rankings and in your group, other residents see your nickname, average steps and rank. You can choose to appear anonymously. Other residents and partner shops never see your health records. We give your information to no third party unless the law requires it.',
+      },
+      {
+        heading: '5. Storage and processors',
+        body: 'Your information is encrypted in transit and stored with Google’s Firebase. Sign-in may be processed on servers outside Japan. Fault reports go to Sentry, without health records or anything that identifies you.',
+      },
+      {
+        heading: '6. Retention, export and deletion',
+        body: 'We keep your information until you delete your account. From the Menu you can export your data, correct your profile and delete your account. Deletion erases your steps, health records and points, and removes your name from rankings. Copies in backups are erased when those backups expire.',
+      },
+      {
+        heading: '7. Contact and deletion requests',
+        body: `Send requests for access, correction or deletion to ${contactEmail}. If you cannot use the app, include your nickname and card number.`,
+      },
+    ],
+  };
+}

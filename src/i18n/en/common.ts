@@ -1,0 +1,65 @@
+export const common = {
+  appName: 'Sanpoint',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  continue: 'Continue',
+  done: 'Done',
+  save: 'Save',
+  retry: 'Retry',
+  loading: 'Loading',
+  loadFailed: 'Could not load this',
+  select: 'Select',
+  openSettings: 'Open settings',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  allAreas: 'All areas',
+  area: 'Area',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  cachedOffline: 'Offline. Showing the copy from {{time}}.',
+  cachedAfterFailure: 'Could not refresh. Showing the copy from {{time}}.',
+};
+
+export const units = {
+  steps: 'steps',
+  points: 'pt',
+  km: 'km',
+  kcal: 'kcal',
+  cm: 'cm',
+  kg: 'kg',
+  mmHg: 'mmHg',
+  yenAmount: '¥{{amount}}',
+  stepCount_one: '{{count, number}} step',
+  stepCount_other: '{{count, number}} steps',
+  pointAmount: '{{points, number}} pt',
+  pointGain: '+{{points, number}} pt',
+};
+
+export const datePatterns = {
+  yearMonthDay: 'd MMM yyyy',
+  yearMonth: 'MMMM yyyy',
+  monthDayWeekday: 'EEEE, d MMMM',
+  monthDay: 'd MMM',
+  weekday: 'EEE',
+};
+
+export const tabs = {
+  Home: 'Home',
+  Records: 'Records',
+  Ranking: 'Ranking',
+  Events: 'Events',
+  Menu: 'Menu',
+};
+
+export const discardPrompt = {
+  title: 'Discard what you entered?',
+  message: 'It has not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+};
+
+export const crash = {
+  title: 'This screen could not be shown',
+  message: 'Your saved records are safe. Please try again.',
+};

@@ -1,0 +1,32 @@
+export const home = {
+  balanceLabel: 'Points balance {{points, number}} pt',
+  goal: 'of {{goal, number}} steps',
+  goalLine: 'Dotted line: goal of {{goal, number}}',
+  ringLabel: '{{steps, number}} of {{goal, number}} steps today',
+  ringEmptyLabel: 'No steps yet today',
+  nextAward_one: '{{count, number}} more step for +{{points}} pt',
+  nextAward_other: '{{count, number}} more steps for +{{points}} pt',
+  maxAward: 'All {{points}} step points reached today',
+  manualSteps: 'Typed in, so no points',
+  distance: 'Distance',
+  calories: 'Calories',
+  saving: 'Est. saving',
+  todayPoints: 'Today’s points',
+  todayPointsLabel: 'Today’s points: {{points}} pt',
+  lastWeek: 'Last 7 days',
+  goalDays_one: 'Goal met on {{count}} of 7 days',
+  goalDays_other: 'Goal met on {{count}} of 7 days',
+};
+
+export const sync = {
+  syncing: 'Uploading…',
+  uploadedAt: 'Uploaded at {{time}}',
+  notUploaded: 'Not uploaded yet',
+  offline: 'Offline. New entries are saved on this phone.',
+  offlineEntries_one: 'Offline. {{count}} entry is saved on this phone.',
+  offlineEntries_other: 'Offline. {{count}} entries are saved on this phone.',
+  pendingEntries_one: '{{count}} entry is waiting. We will try again shortly.',
+  pendingEntries_other: '{{count}} entries are waiting. We will try again shortly.',
+  failedEntries_one: '{{count}} entry was not uploaded. {{reason}}',
+  failedEntries_other: '{{count}} entries were not uploaded. {{reason}}',
+};

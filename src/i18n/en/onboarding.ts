@@ -1,0 +1,67 @@
+export const welcome = {
+  headline: 'Every walk earns\nsomething back',
+  operator: 'The health points app of {{prefecture}}',
+  stepsTitle: 'Steps count themselves',
+  stepsDetail: 'Up to {{points}} points a day',
+  recordsTitle: 'Keep your health records',
+  recordsDetail: 'Blood pressure, weight, diet and check-ups',
+  benefitsTitle: 'Get benefits at local shops',
+  benefitsDetail: 'Show your card at the till',
+  start: 'Get started',
+};
+
+export const onboarding = {
+  progress: '{{stepNumber}} of {{stepCount}}',
+  terms: {
+    title: 'Before you start',
+    description:
+      'Please agree to the terms of use and the privacy policy. These are the main points.',
+    publicTitle: 'Your nickname and steps are public',
+    publicDetail: 'Other residents see them in rankings and in your group.',
+    privateTitle: 'Your health records are private',
+    privateDetail: 'Other residents and shops never see your blood pressure or weight.',
+    accountTitle: 'No name or email needed',
+    accountDetail: 'Issue a transfer code before you change phones or remove the app.',
+    accept: 'Agree and continue',
+  },
+  profile: {
+    title: 'About you',
+    description: 'Others see only your nickname and steps.',
+  },
+  municipality: {
+    title: 'Where you live',
+    description: 'We use it for your area’s ranking, and for events and shops near you.',
+    missing: 'Choose your municipality',
+    emptyTitle: 'No municipalities yet',
+    emptyMessage: 'Please try again later.',
+  },
+  health: {
+    title: 'Count your steps',
+    description: 'On the next screen, let Sanpoint read your steps from {{provider}}.',
+    unavailable: 'This phone can’t share its steps right now. Home will show you what to do.',
+    readTitle: 'We read only your steps',
+    readDetail: 'Never your location or other health data.',
+    pointsTitle: '{{points}} points for {{steps, number}} steps',
+    pointsDetail: 'Daily totals are uploaded to work out your points and rank.',
+    controlTitle: 'Stop at any time',
+    controlDetail: 'You can change this in your phone’s settings.',
+    allow: 'Connect my steps',
+    skip: 'Set up later',
+    finish: 'Create my account',
+  },
+};
+
+export const profile = {
+  nickname: 'Nickname',
+  nicknameHint: 'Please don’t use your real name.',
+  birthYear: 'Birth year',
+  birthYearWithEra: '{{year}} ({{eras}})',
+  eraYear: '{{era}} {{eraYear}}',
+  firstEraYear: '{{era}} 1',
+  eras: { meiji: 'Meiji', taisho: 'Taisho', showa: 'Showa', heisei: 'Heisei', reiwa: 'Reiwa' },
+  sex: 'Sex',
+  sexes: { m: 'Male', f: 'Female', other: 'Other' },
+  demographicsHint: 'Birth year and sex set your suggested goal and your age-group comparison.',
+  height: 'Height',
+  heightHint: 'We use your height to work out how far you walk.',
+};

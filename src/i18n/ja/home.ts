@@ -1,0 +1,32 @@
+export const home = {
+  balanceLabel: 'ポイント残高 {{points, number}} pt',
+  goal: '目標 {{goal, number}}歩',
+  goalLine: '点線は目標 {{goal, number}}歩',
+  ringLabel: '今日の歩数 {{steps, number}}歩、目標 {{goal, number}}歩',
+  ringEmptyLabel: '今日の歩数はまだありません',
+  nextAward_one: 'あと{{count, number}}歩で +{{points}} pt',
+  nextAward_other: 'あと{{count, number}}歩で +{{points}} pt',
+  maxAward: '今日の歩数ポイント {{points}} pt 達成',
+  manualSteps: '手入力の歩数（ポイント対象外）',
+  distance: '距離',
+  calories: '消費カロリー',
+  saving: '医療費削減の目安',
+  todayPoints: '今日のポイント',
+  todayPointsLabel: '今日のポイント {{points}} pt',
+  lastWeek: '最近7日間',
+  goalDays_one: '7日中{{count}}日 目標達成',
+  goalDays_other: '7日中{{count}}日 目標達成',
+};
+
+export const sync = {
+  syncing: '送信しています…',
+  uploadedAt: '{{time}} に送信しました',
+  notUploaded: 'まだ送信していません',
+  offline: 'オフラインです。記録はこのスマホに保存されます。',
+  offlineEntries_one: 'オフラインです。{{count}}件をこのスマホに保存しています。',
+  offlineEntries_other: 'オフラインです。{{count}}件をこのスマホに保存しています。',
+  pendingEntries_one: '{{count}}件が送信待ちです。自動で再送します。',
+  pendingEntries_other: '{{count}}件が送信待ちです。自動で再送します。',
+  failedEntries_one: '{{count}}件を送信できませんでした。{{reason}}',
+  failedEntries_other: '{{count}}件を送信できませんでした。{{reason}}',
+};

@@ -1,0 +1,22 @@
+export const menu = {
+  settings: '設定',
+  about: 'このアプリについて',
+  version: 'バージョン {{version}}',
+};
+
+export const display = {
+  title: '表示',
+  theme: '画面の色',
+  themes: { dark: 'ダーク', light: 'ライト', system: '自動' },
+  themeHint: '「自動」は、スマホの設定に合わせます。',
+  language: '言語',
+  languages: { ja: '日本語', en: 'English' },
+  textSize: '文字の大きさ',
+  textSizes: { standard: '標準', large: '大', extraLarge: '特大' },
+  textSizeHint: 'スマホで設定した文字の大きさから、さらに大きくできます。',
+};
+
+export const legal = {
+  terms: '利用規約',
+  privacy: 'プライバシーポリシー',
+};

@@ -1,0 +1,66 @@
+export const welcome = {
+  headline: '歩いた分だけ、\nいいことがある',
+  operator: '{{prefecture}}の健康ポイントアプリ',
+  stepsTitle: '歩数は自動で記録',
+  stepsDetail: '1日最大{{points}}ポイント',
+  recordsTitle: '健康記録をひとつに',
+  recordsDetail: '血圧・体重・食事・健診',
+  benefitsTitle: '地域のお店で特典',
+  benefitsDetail: 'レジでカードを見せるだけ',
+  start: 'はじめる',
+};
+
+export const onboarding = {
+  progress: '{{stepNumber}} / {{stepCount}}',
+  terms: {
+    title: 'ご利用の前に',
+    description: '利用規約とプライバシーポリシーへの同意が必要です。大切な点をまとめました。',
+    publicTitle: '公開されるのはニックネームと歩数',
+    publicDetail: 'ランキングとグループで、ほかの参加者に表示されます。',
+    privateTitle: '健康記録は公開されません',
+    privateDetail: '血圧や体重が、ほかの参加者やお店に伝わることはありません。',
+    accountTitle: '氏名やメールアドレスは不要',
+    accountDetail: '機種変更やアプリの削除の前に、引き継ぎコードを発行してください。',
+    accept: '同意して次へ',
+  },
+  profile: {
+    title: 'あなたについて',
+    description: 'ほかの方に見えるのは、ニックネームと歩数だけです。',
+  },
+  municipality: {
+    title: 'お住まいの市町村',
+    description: '地域のランキングや、近くのイベント・お店の案内に使います。',
+    missing: 'お住まいの市町村を選んでください',
+    emptyTitle: '市町村の一覧がまだありません',
+    emptyMessage: '時間をおいて、もう一度お試しください。',
+  },
+  health: {
+    title: '歩数を自動で記録',
+    description: '次の画面で、「{{provider}}」の歩数の読み取りを許可してください。',
+    unavailable: 'このスマホでは、今は歩数を読み取れません。設定の方法はホームでご案内します。',
+    readTitle: '読み取るのは歩数だけ',
+    readDetail: '位置情報やほかの健康データは読み取りません。',
+    pointsTitle: '{{steps, number}}歩で{{points}}ポイント',
+    pointsDetail: '毎日の歩数をサーバーに送り、ポイントと順位を計算します。',
+    controlTitle: 'いつでも止められます',
+    controlDetail: 'スマホの設定から変更できます。',
+    allow: '歩数の連携へ進む',
+    skip: 'あとで設定する',
+    finish: '登録してはじめる',
+  },
+};
+
+export const profile = {
+  nickname: 'ニックネーム',
+  nicknameHint: '本名は使わないでください。',
+  birthYear: '生まれた年',
+  birthYearWithEra: '{{year}}年（{{eras}}）',
+  eraYear: '{{era}}{{eraYear}}年',
+  firstEraYear: '{{era}}元年',
+  eras: { meiji: '明治', taisho: '大正', showa: '昭和', heisei: '平成', reiwa: '令和' },
+  sex: '性別',
+  sexes: { m: '男性', f: '女性', other: 'その他' },
+  demographicsHint: '生まれた年と性別は、目標歩数の提案と同年代との比較に使います。',
+  height: '身長',
+  heightHint: '歩いた距離の計算に使います。',
+};

@@ -1,0 +1,70 @@
+import type { User } from '../../domain/user';
+import { coalesceCalls } from './coalesceCalls';
+import type { CoreServices } from '../CoreServices';
+import { LocalStore } from '../localStore/LocalStore';
+import { StepService } from '../steps/StepService';
+import { JsonStorage } from '../storage/JsonStorage';
+import { PersistedState } from '../storage/PersistedState';
+import { getUserPrefix, USER_KEYS } from '../storage/storageKeys';
+import { HistoryLoader } from '../sync/HistoryLoader';
+import { RemoteStore } from '../sync/RemoteStore';
+import { SyncEngine } from '../sync/SyncEngine';
+import { AccountSettings } from './AccountSettings';
+import type { AccountStores } from './AccountStores';
+
+/** Everything a signed-in feature needs. Feature services are functions that take it. */
+export interface Account extends AccountStores {
+  history: HistoryLoader;
+  sync: SyncEngine;
+  steps: StepService;
+  /** Reads the health store, then syncs every entry. Never rejects. */
+  refresh(): Promise<void>;
+}
+
+function createUserStorage({ platform }: CoreServices, userId: string): JsonStorage {
+  return new JsonStorage(platform.plainStorage, getUserPrefix(userId));
+}
+
+async function refreshAccount(account: Account): Promise<void> {
+  const { localStore, sync, steps, device, platform } = account;
+  // The first sync fills an empty store. Steps are compared with that history before they upload.
+  if (localStore.getData().manifest === null) await sync.syncAllEntries();
+  if (localStore.getData().manifest === null) return;
+
+  await steps.importHealthSteps();
+  await sync.syncAllEntries();
+  await localStore
+    .evictOldMonths(device.store.getState().today)
+    .catch((error: unknown) => platform.crashReporter.reportError(error));
+}
+
+export function readStoredUser(services: CoreServices, userId: string): Promise<User | null> {
+  return createUserStorage(services, userId).read<User>(USER_KEYS.user);
+}
+
+/** Loads the account's local data. Sends no request. */
+export async function loadAccount(services: CoreServices, user: User): Promise<Account> {
+  const storage = createUserStorage(services, user.id);
+  const stores: AccountStores = {
+    ...services,
+    storage,
+    user: new PersistedState(storage, USER_KEYS.user, user),
+    settings: new AccountSettings(storage),
+    localStore: new LocalStore(storage),
+    remoteStore: new RemoteStore(services.backend, user.id),
+  };
+  await Promise.all([
+    stores.settings.state.load(),
+    stores.localStore.load(user.tokenVersion, services.device.store.getState().today),
+  ]);
+
+  const history = new HistoryLoader(stores);
+  const account: Account = {
+    ...stores,
+    history,
+    sync: new SyncEngine(stores, history),
+    steps: new StepService(stores),
+    refresh: coalesceCalls(() => refreshAccount(account)),
+  };
+  return account;
+}

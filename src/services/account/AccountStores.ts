@@ -1,0 +1,16 @@
+import type { User } from '../../domain/user';
+import type { CoreServices } from '../CoreServices';
+import type { LocalStore } from '../localStore/LocalStore';
+import type { JsonStorage } from '../storage/JsonStorage';
+import type { PersistedState } from '../storage/PersistedState';
+import type { RemoteStore } from '../sync/RemoteStore';
+import type { AccountSettings } from './AccountSettings';
+
+/** The core services and the signed-in account's data. */
+export interface AccountStores extends CoreServices {
+  storage: JsonStorage;
+  user: PersistedState<User>;
+  settings: AccountSettings;
+  localStore: LocalStore;
+  remoteStore: RemoteStore;
+}

@@ -1,0 +1,37 @@
+import type { DateKey } from '../../domain/dates';
+import { getRecordDate } from '../../domain/records/healthRecord';
+import type { Entry, HistoryByMonth, LocalData, OutboxEntry } from './localData';
+
+/** For a record, includes the date that the server has for it and the dates on which it earned. */
+function listAffectedDates(months: HistoryByMonth, entry: Entry): DateKey[] {
+  if (entry.kind === 'steps') return [entry.value.date];
+
+  const recordId = entry.value.id;
+  const uploadedDates = Object.values(months).flatMap(({ records, pointEntries }) => [
+    ...records.filter(({ id }) => id === recordId).map(getRecordDate),
+    ...pointEntries.filter(({ refId }) => refId === recordId).map(({ date }) => date),
+  ]);
+  return [getRecordDate(entry.value), ...uploadedDates];
+}
+
+/** Returns the outbox with `entry` pending, in place of any earlier revision. */
+export function enqueueEntry({ months, outbox }: LocalData, entry: Entry): OutboxEntry[] {
+  const id = entry.kind === 'steps' ? entry.value.date : entry.value.id;
+  const previousEntry = outbox.find((queuedEntry) => queuedEntry.id === id);
+  const previousDates = previousEntry?.affectedDates ?? [];
+  const pendingEntry: OutboxEntry = {
+    ...entry,
+    id,
+    revision: (previousEntry?.revision ?? 0) + 1,
+    affectedDates: [...new Set([...previousDates, ...listAffectedDates(months, entry)])],
+    syncState: 'pending',
+    failureReason: null,
+    failedAttemptCount: 0,
+    nextAttemptAt: 0,
+  };
+  return [...outbox.filter((queuedEntry) => queuedEntry !== previousEntry), pendingEntry];
+}
+
+export function isSameRevision(first: OutboxEntry, second: OutboxEntry): boolean {
+  return first.id === second.id && first.revision === second.revision;
+}

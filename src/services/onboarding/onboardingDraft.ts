@@ -1,0 +1,18 @@
+import type { ProfileInput } from '../../domain/profile';
+
+/** What the resident has entered so far. It is stored at every change. */
+export interface OnboardingDraft extends ProfileInput {
+  hasAcceptedTerms: boolean;
+  /** The number of onboarding steps on the navigation stack, which a restart reopens. */
+  openStepCount: number;
+}
+
+export const EMPTY_ONBOARDING_DRAFT: OnboardingDraft = {
+  hasAcceptedTerms: false,
+  openStepCount: 0,
+  nickname: '',
+  birthYear: null,
+  sex: null,
+  heightCm: '',
+  municipalityId: null,
+};

@@ -1,0 +1,34 @@
+import { signInAnonymously, signOut } from 'firebase/auth';
+import { createProfileSchema, type Profile } from '../../domain/profile';
+import { TERMS_VERSION, type User } from '../../domain/user';
+import { writeUserFields } from '../account/userDocument';
+import type { CoreServices } from '../CoreServices';
+import { getFailureReason } from '../failure';
+import type { OnboardingDraft } from './onboardingDraft';
+
+function hasProfile(user: User, profile: Profile): boolean {
+  return Object.entries(profile).every(([field, value]) => user[field as keyof Profile] === value);
+}
+
+/** Signs in anonymously and creates the server account. A retry reuses the same uid. */
+export async function registerAccount(
+  { backend, platform }: CoreServices,
+  draft: OnboardingDraft,
+): Promise<User> {
+  const schema = createProfileSchema(platform.clock.getTime());
+  const profile = schema.validateSync(draft, { stripUnknown: true });
+
+  await backend.awaitReply(backend.auth.authStateReady());
+  if (backend.auth.currentUser === null) await backend.awaitReply(signInAnonymously(backend.auth));
+
+  try {
+    const input = { ...profile, termsVersion: TERMS_VERSION };
+    const user = await backend.callFunction('createAccount', input);
+    // An earlier attempt created the account, and the resident has edited the draft since.
+    if (!hasProfile(user, profile)) await writeUserFields(backend, user.id, profile);
+    return { ...user, ...profile };
+  } catch (error) {
+    if (getFailureReason(error) === 'session_revoked') await signOut(backend.auth);
+    throw error;
+  }
+}

@@ -1,0 +1,66 @@
+import { Mutex } from 'async-mutex';
+import type { PlainStorage } from '../../platform/PlatformServices';
+import { OperationError } from '../failure';
+
+/** Increment it, and migrate in `read`, when the shape of any stored value changes. */
+const FORMAT_VERSION = 1;
+
+interface Envelope<Value> {
+  formatVersion: number;
+  value: Value;
+}
+
+/** Versioned JSON values under one key prefix. Writes are applied in call order. */
+export class JsonStorage {
+  private readonly storage: PlainStorage;
+  private readonly prefix: string;
+  private readonly writeMutex = new Mutex();
+  private isClosed = false;
+
+  constructor(storage: PlainStorage, prefix: string) {
+    this.storage = storage;
+    this.prefix = prefix;
+  }
+
+  async read<Value>(key: string): Promise<Value | null> {
+    const json = await this.storage.getItem(this.prefix + key);
+    if (json === null) return null;
+
+    const { formatVersion, value } = JSON.parse(json) as Envelope<Value>;
+    if (formatVersion !== FORMAT_VERSION) {
+      throw new Error(`${key} has formatVersion ${formatVersion}, expected ${FORMAT_VERSION}`);
+    }
+    return value;
+  }
+
+  async write(key: string, value: unknown): Promise<void> {
+    if (this.isClosed) throw new OperationError('storage_failed', `${key} written after close`);
+    const json = JSON.stringify({ formatVersion: FORMAT_VERSION, value });
+    try {
+      await this.writeMutex.runExclusive(() => this.storage.setItem(this.prefix + key, json));
+    } catch (cause) {
+      throw new OperationError('storage_failed', `write of ${key} failed`, { cause });
+    }
+  }
+
+  remove(key: string): Promise<void> {
+    return this.writeMutex.runExclusive(() => this.storage.removeItem(this.prefix + key));
+  }
+
+  async listKeys(): Promise<string[]> {
+    await this.writeMutex.waitForUnlock();
+    const keys = await this.storage.getAllKeys();
+    return keys
+      .filter((key) => key.startsWith(this.prefix))
+      .map((key) => key.slice(this.prefix.length));
+  }
+
+  /** Rejects all later writes, so that a late reply cannot store data of a closed account. */
+  close(): void {
+    this.isClosed = true;
+  }
+
+  async removeAll(): Promise<void> {
+    await Promise.all((await this.listKeys()).map((key) => this.remove(key)));
+  }
+}

@@ -1,0 +1,21 @@
+/** Every key in plain storage. docs/data-model.md describes the values. */
+
+export const QUERY_CACHE_KEY = 'queryCache';
+
+export const DEVICE_PREFIX = 'device/';
+export const DEVICE_KEYS = {
+  displayPreferences: 'displayPreferences',
+  onboardingDraft: 'onboardingDraft',
+  currentUserId: 'currentUserId',
+} as const;
+
+export function getUserPrefix(userId: string): string {
+  return `users/${userId}/`;
+}
+export const USER_KEYS = {
+  user: 'user',
+  settings: 'settings',
+  outbox: 'outbox',
+  manifest: 'manifest',
+  monthPrefix: 'months/',
+} as const;

@@ -1,0 +1,117 @@
+import {
+  collection,
+  doc,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  setDoc,
+  Timestamp,
+  where,
+  type CollectionReference,
+  type QueryConstraint,
+} from 'firebase/firestore/lite';
+import { getDayStart, getNextDayStart, type DateKey, type DateRange } from '../../domain/dates';
+import type { PointEntry } from '../../domain/points/pointEntry';
+import type { HealthRecord } from '../../domain/records/healthRecord';
+import type { DailySteps } from '../../domain/steps/dailySteps';
+import type { Backend } from '../backend/Backend';
+import type { Entry, History } from '../localStore/localData';
+
+type CollectionName = 'dailySteps' | 'records' | 'points';
+
+interface StepsDocument extends DailySteps {
+  userId: string;
+  uploadedAt: Timestamp;
+}
+
+interface RecordDocument extends Omit<HealthRecord, 'recordedAt' | 'updatedAt'> {
+  userId: string;
+  recordedAt: Timestamp;
+  updatedAt: Timestamp;
+}
+
+function toDailySteps({ userId, uploadedAt, ...day }: StepsDocument): DailySteps {
+  return day;
+}
+
+function toHealthRecord({
+  userId,
+  recordedAt,
+  updatedAt,
+  ...fields
+}: RecordDocument): HealthRecord {
+  return { ...fields, recordedAt: recordedAt.toMillis(), updatedAt: updatedAt.toMillis() };
+}
+
+/** One account's steps, records and points in Firestore. */
+export class RemoteStore {
+  private readonly backend: Backend;
+  private readonly userId: string;
+
+  constructor(backend: Backend, userId: string) {
+    this.backend = backend;
+    this.userId = userId;
+  }
+
+  uploadEntry({ kind, value }: Entry): Promise<void> {
+    if (kind === 'steps') {
+      return this.writeDocument('dailySteps', value.date, {
+        ...value,
+        uploadedAt: serverTimestamp(),
+      });
+    }
+    return this.writeDocument('records', value.id, {
+      ...value,
+      recordedAt: Timestamp.fromMillis(value.recordedAt),
+      updatedAt: Timestamp.fromMillis(value.updatedAt),
+    });
+  }
+
+  async fetchHistory({ startDate, endDate }: DateRange): Promise<History> {
+    const dateConstraints = [where('date', '>=', startDate), where('date', '<=', endDate)];
+    const [steps, records, pointEntries] = await Promise.all([
+      this.fetchDocuments<StepsDocument>('dailySteps', dateConstraints),
+      this.fetchDocuments<RecordDocument>('records', [
+        where('recordedAt', '>=', Timestamp.fromMillis(getDayStart(startDate))),
+        where('recordedAt', '<', Timestamp.fromMillis(getNextDayStart(endDate))),
+      ]),
+      this.fetchDocuments<PointEntry>('points', dateConstraints),
+    ]);
+    return {
+      steps: steps.map(toDailySteps),
+      records: records.filter(({ deleted }) => !deleted).map(toHealthRecord),
+      pointEntries,
+    };
+  }
+
+  async fetchLatestWeightKgBefore(date: DateKey): Promise<number | null> {
+    const [record] = await this.fetchDocuments<RecordDocument>('records', [
+      where('deleted', '==', false),
+      where('type', '==', 'weight'),
+      where('recordedAt', '<', Timestamp.fromMillis(getDayStart(date))),
+      orderBy('recordedAt', 'desc'),
+      limit(1),
+    ]);
+    return record?.weightKg ?? null;
+  }
+
+  private getCollection(name: CollectionName): CollectionReference {
+    return collection(this.backend.firestore, 'users', this.userId, name);
+  }
+
+  private async writeDocument(name: CollectionName, id: string, fields: object): Promise<void> {
+    const document = doc(this.getCollection(name), id);
+    await this.backend.awaitReply(setDoc(document, { ...fields, userId: this.userId }));
+  }
+
+  private async fetchDocuments<Document>(
+    name: CollectionName,
+    constraints: QueryConstraint[],
+  ): Promise<Document[]> {
+    const request = getDocs(query(this.getCollection(name), ...constraints));
+    const snapshot = await this.backend.awaitReply(request);
+    return snapshot.docs.map((document) => document.data() as Document);
+  }
+}

@@ -1,0 +1,143 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { MAX_AWARD_DATE_COUNT } from '../../domain/api/points';
+import type { DateKey, EpochMs } from '../../domain/dates';
+import type { Unsubscribe } from '../../platform/PlatformServices';
+import type { Setting } from '../account/AccountSettings';
+import type { AccountStores } from '../account/AccountStores';
+import { getFailureReason, type FailureReason } from '../failure';
+import type { OutboxEntry } from '../localStore/localData';
+import type { HistoryLoader } from './HistoryLoader';
+import { applyFailedAttempt, getRetryDelayMs, isDue } from './retryPolicy';
+
+export const LAST_SYNCED_AT: Setting<EpochMs | null> = { key: 'lastSyncedAt', defaultValue: null };
+
+export interface SyncActivity {
+  isSyncing: boolean;
+  /** Why the last run did not complete; null if it did. */
+  failureReason: FailureReason | null;
+}
+
+/** Uploads the outbox and applies the awarded points. One run is active at a time. */
+export class SyncEngine {
+  readonly store = createStore<SyncActivity>(() => ({ isSyncing: false, failureReason: null }));
+  private readonly stores: AccountStores;
+  private readonly history: HistoryLoader;
+  private readonly mutex = new Mutex();
+  private cancelRetryTimer: Unsubscribe | null = null;
+  private isStopped = false;
+
+  constructor(stores: AccountStores, history: HistoryLoader) {
+    this.stores = stores;
+    this.history = history;
+  }
+
+  /** Sends every entry, failed ones included, and settles today's points. Never rejects. */
+  syncAllEntries(): Promise<void> {
+    return this.mutex.runExclusive(() => this.runSync(() => true));
+  }
+
+  /** Sends new entries and those whose retry is due, if there are any. Never rejects. */
+  syncDueEntries(): Promise<void> {
+    const { localStore, platform } = this.stores;
+    const isDueNow = (entry: OutboxEntry): boolean => isDue(entry, platform.clock.getTime());
+    return this.mutex.runExclusive(async () => {
+      if (localStore.getData().outbox.some(isDueNow)) await this.runSync(isDueNow);
+      else this.scheduleRetry();
+    });
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.cancelRetryTimer?.();
+  }
+
+  private async runSync(shouldSend: (entry: OutboxEntry) => boolean): Promise<void> {
+    if (this.isStopped) return;
+    this.store.setState({ isSyncing: true });
+    try {
+      await this.loadHistory();
+      await this.sendEntries(this.stores.localStore.getData().outbox.filter(shouldSend));
+      this.store.setState({ isSyncing: false, failureReason: null });
+    } catch (error) {
+      const failureReason = getFailureReason(error);
+      this.reportFailure('sync_failed', failureReason);
+      this.store.setState({ isSyncing: false, failureReason });
+    }
+    this.scheduleRetry();
+  }
+
+  private async loadHistory(): Promise<void> {
+    try {
+      await this.history.loadRecentMonths();
+    } catch (error) {
+      // Only a callable can confirm that a denied read means a revoked session.
+      if (getFailureReason(error) === 'permission_denied') {
+        await this.stores.backend.callFunction('getAccount', {});
+      }
+      throw error;
+    }
+  }
+
+  private async sendEntries(entries: OutboxEntry[]): Promise<void> {
+    const { localStore, settings, platform } = this.stores;
+    const writeResults = await Promise.all(entries.map((entry) => this.writeEntry(entry)));
+    const writtenEntries = entries.filter((_, index) => writeResults[index]);
+
+    try {
+      await this.awardPoints(writtenEntries.flatMap(({ affectedDates }) => affectedDates));
+    } catch (error) {
+      await this.recordFailedAttempt(writtenEntries, getFailureReason(error));
+      throw error;
+    }
+    if (writtenEntries.length > 0) await localStore.markUploaded(writtenEntries);
+    await settings.set(LAST_SYNCED_AT, platform.clock.getTime());
+  }
+
+  /** Returns whether the write succeeded, so that one refused entry blocks no other. */
+  private async writeEntry(entry: OutboxEntry): Promise<boolean> {
+    try {
+      await this.stores.remoteStore.uploadEntry(entry);
+      return true;
+    } catch (error) {
+      const failureReason = getFailureReason(error);
+      this.reportFailure('upload_failed', failureReason);
+      await this.recordFailedAttempt([entry], failureReason);
+      return false;
+    }
+  }
+
+  /** Makes one call even without dates: it pays deferred points and detects a revoked session. */
+  private async awardPoints(dates: DateKey[]): Promise<void> {
+    const { backend, localStore, user } = this.stores;
+    const remainingDates = [...new Set(dates)].sort();
+    do {
+      const batch = remainingDates.splice(0, MAX_AWARD_DATE_COUNT);
+      const result = await backend.callFunction('awardPoints', { dates: batch });
+      const { settledDates, pointEntries, ...accountStatus } = result;
+      await localStore.replacePointEntries(settledDates, pointEntries);
+      await user.update(accountStatus);
+    } while (remainingDates.length > 0);
+  }
+
+  private recordFailedAttempt(entries: OutboxEntry[], failureReason: FailureReason): Promise<void> {
+    const { localStore, device, platform } = this.stores;
+    const { isConnected } = device.store.getState();
+    const attempt = { failureReason, isConnected, now: platform.clock.getTime() };
+    return localStore.updateRetryStates(entries.map((entry) => applyFailedAttempt(entry, attempt)));
+  }
+
+  private reportFailure(code: string, reason: FailureReason): void {
+    const { device, platform } = this.stores;
+    if (this.isStopped || !device.store.getState().isConnected) return;
+    platform.crashReporter.reportFailure(code, { reason });
+  }
+
+  private scheduleRetry(): void {
+    const { localStore, platform } = this.stores;
+    this.cancelRetryTimer?.();
+    const delayMs = getRetryDelayMs(localStore.getData().outbox, platform.clock.getTime());
+    if (this.isStopped || delayMs === null) return;
+    this.cancelRetryTimer = platform.clock.setTimer(() => void this.syncDueEntries(), delayMs);
+  }
+}
