@@ -1,0 +1,40 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { ThemeProvider } from './components/ThemeProvider';
+import { ToastProvider } from './components/toast/ToastProvider';
+import { ServicesContext } from './hooks/useServices';
+import { SessionNavigator } from './navigation/SessionNavigator';
+import type { AppServices } from './services/AppServices';
+
+/** Requires safe-area insets from an ancestor. */
+export function App({ services }: { services: AppServices }): ReactNode {
+  const { platform, queryClient, i18n, storageLoaded } = services;
+  const [isStorageLoaded, setIsStorageLoaded] = useState(false);
+
+  // The splash screen waits only for local storage, which holds the theme and the language.
+  useEffect(() => {
+    void storageLoaded.then(() => {
+      setIsStorageLoaded(true);
+      platform.lifecycle.hideSplashScreen();
+    });
+  }, [platform, storageLoaded]);
+  if (!isStorageLoaded) return null;
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <I18nextProvider i18n={i18n}>
+          <ThemeProvider>
+            <ToastProvider>
+              <ErrorBoundary onError={(error) => platform.crashReporter.reportError(error)}>
+                <SessionNavigator />
+              </ErrorBoundary>
+            </ToastProvider>
+          </ThemeProvider>
+        </I18nextProvider>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { applyOpacity, OPACITY, type ColorToken } from '../theme/colors';
+import { RADIUS } from '../theme/dimensions';
+import { useTheme } from '../theme/Theme';
+import { AppText } from './AppText';
+
+const DIAMETERS = { small: 36, large: 52 };
+
+interface AvatarProps {
+  name: string;
+  color?: ColorToken;
+  size?: keyof typeof DIAMETERS;
+}
+
+/** A circle with the first character of `name`. */
+export function Avatar({ name, color = 'primary', size = 'small' }: AvatarProps): ReactNode {
+  const backgroundColor = applyOpacity(useTheme().colors[color], OPACITY.tintFill);
+  const diameter = DIAMETERS[size];
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: diameter, height: diameter, backgroundColor }]}
+    >
+      <AppText variant={size === 'large' ? 'value' : 'bodyStrong'} color={color} maxScale={1}>
+        {Array.from(name)[0]?.toUpperCase()}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+});

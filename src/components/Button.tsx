@@ -1,0 +1,68 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { ColorToken } from '../theme/colors';
+import { CONTROL_HEIGHT, RADIUS, SPACING } from '../theme/dimensions';
+import { useTheme } from '../theme/Theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text';
+
+const VARIANT_COLORS: Record<ButtonVariant, { fill?: ColorToken; content: ColorToken }> = {
+  primary: { fill: 'primary', content: 'onPrimary' },
+  secondary: { fill: 'surfaceVariant', content: 'onSurface' },
+  destructive: { fill: 'error', content: 'onPrimary' },
+  text: { content: 'primary' },
+};
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: LucideIcon;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled = false,
+  isBusy = false,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const { fill, content } = VARIANT_COLORS[variant];
+  return (
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      disabled={isDisabled || isBusy}
+      aria-busy={isBusy}
+      style={[styles.button, fill && { backgroundColor: colors[fill] }]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {!isBusy && icon && <Icon icon={icon} color={content} />}
+      <AppText variant="bodyStrong" color={content} align="center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minHeight: CONTROL_HEIGHT,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+});

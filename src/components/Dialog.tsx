@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ColorToken } from '../theme/colors';
+import { SPACING } from '../theme/dimensions';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Overlay } from './Overlay';
+
+interface DialogProps {
+  title: string;
+  message: string;
+  onClose: () => void;
+  illustration?: ReactNode;
+  tint?: ColorToken;
+  /** The buttons, most expected first. */
+  children: ReactNode;
+}
+
+/** It is open while it is mounted. iOS presents only one sibling dialog or sheet at a time. */
+export function Dialog({
+  title,
+  message,
+  onClose,
+  illustration,
+  tint,
+  children,
+}: DialogProps): ReactNode {
+  const marginBottom = useSafeAreaInsets().bottom + SPACING.xl;
+  return (
+    <Overlay label={title} justifyContent="center" onClose={onClose}>
+      <Card tint={tint} hasGradient style={[styles.dialog, { marginBottom }]}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {illustration && <View style={styles.illustration}>{illustration}</View>}
+          <AppText role="heading" variant="value" align="center">
+            {title}
+          </AppText>
+          <AppText color="onSurfaceVariant" align="center">
+            {message}
+          </AppText>
+          <View style={styles.actions}>{children}</View>
+        </ScrollView>
+      </Card>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { flexShrink: 1, margin: SPACING.xl, padding: 0 },
+  content: { gap: SPACING.md, padding: SPACING.xl },
+  illustration: { alignItems: 'center' },
+  actions: { gap: SPACING.sm, paddingTop: SPACING.sm },
+});

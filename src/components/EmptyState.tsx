@@ -1,0 +1,53 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorToken } from '../theme/colors';
+import { SPACING } from '../theme/dimensions';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { IconHalo } from './IconHalo';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  color?: ColorToken;
+  title: string;
+  /** Says what to do next. */
+  message: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({
+  icon,
+  color = 'primary',
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <IconHalo icon={icon} color={color} />
+      <AppText role="heading" variant="value" align="center">
+        {title}
+      </AppText>
+      <AppText color="onSurfaceVariant" align="center">
+        {message}
+      </AppText>
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xl,
+  },
+  action: { alignSelf: 'center', minWidth: '70%', maxWidth: '100%', paddingTop: SPACING.sm },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SCREEN_GUTTER, SPACING } from '../theme/dimensions';
+import { AppText } from './AppText';
+import { HeaderRow } from './HeaderRow';
+
+interface TabHeaderProps {
+  title: string;
+  /** A line above the title. */
+  overline?: string;
+  /** Controls at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function TabHeader({ title, overline, children }: TabHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <HeaderRow>
+        <View>
+          {overline !== undefined && (
+            <AppText variant="caption" color="onSurfaceVariant" maxScale={1.4}>
+              {overline}
+            </AppText>
+          )}
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+        </View>
+        <View style={styles.actions}>{children}</View>
+      </HeaderRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '100%' },
+});

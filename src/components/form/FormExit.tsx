@@ -1,0 +1,45 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+
+interface FormExitProps {
+  isDirty: boolean;
+  isSaved: boolean;
+}
+
+/** Closes a form's screen once it is saved, and asks before any navigation discards its input. */
+export function FormExit({ isDirty, isSaved }: FormExitProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isDirty && !isSaved, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+  if (blockedAction === null) return null;
+
+  const closeDialog = (): void => setBlockedAction(null);
+  return (
+    <Dialog
+      title={t('discardPrompt.title')}
+      message={t('discardPrompt.message')}
+      onClose={closeDialog}
+    >
+      <Button label={t('discardPrompt.keepEditing')} onPress={closeDialog} />
+      <Button
+        variant="secondary"
+        label={t('discardPrompt.discard')}
+        onPress={() => {
+          closeDialog();
+          navigation.dispatch(blockedAction);
+        }}
+      />
+    </Dialog>
+  );
+}

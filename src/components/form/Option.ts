@@ -1,0 +1,4 @@
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}

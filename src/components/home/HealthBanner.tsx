@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_STEP_POINTS } from '../../domain/points/stepPoints';
+import { useAccount } from '../../hooks/useAccount';
+import { useHealthStatus } from '../../hooks/useHealthStatus';
+import { useToast } from '../../hooks/useToast';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+
+/** Explains why the health store gives no steps, and offers the fix and manual entry. */
+export function HealthBanner(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showError } = useToast();
+  const account = useAccount();
+  const status = useHealthStatus();
+  if (status === 'unknown' || status === 'available') return null;
+
+  const { healthStore } = account.platform;
+  const { provider } = healthStore;
+  const openSettings = (): Promise<void> => healthStore.openSettings();
+  async function requestAccess(): Promise<void> {
+    await healthStore.requestAccess();
+    await account.refresh();
+  }
+
+  const action = {
+    notRequested: { label: t('health.allow'), run: requestAccess },
+    denied: { label: t('common.openSettings'), run: openSettings },
+    noData: { label: t('common.openSettings'), run: openSettings },
+    needsInstall: { label: t('health.install'), run: openSettings },
+    readFailed: { label: t('common.retry'), run: account.refresh },
+    unsupported: null,
+  }[status];
+  const message =
+    status === 'noData'
+      ? t(`health.noData.${provider}`)
+      : t(`health.${status}.message`, {
+          points: MAX_STEP_POINTS,
+          provider: t(`health.providers.${provider}`),
+        });
+
+  return (
+    <Banner title={t(`health.${status}.title`)} message={message}>
+      {action && <Button label={action.label} onPress={() => void action.run().catch(showError)} />}
+      <Button
+        variant="secondary"
+        label={t('manualSteps.title')}
+        onPress={() => navigation.navigate('ManualSteps')}
+      />
+    </Banner>
+  );
+}

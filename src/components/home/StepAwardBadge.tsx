@@ -1,0 +1,27 @@
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getNextStepAward, MAX_STEP_POINTS } from '../../domain/points/stepPoints';
+import type { StepReading } from '../../domain/steps/dailySteps';
+import { Badge } from '../Badge';
+
+/** States how many steps remain to the next points. */
+export function StepAwardBadge({ day }: { day: StepReading }): ReactNode {
+  const { t } = useTranslation();
+  if (day.source === 'manual') {
+    return <Badge icon={Pencil} color="onSurfaceVariant" label={t('home.manualSteps')} />;
+  }
+
+  const award = getNextStepAward(day.steps);
+  if (award === null) {
+    const label = t('home.maxAward', { points: MAX_STEP_POINTS });
+    return <Badge icon={Check} color="primary" label={label} />;
+  }
+  const label = t('home.nextAward', {
+    count: award.remainingSteps,
+    points: award.additionalPoints,
+  });
+  return <Badge icon={Sparkles} color="primary" label={label} />;
+}

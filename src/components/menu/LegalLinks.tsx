@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LEGAL_DOCUMENT_IDS } from '../../domain/legal/legalDocuments';
+import { IconTile } from '../IconTile';
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+
+const ICONS = { terms: FileText, privacy: ShieldCheck };
+
+export function LegalLinks(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListGroup>
+      {LEGAL_DOCUMENT_IDS.map((documentId) => (
+        <ListRow
+          key={documentId}
+          leading={<IconTile icon={ICONS[documentId]} color="onSurfaceVariant" />}
+          title={t(`legal.${documentId}`)}
+          onPress={() => navigation.navigate('LegalDocument', { documentId })}
+        />
+      ))}
+    </ListGroup>
+  );
+}

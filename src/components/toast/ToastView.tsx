@@ -1,0 +1,84 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Coins from 'lucide-react-native/icons/coins';
+import Info from 'lucide-react-native/icons/info';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Toast } from '../../hooks/useToast';
+import type { ColorToken } from '../../theme/colors';
+import { RADIUS, SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+
+const TONE_STYLES: Record<Toast['tone'], { color: ColorToken; icon: LucideIcon }> = {
+  success: { color: 'primary', icon: CircleCheck },
+  points: { color: 'points', icon: Coins },
+  info: { color: 'weight', icon: Info },
+  error: { color: 'error', icon: CircleAlert },
+};
+
+interface ToastViewProps {
+  toast: Toast;
+  onDismiss: () => void;
+}
+
+export function ToastView({
+  toast: { tone, message, action },
+  onDismiss,
+}: ToastViewProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const top = useSafeAreaInsets().top + SPACING.xs;
+  const { color, icon } = TONE_STYLES[tone];
+  return (
+    <View role="alert" style={[styles.container, { top, backgroundColor: colors.surface }]}>
+      <Card tint={color} style={styles.card}>
+        <Icon icon={icon} color={color} size="lg" />
+        <AppText variant="bodyStrong" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Button
+            variant="text"
+            label={action.label}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        )}
+        <IconButton
+          icon={X}
+          color="onSurfaceVariant"
+          label={t('common.close')}
+          onPress={onDismiss}
+        />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    padding: SPACING.xs,
+    paddingLeft: SPACING.lg,
+  },
+  message: { flex: 1, paddingVertical: SPACING.sm, paddingLeft: SPACING.md },
+});

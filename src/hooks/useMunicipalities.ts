@@ -1,0 +1,24 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getLocalizedName } from '../domain/language';
+import type { Municipality } from '../domain/municipality';
+import { getMunicipalitiesQuery } from '../services/municipalities';
+import { usePreferences } from './usePreferences';
+import { useServices } from './useServices';
+
+export function useMunicipalities(): UseQueryResult<Municipality[]> {
+  return useQuery(getMunicipalitiesQuery(useServices()));
+}
+
+/** Returns the municipalities as picker options in the current language; none while they load. */
+export function useMunicipalityOptions(): { value: string; label: string }[] {
+  const { language } = usePreferences();
+  const { data: municipalities = [] } = useMunicipalities();
+  return municipalities.map((municipality) => ({
+    value: municipality.id,
+    label: getLocalizedName(municipality, language),
+  }));
+}
+
+export function useMunicipalityName(municipalityId: string | null): string | undefined {
+  return useMunicipalityOptions().find(({ value }) => value === municipalityId)?.label;
+}

@@ -1,0 +1,42 @@
+import type { NavigationState } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useOnboardingDraft } from '../hooks/useOnboardingDraft';
+import { LegalDocumentScreen } from '../screens/menu/LegalDocumentScreen';
+import { HealthStepScreen } from '../screens/onboarding/HealthStepScreen';
+import { MunicipalityStepScreen } from '../screens/onboarding/MunicipalityStepScreen';
+import { ProfileStepScreen } from '../screens/onboarding/ProfileStepScreen';
+import { TermsStepScreen } from '../screens/onboarding/TermsStepScreen';
+import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { renderRestoreRoutes } from './featureRoutes/accountRoutes';
+import { ONBOARDING_STEPS } from './routes';
+import { Stack, STACK_OPTIONS } from './Stack';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+
+function countOpenSteps(state: NavigationState | undefined): number {
+  return ONBOARDING_STEPS.filter((step) => state?.routes.some(({ name }) => name === step)).length;
+}
+
+/** Stores how far the resident has come, and reopens at that step after a restart. */
+export function OnboardingNavigator(): ReactNode {
+  const [draft, updateDraft] = useOnboardingDraft();
+  const [initialRoutes] = useState(() =>
+    ['Welcome', ...ONBOARDING_STEPS.slice(0, draft.openStepCount)].map((name) => ({ name })),
+  );
+
+  return (
+    <ThemedNavigationContainer
+      initialState={{ routes: initialRoutes }}
+      onStateChange={(state) => updateDraft({ openStepCount: countOpenSteps(state) })}
+    >
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="TermsStep" component={TermsStepScreen} />
+        <Stack.Screen name="ProfileStep" component={ProfileStepScreen} />
+        <Stack.Screen name="MunicipalityStep" component={MunicipalityStepScreen} />
+        <Stack.Screen name="HealthStep" component={HealthStepScreen} />
+        <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
+        {renderRestoreRoutes()}
+      </Stack.Navigator>
+    </ThemedNavigationContainer>
+  );
+}

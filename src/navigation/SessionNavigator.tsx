@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { ErrorState } from '../components/ErrorState';
+import { Screen } from '../components/Screen';
+import { Skeleton } from '../components/Skeleton';
+import { AccountContext } from '../hooks/useAccount';
+import { useServices } from '../hooks/useServices';
+import { SessionEndedScreen } from '../screens/account/SessionEndedScreen';
+import { OnboardingNavigator } from './OnboardingNavigator';
+import { SignedInNavigator } from './SignedInNavigator';
+
+/** Selects the top-level view from the session state. */
+export function SessionNavigator(): ReactNode {
+  const { session } = useServices();
+  const state = useStore(session.store);
+
+  switch (state.status) {
+    case 'loading':
+      return (
+        <Screen>
+          <Skeleton blocks={['row', 'hero', 'card']} />
+        </Screen>
+      );
+    case 'unavailable':
+      return (
+        <Screen>
+          <ErrorState reason={state.failureReason} onRetry={() => void session.resume()} />
+        </Screen>
+      );
+    case 'signedOut':
+      return <OnboardingNavigator />;
+    case 'signedIn':
+    case 'revoked':
+      return (
+        <AccountContext value={state.account}>
+          {state.status === 'signedIn' ? <SignedInNavigator /> : <SessionEndedScreen />}
+        </AccountContext>
+      );
+  }
+}

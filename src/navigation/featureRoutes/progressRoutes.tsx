@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+export type ProgressParams = {
+  DataExport: undefined;
+};
+
+export function renderProgressRoutes(): ReactNode {
+  return null;
+}

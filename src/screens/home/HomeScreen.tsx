@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { ErrorState } from '../../components/ErrorState';
+import { HomeCards } from '../../components/home/HomeCards';
+import { BalanceButton } from '../../components/points/BalanceButton';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { TabHeader } from '../../components/TabHeader';
+import { useAccount } from '../../hooks/useAccount';
+import { useToday } from '../../hooks/useDeviceStatus';
+import { useFormatter } from '../../hooks/useFormatter';
+
+/** Shown until the first sync on this phone has filled the local store. */
+function HistoryDownloadState(): ReactNode {
+  const account = useAccount();
+  const { isSyncing, failureReason } = useStore(account.sync.store);
+  if (isSyncing || failureReason === null) return <Skeleton blocks={['hero', 'row', 'card']} />;
+  return <ErrorState reason={failureReason} onRetry={() => void account.refresh()} />;
+}
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const hasHistory = useStore(account.localStore.store, ({ manifest }) => manifest !== null);
+  const date = useFormatter().formatDate(useToday(), 'monthDayWeekday');
+
+  return (
+    <Screen
+      header={
+        <TabHeader title={t('common.today')} overline={date}>
+          <BalanceButton />
+        </TabHeader>
+      }
+      onRefresh={account.refresh}
+    >
+      {hasHistory ? <HomeCards /> : <HistoryDownloadState />}
+    </Screen>
+  );
+}

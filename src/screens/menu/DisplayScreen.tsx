@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Field } from '../../components/form/Field';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { LANGUAGES } from '../../domain/language';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { THEME_PREFERENCES, type DisplayPreferences } from '../../services/displayPreferences';
+
+const TEXT_SIZES = [
+  { name: 'standard', scale: 1 },
+  { name: 'large', scale: 1.2 },
+  { name: 'extraLarge', scale: 1.5 },
+] as const;
+
+export function DisplayScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { preferences } = useServices();
+  const { theme, language, textScale } = usePreferences();
+  const { showError } = useToast();
+
+  function updatePreferences(changes: Partial<DisplayPreferences>): void {
+    preferences.update(changes).catch(showError);
+  }
+
+  return (
+    <Screen header={<StackHeader title={t('display.title')} />}>
+      <Field label={t('display.theme')} hint={t('display.themeHint')}>
+        <SegmentedControl
+          label={t('display.theme')}
+          options={THEME_PREFERENCES.map((value) => ({
+            value,
+            label: t(`display.themes.${value}`),
+          }))}
+          value={theme}
+          onChange={(value) => updatePreferences({ theme: value })}
+        />
+      </Field>
+      <Field label={t('display.textSize')} hint={t('display.textSizeHint')}>
+        <SegmentedControl<number>
+          label={t('display.textSize')}
+          options={TEXT_SIZES.map(({ name, scale }) => ({
+            value: scale,
+            label: t(`display.textSizes.${name}`),
+          }))}
+          value={textScale}
+          onChange={(value) => updatePreferences({ textScale: value })}
+        />
+      </Field>
+      <Field label={t('display.language')}>
+        <SegmentedControl
+          label={t('display.language')}
+          options={LANGUAGES.map((value) => ({ value, label: t(`display.languages.${value}`) }))}
+          value={language}
+          onChange={(value) => updatePreferences({ language: value })}
+        />
+      </Field>
+    </Screen>
+  );
+}

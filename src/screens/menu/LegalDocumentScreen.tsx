@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { getLegalSections } from '../../domain/legal/legalDocuments';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function LegalDocumentScreen({ route }: ScreenProps<'LegalDocument'>): ReactNode {
+  const { t } = useTranslation();
+  const { config } = useServices();
+  const { language } = usePreferences();
+  const { documentId } = route.params;
+
+  return (
+    <Screen header={<StackHeader title={t(`legal.${documentId}`)} />}>
+      {getLegalSections(documentId, language, config).map(({ heading, body }) => (
+        <Card key={heading}>
+          <AppText role="heading" variant="heading">
+            {heading}
+          </AppText>
+          <AppText selectable>{body}</AppText>
+        </Card>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ChoiceRow } from '../../components/form/ChoiceRow';
+import { FieldError } from '../../components/form/FieldError';
+import { ListGroup } from '../../components/ListGroup';
+import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
+import { QueryView } from '../../components/QueryView';
+import { Skeleton } from '../../components/Skeleton';
+import { useMunicipalities, useMunicipalityOptions } from '../../hooks/useMunicipalities';
+import { useOnboardingDraft } from '../../hooks/useOnboardingDraft';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function MunicipalityStepScreen({ navigation }: ScreenProps<'MunicipalityStep'>): ReactNode {
+  const { t } = useTranslation();
+  const [{ municipalityId }, updateDraft] = useOnboardingDraft();
+  const query = useMunicipalities();
+  const options = useMunicipalityOptions();
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  function submitStep(): void {
+    setHasSubmitted(true);
+    if (municipalityId !== null) navigation.navigate('HealthStep');
+  }
+
+  const isMissing = hasSubmitted && municipalityId === null;
+  return (
+    <OnboardingStep
+      name="MunicipalityStep"
+      title={t('onboarding.municipality.title')}
+      description={t('onboarding.municipality.description')}
+      footer={
+        <>
+          <FieldError message={isMissing ? t('onboarding.municipality.missing') : undefined} />
+          <Button label={t('common.continue')} onPress={submitStep} />
+        </>
+      }
+    >
+      <QueryView query={query} skeleton={<Skeleton blocks={['row', 'row', 'row', 'row', 'row']} />}>
+        {(municipalities) =>
+          municipalities.length === 0 ? (
+            <EmptyState
+              icon={MapPin}
+              title={t('onboarding.municipality.emptyTitle')}
+              message={t('onboarding.municipality.emptyMessage')}
+              action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+            />
+          ) : (
+            <ListGroup>
+              {options.map(({ value, label }) => (
+                <ChoiceRow
+                  key={value}
+                  role="radio"
+                  label={label}
+                  isChecked={value === municipalityId}
+                  onPress={() => updateDraft({ municipalityId: value })}
+                />
+              ))}
+            </ListGroup>
+          )
+        }
+      </QueryView>
+    </OnboardingStep>
+  );
+}

@@ -1,0 +1,39 @@
+import { useEffect, type ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
+import { ProfileFields } from '../../components/profile/ProfileFields';
+import { getDayStart } from '../../domain/dates';
+import { createProfileSchema } from '../../domain/profile';
+import { useToday } from '../../hooks/useDeviceStatus';
+import { useOnboardingDraft } from '../../hooks/useOnboardingDraft';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ProfileStepScreen({ navigation }: ScreenProps<'ProfileStep'>): ReactNode {
+  const { t } = useTranslation();
+  const [{ nickname, birthYear, sex, heightCm }, updateDraft] = useOnboardingDraft();
+  const schema = createProfileSchema(getDayStart(useToday())).omit(['municipalityId']);
+  const form = useSchemaForm(schema, { nickname, birthYear, sex, heightCm });
+  const submitForm = form.handleSubmit(() => navigation.navigate('MunicipalityStep'));
+
+  const { subscribe } = form;
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => updateDraft(values) }),
+    [subscribe, updateDraft],
+  );
+
+  return (
+    <OnboardingStep
+      name="ProfileStep"
+      title={t('onboarding.profile.title')}
+      description={t('onboarding.profile.description')}
+      footer={<Button label={t('common.continue')} onPress={() => void submitForm()} />}
+    >
+      <FormProvider {...form}>
+        <ProfileFields />
+      </FormProvider>
+    </OnboardingStep>
+  );
+}

@@ -1,0 +1,86 @@
+import { useMutation } from '@tanstack/react-query';
+import Info from 'lucide-react-native/icons/info';
+import { useState, type ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormExit } from '../../components/form/FormExit';
+import { FormTextField } from '../../components/form/FormTextField';
+import { SelectField } from '../../components/form/SelectField';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { getEntryDateRange } from '../../domain/entryDates';
+import { listDates } from '../../domain/dates';
+import { MANUAL_STEP_BOUNDS, manualStepsSchema } from '../../domain/steps/manualSteps';
+import { useAccount } from '../../hooks/useAccount';
+import { useToday } from '../../hooks/useDeviceStatus';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSteps } from '../../hooks/useLocalData';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useToast } from '../../hooks/useToast';
+
+export function ManualStepsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const account = useAccount();
+  const { showToast, showError } = useToast();
+  const today = useToday();
+  const [date, setDate] = useState(today);
+  const dateRange = getEntryDateRange(today);
+  const isMeasured = useSteps(dateRange).get(date)?.source === 'health';
+  const dateOptions = listDates(dateRange)
+    .reverse()
+    .map((value) => ({ value, label: formatter.formatRelativeDate(value) }));
+
+  const form = useSchemaForm(manualStepsSchema, { steps: '' });
+  const save = useMutation({
+    mutationFn: (steps: number) => account.steps.saveManualSteps(date, steps),
+    onSuccess: () => {
+      showToast({ tone: 'success', message: t('manualSteps.saved') });
+      void account.sync.syncDueEntries();
+    },
+    onError: showError,
+  });
+  const submitForm = form.handleSubmit(({ steps }) => save.mutate(steps));
+
+  return (
+    <Screen
+      header={<StackHeader title={t('manualSteps.title')} dismissAction="close" />}
+      footer={
+        <Button
+          label={t('common.save')}
+          isDisabled={isMeasured}
+          isBusy={save.isPending}
+          onPress={() => void submitForm()}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <FormTextField
+          name="steps"
+          label={t('manualSteps.steps')}
+          bounds={MANUAL_STEP_BOUNDS}
+          suffix={t('units.steps')}
+          variant="title"
+          keyboardType="number-pad"
+          autoFocus
+        />
+      </FormProvider>
+      <SelectField
+        label={t('manualSteps.date')}
+        error={isMeasured ? t('manualSteps.alreadyMeasured') : undefined}
+        options={dateOptions}
+        value={date}
+        onChange={setDate}
+      />
+      <Banner
+        icon={Info}
+        color="weight"
+        title={t('manualSteps.notice')}
+        message={t('manualSteps.replacementHint')}
+      />
+      <FormExit isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
+    </Screen>
+  );
+}
