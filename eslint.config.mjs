@@ -37,7 +37,7 @@ function restrictImports(files, patterns) {
 }
 
 export default defineConfig(
-  globalIgnores(['build', 'functions/lib', '**/.expo', 'android', 'ios']),
+  globalIgnores(['**/build', 'functions/lib', '**/.expo', 'android', 'ios']),
   js.configs.recommended,
   typescript.configs.strict,
   reactHooks.configs.flat.recommended,

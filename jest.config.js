@@ -15,6 +15,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   '@kingstinct',
   'lucide-react-native',
+  'uuid',
 ];
 
 function createNodeProject(displayName, directories) {

@@ -1,4 +1,46 @@
+import { configure } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { network } from './network';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
+}));
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// A cold Babel cache blocks for longer than the emulators keep an idle connection open.
+const nodeFetch = globalThis.fetch;
+globalThis.fetch = (input, init) => {
+  const headers = new Headers(init?.headers);
+  headers.set('connection', 'close');
+  return nodeFetch(input, { ...init, headers });
+};
+network.install();
+
+// gifted-charts leaves timers running after it unmounts.
+const timeouts = new Set<ReturnType<typeof setTimeout>>();
+const nodeSetTimeout = globalThis.setTimeout;
+globalThis.setTimeout = Object.assign((...timerArguments) => {
+  const timeout = nodeSetTimeout(...timerArguments);
+  timeouts.add(timeout);
+  return timeout;
+}, nodeSetTimeout);
+
+beforeEach(() => {
+  // Replies from the emulators update the screens at any time, which `act` cannot enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
+  network.requests = [];
+  network.interceptor = null;
+  network.setConnected(true);
+});
+
+afterAll(() => timeouts.forEach(clearTimeout));

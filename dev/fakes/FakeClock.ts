@@ -1,0 +1,35 @@
+import type { EpochMs } from '../../src/domain/dates';
+import type { Clock, Unsubscribe } from '../../src/platform/PlatformServices';
+
+interface Timer {
+  dueAt: EpochMs;
+  callback: () => void;
+}
+
+/** A clock that moves, and fires timers, only when it is told to. */
+export class FakeClock implements Clock {
+  private time: EpochMs = Date.now();
+  private readonly timers = new Set<Timer>();
+
+  getTime(): EpochMs {
+    return this.time;
+  }
+
+  setTimer(callback: () => void, delayMs: number): Unsubscribe {
+    const timer = { dueAt: this.time + delayMs, callback };
+    this.timers.add(timer);
+    return () => this.timers.delete(timer);
+  }
+
+  /** Fires no timer, like time that passes while the app is suspended. */
+  setTime(time: EpochMs): void {
+    this.time = time;
+  }
+
+  advanceTime(durationMs: number): void {
+    this.time += durationMs;
+    for (const timer of [...this.timers]) {
+      if (timer.dueAt <= this.time && this.timers.delete(timer)) timer.callback();
+    }
+  }
+}

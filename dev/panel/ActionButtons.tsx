@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+import type { PreviewControls } from '../preview/PreviewControls';
+import { DEMO_RESIDENT_ID } from '../seed/testLogins';
+
+interface PanelAction {
+  label: string;
+  run: (controls: PreviewControls) => Promise<void>;
+}
+
+const ACTIONS: PanelAction[] = [
+  {
+    label: 'Sign in as the demo resident',
+    run: (controls) => controls.reinstallApp(DEMO_RESIDENT_ID),
+  },
+  { label: 'Start a new install', run: (controls) => controls.reinstallApp(null) },
+];
+
+export function ActionButtons({ controls }: { controls: PreviewControls }): ReactNode {
+  const [status, setStatus] = useState('');
+
+  function runAction({ label, run }: PanelAction): void {
+    setStatus(`${label}…`);
+    run(controls).then(
+      () => setStatus(`${label}: done`),
+      (error: unknown) => setStatus(`${label}: ${String(error)}`),
+    );
+  }
+
+  return (
+    <>
+      {ACTIONS.map((action) => (
+        <button key={action.label} type="button" onClick={() => runAction(action)}>
+          {action.label}
+        </button>
+      ))}
+      <output>{status}</output>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { HealthAccess, HealthStore } from '../../src/platform/health/HealthStore';
+import type { NotificationPermission } from '../../src/platform/notifications/Notifications';
+
+/** The query string that loads the app alone, without the panel. */
+export const PHONE_QUERY = '?phone';
+export const SIMULATOR_STORAGE_KEY = 'simulator';
+
+/** The simulated phone's state outside the app. It survives a reload and a new install. */
+export interface SimulatorState {
+  todaySteps: number;
+  healthProvider: HealthStore['provider'];
+  healthAccess: HealthAccess;
+  healthReadResult: 'steps' | 'empty' | 'error';
+  notificationPermission: NotificationPermission;
+  cameraPermission: 'granted' | 'denied';
+  /** An `unresponsive` network is connected but never replies. */
+  network: 'online' | 'offline' | 'unresponsive';
+}
+
+export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
+  todaySteps: 6840,
+  healthProvider: 'healthConnect',
+  healthAccess: 'granted',
+  healthReadResult: 'steps',
+  notificationPermission: 'granted',
+  cameraPermission: 'granted',
+  network: 'online',
+};
+
+/** What the phone's window exposes to the panel and to browser automation. */
+export interface PreviewControls {
+  updateSimulator(changes: Partial<SimulatorState>): void;
+  /** Erases the app's data, signs in as `userId` if given, and reloads. */
+  reinstallApp(userId: string | null): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    previewControls?: PreviewControls;
+  }
+}

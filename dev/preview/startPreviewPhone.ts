@@ -1,0 +1,96 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence, signInWithCustomToken, signOut, type Auth } from 'firebase/auth';
+import { getTrailingRange, listDates, toDateKey } from '../../src/domain/dates';
+import { MAX_HEALTH_READ_DAY_COUNT } from '../../src/domain/steps/stepImport';
+import type { PlatformServices } from '../../src/platform/PlatformServices';
+import { systemClock } from '../../src/platform/systemClock';
+import { DEVICE_KEYS, DEVICE_PREFIX } from '../../src/services/storage/storageKeys';
+import { startApp } from '../../src/startApp';
+import { createEmulatorClients, EMULATOR_APP_CONFIG } from '../emulators/clientConfig';
+import { FakeBackgroundTask } from '../fakes/FakeBackgroundTask';
+import { FakeHealthStore } from '../fakes/FakeHealthStore';
+import { FakeLifecycle } from '../fakes/FakeLifecycle';
+import { FakeNetwork } from '../fakes/FakeNetwork';
+import { FakeNotifications } from '../fakes/FakeNotifications';
+import { createFakeSecureStorage } from '../fakes/FakeStorage';
+import { generateSteps } from '../seed/generateSteps';
+import { DEMO_RESIDENT_ID } from '../seed/testLogins';
+import { browserLinks, browserSharing } from './browserServices';
+import { PhoneFrame } from './PhoneFrame';
+import { SIMULATOR_STORAGE_KEY, type SimulatorState } from './PreviewControls';
+import { readSimulatorState, writeSimulatorState } from './simulatorStorage';
+import { browserViews } from './views/browserViews';
+
+const KEYS_KEPT_ON_REINSTALL = [
+  SIMULATOR_STORAGE_KEY,
+  DEVICE_PREFIX + DEVICE_KEYS.displayPreferences,
+];
+
+const healthStore = new FakeHealthStore();
+const notifications = new FakeNotifications();
+const network = new FakeNetwork();
+const lifecycle = new FakeLifecycle();
+
+const platform: PlatformServices = {
+  healthStore,
+  notifications,
+  network,
+  lifecycle,
+  plainStorage: AsyncStorage,
+  secureStorage: createFakeSecureStorage(AsyncStorage),
+  backgroundTask: new FakeBackgroundTask(),
+  crashReporter: { reportError: console.warn, reportFailure: console.info },
+  clock: systemClock,
+  links: browserLinks,
+  sharing: browserSharing,
+  views: browserViews,
+  playHaptic: (effect) => console.debug(`haptic: ${effect}`),
+  createUuid: () => crypto.randomUUID(),
+  getDeviceLanguageCode: () => new Intl.Locale(navigator.language).language,
+};
+
+function applySimulatorState(state: SimulatorState): void {
+  const today = toDateKey(Date.now());
+  const stepEntries = listDates(getTrailingRange(today, MAX_HEALTH_READ_DAY_COUNT)).map(
+    (date) =>
+      [date, date === today ? state.todaySteps : generateSteps(DEMO_RESIDENT_ID, date)] as const,
+  );
+  healthStore.provider = state.healthProvider;
+  healthStore.access = state.healthAccess;
+  healthStore.stepsByDate =
+    state.healthReadResult === 'steps' ? Object.fromEntries(stepEntries) : {};
+  healthStore.shouldFailReads = state.healthReadResult === 'error';
+  notifications.permission = state.notificationPermission;
+  network.interceptor = state.network === 'unresponsive' ? () => new Promise(() => {}) : null;
+  network.setConnected(state.network !== 'offline');
+}
+
+async function reinstallApp(auth: Auth, userId: string | null): Promise<void> {
+  await signOut(auth);
+  // The Auth emulator accepts plain JSON as a custom token.
+  if (userId !== null) await signInWithCustomToken(auth, JSON.stringify({ uid: userId }));
+
+  for (const key of Object.keys(localStorage)) {
+    const isKept = key.startsWith('firebase:') || KEYS_KEPT_ON_REINSTALL.includes(key);
+    if (!isKept) localStorage.removeItem(key);
+  }
+  location.reload();
+}
+
+export function startPreviewPhone(): void {
+  network.install();
+  applySimulatorState(readSimulatorState());
+  const firebase = createEmulatorClients(browserLocalPersistence);
+
+  window.previewControls = {
+    updateSimulator(changes) {
+      const state = { ...readSimulatorState(), ...changes };
+      writeSimulatorState(state);
+      applySimulatorState(state);
+      // On a phone, these things change while the resident is outside the app.
+      lifecycle.enterForeground();
+    },
+    reinstallApp: (userId) => reinstallApp(firebase.auth, userId),
+  };
+  startApp({ config: EMULATOR_APP_CONFIG, platform, firebase }, PhoneFrame);
+}

@@ -1,0 +1,49 @@
+import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
+import type { Scene } from '../Scene';
+
+export const showHome: Scene = async (phone, capture) => {
+  await phone.signIn(DEMO_RESIDENT_ID);
+  await capture('home');
+};
+
+export const showHomeWithLargeFigures: Scene = async (phone, capture) => {
+  await phone.updateSimulator({ todaySteps: 123_456 });
+  await phone.signInAsNewResident({ pointsBalance: 123_456 });
+  await capture('home-large-figures');
+};
+
+export const showHealthBanners: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.updateSimulator({ healthReadResult: 'empty', healthProvider: 'healthKit' });
+  await phone.signInAsNewResident();
+  await capture('home-health-noData');
+
+  await phone.updateSimulator({ healthReadResult: 'error', healthProvider: 'healthConnect' });
+  await phone.waitForText(t('health.readFailed.title'));
+  await capture('home-health-readFailed');
+
+  for (const healthAccess of ['notRequested', 'needsInstall', 'unsupported', 'denied'] as const) {
+    await phone.updateSimulator({ healthAccess });
+    await phone.waitForText(t(`health.${healthAccess}.title`));
+    await capture(`home-health-${healthAccess}`);
+  }
+};
+
+export const showManualSteps: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.updateSimulator({ healthAccess: 'denied' });
+  await phone.signInAsNewResident();
+  await phone.updateSimulator({ network: 'offline' });
+  await phone.press(t('manualSteps.title'));
+  await phone.fillField(t('manualSteps.steps'), '200000');
+  await phone.press(t('common.save'));
+  await capture('manual-steps-error');
+
+  await phone.press(t('common.close'));
+  await capture('manual-steps-discard');
+  await phone.press(t('discardPrompt.keepEditing'));
+  await phone.fillField(t('manualSteps.steps'), '4,200');
+  await phone.press(t('common.save'));
+  await phone.waitForText(t('manualSteps.saved'));
+  await capture('manual-steps-saved-offline');
+};

@@ -1,0 +1,26 @@
+import type { Scene } from '../Scene';
+import * as account from './account';
+import * as events from './events';
+import * as groups from './groups';
+import * as home from './home';
+import * as menu from './menu';
+import * as onboarding from './onboarding';
+import * as points from './points';
+import * as progress from './progress';
+import * as rankings from './rankings';
+import * as records from './records';
+import * as reminders from './reminders';
+
+export const SCENES: Record<string, Scene> = {
+  ...onboarding,
+  ...home,
+  ...records,
+  ...points,
+  ...rankings,
+  ...groups,
+  ...events,
+  ...reminders,
+  ...menu,
+  ...account,
+  ...progress,
+};

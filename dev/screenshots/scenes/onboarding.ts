@@ -1,0 +1,38 @@
+import type { Scene } from '../Scene';
+
+export const showOnboarding: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.waitForText(t('welcome.start'));
+  await capture('onboarding-welcome');
+  await phone.press(t('welcome.start'));
+  await capture('onboarding-terms');
+  await phone.press(t('legal.privacy'));
+  await capture('onboarding-privacy-policy');
+  await phone.press(t('common.back'));
+  await phone.press(t('onboarding.terms.accept'));
+
+  await phone.fillField(t('profile.height'), '17');
+  await phone.press(t('common.continue'));
+  await capture('onboarding-profile-errors');
+  await phone.fillField(t('profile.nickname'), 'はる');
+  await phone.fillField(t('profile.height'), '170');
+  await phone.press(t('profile.sexes.f'), 'radio');
+  await phone.press(t('profile.birthYear'));
+  await capture('onboarding-birth-year');
+  await phone.press(String(new Date().getFullYear() - 65), 'radio');
+  await capture('onboarding-profile');
+
+  await phone.updateSimulator({ network: 'offline' });
+  await phone.press(t('common.continue'));
+  await phone.waitForText(t('common.loadFailed'));
+  await capture('onboarding-municipality-offline');
+  await phone.updateSimulator({ network: 'online' });
+  await phone.press(/萩市|Hagi City/, 'radio');
+  await capture('onboarding-municipality');
+  await phone.press(t('common.continue'));
+
+  await capture('onboarding-health');
+  await phone.press(t('onboarding.health.allow'));
+  await phone.waitForSync();
+  await capture('onboarding-first-home');
+};

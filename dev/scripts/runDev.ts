@@ -1,0 +1,9 @@
+import { METRO_PORT } from '../emulators/addresses';
+import { runProcess, runScript } from './processes';
+import { startBackend } from './startBackend';
+
+runScript(async () => {
+  const expoArguments = process.argv.slice(2);
+  await startBackend();
+  await runProcess('expo', ['start', ...expoArguments, '--port', String(METRO_PORT)]);
+});

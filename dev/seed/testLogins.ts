@@ -1,0 +1,2 @@
+/** The seeded resident with months of history. */
+export const DEMO_RESIDENT_ID = 'demo-resident';

@@ -1,0 +1,36 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '../../src/App';
+import type { TestPhone } from './TestPhone';
+
+const renderedApps = new WeakMap<TestPhone, ReturnType<typeof render>>();
+
+/** Launches the app with its screens, like a cold start. `screen` then refers to this phone. */
+export async function launchApp(phone: TestPhone) {
+  renderedApps.get(phone)?.unmount();
+  await phone.startApp();
+  const app = render(
+    <SafeAreaProvider>
+      <App services={phone.services} />
+    </SafeAreaProvider>,
+  );
+  renderedApps.set(phone, app);
+  return app;
+}
+
+/** Waits for an enabled control with this label, and presses it. */
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function expectText(text: string | RegExp) {
+  expect((await screen.findAllByText(text))[0]).toBeVisible();
+}
+
+export function waitForSync() {
+  return screen.findByText(/^Uploaded at/);
+}
