@@ -40,7 +40,7 @@ export function StepBarChart({ days, goal }: StepBarChartProps): ReactNode {
       <AppText variant="caption" color="onSurfaceVariant" align="right">
         {t('home.goalLine', { goal })}
       </AppText>
-      <View style={styles.plot}>
+      <View style={[styles.plot, { paddingLeft: (columnWidth - barWidth) / 2 }]}>
         {width > 0 && (
           <BarChart
             data={bars}
