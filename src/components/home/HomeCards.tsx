@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { STEP_POINT_THRESHOLDS } from '../../domain/points/stepPoints';
+import { Columns } from '../Columns';
+import { NextTierCard } from '../points/NextTierCard';
 import { TodayPoints } from '../points/TodayPoints';
+import { RankCard } from '../rankings/RankCard';
 import { SyncStatusLine } from '../SyncStatusLine';
+import { RecoveryCodeSuggestion } from '../transfer/RecoveryCodeSuggestion';
 import { HealthBanner } from './HealthBanner';
 import { TodayCard } from './TodayCard';
 import { WeekChartCard } from './WeekChartCard';
@@ -15,6 +19,11 @@ export function HomeCards(): ReactNode {
       <SyncStatusLine />
       <TodayPoints />
       <WeekChartCard goal={goal} />
+      <Columns>
+        <RankCard />
+        <NextTierCard />
+      </Columns>
+      <RecoveryCodeSuggestion />
     </>
   );
 }
