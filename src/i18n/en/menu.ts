@@ -1,5 +1,15 @@
 export const menu = {
+  profile: 'Profile',
   settings: 'Settings',
+  accountAndHelp: 'Account and help',
+  transfer: 'Transfer',
+  transferDetail: 'Move to a new phone',
+  recoveryCode: 'Recovery code',
+  recoveryCodeDetail: 'In case this phone is lost or broken',
+  exportData: 'Export my data',
+  exportDataDetail: 'Keep a copy of your records',
+  help: 'Help',
+  deleteAccount: 'Delete account',
   about: 'About this app',
   version: 'Version {{version}}',
 };

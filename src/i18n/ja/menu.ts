@@ -1,5 +1,15 @@
 export const menu = {
+  profile: 'プロフィール',
   settings: '設定',
+  accountAndHelp: 'アカウントとヘルプ',
+  transfer: '引き継ぎ',
+  transferDetail: '新しいスマホに記録を移します',
+  recoveryCode: '復旧コード',
+  recoveryCodeDetail: 'スマホの紛失や故障に備えます',
+  exportData: 'データの書き出し',
+  exportDataDetail: '記録をファイルに保存します',
+  help: 'ヘルプ',
+  deleteAccount: 'アカウントの削除',
   about: 'このアプリについて',
   version: 'バージョン {{version}}',
 };

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 
 export type AccountParams = {
+  Profile: undefined;
+  Transfer: undefined;
+  RecoveryCode: undefined;
+  DeleteAccount: undefined;
   Help: undefined;
 };
 

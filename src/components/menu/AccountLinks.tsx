@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Download from 'lucide-react-native/icons/download';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../IconTile';
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+
+export function AccountLinks(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon={Smartphone} color="weight" />}
+        title={t('menu.transfer')}
+        subtitle={t('menu.transferDetail')}
+        onPress={() => navigation.navigate('Transfer')}
+      />
+      <ListRow
+        leading={<IconTile icon={KeyRound} color="points" />}
+        title={t('menu.recoveryCode')}
+        subtitle={t('menu.recoveryCodeDetail')}
+        onPress={() => navigation.navigate('RecoveryCode')}
+      />
+      <ListRow
+        leading={<IconTile icon={Download} color="diet" />}
+        title={t('menu.exportData')}
+        subtitle={t('menu.exportDataDetail')}
+        onPress={() => navigation.navigate('DataExport')}
+      />
+      <ListRow
+        leading={<IconTile icon={CircleQuestionMark} color="onSurfaceVariant" />}
+        title={t('menu.help')}
+        onPress={() => navigation.navigate('Help')}
+      />
+      <ListRow
+        leading={<IconTile icon={Trash} color="error" />}
+        title={t('menu.deleteAccount')}
+        titleColor="error"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </ListGroup>
+  );
+}
