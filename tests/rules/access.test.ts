@@ -1,0 +1,68 @@
+import { collection, deleteDoc, doc, getDoc, getDocs, setDoc } from 'firebase/firestore';
+import { getDatabase, isAllowed, seedDocument, seedUser } from '../support/rules';
+
+const ACTORS = ['owner', 'otherUser', 'signedOut'];
+const SIGNED_IN_ACTORS = ['owner', 'otherUser'];
+const OWNER_PATHS = [
+  'users/owner',
+  'users/owner/dailySteps/2027-01-08',
+  'users/owner/records/record',
+  'users/owner/points/entry',
+  'users/owner/checkIns/event',
+  'groups/ownersGroup',
+];
+
+beforeEach(() => seedUser('owner', { groupId: 'ownersGroup' }));
+
+describe.each([
+  ...OWNER_PATHS.map((path) => [path, ['owner']]),
+  ['municipalities/35204', ACTORS],
+  ['tiers/gold', SIGNED_IN_ACTORS],
+  ['shops/bakery', SIGNED_IN_ACTORS],
+  ['rankings/individual_week_2027-01-04', SIGNED_IN_ACTORS],
+  ['rankings/individual_week_2027-01-04/pages/page', SIGNED_IN_ACTORS],
+  ['events/walk', []],
+  ['transferCodes/hash', []],
+  ['unlistedCollection/document', []],
+])('%s', (path, readers) => {
+  it.each(ACTORS.map((actor) => [actor, readers.includes(actor)]))(
+    'read by %s is allowed: %s',
+    async (actor, expected) => {
+      expect(await isAllowed(getDoc(doc(getDatabase(actor), path)))).toBe(expected);
+    },
+  );
+
+  it.each(ACTORS)('denies a write of arbitrary data by %s', async (actor) => {
+    const write = setDoc(doc(getDatabase(actor), path), { points: 100 }, { merge: true });
+    expect(await isAllowed(write)).toBe(false);
+  });
+
+  it.each(ACTORS)('denies a deletion by %s', async (actor) => {
+    expect(await isAllowed(deleteDoc(doc(getDatabase(actor), path)))).toBe(false);
+  });
+});
+
+describe.each(OWNER_PATHS)('session check on %s', (path) => {
+  it.each([
+    ['an absent tokenVersion claim after a transfer', { tokenVersion: 1 }, {}, false],
+    ['an outdated tokenVersion claim', { tokenVersion: 2 }, { tokenVersion: 1 }, false],
+    ['the current tokenVersion claim', { tokenVersion: 2 }, { tokenVersion: 2 }, true],
+    ['a deleted user', { deleted: true }, {}, false],
+  ])('decides a read with %s', async (_, fields, claims, expected) => {
+    await seedUser('owner', { groupId: 'ownersGroup', ...fields });
+    expect(await isAllowed(getDoc(doc(getDatabase('owner', claims), path)))).toBe(expected);
+  });
+});
+
+it.each(['users', 'groups', 'events', 'transferCodes'])('denies listing %s', async (path) => {
+  expect(await isAllowed(getDocs(collection(getDatabase('owner'), path)))).toBe(false);
+});
+
+it.each(['ownerUserId', 'isNameHidden', 'memberCount', 'joinCode', 'name'])(
+  'denies the group owner a write of the group field %s',
+  async (field) => {
+    await seedDocument('groups/ownersGroup', { ownerUserId: 'owner' });
+    const group = doc(getDatabase('owner'), 'groups/ownersGroup');
+    expect(await isAllowed(setDoc(group, { [field]: 'changed' }, { merge: true }))).toBe(false);
+  },
+);

@@ -1,0 +1,91 @@
+import { deleteField, doc, setDoc, updateDoc } from 'firebase/firestore';
+import { getYear, toDateKey } from '../../src/domain/dates';
+import { createProfileSchema } from '../../src/domain/profile';
+import { TEST_ACCOUNT_INPUT } from '../support/backend';
+import { createUserData, getDatabase, isAllowed, seedDocument, seedUser } from '../support/rules';
+
+const OWNER_WRITABLE_FIELDS = [
+  'nickname',
+  'birthYear',
+  'sex',
+  'heightCm',
+  'municipalityId',
+  'dailyStepGoal',
+  'seenMilestoneIds',
+];
+const SERVER_ONLY_FIELDS = Object.keys(createUserData('owner')).filter(
+  (field) => !OWNER_WRITABLE_FIELDS.includes(field),
+);
+const CURRENT_YEAR = getYear(toDateKey(Date.now()));
+
+function isUpdateAllowed(fields, actor = 'owner') {
+  return isAllowed(updateDoc(doc(getDatabase(actor), 'users/owner'), fields));
+}
+
+it.each([
+  ['owner', true],
+  ['otherUser', false],
+  ['signedOut', false],
+])('a profile update by %s is allowed: %s', async (actor, expected) => {
+  expect(await isUpdateAllowed({ nickname: 'Aki' }, actor)).toBe(expected);
+});
+
+it.each(SERVER_ONLY_FIELDS)('denies the owner an update of %s', async (field) => {
+  expect(await isUpdateAllowed({ [field]: 999 })).toBe(false);
+});
+
+it.each(OWNER_WRITABLE_FIELDS)('denies the owner a removal of %s', async (field) => {
+  expect(await isUpdateAllowed({ [field]: deleteField() })).toBe(false);
+});
+
+it('denies a client the creation of its user document', async () => {
+  const write = setDoc(doc(getDatabase('newUser'), 'users/newUser'), createUserData('newUser'));
+  expect(await isAllowed(write)).toBe(false);
+});
+
+it('denies an update with an outdated tokenVersion', async () => {
+  await seedUser('owner', { tokenVersion: 1 });
+  expect(await isUpdateAllowed({ nickname: 'Aki' })).toBe(false);
+});
+
+it('allows a municipalityId that exists', async () => {
+  await seedDocument('municipalities/35201', { name: '下関市' });
+  expect(await isUpdateAllowed({ municipalityId: '35201' })).toBe(true);
+});
+
+it('denies a municipalityId that does not exist', async () => {
+  expect(await isUpdateAllowed({ municipalityId: '99999' })).toBe(false);
+});
+
+describe.each([
+  ['nickname', 'あ', false],
+  ['nickname', 'あい', true],
+  ['nickname', 'あ'.repeat(12), true],
+  ['nickname', 'あ'.repeat(13), false],
+  ['nickname', '𠮷', false],
+  ['nickname', '𠮷'.repeat(12), true],
+  ['nickname', 'a\nb', false],
+  ['nickname', '   ', false],
+  ['nickname', 12, false],
+  ['birthYear', 1899, false],
+  ['birthYear', 1900, true],
+  ['birthYear', CURRENT_YEAR, true],
+  ['birthYear', CURRENT_YEAR + 1, false],
+  ['birthYear', 1960.5, false],
+  ['heightCm', 99.9, false],
+  ['heightCm', 100, true],
+  ['heightCm', 250, true],
+  ['heightCm', 250.1, false],
+  ['heightCm', '170', false],
+  ['sex', 'other', true],
+  ['sex', 'x', false],
+])('%s = %j is valid: %s', (field, value, expected) => {
+  it('in the rules', async () => {
+    expect(await isUpdateAllowed({ [field]: value })).toBe(expected);
+  });
+
+  it('in the schema', () => {
+    const profile = { ...TEST_ACCOUNT_INPUT, [field]: value };
+    expect(createProfileSchema(Date.now()).isValidSync(profile, { strict: true })).toBe(expected);
+  });
+});

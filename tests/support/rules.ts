@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import { EMULATOR_HOST, FIRESTORE_PORT } from '../../dev/emulators/addresses';
+import { createUserDocument } from '../../functions/src/firestore/userDocument';
+import { TEST_ACCOUNT_INPUT } from './backend';
+
+/** Importing this module gives each test a database that holds only these two users. */
+const USER_IDS = ['owner', 'otherUser'];
+
+let environment: RulesTestEnvironment;
+
+/** `actor` is one of `USER_IDS`, or `signedOut`. */
+export function getDatabase(actor: string, claims = {}) {
+  const context =
+    actor === 'signedOut'
+      ? environment.unauthenticatedContext()
+      : environment.authenticatedContext(actor, claims);
+  return context.firestore();
+}
+
+/** Writes as the server does, without the rules. */
+export function seedDocument(path: string, data: object) {
+  return environment.withSecurityRulesDisabled((context) =>
+    setDoc(doc(context.firestore(), path), data),
+  );
+}
+
+export function createUserData(userId: string) {
+  return { ...createUserDocument(userId, TEST_ACCOUNT_INPUT, 0), createdAt: new Date() };
+}
+
+export function seedUser(userId: string, fields = {}) {
+  return seedDocument(`users/${userId}`, { ...createUserData(userId), ...fields });
+}
+
+/** Resolves to whether the rules allowed `request`. Any other failure rejects. */
+export async function isAllowed(request: Promise<unknown>) {
+  try {
+    await request;
+    return true;
+  } catch (error) {
+    if (error.code !== 'permission-denied') throw error;
+    return false;
+  }
+}
+
+beforeAll(async () => {
+  setLogLevel('silent');
+  environment = await initializeTestEnvironment({
+    projectId: `demo-${randomUUID().slice(0, 13)}`,
+    firestore: {
+      host: EMULATOR_HOST,
+      port: FIRESTORE_PORT,
+      rules: readFileSync('firestore.rules', 'utf8'),
+    },
+  });
+});
+
+beforeEach(async () => {
+  await environment.clearFirestore();
+  await Promise.all(USER_IDS.map((userId) => seedUser(userId)));
+});
+
+afterAll(() => environment.cleanup());
