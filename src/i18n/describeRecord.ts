@@ -1,0 +1,35 @@
+import type { TFunction } from 'i18next';
+import { formatBloodPressure, isBloodPressureRecord } from '../domain/records/bloodPressure';
+import type { HealthRecord } from '../domain/records/healthRecord';
+
+export interface RecordDescription {
+  /** The name of the record's type. */
+  title: string;
+  value: string;
+  unit?: string;
+  /** `value` followed by `unit`. */
+  valueWithUnit: string;
+}
+
+function describeValue(record: HealthRecord, t: TFunction): { value: string; unit?: string } {
+  const { weightKg, dietItems, checkupKind } = record;
+  if (isBloodPressureRecord(record)) {
+    return { value: formatBloodPressure(record), unit: t('units.mmHg') };
+  }
+  if (weightKg !== null) {
+    const value = Number.isInteger(weightKg) ? weightKg.toFixed(1) : String(weightKg);
+    return { value, unit: t('units.kg') };
+  }
+  if (dietItems !== null) {
+    const itemNames = dietItems.map((item) => t(`dietItems.${item}`));
+    return { value: itemNames.join(t('records.listSeparator')) };
+  }
+  if (checkupKind !== null) return { value: t(`checkupKinds.${checkupKind}`) };
+  return { value: t('records.deletedValue') };
+}
+
+export function describeRecord(record: HealthRecord, t: TFunction): RecordDescription {
+  const { value, unit } = describeValue(record, t);
+  const valueWithUnit = unit === undefined ? value : `${value} ${unit}`;
+  return { title: t(`recordTypes.${record.type}`), value, unit, valueWithUnit };
+}

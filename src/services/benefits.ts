@@ -1,0 +1,29 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { shopSchema, type Shop } from '../domain/benefits/shop';
+import { tierSchema, type Tier } from '../domain/benefits/tier';
+import { DAY_MS } from '../domain/dates';
+import { fetchStaffCollection } from './backend/staffCollections';
+import type { CoreServices } from './CoreServices';
+import { PERMANENT_QUERY_META } from './queryCache';
+
+const TIERS_STALE_TIME_MS = 3 * DAY_MS;
+// A refetch costs one read per shop in the prefecture. Pull to refresh refetches at any time.
+const SHOPS_STALE_TIME_MS = 21 * DAY_MS;
+
+export function getTiersQuery(services: CoreServices): UseQueryOptions<Tier[]> {
+  return {
+    queryKey: ['tiers'],
+    queryFn: () => fetchStaffCollection(services, 'tiers', tierSchema),
+    staleTime: TIERS_STALE_TIME_MS,
+    meta: PERMANENT_QUERY_META,
+  };
+}
+
+export function getShopsQuery(services: CoreServices): UseQueryOptions<Shop[]> {
+  return {
+    queryKey: ['shops'],
+    queryFn: () => fetchStaffCollection(services, 'shops', shopSchema),
+    staleTime: SHOPS_STALE_TIME_MS,
+    meta: PERMANENT_QUERY_META,
+  };
+}
