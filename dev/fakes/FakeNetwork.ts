@@ -15,6 +15,7 @@ export type RequestInterceptor = (
 /** Wraps the global `fetch`, through which the Firebase SDKs send every request. */
 export class FakeNetwork implements NetworkMonitor {
   requests: RecordedRequest[] = [];
+  pendingRequestCount = 0;
   interceptor: RequestInterceptor | null = null;
   private isConnected = true;
   private readonly connectionChanges = new Emitter<boolean>();
@@ -24,7 +25,10 @@ export class FakeNetwork implements NetworkMonitor {
     globalThis.fetch = async (input, init) => {
       if (!this.isConnected) throw new TypeError('Network request failed');
       const request = { url: String(input), body: String(init?.body ?? '') };
-      const send = (): Promise<Response> => originalFetch(input, init);
+      const send = (): Promise<Response> => {
+        this.pendingRequestCount += 1;
+        return originalFetch(input, init).finally(() => (this.pendingRequestCount -= 1));
+      };
       this.requests.push(request);
       return this.interceptor === null ? send() : this.interceptor(request, send);
     };

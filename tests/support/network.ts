@@ -3,6 +3,19 @@ import { FakeNetwork, type RecordedRequest } from '../../dev/fakes/FakeNetwork';
 /** Shared by every phone in a test file, because they share the global `fetch`. */
 export const network = new FakeNetwork();
 
+const IDLE_INTERVAL_MS = 150;
+
+/** Resolves after one whole interval without a request in flight. */
+export async function waitForIdleNetwork() {
+  let wasBusy;
+  let requestCount;
+  do {
+    wasBusy = network.pendingRequestCount > 0;
+    requestCount = network.requests.length;
+    await new Promise((resolve) => setTimeout(resolve, IDLE_INTERVAL_MS));
+  } while (wasBusy || network.requests.length > requestCount);
+}
+
 export function isFirestoreWrite({ url }: RecordedRequest) {
   return url.includes('documents:commit');
 }

@@ -20,7 +20,10 @@ export async function launchApp(phone: TestPhone) {
 
 /** Waits for an enabled control with this label, and presses it. */
 export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const options = { name, disabled: false };
+  await screen.findByRole(role, options);
+  // Queried again, because a list can recycle the element for another row during the await.
+  fireEvent.press(screen.getByRole(role, options));
 }
 
 export async function fillField(label: string, text: string) {

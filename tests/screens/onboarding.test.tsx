@@ -1,0 +1,129 @@
+import { screen } from '@testing-library/react-native';
+import { readUser } from '../support/backend';
+import { dropReplies, isCallTo, network, waitForIdleNetwork } from '../support/network';
+import {
+  acceptTerms,
+  completeOnboarding,
+  fillProfile,
+  PICKER_BIRTH_YEAR,
+  reachHealthStep,
+} from '../support/onboarding';
+import { expectText, fillField, launchApp, press, waitForSync } from '../support/screens';
+import { TestPhone } from '../support/TestPhone';
+
+let phone;
+
+beforeEach(async () => {
+  phone = new TestPhone();
+  await launchApp(phone);
+});
+
+it('stores the profile from full-width input', async () => {
+  await completeOnboarding({ nickname: '\u3000はる ', height: '１７０．５' });
+  await waitForSync();
+
+  expect(await readUser(phone.server)).toMatchObject({
+    nickname: 'はる',
+    birthYear: PICKER_BIRTH_YEAR,
+    sex: 'f',
+    heightCm: 170.5,
+    municipalityId: '35204',
+    termsVersion: 1,
+  });
+});
+
+it('keeps the refresh token out of plain storage', async () => {
+  await completeOnboarding();
+  await waitForSync();
+
+  expect([...phone.keychain.items.values()].join()).toContain('refreshToken');
+  expect([...phone.plainStorage.items.values()].join()).not.toContain('refreshToken');
+});
+
+it('switches to Japanese on the welcome screen', async () => {
+  await press('日本語');
+  await expectText('はじめる');
+});
+
+it('accepts 14 kana that convert to an 8-character nickname', async () => {
+  await acceptTerms();
+  await fillProfile({ nickname: 'やまぐちけんのさんぽめいじん' });
+  expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('やまぐちけんのさんぽめいじん');
+
+  await fillField('Nickname', '山口県の散歩名人');
+  await press('Continue');
+
+  await expectText('Where you live');
+});
+
+it.each([
+  [{ nickname: 'H' }, 'Use 2 to 12 characters'],
+  [{ height: '17' }, 'Enter a value from 100 to 250'],
+])('rejects the profile %j', async (profile, expectedMessage) => {
+  await acceptTerms();
+  await fillProfile(profile);
+  await press('Continue');
+  await expectText(expectedMessage);
+});
+
+it('requires a municipality', async () => {
+  await acceptTerms();
+  await fillProfile();
+  await press('Continue');
+  await screen.findByText('Where you live');
+  await press('Continue');
+  await expectText('Choose your municipality');
+});
+
+it('keeps the input after going back', async () => {
+  await acceptTerms();
+  await fillField('Nickname', 'Haru');
+
+  await press('Back');
+  await press('Agree and continue');
+
+  expect(await screen.findByLabelText('Nickname')).toHaveDisplayValue('Haru');
+});
+
+it('reopens the same step with its input after a restart', async () => {
+  await acceptTerms();
+  await fillField('Nickname', 'Haru');
+  await waitForIdleNetwork();
+
+  await launchApp(phone);
+
+  expect(await screen.findByLabelText('Nickname')).toHaveDisplayValue('Haru');
+});
+
+it('completes with the same input after failing offline', async () => {
+  await reachHealthStep();
+  network.setConnected(false);
+  await press('Connect my steps');
+  await screen.findByText(/^Could not connect/);
+
+  network.setConnected(true);
+  await press('Connect my steps');
+  await waitForSync();
+
+  expect(await readUser(phone.server)).toMatchObject({ nickname: 'Haru' });
+});
+
+it('signs up once when the first createAccount reply is lost', async () => {
+  await reachHealthStep();
+  dropReplies(isCallTo('createAccount'));
+  await press('Connect my steps');
+  await screen.findByText(/^Could not connect/);
+
+  network.interceptor = null;
+  await press('Connect my steps');
+  await waitForSync();
+
+  expect(network.requests.filter(({ url }) => url.includes('accounts:signUp'))).toHaveLength(1);
+});
+
+it('shows no health prompt when the resident postpones it', async () => {
+  await reachHealthStep();
+  await press('Set up later');
+  await waitForSync();
+  expect(phone.healthStore.access).toBe('notRequested');
+});
