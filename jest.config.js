@@ -18,12 +18,15 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+const FAIL_ON_CONSOLE = '<rootDir>/tests/support/failOnConsole.ts';
+
 function createNodeProject(displayName, directories) {
   return {
     displayName,
     testEnvironment: 'node',
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
     transform: { '\\.ts$': '@swc/jest' },
+    setupFilesAfterEnv: [FAIL_ON_CONSOLE],
   };
 }
 
@@ -38,7 +41,7 @@ function createNativeProject(platform, testPatterns) {
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/firebase-(admin|functions)/',
     ],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setupNative.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setupNative.ts', FAIL_ON_CONSOLE],
   };
 }
 
@@ -54,6 +57,7 @@ module.exports = {
       'src/!(domain)/**/*.test.{ts,tsx}',
       'tests/{acceptance,screens,services}/**/*.test.{ts,tsx}',
     ]),
+    { ...createNativeProject('ios', ['benchmarks/**/*.test.{ts,tsx}']), displayName: 'benchmark' },
     createNativeProject('android', [
       'src/**/*.android.test.{ts,tsx}',
       'tests/acceptance/**/*.test.tsx',

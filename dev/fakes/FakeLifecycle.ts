@@ -3,7 +3,12 @@ import { Emitter } from './Emitter';
 
 export class FakeLifecycle implements AppLifecycle {
   isSplashScreenVisible = true;
+  private isBackgrounded = false;
   private readonly foregroundEvents = new Emitter();
+
+  isInBackground(): boolean {
+    return this.isBackgrounded;
+  }
 
   subscribeToForeground(listener: () => void): Unsubscribe {
     return this.foregroundEvents.subscribe(listener);
@@ -13,7 +18,12 @@ export class FakeLifecycle implements AppLifecycle {
     this.isSplashScreenVisible = false;
   }
 
+  enterBackground(): void {
+    this.isBackgrounded = true;
+  }
+
   enterForeground(): void {
+    this.isBackgrounded = false;
     this.foregroundEvents.emit();
   }
 }

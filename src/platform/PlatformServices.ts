@@ -32,6 +32,7 @@ export interface NetworkMonitor {
 }
 
 export interface AppLifecycle {
+  isInBackground(): boolean;
   subscribeToForeground(listener: () => void): Unsubscribe;
   hideSplashScreen(): void;
 }

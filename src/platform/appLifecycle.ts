@@ -7,6 +7,7 @@ export function createAppLifecycle(): AppLifecycle {
   void SplashScreen.preventAutoHideAsync();
 
   return {
+    isInBackground: () => AppState.currentState === 'background',
     subscribeToForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) => {
         if (state === 'active') listener();

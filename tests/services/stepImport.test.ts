@@ -60,3 +60,9 @@ it('calculates kcal from the latest weight on or before each day', async () => {
   const days = await readDailySteps(phone.server);
   expect(days.map(({ kcal }) => Math.round(kcal))).toEqual([482, 643]);
 });
+
+it('does not read the health store in the background', async () => {
+  phone.lifecycle.enterBackground();
+  await importSteps([4000]);
+  expect(await readDailySteps(phone.server)).toEqual([]);
+});

@@ -23,6 +23,7 @@ export class AppProcess {
         subscribe: (listener) => network.subscribe(this.bindFunction(listener)),
       },
       lifecycle: {
+        isInBackground: () => lifecycle.isInBackground(),
         hideSplashScreen: () => lifecycle.hideSplashScreen(),
         subscribeToForeground: (listener) =>
           lifecycle.subscribeToForeground(this.bindFunction(listener)),

@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
+import { listUnlabelledControls } from './listUnlabelledControls';
 import type { TestPhone } from './TestPhone';
 
 const renderedApps = new WeakMap<TestPhone, ReturnType<typeof render>>();
@@ -18,10 +19,16 @@ export async function launchApp(phone: TestPhone) {
   return app;
 }
 
+/** Runs on every screen that a test presses or reads. */
+function expectLabelledControls() {
+  expect(listUnlabelledControls(screen.toJSON())).toEqual([]);
+}
+
 /** Waits for an enabled control with this label, and presses it. */
 export async function press(name: string | RegExp, role = 'button') {
   const options = { name, disabled: false };
   await screen.findByRole(role, options);
+  expectLabelledControls();
   // Queried again, because a list can recycle the element for another row during the await.
   fireEvent.press(screen.getByRole(role, options));
 }
@@ -32,6 +39,7 @@ export async function fillField(label: string, text: string) {
 
 export async function expectText(text: string | RegExp) {
   expect((await screen.findAllByText(text))[0]).toBeVisible();
+  expectLabelledControls();
 }
 
 export function waitForSync() {

@@ -1,9 +1,6 @@
 import type { DateKey, DateRange } from '../../domain/dates';
 
-/**
- * HealthKit hides a denied read permission: it reports `notRequested`, then `granted`.
- * Health Connect cannot tell a refusal from a request never made: it reports `denied` for both.
- */
+/** HealthKit hides a denied read permission: it reports `notRequested`, then `granted`. */
 export type HealthAccess = 'granted' | 'notRequested' | 'denied' | 'needsInstall' | 'unsupported';
 
 export interface HealthStepCount {

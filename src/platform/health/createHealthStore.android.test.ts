@@ -1,7 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openURL } from 'expo-linking';
 import * as HealthConnect from 'react-native-health-connect';
 import { createHealthStore } from './createHealthStore';
 
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const { FakeStorage } = jest.requireActual('../../../dev/fakes/FakeStorage');
+  return new FakeStorage();
+});
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('react-native-health-connect');
 
@@ -10,6 +15,7 @@ const RANGE = { startDate: '2026-06-10', endDate: '2026-06-10' };
 
 beforeEach(() => {
   jest.resetAllMocks();
+  AsyncStorage.items.clear();
   HealthConnect.getSdkStatus.mockResolvedValue(3);
   HealthConnect.initialize.mockResolvedValue(true);
   HealthConnect.getGrantedPermissions.mockResolvedValue([]);
@@ -19,7 +25,7 @@ describe('getAccess', () => {
   it.each([
     ['unsupported', 1],
     ['needsInstall', 2],
-    ['denied', 3],
+    ['notRequested', 3],
   ])('returns %s when the SDK status is %i and nothing is granted', async (expected, status) => {
     HealthConnect.getSdkStatus.mockResolvedValue(status);
 
@@ -28,8 +34,8 @@ describe('getAccess', () => {
 
   it.each([
     ['granted', READ_STEPS],
-    ['denied', { accessType: 'write', recordType: 'Steps' }],
-    ['denied', { accessType: 'read', recordType: 'Weight' }],
+    ['notRequested', { accessType: 'write', recordType: 'Steps' }],
+    ['notRequested', { accessType: 'read', recordType: 'Weight' }],
   ])('returns %s when the granted permission is %j', async (expected, permission) => {
     HealthConnect.getGrantedPermissions.mockResolvedValue([permission]);
 
@@ -58,7 +64,13 @@ describe('getAccess', () => {
     const healthStore = createHealthStore();
     await healthStore.getAccess();
 
-    expect(await healthStore.getAccess()).toBe('denied');
+    expect(await healthStore.getAccess()).toBe('notRequested');
+  });
+
+  it('returns denied after a refusal and a restart', async () => {
+    await createHealthStore().requestAccess();
+
+    expect(await createHealthStore().getAccess()).toBe('denied');
   });
 });
 
@@ -105,6 +117,24 @@ describe('requestAccess', () => {
 });
 
 describe('readDailySteps', () => {
+  it.each([
+    [9999, 1],
+    [10_000, 2],
+  ])('after a second read %i ms later, has queried %i times', async (elapsedMs, queryCount) => {
+    HealthConnect.getGrantedPermissions.mockResolvedValue([READ_STEPS]);
+    HealthConnect.readRecords.mockResolvedValue({ records: [], pageToken: null });
+    HealthConnect.aggregateRecord.mockResolvedValue({ COUNT_TOTAL: 4000, dataOrigins: [] });
+    const getTime = jest.spyOn(Date, 'now').mockReturnValue(0);
+    const healthStore = createHealthStore();
+    await healthStore.readDailySteps(RANGE);
+
+    getTime.mockReturnValue(elapsedMs);
+    await healthStore.readDailySteps(RANGE);
+    getTime.mockRestore();
+
+    expect(HealthConnect.aggregateRecord).toHaveBeenCalledTimes(queryCount);
+  });
+
   it('returns the totals when access is granted', async () => {
     HealthConnect.getGrantedPermissions.mockResolvedValue([READ_STEPS]);
     HealthConnect.readRecords.mockResolvedValue({ records: [], pageToken: null });
@@ -115,8 +145,10 @@ describe('readDailySteps', () => {
     ]);
   });
 
-  it('rejects when access is denied', async () => {
-    await expect(createHealthStore().readDailySteps(RANGE)).rejects.toThrow('received denied');
+  it('rejects without access', async () => {
+    await expect(createHealthStore().readDailySteps(RANGE)).rejects.toThrow(
+      'received notRequested',
+    );
   });
 });
 

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openURL } from 'expo-linking';
 import {
   getGrantedPermissions,
@@ -8,12 +9,28 @@ import {
   SdkAvailabilityStatus,
   type Permission,
 } from 'react-native-health-connect';
-import type { HealthAccess, HealthStore } from './HealthStore';
+import { SECOND_MS, type DateRange, type EpochMs } from '../../domain/dates';
+import type { HealthAccess, HealthStepCount, HealthStore } from './HealthStore';
 import { readHealthConnectSteps } from './readHealthConnectSteps';
 
 const READ_STEPS: Permission = { accessType: 'read', recordType: 'Steps' };
 const PLAY_STORE_URL =
   'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
+
+/** Health Connect cannot tell a refusal from a request never made, so the app remembers asking. */
+const HAS_PROMPTED_KEY = 'healthConnect/hasPrompted';
+/** Health Connect has read quotas. Within this interval, a repeated read reuses the last result. */
+const MIN_READ_INTERVAL_MS = 10 * SECOND_MS;
+
+interface CompletedRead extends DateRange {
+  readAt: EpochMs;
+  stepCounts: HealthStepCount[];
+}
+
+function canReuseRead(read: CompletedRead, { startDate, endDate }: DateRange): boolean {
+  const isRecent = Math.abs(Date.now() - read.readAt) < MIN_READ_INTERVAL_MS;
+  return isRecent && read.startDate === startDate && read.endDate === endDate;
+}
 
 async function hasStepPermission(): Promise<boolean> {
   const permissions = await getGrantedPermissions();
@@ -34,6 +51,7 @@ async function openSettings(): Promise<void> {
 
 export function createHealthStore(): HealthStore {
   let isInitialized = false;
+  let lastRead: CompletedRead | null = null;
   let pendingRequest: Promise<HealthAccess> | null = null;
 
   async function getAccess(): Promise<HealthAccess> {
@@ -42,14 +60,16 @@ export function createHealthStore(): HealthStore {
     if (status !== SdkAvailabilityStatus.SDK_AVAILABLE) return 'needsInstall';
 
     if (!isInitialized) isInitialized = await initialize();
-    return (await hasStepPermission()) ? 'granted' : 'denied';
+    if (await hasStepPermission()) return 'granted';
+    return (await AsyncStorage.getItem(HAS_PROMPTED_KEY)) === null ? 'notRequested' : 'denied';
   }
 
   async function promptForAccess(): Promise<HealthAccess> {
     const access = await getAccess();
-    if (access !== 'denied') return access;
+    if (access !== 'notRequested' && access !== 'denied') return access;
 
     await requestPermission([READ_STEPS]);
+    await AsyncStorage.setItem(HAS_PROMPTED_KEY, 'true');
     return getAccess();
   }
 
@@ -66,7 +86,14 @@ export function createHealthStore(): HealthStore {
     async readDailySteps(range) {
       const access = await getAccess();
       if (access !== 'granted') throw new Error(`access must be granted, received ${access}`);
-      return readHealthConnectSteps(range);
+      if (lastRead === null || !canReuseRead(lastRead, range)) {
+        lastRead = {
+          ...range,
+          stepCounts: await readHealthConnectSteps(range),
+          readAt: Date.now(),
+        };
+      }
+      return lastRead.stepCounts;
     },
     openSettings,
   };

@@ -31,6 +31,8 @@ export class StepService {
 
   /** Never rejects: a failure keeps the stored days and sets the status to `readFailed`. */
   async importHealthSteps(): Promise<void> {
+    // Health Connect refuses background reads, and a reconnect can arrive at any time.
+    if (this.stores.platform.lifecycle.isInBackground()) return;
     try {
       this.store.setState({ healthStatus: await this.readHealthStore() });
     } catch (error) {
