@@ -17,8 +17,8 @@ function describeValue(record: HealthRecord, t: TFunction): { value: string; uni
     return { value: formatBloodPressure(record), unit: t('units.mmHg') };
   }
   if (weightKg !== null) {
-    const value = Number.isInteger(weightKg) ? weightKg.toFixed(1) : String(weightKg);
-    return { value, unit: t('units.kg') };
+    // One decimal place, or two for scales that measure in steps of 50 g.
+    return { value: weightKg.toFixed(2).replace(/0$/, ''), unit: t('units.kg') };
   }
   if (dietItems !== null) {
     const itemNames = dietItems.map((item) => t(`dietItems.${item}`));

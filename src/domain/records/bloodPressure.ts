@@ -1,4 +1,5 @@
 import { getTimeOfDay, type EpochMs } from '../dates';
+import { calculateMean } from './chartSeries';
 import type { HealthRecord } from './healthRecord';
 
 export interface BloodPressure {
@@ -36,9 +37,10 @@ export function getDayPart(recordedAt: EpochMs): DayPart | null {
 /** Returns the mean in whole mmHg, or null when `readings` is empty. */
 export function calculateAverageBloodPressure(readings: BloodPressure[]): BloodPressure | null {
   if (readings.length === 0) return null;
-  const calculateMean = (field: keyof BloodPressure): number =>
-    Math.round(readings.reduce((total, reading) => total + reading[field], 0) / readings.length);
-  return { systolic: calculateMean('systolic'), diastolic: calculateMean('diastolic') };
+  return {
+    systolic: Math.round(calculateMean(readings.map(({ systolic }) => systolic))),
+    diastolic: Math.round(calculateMean(readings.map(({ diastolic }) => diastolic))),
+  };
 }
 
 export function calculateBloodPressureAverages(

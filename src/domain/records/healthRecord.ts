@@ -40,3 +40,17 @@ export const EMPTY_RECORD_VALUES: RecordValues = {
 export function getRecordDate({ recordedAt }: Pick<HealthRecord, 'recordedAt'>): DateKey {
   return toDateKey(recordedAt);
 }
+
+/** Returns the records that are not deleted, oldest first. */
+export function listActiveRecords<Value extends HealthRecord>(records: Value[]): Value[] {
+  return records
+    .filter(({ deleted }) => !deleted)
+    .sort((first, second) => first.recordedAt - second.recordedAt);
+}
+
+export function toDeletedRecord(
+  { id, type, recordedAt }: HealthRecord,
+  now: EpochMs,
+): HealthRecord {
+  return { ...EMPTY_RECORD_VALUES, id, type, recordedAt, updatedAt: now, deleted: true };
+}

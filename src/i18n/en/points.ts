@@ -1,1 +1,72 @@
-export {};
+import { recordTypes } from './records';
+
+export const pointReasons = { ...recordTypes, steps: 'Steps', event: 'Event' };
+
+export const points = {
+  title: 'Points',
+  balance: 'Balance',
+  earnedToday: '+{{points}} today',
+  deferredTitle: '{{points}} pt still to come',
+  deferredMessage:
+    'The rest of your check-up points: up to {{limit}} pt on each day that you open the app.',
+  emptyTitle: 'No points yet',
+  emptyMessage: 'Take a walk or add a record to earn points.',
+  entryDetails: {
+    steps: '{{steps, number}} steps or more',
+    bp: 'First reading of the day',
+    weight: 'First entry of the day',
+    checkup: 'This day’s part of {{points}} pt',
+    event: 'Checked in at the venue',
+  },
+};
+
+export const earningGuide = {
+  title: 'How to earn points',
+  stepThreshold: '{{points}} pt for {{minSteps, number}}',
+  recordRules: {
+    bp: '{{points}} pt, once a day',
+    weight: '{{points}} pt, once a day',
+    diet: '1 pt an item, up to {{points}} pt a day',
+    checkup: '{{points}} pt for each kind, once a fiscal year',
+  },
+  eventRule: 'Check in at the venue for that event’s points',
+  capNote:
+    'A day earns at most {{cap}} pt, not counting events. Check-up points over that limit follow on later days.',
+  cardNote: 'Using your benefit card does not use up points.',
+};
+
+export const recordTiles = {
+  hints: {
+    bp: 'Log for +{{points}} pt',
+    weight: 'Log for +{{points}} pt',
+    diet: 'Up to +{{points}} pt',
+    checkup: '{{points}} pt each',
+  },
+  label: 'Log: {{type}}',
+};
+
+export const tiers = {
+  cardName: '{{name}} card',
+  next: 'Next: {{name}} card',
+  remainingUnit: 'pt to go',
+  remaining: '{{points, number}} pt to the {{name}} card',
+  allReached: 'You have reached every card',
+  reached: 'Reached',
+  notReached: 'Not reached',
+};
+
+export const benefitCard = {
+  title: 'Benefit card',
+  show: 'Show benefit card',
+  cardNumber: 'Card number',
+  validUntil: 'Valid until',
+  showToStaff: 'Show this to shop staff',
+  notReachedTitle: 'No card yet',
+  expiredTitle: 'Your card has expired',
+  expiredMessage: 'The {{name}} card was valid until {{date}}. You keep all your points.',
+  noTiersMessage: 'New cards will appear here when they are issued.',
+  shops: 'Partner shops',
+  noShopsTitle: 'No partner shops yet',
+  noShopsMessage: 'Shops will appear here as they join.',
+  showAllShops: 'Show all areas',
+};

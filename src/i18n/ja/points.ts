@@ -1,1 +1,72 @@
-export {};
+import { recordTypes } from './records';
+
+export const pointReasons = { ...recordTypes, steps: '歩数', event: 'イベント' };
+
+export const points = {
+  title: 'ポイント',
+  balance: '現在のポイント',
+  earnedToday: '今日 +{{points}}',
+  deferredTitle: 'あと {{points}} pt 加算されます',
+  deferredMessage:
+    '健診のポイントの残りです。アプリを開いた日に、1日最大 {{limit}} pt ずつ加算されます。',
+  emptyTitle: 'まだ履歴がありません',
+  emptyMessage: '歩いたり、記録をつけたりすると、ポイントがたまります。',
+  entryDetails: {
+    steps: '{{steps, number}}歩以上',
+    bp: 'その日最初の測定',
+    weight: 'その日最初の記録',
+    checkup: '{{points}} pt のうち、この日の分',
+    event: '会場でチェックイン',
+  },
+};
+
+export const earningGuide = {
+  title: 'ポイントのため方',
+  stepThreshold: '{{minSteps, number}}歩で {{points}} pt',
+  recordRules: {
+    bp: '1日1回 {{points}} pt',
+    weight: '1日1回 {{points}} pt',
+    diet: '1項目 1 pt、1日最大 {{points}} pt',
+    checkup: '種類ごとに年度1回 {{points}} pt',
+  },
+  eventRule: '会場でチェックインすると、イベントごとのポイントがつきます',
+  capNote:
+    'イベント以外は1日 {{cap}} pt までです。上限を超えた健診のポイントは、翌日以降に加算されます。',
+  cardNote: '特典カードを使っても、ポイントは減りません。',
+};
+
+export const recordTiles = {
+  hints: {
+    bp: '記録で +{{points}} pt',
+    weight: '記録で +{{points}} pt',
+    diet: '最大 +{{points}} pt',
+    checkup: '各 {{points}} pt',
+  },
+  label: '{{type}}を記録する',
+};
+
+export const tiers = {
+  cardName: '{{name}}カード',
+  next: '{{name}}カードまで',
+  remainingUnit: 'pt',
+  remaining: '{{name}}カードまで あと {{points, number}} pt',
+  allReached: 'すべてのカードを獲得しました',
+  reached: '獲得済み',
+  notReached: '未獲得',
+};
+
+export const benefitCard = {
+  title: '特典カード',
+  show: '特典カードを見る',
+  cardNumber: 'カード番号',
+  validUntil: '有効期限',
+  showToStaff: 'お店の方にお見せください',
+  notReachedTitle: 'カードはまだありません',
+  expiredTitle: 'カードの有効期限が切れました',
+  expiredMessage: '{{name}}カードは{{date}}まででした。ポイントはそのまま残っています。',
+  noTiersMessage: '新しいカードが用意されると、ここに表示されます。',
+  shops: '協力店',
+  noShopsTitle: '協力店はまだありません',
+  noShopsMessage: 'お店が加わると、ここに表示されます。',
+  showAllShops: 'すべての地域を見る',
+};
