@@ -1,6 +1,9 @@
 import { DAY_MS, getDayStart, type DateKey, type DateRange } from '../dates';
 import { getRecordDate, listActiveRecords, type HealthRecord } from './healthRecord';
 
+export const CHART_TYPES = ['bp', 'weight'] as const;
+export type ChartType = (typeof CHART_TYPES)[number];
+
 export const CHART_DAY_COUNTS = [30, 90, 365] as const;
 export type ChartDayCount = (typeof CHART_DAY_COUNTS)[number];
 
@@ -58,12 +61,14 @@ export function groupIntoBuckets<Reading extends HealthRecord>(
 }
 
 /** Returns round ticks that enclose `values` with a margin, also when all of them are equal. */
-export function calculateValueAxis(values: number[]): ValueAxis {
+export function calculateValueAxis(
+  values: number[],
+  maxStepCount: number = MAX_STEPS_IN_VALUE_RANGE,
+): ValueAxis {
   const lowest = Math.min(...values);
   const highest = Math.max(...values);
   const step =
-    AXIS_STEPS.find((size) => highest - lowest <= size * MAX_STEPS_IN_VALUE_RANGE) ??
-    LARGEST_AXIS_STEP;
+    AXIS_STEPS.find((size) => highest - lowest <= size * maxStepCount) ?? LARGEST_AXIS_STEP;
   const min = Math.floor(lowest / step - AXIS_MARGIN_IN_STEPS) * step;
   const max = Math.ceil(highest / step + AXIS_MARGIN_IN_STEPS) * step;
   const ticks = Array.from({ length: (max - min) / step + 1 }, (_, index) => max - index * step);

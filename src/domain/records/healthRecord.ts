@@ -54,3 +54,22 @@ export function toDeletedRecord(
 ): HealthRecord {
   return { ...EMPTY_RECORD_VALUES, id, type, recordedAt, updatedAt: now, deleted: true };
 }
+
+export type RecordDraft = Pick<HealthRecord, 'id' | 'type' | 'recordedAt'> & Partial<RecordValues>;
+
+/** Copies only the fields of `HealthRecord`, because the security rules refuse any other. */
+export function createHealthRecord(draft: RecordDraft, now: EpochMs): HealthRecord {
+  return {
+    id: draft.id,
+    type: draft.type,
+    recordedAt: draft.recordedAt,
+    weightKg: draft.weightKg ?? null,
+    systolic: draft.systolic ?? null,
+    diastolic: draft.diastolic ?? null,
+    pulse: draft.pulse ?? null,
+    dietItems: draft.dietItems ?? null,
+    checkupKind: draft.checkupKind ?? null,
+    updatedAt: now,
+    deleted: false,
+  };
+}
