@@ -17,6 +17,10 @@ export interface UserDocument extends Omit<User, 'createdAt'> {
   stepTotals: StepTotals;
   /** The date of the last sync, or null before the first. */
   lastActiveDate: DateKey | null;
+  /** Incremented by each `awardPoints` call that changes a point entry. */
+  pointsRevision: number;
+  /** The dates whose point entries changed after the last revision that the phone confirmed. */
+  unconfirmedPointDates: DateKey[];
   /** The times of recent wrong join and check-in codes. */
   failedCodeAttempts: Timestamp[];
   deleted: boolean;
@@ -46,6 +50,8 @@ export function createUserDocument(
     restoredAt: null,
     stepTotals: {},
     lastActiveDate: null,
+    pointsRevision: 0,
+    unconfirmedPointDates: [],
     failedCodeAttempts: [],
     deleted: false,
   };
