@@ -14,7 +14,7 @@ import {
   type OutboxEntry,
 } from './localData';
 import { applyEntry, applyPointEntries } from './monthlyHistory';
-import { enqueueEntry, isSameRevision } from './outbox';
+import { enqueueEntry, isSameRevision, isSuperseded } from './outbox';
 import { selectLatestWeightKg } from './selectors';
 
 const RETAINED_MONTH_COUNT = 13;
@@ -87,9 +87,12 @@ export class LocalStore {
     }));
   }
 
-  /** Replaces all stored months with a download. The outbox is kept. */
+  /** Replaces all stored months with a download. */
   async replaceHistory(manifest: Manifest, months: HistoryByMonth): Promise<void> {
     await this.removeStoredMonths(await this.listStoredMonths());
+    await this.commit(({ outbox }) => ({
+      outbox: outbox.filter((entry) => !isSuperseded(entry, months, manifest.restoredOn)),
+    }));
     await this.commit(() => ({ manifest, months }));
   }
 

@@ -1,5 +1,6 @@
-import type { DateKey } from '../../domain/dates';
+import { toMonthKey, type DateKey } from '../../domain/dates';
 import { getRecordDate } from '../../domain/records/healthRecord';
+import { shouldReplaceSteps } from '../../domain/steps/stepImport';
 import type { Entry, HistoryByMonth, LocalData, OutboxEntry } from './localData';
 
 /** For a record, includes the date that the server has for it and the dates on which it earned. */
@@ -34,4 +35,17 @@ export function enqueueEntry({ months, outbox }: LocalData, entry: Entry): Outbo
 
 export function isSameRevision(first: OutboxEntry, second: OutboxEntry): boolean {
   return first.id === second.id && first.revision === second.revision;
+}
+
+/** True for steps queued before a transfer, when the other phone has since uploaded more. */
+export function isSuperseded(
+  { kind, value }: Entry,
+  downloadedMonths: HistoryByMonth,
+  restoredOn: DateKey | null,
+): boolean {
+  if (kind !== 'steps') return false;
+  const storedDay = downloadedMonths[toMonthKey(value.date)]?.steps.find(
+    ({ date }) => date === value.date,
+  );
+  return !shouldReplaceSteps(storedDay, value, restoredOn);
 }
