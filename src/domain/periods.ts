@@ -1,5 +1,6 @@
 import {
   addDays,
+  countDays,
   getMonthRange,
   getWeekRange,
   toMonthKey,
@@ -27,4 +28,9 @@ export function getPreviousPeriod({ type, startDate }: Period): Period {
 
 export function getPeriodKey({ type, startDate }: Period): string {
   return `${type}_${startDate}`;
+}
+
+/** Counts the days of `period` up to and including `today`. */
+export function countElapsedDays({ startDate, endDate }: Period, today: DateKey): number {
+  return countDays({ startDate, endDate: today < endDate ? today : endDate });
 }

@@ -1,1 +1,32 @@
-export {};
+import { object, string } from 'yup';
+import { groupNameSchema } from '../../../src/domain/groups';
+import { documentIdSchema } from '../../../src/domain/validation';
+import { defineOwnerCallable, defineSignedInCallable } from '../runtime/callable';
+import { handleCreateGroup } from './createGroup';
+import { handleJoinGroup } from './joinGroup';
+import { handleLeaveGroup } from './leaveGroup';
+import { handleListGroupMembers } from './listGroupMembers';
+import { handleRemoveGroupMember, handleRenameGroup, handleRotateJoinCode } from './manageGroup';
+
+/** Leaves room for the spaces and hyphens of a code as it was typed. */
+const MAX_JOIN_CODE_INPUT_LENGTH = 64;
+
+export const createGroup = defineSignedInCallable(groupNameSchema, handleCreateGroup);
+
+export const joinGroup = defineSignedInCallable(
+  object({ joinCode: string().required().max(MAX_JOIN_CODE_INPUT_LENGTH) }),
+  handleJoinGroup,
+);
+
+export const leaveGroup = defineOwnerCallable(object(), handleLeaveGroup);
+
+export const listGroupMembers = defineSignedInCallable(object(), handleListGroupMembers);
+
+export const renameGroup = defineSignedInCallable(groupNameSchema, handleRenameGroup);
+
+export const rotateJoinCode = defineSignedInCallable(object(), handleRotateJoinCode);
+
+export const removeGroupMember = defineSignedInCallable(
+  object({ userId: documentIdSchema }),
+  handleRemoveGroupMember,
+);

@@ -1,1 +1,17 @@
-export {};
+import { onSchedule } from 'firebase-functions/scheduler';
+import { FUNCTIONS_REGION } from '../../../src/domain/api/callables';
+import { createServerContext } from '../runtime/serverContext';
+import { handleComputeRankings, RANKING_JOB_TIMEOUT_SECONDS } from './computeRankings';
+
+export const computeRankings = onSchedule(
+  {
+    region: FUNCTIONS_REGION,
+    schedule: '0 * * * *',
+    timeZone: 'Asia/Tokyo',
+    memory: '1GiB',
+    timeoutSeconds: RANKING_JOB_TIMEOUT_SECONDS,
+    // The memory holds one run, so an overlapping run gets its own instance.
+    concurrency: 1,
+  },
+  () => handleComputeRankings(createServerContext()),
+);

@@ -1,1 +1,49 @@
-export type CommunityCallables = object;
+import type { EpochMs } from '../dates';
+import type { NameScope } from '../publicNames';
+import type { RankedEntry } from '../rankings/rankEntries';
+import type { EmptyPayload } from './emptyPayload';
+
+export interface GroupNameInput {
+  name: string;
+}
+
+export interface JoinCodePayload {
+  joinCode: string;
+}
+
+export interface JoinGroupResult {
+  groupId: string;
+}
+
+export type CreateGroupResult = JoinGroupResult & JoinCodePayload;
+
+export interface ListGroupMembersResult {
+  /** Ranked by this week's average. `targetId` is the user id. */
+  members: RankedEntry[];
+  computedAt: EpochMs;
+}
+
+export interface RemoveGroupMemberInput {
+  userId: string;
+}
+
+export interface SetAnonymityInput {
+  isAnonymous: boolean;
+}
+
+export interface ReportNameInput {
+  scope: NameScope;
+  targetId: string;
+}
+
+export interface CommunityCallables {
+  createGroup: { input: GroupNameInput; result: CreateGroupResult };
+  joinGroup: { input: JoinCodePayload; result: JoinGroupResult };
+  leaveGroup: { input: EmptyPayload; result: EmptyPayload };
+  listGroupMembers: { input: EmptyPayload; result: ListGroupMembersResult };
+  renameGroup: { input: GroupNameInput; result: EmptyPayload };
+  removeGroupMember: { input: RemoveGroupMemberInput; result: EmptyPayload };
+  rotateJoinCode: { input: EmptyPayload; result: JoinCodePayload };
+  setAnonymity: { input: SetAnonymityInput; result: EmptyPayload };
+  reportName: { input: ReportNameInput; result: EmptyPayload };
+}

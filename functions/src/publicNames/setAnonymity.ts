@@ -1,0 +1,33 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import type { SetAnonymityInput } from '../../../src/domain/api/community';
+import type { EmptyPayload } from '../../../src/domain/api/emptyPayload';
+import { getUserRef } from '../firestore/collections';
+import { invalidateMemberList } from '../groups/memberListCache';
+import { readCurrentUser } from '../runtime/currentUser';
+import type { CallerContext } from '../runtime/serverContext';
+import { getNameRemovalsCollection, redactRankingRows } from './nameRemovals';
+
+/** The name leaves every ranking at once. It returns when a ranking is next computed. */
+export async function handleSetAnonymity(
+  context: CallerContext,
+  { isAnonymous }: SetAnonymityInput,
+): Promise<EmptyPayload> {
+  const { firestore, userId, now } = context;
+  const removalRef = getNameRemovalsCollection(firestore).doc(userId);
+
+  await firestore.runTransaction(async (transaction) => {
+    const user = await readCurrentUser(context, transaction);
+    if (user.isAnonymous === isAnonymous) return;
+
+    transaction.update(getUserRef(firestore, userId), { isAnonymous });
+    if (user.groupId !== null) invalidateMemberList(firestore, transaction, user.groupId);
+    if (isAnonymous) {
+      transaction.set(removalRef, { isUserDeleted: false, removedAt: Timestamp.fromMillis(now) });
+    } else {
+      transaction.delete(removalRef);
+    }
+  });
+
+  if (isAnonymous) await redactRankingRows(firestore, userId);
+  return {};
+}
