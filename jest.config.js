@@ -47,7 +47,8 @@ function createNativeProject(platform, testPatterns) {
 
 module.exports = {
   testTimeout: 120_000,
-  maxWorkers: '50%',
+  // The Firestore emulator's locks are coarse: transactions of different users abort each other.
+  maxWorkers: 1,
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('unit', ['src/domain', 'functions/src', 'plugins', 'tests/config']),

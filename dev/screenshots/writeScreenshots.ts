@@ -31,11 +31,11 @@ async function captureScene(phone: PreviewPhone, scene: Scene): Promise<Map<stri
 }
 
 async function writeScene(browser: Browser, url: string, scene: Scene): Promise<void> {
-  const imagesByVariant = await Promise.all(
-    VARIANTS.map(async (variant) =>
-      captureScene(await PreviewPhone.open(browser, url, variant), scene),
-    ),
-  );
+  // Serial, because concurrent syncs abort each other's writes in the Firestore emulator.
+  const imagesByVariant: Map<string, Buffer>[] = [];
+  for (const variant of VARIANTS) {
+    imagesByVariant.push(await captureScene(await PreviewPhone.open(browser, url, variant), scene));
+  }
   for (const name of imagesByVariant[0]?.keys() ?? []) {
     const path = `${OUTPUT_DIRECTORY}/${name}.png`;
     await writeContactSheet(
