@@ -1,6 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { STEP_POINT_THRESHOLDS } from '../../domain/points/stepPoints';
+import { useUser } from '../../hooks/useAccount';
+import { useStepGoal } from '../../hooks/useStepGoal';
 import { Columns } from '../Columns';
+import { GoalMenuRow } from '../goal/GoalMenuRow';
+import { ListGroup } from '../ListGroup';
+import { MilestonePresenter } from '../milestones/MilestonePresenter';
 import { NextTierCard } from '../points/NextTierCard';
 import { TodayPoints } from '../points/TodayPoints';
 import { RankCard } from '../rankings/RankCard';
@@ -9,21 +14,31 @@ import { RecoveryCodeSuggestion } from '../transfer/RecoveryCodeSuggestion';
 import { HealthBanner } from './HealthBanner';
 import { TodayCard } from './TodayCard';
 import { WeekChartCard } from './WeekChartCard';
+import { WeeklySummary } from './WeeklySummary';
 
 export function HomeCards(): ReactNode {
-  const goal = STEP_POINT_THRESHOLDS[1].minSteps;
+  const navigation = useNavigation();
+  const hasChosenGoal = useUser().dailyStepGoal !== null;
+  const goal = useStepGoal();
   return (
     <>
       <HealthBanner />
       <TodayCard goal={goal} />
       <SyncStatusLine />
+      <WeeklySummary goal={goal} />
       <TodayPoints />
-      <WeekChartCard goal={goal} />
+      <WeekChartCard goal={goal} onPress={() => navigation.navigate('StepHistory')} />
+      {!hasChosenGoal && (
+        <ListGroup>
+          <GoalMenuRow />
+        </ListGroup>
+      )}
       <Columns>
         <RankCard />
         <NextTierCard />
       </Columns>
       <RecoveryCodeSuggestion />
+      <MilestonePresenter />
     </>
   );
 }

@@ -79,10 +79,10 @@ export function StepBarChart({ days, goal }: StepBarChartProps): ReactNode {
             variant="captionStrong"
             color={date === today ? 'onSurface' : 'onSurfaceVariant'}
             align="center"
-            maxScale={1.2}
+            maxScale={1}
             style={styles.label}
           >
-            {formatter.formatDate(date, 'weekday')}
+            {date === today ? t('common.today') : formatter.formatDate(date, 'weekday')}
           </AppText>
         ))}
       </View>
@@ -93,5 +93,6 @@ export function StepBarChart({ days, goal }: StepBarChartProps): ReactNode {
 const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT + SPACING.lg, pointerEvents: 'none', overflow: 'hidden' },
   labels: { flexDirection: 'row' },
-  label: { flex: 1 },
+  // The negative margin lets "Today" exceed a narrow column instead of wrapping.
+  label: { flex: 1, marginHorizontal: -SPACING.xs },
 });

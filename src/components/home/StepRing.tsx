@@ -1,3 +1,4 @@
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,8 +31,13 @@ export function StepRing({ steps, goal }: StepRingProps): ReactNode {
       progress={animatedSteps / goal}
       diameter={isLargeText ? LARGE_TEXT_DIAMETER : DIAMETER}
       strokeWidth={STROKE_WIDTH}
+      hasGlow
     >
-      <Icon icon={Footprints} color={hasSteps ? 'primary' : 'onSurfaceVariant'} size="lg" />
+      <Icon
+        icon={animatedSteps >= goal ? CircleCheckBig : Footprints}
+        color={hasSteps ? 'primary' : 'onSurfaceVariant'}
+        size="lg"
+      />
       <AppText variant="display" color={hasSteps ? 'onSurface' : 'onSurfaceVariant'}>
         {hasSteps ? formatter.formatNumber(animatedSteps) : '–'}
       </AppText>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,10 @@ import { useTodaySteps } from '../../hooks/useTodaySteps';
 import { SPACING } from '../../theme/dimensions';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { IconButton } from '../IconButton';
 import { StepMetrics } from '../steps/StepMetrics';
+import { Touchable } from '../Touchable';
+import { GoalCelebration } from './GoalCelebration';
 import { StepAwardBadge } from './StepAwardBadge';
 import { StepRing } from './StepRing';
 
@@ -18,14 +22,25 @@ export function TodayCard({ goal }: { goal: number }): ReactNode {
   // In every other status, the health banner offers manual entry.
   const offersManualEntry = useHealthStatus() === 'available' && day?.source !== 'health';
   const label = day ? t('home.ringLabel', { steps: day.steps, goal }) : t('home.ringEmptyLabel');
+  const openHistory = (): void => navigation.navigate('StepHistory');
 
   return (
     <Card tint={day && 'primary'} hasGradient>
       <View style={styles.center}>
-        <View accessible role="img" aria-label={label}>
-          <StepRing steps={day?.steps} goal={goal} />
-        </View>
+        <Touchable label={label} onPress={openHistory}>
+          <GoalCelebration isGoalMet={day !== undefined && day.steps >= goal}>
+            <StepRing steps={day?.steps} goal={goal} />
+          </GoalCelebration>
+        </Touchable>
         {day && <StepAwardBadge day={day} />}
+      </View>
+      <View style={styles.historyButton}>
+        <IconButton
+          icon={CalendarDays}
+          color="onSurfaceVariant"
+          label={t('stepHistory.title')}
+          onPress={openHistory}
+        />
       </View>
       <StepMetrics metrics={day} />
       {offersManualEntry && (
@@ -41,4 +56,5 @@ export function TodayCard({ goal }: { goal: number }): ReactNode {
 
 const styles = StyleSheet.create({
   center: { alignItems: 'center', gap: SPACING.lg, paddingTop: SPACING.xs },
+  historyButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 });

@@ -1,8 +1,10 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getTrailingRange, listDates } from '../../domain/dates';
+import { countGoalDays } from '../../domain/progress/stepGoal';
 import { useToday } from '../../hooks/useDeviceStatus';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSteps } from '../../hooks/useLocalData';
@@ -10,38 +12,53 @@ import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { HeaderRow } from '../HeaderRow';
+import { Icon } from '../Icon';
 import { StepBarChart } from './StepBarChart';
 
 const DAY_COUNT = 7;
 
-export function WeekChartCard({ goal }: { goal: number }): ReactNode {
+interface WeekChartCardProps {
+  goal: number;
+  onPress?: () => void;
+}
+
+export function WeekChartCard({ goal, onPress }: WeekChartCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const range = getTrailingRange(useToday(), DAY_COUNT);
   const storedDays = useSteps(range);
 
   const days = listDates(range).map((date) => ({ date, steps: storedDays.get(date)?.steps ?? 0 }));
-  const goalDayCount = days.filter(({ steps }) => steps >= goal).length;
+  const goalDayCount = countGoalDays(days, goal);
+  const goalDaysText = t('home.goalDays', { count: goalDayCount });
   const summary = days
     .map(
       ({ date, steps }) =>
         `${formatter.formatRelativeDate(date)} ${t('units.stepCount', { count: steps })}`,
     )
     .join('; ');
+  const label = `${t('home.lastWeek')}; ${goalDaysText}; ${summary}`;
 
   return (
-    <Card>
+    <Card action={onPress && { label, onPress }}>
       <HeaderRow>
-        <AppText role="heading" variant="heading">
-          {t('home.lastWeek')}
-        </AppText>
-        {goalDayCount > 0 && (
-          <Badge icon={Flame} color="primary" label={t('home.goalDays', { count: goalDayCount })} />
-        )}
+        <View style={styles.title}>
+          <AppText role="heading" variant="heading">
+            {t('home.lastWeek')}
+          </AppText>
+          {onPress && <Icon icon={ChevronRight} color="onSurfaceVariant" />}
+        </View>
+        {goalDayCount > 0 && <Badge icon={Flame} color="primary" label={goalDaysText} />}
       </HeaderRow>
-      <View accessible role="img" aria-label={summary}>
+      {onPress ? (
         <StepBarChart days={days} goal={goal} />
-      </View>
+      ) : (
+        <View accessible role="img" aria-label={summary}>
+          <StepBarChart days={days} goal={goal} />
+        </View>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexDirection: 'row', alignItems: 'center' } });

@@ -1,5 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
 
-export function ShareReportButton(): ReactNode {
-  return null;
+/** `dayCount` preselects the report's period. */
+export function ShareReportButton({ dayCount }: { dayCount: number }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="secondary"
+      icon={Share}
+      label={t('doctorReport.open')}
+      onPress={() => navigation.navigate('DoctorReport', { dayCount })}
+    />
+  );
 }

@@ -1,1 +1,84 @@
-export {};
+export const doctorReport = {
+  open: 'Share a report with your doctor',
+  title: 'Report for your doctor',
+  introduction:
+    'An A4 PDF like a blood pressure notebook: morning and evening readings, averages and weight.',
+  period: 'Period',
+  readingCount_one: '{{count, number}} reading',
+  readingCount_other: '{{count, number}} readings',
+  weightDayCount_one: 'Recorded on {{count}} day',
+  weightDayCount_other: 'Recorded on {{count}} days',
+  share: 'Share or print the PDF',
+  emptyTitle: 'Nothing to report in this period',
+  emptyMessage: 'Log your blood pressure or weight to make a report.',
+  addReading: 'Log blood pressure',
+};
+
+/** The text of the PDF. It is inserted as HTML. */
+export const report = {
+  title: 'Home blood pressure and weight',
+  dateRange: '{{startDate}} – {{endDate}}',
+  name: 'Name (please write in)',
+  sourceNote: 'Measured at home and entered in Sanpoint by the patient.',
+  timeSlot: 'Time of day',
+  slots: { morning: 'Morning', evening: 'Evening', daytime: 'Daytime' },
+  allSlots: 'Overall',
+  averageBloodPressure: 'Average (mmHg)',
+  averagePulse: 'Average pulse (/min)',
+  readingCount: 'Readings',
+  highReadingCount: 'At or above {{guide}}',
+  slotNote:
+    'Morning is 3:00–11:59 and evening is 18:00–2:59. An evening reading after midnight is listed under the previous day.',
+  guideNote:
+    'Underlined: systolic or diastolic is at or above the guide for home readings, {{guide}} mmHg.',
+  guideLine: 'Dashed lines: guide {{guide}}',
+  bloodPressureChart: {
+    day: 'Systolic and diastolic pressure (daily averages, mmHg)',
+    week: 'Systolic and diastolic pressure (weekly averages, mmHg)',
+  },
+  weightChart: { day: 'Weight by day (kg)', week: 'Weight (weekly averages, kg)' },
+  weight: 'Weight (kg)',
+  firstWeight: 'First',
+  latestWeight: 'Latest',
+  weightChange: 'Change',
+  bmi: 'Latest BMI',
+  average: 'Average',
+  date: 'Date',
+  dayOfMonth: '{{weekday}} {{day}}',
+  time: 'Time',
+  bloodPressure: 'mmHg',
+  pulse: 'Pulse',
+};
+
+export const dataExport = {
+  introduction: 'Get everything you have recorded as one CSV file that opens in Excel.',
+  steps: 'Steps',
+  records: 'Health records',
+  points: 'Points',
+  contents: {
+    steps: 'Each day’s steps, distance and calories',
+    records: 'Blood pressure, weight, diet and check-ups',
+    points: 'When you earned them, and for what',
+  },
+  healthDataNotice: 'The file holds health data. Share it with care.',
+  exportAll: 'Export everything',
+  downloadFailed: 'Your older data could not be downloaded',
+  exportLoaded: 'Export only from {{month}}',
+  stepSources: { health: 'Measured', manual: 'Typed in' },
+  columns: {
+    date: 'Date',
+    time: 'Time',
+    category: 'Category',
+    details: 'Details',
+    steps: 'Steps',
+    distanceKm: 'Distance (km)',
+    kcal: 'Calories (kcal)',
+    yenSaved: 'Estimated saving (yen)',
+    weightKg: 'Weight (kg)',
+    systolic: 'Systolic (mmHg)',
+    diastolic: 'Diastolic (mmHg)',
+    pulse: 'Pulse (/min)',
+    points: 'Points',
+    nickname: 'Nickname',
+  },
+};

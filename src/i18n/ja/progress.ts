@@ -1,1 +1,78 @@
-export {};
+export const stepGoal = {
+  title: '1日の目標',
+  notChosen: 'おすすめの{{goal, number}}歩です。変更できます',
+  field: '目標歩数',
+  hint: '目標を変えても、ポイントのたまり方は変わりません。',
+  decrease: '{{steps}}歩減らす',
+  increase: '{{steps}}歩増やす',
+  suggestion: 'おすすめは{{goal, number}}歩です',
+  guideline:
+    '国の身体活動・運動ガイド2023の目安は1日{{adultSteps, number}}歩、{{seniorAge}}歳以上は{{seniorSteps, number}}歩です。体調に合わせて、無理のない歩数を選びましょう。',
+  useSuggestion: '{{goal, number}}歩にする',
+  saved: '目標を保存しました',
+};
+
+export const stepHistory = {
+  title: '歩数の履歴',
+  goalMet: '目標達成',
+  goalPercent: '目標の{{percent}}%',
+  exceedsLimit: '{{limit, number}}歩を超えた日は、ランキングの対象になりません。',
+  emptyDay: 'この日の歩数はありません。',
+  emptyMonthTitle: 'この月の歩数はありません',
+  emptyMonthMessage: 'スマホを持って歩くと、毎日の歩数がここに並びます。',
+  monthTotal: '{{month}}の合計',
+  goalDays_one: '目標達成 {{count}}日',
+  goalDays_other: '目標達成 {{count}}日',
+  average: '記録のある日の平均',
+  bestDay: 'いちばん歩いた日（{{date}}）',
+};
+
+export const cohortComparison = {
+  title: '同年代との比較',
+  you: 'あなた',
+  cohorts: { m: '{{ages}}の男性', f: '{{ages}}の女性', other: '{{ages}}（性別「その他」）' },
+  ageBand: '{{minAge}}〜{{maxAge}}歳',
+  oldestBand: '{{minAge}}歳以上',
+  results: {
+    up: '平均より1日{{steps, number}}歩多く歩いています。',
+    steady: '平均とほぼ同じ歩数です。',
+    down: '平均まで、あと1日{{steps, number}}歩です。ご自分のペースで歩きましょう。',
+  },
+  method: 'この月の1日平均です。歩数のない日は0歩として数えます。',
+};
+
+export const weeklySummary = {
+  title: '先週のふり返り',
+  dismiss: '先週のふり返りを非表示にする',
+  stepsPerDay: '歩（1日平均）',
+  trends: {
+    up: '前の週より1日{{change, number}}歩多く歩きました。その調子です。',
+    steady: '前の週とほぼ同じ歩数です。よいペースで続いています。',
+    down: '前の週は{{previousAverageSteps, number}}歩でした。ゆっくりの週があっても大丈夫です。ご自分のペースで歩きましょう。',
+  },
+  noComparison: 'よいスタートです。今週もご自分のペースで歩きましょう。',
+  goalDays: '目標達成',
+  goalDaysUnit: '/ 7日',
+  points: 'ポイント',
+  rank: '{{rowCount, number}}人中',
+  rankValue: '{{rank, number}}位',
+};
+
+export const milestones = {
+  tier: {
+    title: '{{name}}カード獲得',
+    message: '{{points, number}}ポイントに到達しました。カードを使っても、ポイントは減りません。',
+  },
+  bloodPressureDays: {
+    title: '血圧の記録 {{days}}日達成',
+    message:
+      '記録が増えるほど、ふだんの血圧がよくわかります。グラフの画面から、医師に見せるレポートも作れます。',
+  },
+  firstGoalDay: {
+    title: 'はじめての目標達成',
+    message: 'おめでとうございます。毎日でなくても大丈夫です。歩けた日を少しずつ増やしましょう。',
+  },
+  openCard: 'カードを見る',
+  later: 'あとで',
+  dismiss: 'これからも続ける',
+};

@@ -1,0 +1,63 @@
+import Crown from 'lucide-react-native/icons/crown';
+import Footprints from 'lucide-react-native/icons/footprints';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MonthKey } from '../../domain/dates';
+import type { StepSummary } from '../../domain/progress/stepSummary';
+import { useFormatter } from '../../hooks/useFormatter';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { HeaderRow } from '../HeaderRow';
+import { IconTile } from '../IconTile';
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+import { Quantity } from '../Quantity';
+import { StepMetrics } from '../steps/StepMetrics';
+
+interface MonthSummaryProps {
+  month: MonthKey;
+  summary: StepSummary;
+  goalDayCount: number;
+}
+
+export function MonthSummary({ month, summary, goalDayCount }: MonthSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { totals, averageSteps, bestDay } = summary;
+
+  return (
+    <>
+      <Card>
+        <HeaderRow>
+          <AppText role="heading" variant="heading">
+            {t('stepHistory.monthTotal', { month: formatter.formatDate(month, 'yearMonth') })}
+          </AppText>
+          {goalDayCount > 0 && (
+            <Badge color="primary" label={t('stepHistory.goalDays', { count: goalDayCount })} />
+          )}
+        </HeaderRow>
+        <Quantity
+          variant="display"
+          value={formatter.formatNumber(totals.steps)}
+          unit={t('units.steps')}
+        />
+        <StepMetrics metrics={totals} />
+      </Card>
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon={Footprints} color="primary" />}
+          title={t('units.stepCount', { count: averageSteps })}
+          subtitle={t('stepHistory.average')}
+        />
+        <ListRow
+          leading={<IconTile icon={Crown} color="points" />}
+          title={t('units.stepCount', { count: bestDay.steps })}
+          subtitle={t('stepHistory.bestDay', {
+            date: formatter.formatDate(bestDay.date, 'monthDay'),
+          })}
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ColorToken } from '../../theme/colors';
+import { BORDER_WIDTH, SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
+import { AppText } from '../AppText';
+import { Quantity } from '../Quantity';
+
+/** The window width that each character of a value needs in the `value` text variant. */
+const WINDOW_WIDTH_PER_CHARACTER = 24;
+
+export interface Metric {
+  label: string;
+  /** Undefined shows a dash. */
+  value: string | undefined;
+  unit?: string;
+  color?: ColorToken;
+}
+
+/** Up to three labelled figures across a card. Long figures use smaller text instead of wrapping. */
+export function MetricRow({ metrics }: { metrics: Metric[] }): ReactNode {
+  const { colors, isLargeText, textScale } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const characterCount = metrics.map(({ value }) => value).join('').length;
+  const requiredWidth = characterCount * WINDOW_WIDTH_PER_CHARACTER * fontScale * textScale;
+  const variant = isLargeText || requiredWidth <= width ? 'value' : 'heading';
+  const dividerStyle = { borderLeftWidth: BORDER_WIDTH, borderColor: colors.outlineVariant };
+
+  return (
+    <View style={isLargeText ? styles.stack : styles.row}>
+      {metrics.map(({ label, value, unit, color }, index) => (
+        <View
+          key={label}
+          accessible
+          style={[styles.column, index > 0 && !isLargeText && dividerStyle]}
+        >
+          {value === undefined ? (
+            <Quantity variant={variant} value="–" />
+          ) : (
+            <Quantity variant={variant} value={value} unit={unit} color={color} />
+          )}
+          <AppText variant="caption" color="onSurfaceVariant" align="center">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', marginHorizontal: -SPACING.md },
+  stack: { gap: SPACING.md },
+  column: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+});

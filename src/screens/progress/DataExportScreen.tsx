@@ -1,0 +1,91 @@
+import { useMutation } from '@tanstack/react-query';
+import Coins from 'lucide-react-native/icons/coins';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Footprints from 'lucide-react-native/icons/footprints';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { IconHalo } from '../../components/IconHalo';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { HealthDataNotice } from '../../components/report/HealthDataNotice';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { useAccount } from '../../hooks/useAccount';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFailureMessage } from '../../hooks/useFailureMessage';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useToast } from '../../hooks/useToast';
+import {
+  getLoadedRange,
+  loadFullHistory,
+  shareLoadedHistory,
+} from '../../services/dataExport/exportHistory';
+
+const CONTENTS = [
+  { name: 'steps', icon: Footprints, color: 'primary' },
+  { name: 'records', icon: HeartPulse, color: 'bloodPressure' },
+  { name: 'points', icon: Coins, color: 'points' },
+] as const;
+
+export function DataExportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const account = useAccount();
+  const { showError } = useToast();
+  const download = useMutation({ mutationFn: () => loadFullHistory(account) });
+  const share = useMutation({
+    mutationFn: () => shareLoadedHistory(account, t, formatter),
+    onError: showError,
+  });
+  const downloadFailure = useFailureMessage(download.error);
+  useAnnouncement(downloadFailure);
+
+  return (
+    <Screen
+      header={<StackHeader title={t('menu.exportData')} />}
+      footer={
+        <Button
+          icon={Share}
+          label={t('dataExport.exportAll')}
+          isBusy={download.isPending || share.isPending}
+          onPress={() => download.mutate(undefined, { onSuccess: () => share.mutate() })}
+        />
+      }
+    >
+      {downloadFailure === undefined ? (
+        <>
+          <IconHalo icon={FileSpreadsheet} color="primary" />
+          <AppText align="center">{t('dataExport.introduction')}</AppText>
+          <ListGroup>
+            {CONTENTS.map(({ name, icon, color }) => (
+              <ListRow
+                key={name}
+                leading={<IconTile icon={icon} color={color} />}
+                title={t(`dataExport.${name}`)}
+                subtitle={t(`dataExport.contents.${name}`)}
+              />
+            ))}
+          </ListGroup>
+        </>
+      ) : (
+        <Banner title={t('dataExport.downloadFailed')} message={downloadFailure}>
+          <Button
+            variant="secondary"
+            label={t('dataExport.exportLoaded', {
+              month: formatter.formatDate(getLoadedRange(account).startDate, 'yearMonth'),
+            })}
+            isDisabled={share.isPending}
+            onPress={share.mutate}
+          />
+        </Banner>
+      )}
+      <HealthDataNotice />
+    </Screen>
+  );
+}

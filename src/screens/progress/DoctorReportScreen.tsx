@@ -1,0 +1,91 @@
+import { useMutation } from '@tanstack/react-query';
+import FileHeart from 'lucide-react-native/icons/file-heart';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { SegmentedControl } from '../../components/form/SegmentedControl';
+import { IconHalo } from '../../components/IconHalo';
+import { HealthDataNotice } from '../../components/report/HealthDataNotice';
+import { ReportContents } from '../../components/report/ReportContents';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { getTrailingRange } from '../../domain/dates';
+import { CHART_DAY_COUNTS } from '../../domain/records/chartSeries';
+import { listNotebookDays } from '../../domain/report/notebook';
+import { useUser } from '../../hooks/useAccount';
+import { useToday } from '../../hooks/useDeviceStatus';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useRecords } from '../../hooks/useLocalData';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../navigation/routes';
+import { renderReportHtml } from '../../services/report/reportHtml';
+
+export function DoctorReportScreen({ route, navigation }: ScreenProps<'DoctorReport'>): ReactNode {
+  const { t } = useTranslation();
+  const { sharing } = useServices().platform;
+  const { showError } = useToast();
+  const formatter = useFormatter();
+  const profile = useUser();
+  const [dayCount, setDayCount] = useState(route.params.dayCount);
+  const range = getTrailingRange(useToday(), dayCount);
+  const records = useRecords(range);
+  const days = useMemo(() => listNotebookDays(records), [records]);
+
+  const report = { profile, range, days, t, formatter };
+  const fileName = `sanpoint-report_${range.startDate}_${range.endDate}.pdf`;
+  const share = useMutation({
+    mutationFn: () => sharing.sharePdf(fileName, renderReportHtml(report)),
+    onError: showError,
+  });
+
+  return (
+    <Screen
+      header={<StackHeader title={t('doctorReport.title')} />}
+      footer={
+        days.length > 0 && (
+          <Button
+            icon={Share}
+            label={t('doctorReport.share')}
+            isBusy={share.isPending}
+            onPress={share.mutate}
+          />
+        )
+      }
+    >
+      <SegmentedControl<number>
+        label={t('doctorReport.period')}
+        options={CHART_DAY_COUNTS.map((value) => ({
+          value,
+          label: t('recordChart.dayCount', { days: value }),
+        }))}
+        value={dayCount}
+        onChange={setDayCount}
+      />
+      {days.length === 0 ? (
+        <EmptyState
+          icon={FileHeart}
+          color="bloodPressure"
+          title={t('doctorReport.emptyTitle')}
+          message={t('doctorReport.emptyMessage')}
+          action={{
+            icon: Plus,
+            label: t('doctorReport.addReading'),
+            onPress: () => navigation.navigate('AddRecord', { type: 'bp' }),
+          }}
+        />
+      ) : (
+        <>
+          <IconHalo icon={FileHeart} color="bloodPressure" />
+          <AppText align="center">{t('doctorReport.introduction')}</AppText>
+          <ReportContents report={report} />
+          <HealthDataNotice />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { useMutation } from '@tanstack/react-query';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
+import { FormExit } from '../../components/form/FormExit';
+import { FormTextField } from '../../components/form/FormTextField';
+import { GoalSuggestion } from '../../components/goal/GoalSuggestion';
+import { WeekChartCard } from '../../components/home/WeekChartCard';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import { parseInteger } from '../../domain/input';
+import {
+  clampGoal,
+  STEP_GOAL_BOUNDS,
+  STEP_GOAL_INCREMENT,
+  stepGoalSchema,
+} from '../../domain/progress/stepGoal';
+import { useAccount } from '../../hooks/useAccount';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useStepGoal } from '../../hooks/useStepGoal';
+import { useToast } from '../../hooks/useToast';
+import { updateUser } from '../../services/account/userDocument';
+
+export function StepGoalScreen(): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const account = useAccount();
+  const { showToast, showError } = useToast();
+  const currentGoal = useStepGoal();
+
+  const form = useSchemaForm(stepGoalSchema, {
+    dailyStepGoal: formatter.formatNumber(currentGoal),
+  });
+  const typedGoal = parseInteger(useWatch({ control: form.control, name: 'dailyStepGoal' }));
+  const draftGoal = Number.isNaN(typedGoal) ? currentGoal : clampGoal(typedGoal);
+  const save = useMutation({
+    mutationFn: (dailyStepGoal: number) => updateUser(account, { dailyStepGoal }),
+    onSuccess: () => showToast({ tone: 'success', message: t('stepGoal.saved') }),
+    onError: showError,
+  });
+  const submitForm = form.handleSubmit(({ dailyStepGoal }) => save.mutate(dailyStepGoal));
+
+  function setDraftGoal(goal: number): void {
+    account.platform.playHaptic('selection');
+    const text = formatter.formatNumber(clampGoal(goal));
+    form.setValue('dailyStepGoal', text, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title={t('stepGoal.title')} dismissAction="close" />}
+      footer={
+        <Button
+          label={t('common.save')}
+          isBusy={save.isPending}
+          onPress={() => void submitForm()}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <FormTextField
+          name="dailyStepGoal"
+          label={t('stepGoal.field')}
+          hint={t('stepGoal.hint')}
+          bounds={STEP_GOAL_BOUNDS}
+          suffix={t('units.steps')}
+          variant="title"
+          keyboardType="number-pad"
+          selectTextOnFocus
+        />
+      </FormProvider>
+      <Columns>
+        <Button
+          variant="secondary"
+          icon={Minus}
+          label={t('stepGoal.decrease', { steps: STEP_GOAL_INCREMENT })}
+          onPress={() => setDraftGoal(draftGoal - STEP_GOAL_INCREMENT)}
+        />
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('stepGoal.increase', { steps: STEP_GOAL_INCREMENT })}
+          onPress={() => setDraftGoal(draftGoal + STEP_GOAL_INCREMENT)}
+        />
+      </Columns>
+      <WeekChartCard goal={draftGoal} />
+      <GoalSuggestion onSelect={setDraftGoal} />
+      <FormExit isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { readUser } from '../support/backend';
+import { network } from '../support/network';
+import { createEstablishedPhone } from '../support/progress';
+import { expectText, fillField, launchApp, press, waitForSync } from '../support/screens';
+import { createSignedInPhone } from '../support/TestPhone';
+
+async function saveGoal(text) {
+  await press(/^Daily goal/);
+  await fillField('Steps a day', text);
+  await press('Save');
+}
+
+it.each([
+  [30, '8,000'],
+  [70, '6,000'],
+])('suggests at age %i a goal of %s steps', async (age, expected) => {
+  await launchApp(await createSignedInPhone({ birthYear: new Date().getFullYear() - age }));
+
+  await expectText(`of ${expected} steps`);
+});
+
+it('stores the chosen goal on the server', async () => {
+  const phone = await createSignedInPhone();
+  await launchApp(phone);
+
+  await saveGoal('４，５００');
+
+  await expectText('Goal saved');
+  expect((await readUser(phone.server)).dailyStepGoal).toBe(4500);
+});
+
+it('applies the chosen goal to the ring and the chart, but not to the points', async () => {
+  const phone = await createSignedInPhone();
+  phone.healthStore.stepsByDate = {
+    [phone.getDate()]: 3000,
+    [phone.getDate(-1)]: 4000,
+    [phone.getDate(-3)]: 4500,
+  };
+  await launchApp(phone);
+
+  await saveGoal('4000');
+
+  expect(await screen.findByLabelText('3,000 of 4,000 steps today')).toBeVisible();
+  await expectText('Goal met on 2 of 7 days');
+  await expectText('2,000 more steps for +5 pt');
+});
+
+it.each([
+  ['500 more', '5000', '5,500'],
+  ['500 fewer', '1200', '1,000'],
+  ['Use 8,000 steps', '5000', '8,000'],
+])('"%s" changes the goal from %s to %s', async (button, text, expected) => {
+  await launchApp(await createSignedInPhone({ birthYear: 2000 }));
+  await press(/^Daily goal/);
+  await fillField('Steps a day', text);
+
+  await press(button);
+
+  expect(await screen.findByDisplayValue(expected)).toBeVisible();
+});
+
+it('states the range when the goal is outside it', async () => {
+  await launchApp(await createSignedInPhone());
+
+  await saveGoal('500');
+
+  await expectText('Enter a value from 1,000 to 30,000');
+});
+
+it('keeps the typed goal when the save fails offline', async () => {
+  await launchApp(await createSignedInPhone());
+  network.setConnected(false);
+
+  await saveGoal('4000');
+
+  await expectText(/^Could not connect/);
+  expect(screen.getByDisplayValue('4000')).toBeVisible();
+});
+
+async function launchOnLaterGoalDay() {
+  const phone = await createEstablishedPhone({ seenMilestoneIds: ['firstGoalDay'] });
+  phone.healthStore.stepsByDate = { [phone.getDate()]: 8000 };
+  await launchApp(phone);
+  await waitFor(() => expect(phone.playHaptic).toHaveBeenCalled());
+  return phone;
+}
+
+it('opens no dialog when the goal is met after the first goal day', async () => {
+  await launchOnLaterGoalDay();
+
+  expect(screen.queryByText('Your first goal day')).toBeNull();
+});
+
+it('plays one haptic on a goal day, also across a restart', async () => {
+  const phone = await launchOnLaterGoalDay();
+
+  await launchApp(phone);
+  await waitForSync();
+
+  expect(phone.playHaptic.mock.calls).toEqual([['success']]);
+});

@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+import { handleAwardPoints } from '../../functions/src/points/awardPoints';
+import { DAY_MS, listDates } from '../../src/domain/dates';
+import { getPeriod, getPreviousPeriod } from '../../src/domain/periods';
+import { getOwnRankQuery } from '../../src/services/rankings/rankingQueries';
+import { storeDailySteps } from '../support/backend';
+import { network } from '../support/network';
+import { createEstablishedPhone } from '../support/progress';
+import { expectText, launchApp, press, waitForSync } from '../support/screens';
+import { createSignedInPhone } from '../support/TestPhone';
+
+const TITLE = 'Your week in review';
+const LAST_WEEK_STEPS = [8000, 9000, 4000, 5000, 4000, 8000, 4000];
+
+function getLastWeek(phone) {
+  return getPreviousPeriod(getPeriod('week', phone.getDate()));
+}
+
+async function launchWithLastWeek(previousAverageSteps?) {
+  const phone = await createEstablishedPhone({ seenMilestoneIds: ['firstGoalDay'] });
+  const lastWeek = getLastWeek(phone);
+  const dates = listDates(lastWeek);
+  await Promise.all(
+    dates.map((date, index) => storeDailySteps(phone.server, date, LAST_WEEK_STEPS[index])),
+  );
+  await handleAwardPoints(phone.server, { dates });
+  if (previousAverageSteps !== undefined) {
+    await storeDailySteps(phone.server, getPreviousPeriod(lastWeek).endDate, previousAverageSteps);
+  }
+  await launchApp(phone);
+  await waitForSync();
+  return phone;
+}
+
+it('shows last week’s average, goal days and points', async () => {
+  await launchWithLastWeek();
+
+  for (const text of ['6,000', '3', '+35']) await expectText(text);
+});
+
+it.each([
+  [5000, 'That is 1,000 more a day than the week before. Well done.'],
+  [6050, 'About the same as the week before. You are keeping a steady pace.'],
+  [7000, 'The week before was 7,000. Quieter weeks happen, and every step still counts.'],
+  [undefined, 'A good start. Keep walking at your own pace.'],
+])('after a week that averaged %s says "%s"', async (previousAverageSteps, expected) => {
+  await launchWithLastWeek(previousAverageSteps);
+
+  await expectText(expected);
+});
+
+it('shows last week’s rank from the cache while offline', async () => {
+  const phone = await launchWithLastWeek();
+  const { account } = phone;
+  const rankingKey = { scope: 'individual', period: getLastWeek(phone) };
+  const { queryKey } = getOwnRankQuery(account, rankingKey, account.user.get().id);
+  network.setConnected(false);
+  await account.queryClient.cancelQueries({ queryKey });
+
+  account.queryClient.setQueryData(queryKey, { rank: 214, rowCount: 2480 });
+
+  await expectText('No. 214');
+});
+
+it('stays dismissed after a restart', async () => {
+  const phone = await launchWithLastWeek();
+  await press('Dismiss last week’s summary');
+  await phone.account.refresh();
+
+  await launchApp(phone);
+  await waitForSync();
+
+  expect(screen.queryByText(TITLE)).toBeNull();
+});
+
+it('returns in the week after a dismissal', async () => {
+  const phone = await launchWithLastWeek();
+  phone.healthStore.stepsByDate = { [phone.getDate()]: 3000 };
+  await phone.account.refresh();
+  await press('Dismiss last week’s summary');
+  network.setConnected(false);
+
+  phone.clock.advanceTime(7 * DAY_MS);
+
+  await expectText(TITLE);
+});
+
+it('is absent in the week of sign-up, even with steps from last week', async () => {
+  const phone = await createSignedInPhone();
+  await phone.account.steps.saveManualSteps(getLastWeek(phone).endDate, 5000);
+
+  await launchApp(phone);
+  await waitForSync();
+
+  expect(screen.queryByText(TITLE)).toBeNull();
+});
