@@ -1,14 +1,42 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { AwardPointsInput, AwardPointsResult } from '../../../src/domain/api/points';
-import { isInRange, toDateKey } from '../../../src/domain/dates';
-import { getEntryDateRange } from '../../../src/domain/entryDates';
+import { toDateKey, type DateKey } from '../../../src/domain/dates';
+import { sumDeferredPoints } from '../../../src/domain/points/checkupClaims';
 import { sumPoints, type PointEntry } from '../../../src/domain/points/pointEntry';
-import { calculateStepPoints } from '../../../src/domain/points/stepPoints';
-import { getDailyStepsCollection, getPointsCollection, getUserRef } from '../firestore/collections';
-import { toAccountStatus } from '../firestore/userDocument';
+import { settleDays } from '../../../src/domain/points/settlement';
+import { getPointsCollection, getUserRef } from '../firestore/collections';
+import { toAccountStatus, type UserDocument } from '../firestore/userDocument';
 import { readCurrentUser } from '../runtime/currentUser';
 import type { CallerContext } from '../runtime/serverContext';
+import { readSettlementInput } from './readSettlementInput';
 import { readStepTotals } from './stepTotals';
+
+/** Returns the dates that changed in calls whose replies the client did not store. */
+function listMissedDates(user: UserDocument, { confirmedRevision }: AwardPointsInput): DateKey[] {
+  const hasMissedReply =
+    confirmedRevision !== undefined && confirmedRevision !== user.pointsRevision;
+  return hasMissedReply ? user.unconfirmedPointDates : [];
+}
+
+/** Writes the difference between the two lists, and returns the date of each write. */
+function writeChangedEntries(
+  { firestore, userId }: CallerContext,
+  transaction: Transaction,
+  storedEntries: PointEntry[],
+  entries: PointEntry[],
+): DateKey[] {
+  const points = getPointsCollection(firestore, userId);
+  const removedEntries = storedEntries.filter(
+    (stored) => !entries.some(({ id }) => id === stored.id),
+  );
+  const changedEntries = entries.filter(
+    (entry) => !storedEntries.some((stored) => isDeepStrictEqual(stored, entry)),
+  );
+  for (const { id } of removedEntries) transaction.delete(points.doc(id));
+  for (const entry of changedEntries) transaction.set(points.doc(entry.id), entry);
+  return [...removedEntries, ...changedEntries].map(({ date }) => date);
+}
 
 export function handleAwardPoints(
   context: CallerContext,
@@ -16,49 +44,40 @@ export function handleAwardPoints(
 ): Promise<AwardPointsResult> {
   const { firestore, userId, now } = context;
   const today = toDateKey(now);
-  const dates = [...new Set([...input.dates, today])];
-  const awardRange = getEntryDateRange(today);
-  const settledDates = dates.filter((date) => isInRange(date, awardRange)).sort();
-  const points = getPointsCollection(firestore, userId);
-  const dailySteps = getDailyStepsCollection(firestore, userId);
 
   return firestore.runTransaction(async (transaction) => {
     const user = await readCurrentUser(context, transaction);
-    const [stepTotals, daySnapshots, entrySnapshots] = await Promise.all([
+    const missedDates = listMissedDates(user, input);
+    const dates = [...input.dates, ...missedDates, today].filter((date) => date <= today);
+    const [stepTotals, { days, claims: assignedClaims }] = await Promise.all([
       readStepTotals(context, transaction, user.stepTotals, dates),
-      transaction.getAll(...settledDates.map((date) => dailySteps.doc(date))),
-      Promise.all(settledDates.map((date) => transaction.get(points.where('date', '==', date)))),
+      readSettlementInput(context, transaction, user, dates),
     ]);
-    const storedEntries = entrySnapshots.flatMap(({ docs }) => docs.map((entry) => entry.data()));
-    const entriesById = new Map(storedEntries.map((entry) => [entry.id, entry]));
 
-    for (const day of daySnapshots.flatMap((snapshot) => snapshot.data() ?? [])) {
-      const id = `${day.date}_steps`;
-      const storedEntry = entriesById.get(id);
-      const entry: PointEntry = {
-        id,
-        userId,
-        date: day.date,
-        reason: 'steps',
-        refId: null,
-        points: calculateStepPoints(day),
-        awardedOn: storedEntry?.awardedOn ?? today,
-      };
-      if (entry.points <= (storedEntry?.points ?? 0)) continue;
-      entriesById.set(id, entry);
-      transaction.set(points.doc(id), entry);
-    }
+    const storedEntries = days.flatMap((day) => day.entries);
+    const { entries, claims } = settleDays(days, assignedClaims, { userId, today });
+    const changedDates = writeChangedEntries(context, transaction, storedEntries, entries);
 
-    const pointEntries = [...entriesById.values()];
     const changes = {
-      pointsBalance: user.pointsBalance + sumPoints(pointEntries) - sumPoints(storedEntries),
+      pointsBalance: user.pointsBalance + sumPoints(entries) - sumPoints(storedEntries),
+      deferredPoints: sumDeferredPoints(claims),
+      checkupClaims: claims,
       stepTotals,
       lastActiveDate: today,
+      ...(changedDates.length > 0 && {
+        pointsRevision: user.pointsRevision + 1,
+        unconfirmedPointDates: [...new Set([...missedDates, ...changedDates])],
+      }),
     };
     const updatedUser = { ...user, ...changes };
     if (!isDeepStrictEqual(user, updatedUser)) {
       transaction.update(getUserRef(firestore, userId), changes);
     }
-    return { ...toAccountStatus(updatedUser), settledDates, pointEntries };
+    return {
+      ...toAccountStatus(updatedUser),
+      settledDates: days.map(({ date }) => date),
+      pointEntries: entries,
+      pointsRevision: updatedUser.pointsRevision,
+    };
   });
 }

@@ -1,7 +1,8 @@
 import type { DateKey } from '../dates';
-import type { RecordType } from '../records/healthRecord';
+import { RECORD_TYPES, type DietItem } from '../records/healthRecord';
 
-export type PointReason = RecordType | 'steps' | 'event';
+export const POINT_REASONS = ['steps', ...RECORD_TYPES, 'event'] as const;
+export type PointReason = (typeof POINT_REASONS)[number];
 
 export interface PointEntry {
   /** Deterministic, so that a repeated award overwrites the entry instead of adding one. */
@@ -15,6 +16,8 @@ export interface PointEntry {
   points: number;
   /** The day on which the server first awarded the entry. */
   awardedOn: DateKey;
+  /** The items that a diet entry pays for. */
+  dietItems?: DietItem[];
 }
 
 export interface CheckupClaim {
@@ -28,4 +31,22 @@ export type CheckupClaims = Record<string, CheckupClaim>;
 
 export function sumPoints(entries: Pick<PointEntry, 'points'>[]): number {
   return entries.reduce((total, entry) => total + entry.points, 0);
+}
+
+export function createPointEntry(fields: Omit<PointEntry, 'id'>): PointEntry {
+  const { date, reason, refId } = fields;
+  return { ...fields, id: refId === null ? `${date}_${reason}` : `${date}_${reason}_${refId}` };
+}
+
+/** Returns the points that count towards the daily cap. */
+export function sumCappedPoints(entries: PointEntry[]): number {
+  return sumPoints(entries.filter(({ reason }) => reason !== 'event'));
+}
+
+/** Returns `entries` by descending date, and within a date in the order of `POINT_REASONS`. */
+export function sortPointEntries(entries: PointEntry[]): PointEntry[] {
+  return [...entries].sort((first, second) => {
+    if (first.date !== second.date) return first.date < second.date ? 1 : -1;
+    return POINT_REASONS.indexOf(first.reason) - POINT_REASONS.indexOf(second.reason);
+  });
 }

@@ -11,6 +11,7 @@ import type { HistoryLoader } from './HistoryLoader';
 import { applyFailedAttempt, getRetryDelayMs, isDue } from './retryPolicy';
 
 export const LAST_SYNCED_AT: Setting<EpochMs | null> = { key: 'lastSyncedAt', defaultValue: null };
+const POINTS_REVISION: Setting<number> = { key: 'pointsRevision', defaultValue: 0 };
 
 export interface SyncActivity {
   isSyncing: boolean;
@@ -109,14 +110,19 @@ export class SyncEngine {
 
   /** Makes one call even without dates: it pays deferred points and detects a revoked session. */
   private async awardPoints(dates: DateKey[]): Promise<void> {
-    const { backend, localStore, user } = this.stores;
+    const { backend, localStore, user, settings } = this.stores;
     const remainingDates = [...new Set(dates)].sort();
     do {
       const batch = remainingDates.splice(0, MAX_AWARD_DATE_COUNT);
-      const result = await backend.callFunction('awardPoints', { dates: batch });
-      const { settledDates, pointEntries, ...accountStatus } = result;
+      const result = await backend.callFunction('awardPoints', {
+        dates: batch,
+        confirmedRevision: settings.get(POINTS_REVISION),
+      });
+      const { settledDates, pointEntries, pointsRevision, ...accountStatus } = result;
       await localStore.replacePointEntries(settledDates, pointEntries);
       await user.update(accountStatus);
+      // Stored last: until then, the server repeats the dates that this call changed.
+      await settings.set(POINTS_REVISION, pointsRevision);
     } while (remainingDates.length > 0);
   }
 

@@ -1,0 +1,95 @@
+import { Timestamp, type Query, type Transaction } from 'firebase-admin/firestore';
+import { getDayStart, getNextDayStart, toDateKey, type DateKey } from '../../../src/domain/dates';
+import { getFirstEntryDate } from '../../../src/domain/entryDates';
+import {
+  assignClaims,
+  hasOutdatedClaim,
+  listReleasedRecordIds,
+} from '../../../src/domain/points/checkupClaims';
+import type { CheckupClaims } from '../../../src/domain/points/pointEntry';
+import type { StoredDay } from '../../../src/domain/points/settlement';
+import type { HealthRecord } from '../../../src/domain/records/healthRecord';
+import {
+  getDailyStepsCollection,
+  getPointsCollection,
+  getRecordsCollection,
+  type RecordDocument,
+} from '../firestore/collections';
+import type { UserDocument } from '../firestore/userDocument';
+import type { CallerContext } from '../runtime/serverContext';
+
+interface SettlementInput {
+  /** In ascending order. */
+  days: StoredDay[];
+  claims: CheckupClaims;
+}
+
+async function readRecords(
+  transaction: Transaction,
+  query: Query<RecordDocument, RecordDocument>,
+): Promise<HealthRecord[]> {
+  return (await transaction.get(query)).docs.map((snapshot) => {
+    const { userId, recordedAt, updatedAt, ...fields } = snapshot.data();
+    return { ...fields, recordedAt: recordedAt.toMillis(), updatedAt: updatedAt.toMillis() };
+  });
+}
+
+function readDays(
+  { firestore, userId }: CallerContext,
+  transaction: Transaction,
+  dates: DateKey[],
+): Promise<StoredDay[]> {
+  const reads = [...new Set(dates)].map(async (date) => {
+    const recordQuery = getRecordsCollection(firestore, userId)
+      .where('recordedAt', '>=', Timestamp.fromMillis(getDayStart(date)))
+      .where('recordedAt', '<', Timestamp.fromMillis(getNextDayStart(date)));
+    const [stepSnapshot, records, entrySnapshot] = await Promise.all([
+      transaction.get(getDailyStepsCollection(firestore, userId).doc(date)),
+      readRecords(transaction, recordQuery),
+      transaction.get(getPointsCollection(firestore, userId).where('date', '==', date)),
+    ]);
+    const entries = entrySnapshot.docs.map((entry) => entry.data());
+    return { date, steps: stepSnapshot.data() ?? null, records, entries };
+  });
+  return Promise.all(reads);
+}
+
+async function readPaymentDates(
+  { firestore, userId }: CallerContext,
+  transaction: Transaction,
+  recordIds: string[],
+): Promise<DateKey[]> {
+  const points = getPointsCollection(firestore, userId);
+  const snapshots = await Promise.all(
+    recordIds.map((recordId) => transaction.get(points.where('refId', '==', recordId))),
+  );
+  return snapshots.flatMap(({ docs }) => docs.map((entry) => entry.data().date));
+}
+
+/** Reads `dates`, assigns the check-up claims, and adds the days on which a released claim paid. */
+export async function readSettlementInput(
+  context: CallerContext,
+  transaction: Transaction,
+  { checkupClaims: storedClaims, createdAt }: UserDocument,
+  dates: DateKey[],
+): Promise<SettlementInput> {
+  const { firestore, userId, now } = context;
+  const days = await readDays(context, transaction, dates);
+
+  // An outdated claim frees its kind for a check-up that can be on any date.
+  const dayRecords = days.flatMap(({ records }) => records);
+  const checkupQuery = getRecordsCollection(firestore, userId).where('type', '==', 'checkup');
+  const records = hasOutdatedClaim(storedClaims, dayRecords)
+    ? await readRecords(transaction, checkupQuery)
+    : dayRecords;
+  const claims = assignClaims(storedClaims, records, {
+    today: toDateKey(now),
+    firstEntryDate: getFirstEntryDate(createdAt.toMillis()),
+  });
+
+  const releasedRecordIds = listReleasedRecordIds(storedClaims, claims);
+  const paymentDates = await readPaymentDates(context, transaction, releasedRecordIds);
+  const unreadDates = paymentDates.filter((date) => !dates.includes(date));
+  days.push(...(await readDays(context, transaction, unreadDates)));
+  return { days: days.sort((first, second) => first.date.localeCompare(second.date)), claims };
+}

@@ -1,0 +1,68 @@
+import { getFiscalYear, type DateKey } from '../dates';
+import { getRecordDate, listActiveRecords, type HealthRecord } from '../records/healthRecord';
+import type { CheckupClaim, CheckupClaims } from './pointEntry';
+import { RECORD_POINTS } from './pointValues';
+import { isSameDayDeletion } from './sameDayDeletion';
+
+function getClaimKey(record: HealthRecord): string {
+  return `${getFiscalYear(getRecordDate(record))}_${record.checkupKind}`;
+}
+
+export function findClaim(claims: CheckupClaims, recordId: string): CheckupClaim | undefined {
+  return Object.values(claims).find(({ refId }) => refId === recordId);
+}
+
+/** A claim whose record is not in `records` counts as unchanged. */
+function isClaimOutdated(key: string, claim: CheckupClaim, records: HealthRecord[]): boolean {
+  const record = records.find(({ id }) => id === claim.refId);
+  if (record === undefined) return false;
+  return record.deleted ? isSameDayDeletion(record, claim.awardedOn) : getClaimKey(record) !== key;
+}
+
+export function hasOutdatedClaim(claims: CheckupClaims, records: HealthRecord[]): boolean {
+  return Object.entries(claims).some(([key, claim]) => isClaimOutdated(key, claim, records));
+}
+
+/**
+ * Gives each unclaimed kind and fiscal year to its earliest check-up. A check-up whose kind or
+ * fiscal year was edited takes its claim along, with the points paid so far.
+ */
+export function assignClaims(
+  storedClaims: CheckupClaims,
+  records: HealthRecord[],
+  { today, firstEntryDate }: { today: DateKey; firstEntryDate: DateKey },
+): CheckupClaims {
+  const claims = Object.fromEntries(
+    Object.entries(storedClaims).filter(([key, claim]) => !isClaimOutdated(key, claim, records)),
+  );
+  const checkups = listActiveRecords(records).filter(
+    (record) => record.type === 'checkup' && getRecordDate(record) >= firstEntryDate,
+  );
+
+  for (const checkup of checkups) {
+    const storedClaim = findClaim(storedClaims, checkup.id);
+    if (storedClaim) claims[getClaimKey(checkup)] ??= storedClaim;
+  }
+  for (const checkup of checkups) {
+    claims[getClaimKey(checkup)] ??= {
+      refId: checkup.id,
+      awardedOn: today,
+      remainingPoints: RECORD_POINTS.checkup,
+    };
+  }
+  return claims;
+}
+
+/** Returns the ids of the check-ups that have a claim in `storedClaims` and none in `claims`. */
+export function listReleasedRecordIds(
+  storedClaims: CheckupClaims,
+  claims: CheckupClaims,
+): string[] {
+  return Object.values(storedClaims)
+    .map(({ refId }) => refId)
+    .filter((refId) => findClaim(claims, refId) === undefined);
+}
+
+export function sumDeferredPoints(claims: CheckupClaims): number {
+  return Object.values(claims).reduce((total, claim) => total + claim.remainingPoints, 0);
+}

@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import { deleteDoc, doc, setDoc } from 'firebase/firestore';
+import { DAY_MS, HOUR_MS } from '../../src/domain/dates';
+import { createRecordSchema } from '../../src/domain/records/recordSchema';
+import { createTestRecord } from '../support/backend';
+import { getDatabase, isAllowed, seedUser } from '../support/rules';
+import { createDiet, DENTAL_CHECKUP, WEIGHT } from '../support/TestResident';
+
+const RECORD_ID = randomUUID();
+const RECORD_PATH = `users/owner/records/${RECORD_ID}`;
+
+function isWriteAllowed(fields, actor = 'owner') {
+  const record = createTestRecord(Date.now(), { id: RECORD_ID, userId: 'owner', ...fields });
+  const times = { recordedAt: new Date(record.recordedAt), updatedAt: new Date(record.updatedAt) };
+  return isAllowed(setDoc(doc(getDatabase(actor), RECORD_PATH), { ...record, ...times }));
+}
+
+function createWeight(weightKg) {
+  return { type: 'weight', weightKg };
+}
+
+function createPressure(systolic, diastolic, pulse = null) {
+  return { type: 'bp', systolic, diastolic, pulse };
+}
+
+describe.each([
+  [createWeight(19.9), false],
+  [createWeight(20), true],
+  [createWeight(300), true],
+  [createWeight(300.1), false],
+  [createWeight(null), false],
+  [createPressure(59, 40), false],
+  [createPressure(60, 40), true],
+  [createPressure(260, 80), true],
+  [createPressure(261, 80), false],
+  [createPressure(120.5, 80), false],
+  [createPressure(120, 29), false],
+  [createPressure(120, 30), true],
+  [createPressure(200, 160), true],
+  [createPressure(200, 161), false],
+  [createPressure(120, null), false],
+  [createPressure(90, 90), false],
+  [createPressure(91, 90), true],
+  [createPressure(120, 80, 29), false],
+  [createPressure(120, 80, 30), true],
+  [createPressure(120, 80, 220), true],
+  [createPressure(120, 80, 221), false],
+  [createDiet(), false],
+  [createDiet('vegetables'), true],
+  [createDiet('vegetables', 'breakfast', 'lessSalt'), true],
+  [createDiet('cake'), false],
+  [DENTAL_CHECKUP, true],
+  [{ type: 'checkup', checkupKind: 'eye' }, false],
+  [{ type: 'checkup', checkupKind: null }, false],
+])('%j', (fields, expected) => {
+  it(`is valid in the schema: ${expected}`, () => {
+    const schema = createRecordSchema(fields.type, { getNow: Date.now });
+    expect(schema.isValidSync({ ...fields, recordedAt: Date.now() })).toBe(expected);
+  });
+
+  it(`is allowed by the rules: ${expected}`, async () => {
+    expect(await isWriteAllowed(fields)).toBe(expected);
+  });
+});
+
+it.each(['otherUser', 'signedOut'])('denies a write by %s', async (actor) => {
+  expect(await isWriteAllowed(WEIGHT, actor)).toBe(false);
+});
+
+it.each([{ tokenVersion: 1 }, { deleted: true }])(
+  'denies a write when the user has %j',
+  async (fields) => {
+    await seedUser('owner', fields);
+    expect(await isWriteAllowed(WEIGHT)).toBe(false);
+  },
+);
+
+it.each([
+  [-400 * DAY_MS, true],
+  [23 * HOUR_MS, true],
+  [25 * HOUR_MS, false],
+])('a recordedAt %d ms from now is allowed: %s', async (offsetMs, expected) => {
+  expect(await isWriteAllowed({ ...WEIGHT, recordedAt: Date.now() + offsetMs })).toBe(expected);
+});
+
+it.each([
+  { id: 'another-id' },
+  { userId: 'otherUser' },
+  { type: 'sleep' },
+  { weightKg: '64.2' },
+  { systolic: 120 },
+  { deleted: true },
+  { points: 50 },
+])('denies a weight with %j', async (fields) => {
+  expect(await isWriteAllowed({ ...WEIGHT, ...fields })).toBe(false);
+});
+
+describe('a stored record', () => {
+  beforeEach(() => isWriteAllowed(WEIGHT));
+
+  it('can be marked deleted without its values', async () => {
+    expect(await isWriteAllowed({ type: 'weight', deleted: true })).toBe(true);
+  });
+
+  it('cannot be edited by another user', async () => {
+    expect(await isWriteAllowed(createWeight(70), 'otherUser')).toBe(false);
+  });
+
+  it('cannot change its type', async () => {
+    expect(await isWriteAllowed(DENTAL_CHECKUP)).toBe(false);
+  });
+
+  it('cannot be removed', async () => {
+    expect(await isAllowed(deleteDoc(doc(getDatabase('owner'), RECORD_PATH)))).toBe(false);
+  });
+});
