@@ -1,5 +1,9 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { getDailyStepsCollection, getUserRef } from '../../functions/src/firestore/collections';
+import {
+  getDailyStepsCollection,
+  getRecordsCollection,
+  getUserRef,
+} from '../../functions/src/firestore/collections';
 import { createUserDocument, type UserDocument } from '../../functions/src/firestore/userDocument';
 import { handleAwardPoints } from '../../functions/src/points/awardPoints';
 import type { CallerContext, ServerContext } from '../../functions/src/runtime/serverContext';
@@ -12,8 +16,10 @@ import {
 } from '../../src/domain/dates';
 import { calculateDailySteps } from '../../src/domain/steps/dailySteps';
 import { TERMS_VERSION } from '../../src/domain/user';
+import { generateRecords } from './generateRecords';
 import { generateSteps } from './generateSteps';
 import { DEMO_RESIDENT_ID } from './testLogins';
+import { toRecordDocument } from './toRecordDocument';
 
 const SYNC_INTERVAL_DAYS = 28;
 const ACCOUNT_INPUT = {
@@ -42,7 +48,7 @@ export interface ResidentSeed extends Partial<UserDocument> {
 }
 
 /** Stores `dates` as a phone would, and lets the real handler award their points. */
-async function syncDays(context: CallerContext, dates: DateKey[]): Promise<void> {
+async function syncDays(context: CallerContext, dates: DateKey[], today: DateKey): Promise<void> {
   const { firestore, userId, now } = context;
   const batch = firestore.batch();
   for (const date of dates) {
@@ -52,6 +58,10 @@ async function syncDays(context: CallerContext, dates: DateKey[]): Promise<void>
     );
     const dayRef = getDailyStepsCollection(firestore, userId).doc(date);
     batch.set(dayRef, { ...day, userId, uploadedAt: Timestamp.fromMillis(now) });
+  }
+  for (const record of dates.flatMap((date) => generateRecords(date, today))) {
+    const recordRef = getRecordsCollection(firestore, userId).doc(record.id);
+    batch.set(recordRef, toRecordDocument(record, userId));
   }
   await batch.commit();
   await handleAwardPoints(context, { dates });
@@ -75,6 +85,7 @@ export async function seedResident(
     const batchSize = Math.min(dayCount, SYNC_INTERVAL_DAYS);
     const now = context.now - (dayCount - batchSize + 1) * DAY_MS;
     const dates = listDates(getTrailingRange(toDateKey(now), batchSize));
-    await syncDays({ ...context, now, userId: user.id, tokenVersion: user.tokenVersion }, dates);
+    const caller = { ...context, now, userId: user.id, tokenVersion: user.tokenVersion };
+    await syncDays(caller, dates, toDateKey(context.now));
   }
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { formatBloodPressure, isBloodPressureRecord } from '../domain/records/bloodPressure';
-import type { HealthRecord } from '../domain/records/healthRecord';
+import type { DietItem, HealthRecord } from '../domain/records/healthRecord';
 
 export interface RecordDescription {
   /** The name of the record's type. */
@@ -9,6 +9,10 @@ export interface RecordDescription {
   unit?: string;
   /** `value` followed by `unit`. */
   valueWithUnit: string;
+}
+
+export function describeDietItems(dietItems: DietItem[], t: TFunction): string {
+  return dietItems.map((item) => t(`dietItems.${item}`)).join(t('records.listSeparator'));
 }
 
 function describeValue(record: HealthRecord, t: TFunction): { value: string; unit?: string } {
@@ -20,10 +24,7 @@ function describeValue(record: HealthRecord, t: TFunction): { value: string; uni
     // One decimal place, or two for scales that measure in steps of 50 g.
     return { value: weightKg.toFixed(2).replace(/0$/, ''), unit: t('units.kg') };
   }
-  if (dietItems !== null) {
-    const itemNames = dietItems.map((item) => t(`dietItems.${item}`));
-    return { value: itemNames.join(t('records.listSeparator')) };
-  }
+  if (dietItems !== null) return { value: describeDietItems(dietItems, t) };
   if (checkupKind !== null) return { value: t(`checkupKinds.${checkupKind}`) };
   return { value: t('records.deletedValue') };
 }

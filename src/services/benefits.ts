@@ -8,7 +8,7 @@ import { PERMANENT_QUERY_META } from './queryCache';
 
 const TIERS_STALE_TIME_MS = 3 * DAY_MS;
 // A refetch costs one read per shop in the prefecture. Pull to refresh refetches at any time.
-const SHOPS_STALE_TIME_MS = 21 * DAY_MS;
+const SHOPS_STALE_TIME_MS = 7 * DAY_MS;
 
 export function getTiersQuery(services: CoreServices): UseQueryOptions<Tier[]> {
   return {

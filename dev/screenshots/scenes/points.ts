@@ -1,1 +1,48 @@
-export {};
+import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
+import type { PreviewPhone } from '../PreviewPhone';
+import type { Scene } from '../Scene';
+
+function openPoints(phone: PreviewPhone): Promise<void> {
+  const labelPattern = phone.t('home.balanceLabel', { points: 0 }).replace('0', '.+');
+  return phone.press(new RegExp(labelPattern));
+}
+
+export const showPointsAndBenefitCard: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signIn(DEMO_RESIDENT_ID);
+  await openPoints(phone);
+  await capture('points');
+
+  await phone.press(t('earningGuide.title'));
+  await capture('points-guide');
+  await phone.press(t('common.close'));
+  await phone.press(t('benefitCard.show'));
+  await phone.waitForText(t('benefitCard.showToStaff'));
+  await capture('benefit-card');
+};
+
+export const showBenefitCardNotReached: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.updateSimulator({ healthReadResult: 'empty' });
+  await phone.signInAsNewResident({ municipalityId: '35213' });
+  await openPoints(phone);
+  await capture('points-empty');
+  await phone.press(t('benefitCard.show'));
+  await phone.waitForText(t('benefitCard.noShopsTitle'));
+  await capture('benefit-card-not-reached');
+};
+
+export const showBenefitCardOffline: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signInAsNewResident({ nickname: 'あいうえおかきくけこさし', pointsBalance: 123_456 });
+  await openPoints(phone);
+  await phone.press(t('benefitCard.show'));
+  await phone.waitForText(t('benefitCard.showToStaff'));
+  await phone.updateSimulator({ network: 'offline' });
+  await capture('benefit-card-offline');
+
+  await phone.page.clock.setSystemTime(`${new Date().getFullYear() + 2}-01-01`);
+  await phone.updateSimulator({});
+  await phone.waitForText(t('benefitCard.expiredTitle'));
+  await capture('benefit-card-expired');
+};

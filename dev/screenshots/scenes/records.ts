@@ -1,1 +1,66 @@
-export {};
+import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
+import type { Scene } from '../Scene';
+
+export const showRecordsAndCharts: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signIn(DEMO_RESIDENT_ID);
+  await phone.press(t('tabs.Records'), 'tab');
+  await capture('records');
+
+  await phone.press(t('recordChart.title'));
+  await capture('chart-pressure');
+  await phone.press(t('recordChart.dayCount', { days: 365 }), 'radio');
+  await phone.page.getByTestId('TrendPlot').click();
+  await capture('chart-pressure-year');
+  await phone.press(t('recordTypes.weight'), 'radio');
+  await phone.press(t('recordChart.dayCount', { days: 90 }), 'radio');
+  await capture('chart-weight');
+};
+
+export const showRecordForms: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signInAsNewResident();
+  await phone.press(t('tabs.Records'), 'tab');
+  await capture('records-empty');
+
+  await phone.press(t('records.addFirst'));
+  await phone.press(t('recordTypes.diet'), 'radio');
+  await phone.press(t('recordForm.dietChoices.vegetables'), 'checkbox');
+  await capture('record-form-diet');
+  await phone.press(t('recordTypes.checkup'), 'radio');
+  await capture('record-form-checkup');
+
+  await phone.press(t('recordTypes.bp'), 'radio');
+  await phone.fillField(t('recordForm.diastolic'), '90');
+  await phone.fillField(t('recordForm.systolic'), '80');
+  await phone.press(t('common.save'));
+  await phone.waitForText(t('recordValidation.systolicNotAboveDiastolic'));
+  await capture('record-form-error');
+
+  await phone.fillField(t('recordForm.systolic'), '184');
+  await phone.press(t('common.save'));
+  await phone.waitForText(t('saveOutcome.earned', { points: 3 }));
+  await capture('records-advice');
+
+  await phone.press('184/90');
+  await capture('record-form-edit');
+  await phone.press(t('recordDeletion.open'));
+  await capture('record-deletion');
+};
+
+export const showFirstWeight: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signInAsNewResident();
+  await phone.updateSimulator({ network: 'offline' });
+  await phone.press(t('recordTiles.label', { type: t('recordTypes.weight') }));
+  await phone.fillField(t('recordForm.weightKg'), '64.2');
+  await capture('record-form-weight');
+  await phone.press(t('common.save'));
+  await phone.waitForText(t('records.syncStates.pending'));
+  await capture('records-pending');
+
+  await phone.press(t('recordChart.title'));
+  await capture('chart-empty');
+  await phone.press(t('recordTypes.weight'), 'radio');
+  await capture('chart-one-weight');
+};

@@ -1,16 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Coins from 'lucide-react-native/icons/coins';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useUser } from '../../hooks/useAccount';
-import { Badge } from '../Badge';
+import { Chip } from '../Chip';
 
 export function BalanceButton(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const points = useUser().pointsBalance;
   return (
-    <View accessible aria-label={t('home.balanceLabel', { points })}>
-      <Badge icon={Coins} color="points" label={t('units.pointAmount', { points })} />
-    </View>
+    <Chip
+      label={t('units.pointAmount', { points })}
+      accessibilityLabel={t('home.balanceLabel', { points })}
+      icon={Coins}
+      iconColor="points"
+      trailingIcon={ChevronRight}
+      onPress={() => navigation.navigate('Points')}
+    />
   );
 }

@@ -47,3 +47,23 @@ export function getTierStatus(tiers: Tier[], pointsBalance: number, today: DateK
     expiredTier: expiredTiers.findLast(isReached) ?? null,
   };
 }
+
+export interface TierProgress {
+  nextTier: Tier;
+  remainingPoints: number;
+  /** From 0 at the current tier to 1 at the next. */
+  fraction: number;
+}
+
+export function getTierProgress(
+  { currentTier, nextTier }: TierStatus,
+  pointsBalance: number,
+): TierProgress | null {
+  if (nextTier === null) return null;
+  const startPoints = currentTier?.minPoints ?? 0;
+  return {
+    nextTier,
+    remainingPoints: nextTier.minPoints - pointsBalance,
+    fraction: (pointsBalance - startPoints) / (nextTier.minPoints - startPoints),
+  };
+}

@@ -64,7 +64,7 @@ export const recordValidation = {
 };
 
 export const highPressureAdvice = {
-  title: 'This reading is very high',
+  title: '{{value}} is a very high reading',
   message:
     'Rest for five minutes and measure again. If it stays this high or you feel unwell, contact a doctor straight away.',
 };
@@ -110,7 +110,7 @@ export const recordChart = {
   bmi: 'BMI',
   noValue: 'No data',
   dateSpan: '{{first}} – {{last}}',
-  pointAverage: '{{date}} (average of {{records}})',
+  pointAverage: '{{date}} (average of {{recordCount}})',
   tapHint: 'Tap the chart to see a value',
   summary: '{{type}} chart, from {{firstValue}} ({{firstDate}}) to {{lastValue}} ({{lastDate}}).',
   emptyTitle: 'No records in {{days}} days',

@@ -51,7 +51,7 @@ export const recordValidation = {
 };
 
 export const highPressureAdvice = {
-  title: '血圧がかなり高い値です',
+  title: '{{value}} はかなり高い値です',
   message:
     '5分ほど安静にして、もう一度測ってください。高い値が続くときや体調が悪いときは、すぐに医師に相談してください。',
 };
@@ -98,7 +98,7 @@ export const recordChart = {
   bmi: 'BMI',
   noValue: '記録なし',
   dateSpan: '{{first}}〜{{last}}',
-  pointAverage: '{{date}}（{{records}}回の平均）',
+  pointAverage: '{{date}}（{{recordCount}}回の平均）',
   tapHint: 'グラフを押すと値を表示します',
   summary: '{{type}}のグラフ。{{firstDate}} {{firstValue}} から、{{lastDate}} {{lastValue}} まで。',
   emptyTitle: '{{days}}日間の記録がありません',

@@ -1,5 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
+import { HighPressureAdvice } from '../../components/records/HighPressureAdvice';
+import { HistoryList } from '../../components/records/HistoryList';
+import { RecordRow } from '../../components/records/RecordRow';
+import { RecordsEmptyState } from '../../components/records/RecordsEmptyState';
+import { RecordTypeFilter } from '../../components/records/RecordTypeFilter';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { getDayRange } from '../../domain/dates';
+import { isBloodPressureRecord, isVeryHighBloodPressure } from '../../domain/records/bloodPressure';
+import { getRecordDate } from '../../domain/records/healthRecord';
+import { useAccount } from '../../hooks/useAccount';
+import { useToday } from '../../hooks/useDeviceStatus';
+import { useHistoryPages } from '../../hooks/useHistoryPages';
+import { useRecords } from '../../hooks/useLocalData';
+import { useRecordTypeFilter } from '../../hooks/useRecordTypeFilter';
 
 export function RecordsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useAccount();
+  const [typeFilter, setTypeFilter] = useRecordTypeFilter();
+  const pages = useHistoryPages();
+  const records = useRecords(pages.range);
+  const latestReading = useRecords(getDayRange(useToday())).find(isBloodPressureRecord);
+  const needsAdvice = latestReading !== undefined && isVeryHighBloodPressure(latestReading);
+
+  const openForm = (): void => navigation.navigate('AddRecord', { type: typeFilter ?? 'bp' });
+  const openChart = (): void =>
+    navigation.navigate('RecordChart', { type: typeFilter === 'weight' ? 'weight' : 'bp' });
+
+  return (
+    <Screen
+      hasList
+      header={
+        <TabHeader title={t('tabs.Records')}>
+          <Chip icon={ChartLine} label={t('recordChart.title')} onPress={openChart} />
+          <IconButton
+            icon={Plus}
+            label={t('recordForm.addTitle')}
+            color="onPrimary"
+            fill="primary"
+            onPress={openForm}
+          />
+        </TabHeader>
+      }
+    >
+      {(records.length > 0 || typeFilter !== null) && (
+        <RecordTypeFilter value={typeFilter} onChange={setTypeFilter} />
+      )}
+      <HistoryList
+        key={typeFilter}
+        pages={pages}
+        items={records.filter(({ type }) => typeFilter === null || type === typeFilter)}
+        getDate={getRecordDate}
+        renderRow={(record) => (
+          <RecordRow
+            record={record}
+            onPress={() => navigation.navigate('EditRecord', { record })}
+          />
+        )}
+        header={needsAdvice ? <HighPressureAdvice reading={latestReading} /> : null}
+        emptyState={<RecordsEmptyState typeFilter={typeFilter} onAdd={openForm} />}
+        onRefresh={account.refresh}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,53 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Tier } from '../../domain/benefits/tier';
+import { getLocalizedName } from '../../domain/language';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTierStatus } from '../../hooks/useTierStatus';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { IconHalo } from '../IconHalo';
+import { CardFace } from './CardFace';
+import { LiveClock } from './LiveClock';
+import { TierProgressBar } from './TierProgressBar';
+
+/** The resident's card, or the reason that there is none. */
+export function BenefitCard({ tiers }: { tiers: Tier[] }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { currentTier, expiredTier, progress } = useTierStatus(tiers);
+
+  if (currentTier) {
+    return (
+      <>
+        <CardFace tier={currentTier} />
+        <LiveClock />
+      </>
+    );
+  }
+  return (
+    <Card>
+      <IconHalo icon={expiredTier ? CalendarX : Lock} color="points" />
+      <AppText role="heading" variant="heading" align="center">
+        {t(expiredTier ? 'benefitCard.expiredTitle' : 'benefitCard.notReachedTitle')}
+      </AppText>
+      {expiredTier && (
+        <AppText color="onSurfaceVariant" align="center">
+          {t('benefitCard.expiredMessage', {
+            name: getLocalizedName(expiredTier, formatter.language),
+            date: formatter.formatDate(expiredTier.validUntil, 'yearMonthDay'),
+          })}
+        </AppText>
+      )}
+      {progress ? (
+        <TierProgressBar progress={progress} />
+      ) : (
+        <AppText color="onSurfaceVariant" align="center">
+          {t('benefitCard.noTiersMessage')}
+        </AppText>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import WalletCards from 'lucide-react-native/icons/wallet-cards';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getDayRange } from '../../domain/dates';
+import { sumPoints } from '../../domain/points/pointEntry';
+import { DEFERRED_DAILY_LIMIT } from '../../domain/points/pointValues';
+import { useUser } from '../../hooks/useAccount';
+import { useToday } from '../../hooks/useDeviceStatus';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePointEntries } from '../../hooks/useLocalData';
+import { useTiers } from '../../hooks/useTiers';
+import { SPACING } from '../../theme/dimensions';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Banner } from '../Banner';
+import { TierOverview } from '../benefits/TierOverview';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { HeaderRow } from '../HeaderRow';
+import { Quantity } from '../Quantity';
+import { SyncStatusLine } from '../SyncStatusLine';
+
+export function BalanceSummary(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const { pointsBalance, deferredPoints } = useUser();
+  const { data: tiers = [] } = useTiers();
+  const todayPoints = sumPoints(usePointEntries(getDayRange(useToday())));
+
+  return (
+    <View style={styles.container}>
+      <Card tint="points">
+        <HeaderRow>
+          <View accessible>
+            <AppText variant="caption" color="onSurfaceVariant">
+              {t('points.balance')}
+            </AppText>
+            <Quantity
+              variant="display"
+              value={formatter.formatNumber(pointsBalance)}
+              unit={t('units.points')}
+            />
+          </View>
+          {todayPoints > 0 && (
+            <Badge color="points" label={t('points.earnedToday', { points: todayPoints })} />
+          )}
+        </HeaderRow>
+        <TierOverview tiers={tiers} />
+        <Button
+          icon={WalletCards}
+          label={t('benefitCard.show')}
+          onPress={() => navigation.navigate('BenefitCard')}
+        />
+      </Card>
+      {deferredPoints > 0 && (
+        <Banner
+          icon={Hourglass}
+          color="checkup"
+          title={t('points.deferredTitle', { points: deferredPoints })}
+          message={t('points.deferredMessage', { limit: DEFERRED_DAILY_LIMIT })}
+        />
+      )}
+      <SyncStatusLine />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { gap: SPACING.md } });

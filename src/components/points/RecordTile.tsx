@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getDayRange } from '../../domain/dates';
+import { sumPoints } from '../../domain/points/pointEntry';
+import { RECORD_POINTS } from '../../domain/points/pointValues';
+import type { RecordType } from '../../domain/records/healthRecord';
+import { useToday } from '../../hooks/useDeviceStatus';
+import { usePointEntries, useRecords } from '../../hooks/useLocalData';
+import { describeRecord } from '../../i18n/describeRecord';
+import { SPACING } from '../../theme/dimensions';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { RECORD_TYPE_STYLES } from '../records/recordTypeStyles';
+
+/** Opens the form for `type`, and shows today's latest record and points of that type. */
+export function RecordTile({ type }: { type: RecordType }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const todayRange = getDayRange(useToday());
+  const latestRecord = useRecords(todayRange).find((record) => record.type === type);
+  const points = sumPoints(usePointEntries(todayRange).filter(({ reason }) => reason === type));
+  const { icon, color } = RECORD_TYPE_STYLES[type];
+
+  const title = t(`recordTypes.${type}`);
+  const detail = latestRecord
+    ? describeRecord(latestRecord, t).valueWithUnit
+    : t(`recordTiles.hints.${type}`, { points: RECORD_POINTS[type] });
+  const labelParts = [t('recordTiles.label', { type: title }), detail];
+  if (points > 0) labelParts.push(t('points.earnedToday', { points }));
+
+  return (
+    <Card
+      tint={color}
+      style={styles.tile}
+      action={{
+        label: labelParts.join(', '),
+        onPress: () => navigation.navigate('AddRecord', { type }),
+      }}
+    >
+      <View style={styles.icons}>
+        <Icon icon={icon} color={color} size="lg" />
+        {points > 0 ? (
+          <Badge icon={Check} color="primary" label={`+${points}`} />
+        ) : (
+          <Icon icon={latestRecord ? Check : Plus} color="onSurfaceVariant" />
+        )}
+      </View>
+      <View>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {detail}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, gap: SPACING.xs, paddingVertical: SPACING.md },
+  icons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: SPACING.xxl,
+  },
+});

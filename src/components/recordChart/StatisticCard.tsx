@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../theme/dimensions';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Quantity } from '../Quantity';
+import type { IconStyle } from '../records/recordTypeStyles';
+
+interface StatisticCardProps {
+  label: string;
+  /** Null when the period has too few records. */
+  value: string | null;
+  unit?: string;
+  iconStyle?: IconStyle;
+}
+
+export function StatisticCard({ label, value, unit, iconStyle }: StatisticCardProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.label}>
+        {iconStyle && <Icon {...iconStyle} size="sm" />}
+        <AppText variant="caption" color="onSurfaceVariant">
+          {label}
+        </AppText>
+      </View>
+      {value === null ? (
+        <AppText color="onSurfaceVariant">{t('recordChart.noValue')}</AppText>
+      ) : (
+        <Quantity value={value} unit={unit} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: SPACING.xs },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});

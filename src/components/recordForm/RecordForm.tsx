@@ -1,0 +1,82 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  EMPTY_RECORD_VALUES,
+  type HealthRecord,
+  type RecordType,
+} from '../../domain/records/healthRecord';
+import { createRecordSchema, toRecordInput } from '../../domain/records/recordSchema';
+import { useSaveRecord } from '../../hooks/useRecordMutations';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { FormExit } from '../form/FormExit';
+import { Screen } from '../Screen';
+import { LastRecordHint } from './LastRecordHint';
+import { RecordTimeFields } from './RecordTimeFields';
+import { ValueFields } from './ValueFields';
+
+interface RecordFormProps {
+  type: RecordType;
+  /** The record to edit. Without it, the form adds one. */
+  storedRecord?: HealthRecord;
+  /** Closes the form without a prompt. */
+  isDeleted?: boolean;
+  header: ReactNode;
+  /** Shown above the fields. */
+  children?: ReactNode;
+}
+
+export function RecordForm({
+  type,
+  storedRecord,
+  isDeleted = false,
+  header,
+  children,
+}: RecordFormProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { clock } = useServices().platform;
+  const [openedAt] = useState(() => clock.getTime());
+  const isNew = storedRecord === undefined;
+  const storedRecordedAt = storedRecord?.recordedAt;
+
+  const form = useSchemaForm(
+    createRecordSchema(type, { getNow: () => clock.getTime(), storedRecordedAt }),
+    toRecordInput(storedRecord ?? EMPTY_RECORD_VALUES, storedRecordedAt ?? openedAt),
+  );
+  const save = useSaveRecord(type, storedRecord);
+  const submitForm = form.handleSubmit((fields) => save.mutate(fields));
+
+  // The form returns to the list even when Home opened it, so `FormExit` does not close it.
+  const isFinished = save.isSuccess || isDeleted;
+  useEffect(() => {
+    if (isFinished) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Records' }));
+  }, [isFinished, navigation]);
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          label={t('common.save')}
+          isBusy={save.isPending}
+          onPress={() => void submitForm()}
+        />
+      }
+    >
+      {children}
+      <FormProvider {...form}>
+        <Card>
+          <ValueFields type={type} autoFocus={isNew} />
+          <RecordTimeFields hasTime={type !== 'checkup'} />
+          {isNew && <LastRecordHint type={type} />}
+        </Card>
+      </FormProvider>
+      <FormExit isDirty={form.formState.isDirty && !isFinished} isSaved={false} />
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatBloodPressure, type BloodPressure } from '../../domain/records/bloodPressure';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Banner } from '../Banner';
+
+export function HighPressureAdvice({ reading }: { reading: BloodPressure }): ReactNode {
+  const { t } = useTranslation();
+  const title = t('highPressureAdvice.title', { value: formatBloodPressure(reading) });
+  const message = t('highPressureAdvice.message');
+  useAnnouncement(`${title} ${message}`);
+  return <Banner title={title} message={message} />;
+}

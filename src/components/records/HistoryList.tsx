@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { DateKey } from '../../domain/dates';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { HistoryPages } from '../../hooks/useHistoryPages';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { getFailureReason } from '../../services/failure';
+import { SPACING } from '../../theme/dimensions';
+import { Button } from '../Button';
+import { ErrorState } from '../ErrorState';
+import { ListGroupItem } from '../ListGroup';
+import { SectionLabel } from '../SectionLabel';
+import { Skeleton } from '../Skeleton';
+
+const ITEMS_PER_BATCH = 60;
+
+function HistoryFooter({ pages }: { pages: HistoryPages }): ReactNode {
+  const { t } = useTranslation();
+  const month = useFormatter().formatDate(pages.firstMonth, 'yearMonth');
+  const { state } = pages;
+  if (state.status === 'loading') return <Skeleton blocks={['row', 'row', 'row']} />;
+  if (state.status === 'failed') {
+    return <ErrorState reason={getFailureReason(state.error)} onRetry={state.retry} />;
+  }
+  if (!pages.hasEarlierPage) return null;
+  const label = t('records.showEarlier', { month });
+  return <Button variant="secondary" label={label} onPress={pages.loadEarlierPage} />;
+}
+
+interface HistoryListProps<Item> {
+  pages: HistoryPages;
+  /** The items of `pages.range`, newest first. */
+  items: Item[];
+  getDate: (item: Item) => DateKey;
+  renderRow: (item: Item) => ReactNode;
+  header: ReactElement | null;
+  emptyState: ReactElement;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** A virtualised list of records or point entries, grouped by date. */
+export function HistoryList<Item extends { id: string }>({
+  pages,
+  items,
+  getDate,
+  renderRow,
+  header,
+  emptyState,
+  onRefresh,
+}: HistoryListProps<Item>): ReactNode {
+  const formatter = useFormatter();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const [visibleCount, setVisibleCount] = useState(ITEMS_PER_BATCH);
+  const hasMoreItems = visibleCount < items.length;
+  const rows = items.slice(0, visibleCount).map((item) => ({ item, date: getDate(item) }));
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ item }) => item.id}
+      renderItem={({ item: { item, date }, index }) => {
+        const isFirst = rows[index - 1]?.date !== date;
+        return (
+          <>
+            {isFirst && (
+              <View style={[styles.date, index > 0 && styles.laterDate]}>
+                <SectionLabel>{formatter.formatRelativeDate(date)}</SectionLabel>
+              </View>
+            )}
+            <ListGroupItem isFirst={isFirst} isLast={rows[index + 1]?.date !== date}>
+              {renderRow(item)}
+            </ListGroupItem>
+          </>
+        );
+      }}
+      // The default keeps the first visible row in place, which hides a new row above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={hasMoreItems ? () => setVisibleCount(visibleCount + ITEMS_PER_BATCH) : null}
+      refreshControl={refreshControl}
+      showsVerticalScrollIndicator={false}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={pages.state.status === 'loaded' ? emptyState : null}
+      ListFooterComponent={hasMoreItems ? null : <HistoryFooter pages={pages} />}
+      ListFooterComponentStyle={styles.footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.sm },
+  date: { paddingBottom: SPACING.sm },
+  laterDate: { paddingTop: SPACING.sm },
+  footer: { paddingVertical: SPACING.lg },
+});

@@ -1,0 +1,96 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getDayRange } from '../../domain/dates';
+import { getRecordPoints } from '../../domain/points/recordPoints';
+import { getRecordDate } from '../../domain/records/healthRecord';
+import { useUser } from '../../hooks/useAccount';
+import { useFormatter } from '../../hooks/useFormatter';
+import { usePointEntries } from '../../hooks/useLocalData';
+import { describeRecord } from '../../i18n/describeRecord';
+import type { LocalRecord } from '../../services/localStore/selectors';
+import { SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { IconTile } from '../IconTile';
+import { Quantity } from '../Quantity';
+import { Touchable } from '../Touchable';
+import { RECORD_TYPE_STYLES } from './recordTypeStyles';
+
+const SYNC_BADGE_STYLES = {
+  pending: { icon: CloudUpload, color: 'onSurfaceVariant' },
+  failed: { icon: CloudAlert, color: 'error' },
+} as const;
+
+interface RecordRowProps {
+  record: LocalRecord;
+  onPress: () => void;
+}
+
+export function RecordRow({ record, onPress }: RecordRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const formatter = useFormatter();
+  const { type, pulse, syncState, failureReason } = record;
+  const { title, value, unit, valueWithUnit } = describeRecord(record, t);
+  const { paidPoints, deferredPoints } = getRecordPoints(record, {
+    dayEntries: usePointEntries(getDayRange(getRecordDate(record))),
+    claims: useUser().checkupClaims,
+  });
+
+  const pulseText = pulse === null ? null : t('records.pulse', { pulse });
+  const timeText = type === 'checkup' ? null : formatter.formatTime(record.recordedAt);
+  const stateText = t(`records.syncStates.${syncState}`);
+  const pointsText = paidPoints > 0 ? t('units.pointGain', { points: paidPoints }) : null;
+  const deferredText =
+    deferredPoints > 0 ? t('records.deferredPoints', { points: deferredPoints }) : null;
+  const failureText =
+    syncState === 'failed' && failureReason ? t(`failure.${failureReason}`) : null;
+  const details = [pulseText ?? title, timeText, syncState === 'uploaded' && stateText];
+  const statusTexts = [stateText, pointsText, deferredText, failureText];
+  const label = [title, valueWithUnit, pulseText, timeText, ...statusTexts]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.container}>
+      <View style={isLargeText ? styles.stack : styles.row}>
+        {!isLargeText && <IconTile {...RECORD_TYPE_STYLES[type]} />}
+        <View style={isLargeText ? styles.stackedText : styles.text}>
+          <Quantity variant="heading" value={value} unit={unit} />
+          <AppText variant="caption" color="onSurfaceVariant">
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
+          {deferredText !== null && (
+            <AppText variant="caption" color="points">
+              {deferredText}
+            </AppText>
+          )}
+        </View>
+        <View style={isLargeText ? styles.stack : styles.badges}>
+          {syncState !== 'uploaded' && (
+            <Badge label={stateText} {...SYNC_BADGE_STYLES[syncState]} />
+          )}
+          {pointsText !== null && <Badge label={pointsText} color="points" />}
+        </View>
+      </View>
+      {failureText !== null && (
+        <AppText variant="caption" color="error">
+          {failureText}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stack: { alignItems: 'flex-start', gap: SPACING.xs, maxWidth: '100%' },
+  text: { flex: 1 },
+  stackedText: { alignSelf: 'stretch' },
+  badges: { alignItems: 'flex-end', gap: SPACING.xs },
+});

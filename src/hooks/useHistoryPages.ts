@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { addDays, addMonths, getMonthRange, type DateRange, type MonthKey } from '../domain/dates';
+import { getFirstEntryDate } from '../domain/entryDates';
+import { getFirstRetainedMonth } from '../services/localStore/LocalStore';
+import { useUser } from './useAccount';
+import { useToday } from './useDeviceStatus';
+import { useHistoryRange, type HistoryRangeState } from './useHistoryRange';
+
+const MONTHS_PER_PAGE = 3;
+
+export interface HistoryPages {
+  range: DateRange;
+  firstMonth: MonthKey;
+  state: HistoryRangeState;
+  hasEarlierPage: boolean;
+  loadEarlierPage: () => void;
+}
+
+/** Starts with the months that the phone holds. Each earlier page is a download. */
+export function useHistoryPages(): HistoryPages {
+  const today = useToday();
+  const { createdAt } = useUser();
+  const [firstMonth, setFirstMonth] = useState(() => getFirstRetainedMonth(today));
+  // The server's date is a day ahead around midnight when the phone's clock is slow.
+  const range = { startDate: getMonthRange(firstMonth).startDate, endDate: addDays(today, 1) };
+  return {
+    range,
+    firstMonth,
+    state: useHistoryRange(range),
+    hasEarlierPage: getFirstEntryDate(createdAt) < range.startDate,
+    loadEarlierPage: () => setFirstMonth(addMonths(firstMonth, -MONTHS_PER_PAGE)),
+  };
+}

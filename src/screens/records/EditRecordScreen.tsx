@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DeleteRecordButton } from '../../components/recordForm/DeleteRecordButton';
+import { RecordForm } from '../../components/recordForm/RecordForm';
+import { StackHeader } from '../../components/StackHeader';
+import { useDeleteRecord } from '../../hooks/useRecordMutations';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function EditRecordScreen({ route }: ScreenProps<'EditRecord'>): ReactNode {
+  const { t } = useTranslation();
+  const { record } = route.params;
+  const deletion = useDeleteRecord();
+  return (
+    <RecordForm
+      type={record.type}
+      storedRecord={record}
+      isDeleted={deletion.isSuccess}
+      header={
+        <StackHeader
+          title={t('recordForm.editTitle', { type: t(`recordTypes.${record.type}`) })}
+          dismissAction="close"
+          action={<DeleteRecordButton record={record} onConfirm={() => deletion.mutate(record)} />}
+        />
+      }
+    />
+  );
+}

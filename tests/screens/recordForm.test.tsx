@@ -1,0 +1,134 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/dates';
+import { readPointEntries } from '../support/backend';
+import { isFirestoreWrite, network, replyWithError, stallRequests } from '../support/network';
+import { expectButton, submitBloodPressure, submitWeight, uploadRecord } from '../support/records';
+import { expectText, fillField, launchApp, press, waitForSync } from '../support/screens';
+import { createSignedInPhone } from '../support/TestPhone';
+import { WEIGHT } from '../support/TestResident';
+
+let phone;
+
+beforeEach(async () => {
+  phone = await createSignedInPhone();
+  await launchApp(phone);
+  await waitForSync();
+});
+
+async function pickTime(fieldName, time) {
+  await press(fieldName);
+  fireEvent(await screen.findByTestId('DateTimePicker'), 'change', time);
+  await press('Done');
+}
+
+it('focuses the first field when a tile opens the form', async () => {
+  await press(/^Log: Blood pressure/);
+  expect(await screen.findByLabelText('Systolic (upper)')).toHaveProp('autoFocus', true);
+});
+
+it.each([
+  ['Systolic (upper)', '128', 'Diastolic (lower)'],
+  ['Diastolic (lower)', '82', 'Pulse (optional)'],
+])('moves the focus from %s after %s to %s', async (label, text, expected) => {
+  const focusedInputs = jest.mocked(TextInput.prototype.focus).mockClear().mock.contexts;
+  await press(/^Log: Blood pressure/);
+
+  await fillField(label, text);
+
+  await waitFor(() => expect(focusedInputs.at(-1)?.props['aria-label']).toBe(expected));
+});
+
+it('reports the points in a toast', async () => {
+  await submitBloodPressure('128', '82');
+  await expectText('Saved. +3 pt');
+});
+
+it('explains why a second weight earns nothing', async () => {
+  await uploadRecord(phone, WEIGHT);
+  await submitWeight('65');
+  await expectText('Saved. That day has already earned these points.');
+});
+
+it('saves the ticked diet items', async () => {
+  await press(/^Log: Diet/);
+  await press('Used less salt', 'checkbox');
+  await press('Ate vegetables', 'checkbox');
+  await press('Save');
+  await expectButton(/^Diet, Vegetables, Less salt, .*\+2 pt$/);
+});
+
+it('saves a full-width weight after a change of type', async () => {
+  await press(/^Log: Blood pressure/);
+  await fillField('Systolic (upper)', '12');
+  await press('Weight', 'radio');
+  await fillField('Your weight', '６４．２');
+  await press('Save');
+  await expectButton(/^Weight, 64\.2 kg, .*Uploaded/);
+});
+
+it('shows a message beside a weight that is not a number', async () => {
+  await submitWeight('64.2.1');
+  await expectText('Enter a number, with at most one decimal point');
+});
+
+it('advises after a very high reading', async () => {
+  await submitBloodPressure('180', '95');
+  await expectButton(/^Blood pressure, 180\/95/);
+  await expectText('180/95 is a very high reading');
+});
+
+it('earns for the date that was picked', async () => {
+  await press(/^Log: Weight/);
+  await fillField('Your weight', '64.2');
+  await pickTime(/^Date/, phone.clock.getTime() - 3 * DAY_MS);
+  await press('Save');
+
+  await expectText('Saved. +2 pt');
+  expect(await readPointEntries(phone.server)).toMatchObject([{ date: phone.getDate(-3) }]);
+});
+
+it('refuses a time in the future', async () => {
+  await press(/^Log: Weight/);
+  await pickTime(/^Time/, phone.clock.getTime() + MINUTE_MS);
+  await press('Save');
+  await expectText('The date and time cannot be in the future');
+});
+
+it('closes before the upload has replied', async () => {
+  stallRequests(isFirestoreWrite);
+  await submitWeight('64.2');
+  await expectButton(/^Weight, 64\.2 kg, .*Pending$/);
+  expect(screen.queryByLabelText('Your weight')).toBeNull();
+});
+
+it('keeps an offline record after a restart', async () => {
+  network.setConnected(false);
+  await submitWeight('64.2');
+  await expectText('Saved on this phone. Points follow once it is uploaded.');
+
+  await launchApp(phone);
+  await press('Records', 'tab');
+
+  await expectButton(/^Weight, 64\.2 kg, .*Pending$/);
+});
+
+it('shows the reason on a record that the server refused', async () => {
+  replyWithError(isFirestoreWrite, 403, 'PERMISSION_DENIED');
+  await submitWeight('64.2');
+  await expectButton(/^Weight, 64\.2 kg, .*Failed, The server did not accept this/);
+});
+
+it('keeps the input when storage fails', async () => {
+  phone.plainStorage.shouldFailWrite = (key) => key.endsWith('outbox');
+  await submitWeight('64.2');
+  await expectText('Could not save on this phone. Check that it has free space.');
+  expect(screen.getByLabelText('Your weight')).toHaveDisplayValue('64.2');
+});
+
+it('asks before discarding input', async () => {
+  await press(/^Log: Weight/);
+  await fillField('Your weight', '64');
+  await press('Close');
+  await expectText('Discard what you entered?');
+});
