@@ -11,6 +11,8 @@ export interface OwnerWritableFields extends Profile {
   seenMilestoneIds: string[];
 }
 
+export type RecoveryCodeStatus = 'none' | 'active' | 'used' | 'locked';
+
 /** The server-written fields that can change between two syncs. Every sync returns them. */
 export interface AccountStatus {
   pointsBalance: number;
@@ -19,6 +21,7 @@ export interface AccountStatus {
   groupId: string | null;
   /** Set by staff to remove the nickname from rankings and member lists. */
   isNameHidden: boolean;
+  recoveryCodeStatus: RecoveryCodeStatus;
 }
 
 export interface User extends OwnerWritableFields, AccountStatus {

@@ -3,11 +3,19 @@ import { useStore } from 'zustand';
 import { ErrorState } from '../components/ErrorState';
 import { Screen } from '../components/Screen';
 import { Skeleton } from '../components/Skeleton';
-import { AccountContext } from '../hooks/useAccount';
+import { AccountContext, useSetting, useUser } from '../hooks/useAccount';
 import { useServices } from '../hooks/useServices';
+import { RestoreCompleteScreen } from '../screens/account/RestoreCompleteScreen';
 import { SessionEndedScreen } from '../screens/account/SessionEndedScreen';
+import { ACKNOWLEDGED_TOKEN_VERSION } from '../services/transfer/transferSettings';
 import { OnboardingNavigator } from './OnboardingNavigator';
 import { SignedInNavigator } from './SignedInNavigator';
+
+function SignedInView(): ReactNode {
+  const { tokenVersion } = useUser();
+  const isNewlyRestored = tokenVersion > useSetting(ACKNOWLEDGED_TOKEN_VERSION);
+  return isNewlyRestored ? <RestoreCompleteScreen /> : <SignedInNavigator />;
+}
 
 /** Selects the top-level view from the session state. */
 export function SessionNavigator(): ReactNode {
@@ -33,7 +41,7 @@ export function SessionNavigator(): ReactNode {
     case 'revoked':
       return (
         <AccountContext value={state.account}>
-          {state.status === 'signedIn' ? <SignedInNavigator /> : <SessionEndedScreen />}
+          {state.status === 'signedIn' ? <SignedInView /> : <SessionEndedScreen />}
         </AccountContext>
       );
   }

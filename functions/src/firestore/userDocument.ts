@@ -13,6 +13,8 @@ export interface UserDocument extends Omit<User, 'createdAt'> {
   termsVersion: number;
   createdAt: Timestamp;
   restoredAt: Timestamp | null;
+  /** Identifies the redemption that may be repeated; null once the new phone has called. */
+  redemptionHash: string | null;
   groupJoinedAt: Timestamp | null;
   stepTotals: StepTotals;
   /** The date of the last sync, or null before the first. */
@@ -24,6 +26,8 @@ export interface UserDocument extends Omit<User, 'createdAt'> {
   /** The times of recent wrong join and check-in codes. */
   failedCodeAttempts: Timestamp[];
   deleted: boolean;
+  /** Present from the start of a deletion until its last step. */
+  isDeletionPending?: true;
 }
 
 export function createUserDocument(
@@ -48,6 +52,8 @@ export function createUserDocument(
     tokenVersion: 0,
     createdAt: Timestamp.fromMillis(now),
     restoredAt: null,
+    redemptionHash: null,
+    recoveryCodeStatus: 'none',
     stepTotals: {},
     lastActiveDate: null,
     pointsRevision: 0,
@@ -58,8 +64,14 @@ export function createUserDocument(
 }
 
 export function toAccountStatus(document: UserDocument): AccountStatus {
-  const { pointsBalance, deferredPoints, checkupClaims, groupId, isNameHidden } = document;
-  return { pointsBalance, deferredPoints, checkupClaims, groupId, isNameHidden };
+  return {
+    pointsBalance: document.pointsBalance,
+    deferredPoints: document.deferredPoints,
+    checkupClaims: document.checkupClaims,
+    groupId: document.groupId,
+    isNameHidden: document.isNameHidden,
+    recoveryCodeStatus: document.recoveryCodeStatus,
+  };
 }
 
 export function toUser(document: UserDocument): User {

@@ -8,9 +8,15 @@ import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 import { FUNCTIONS_REGION } from '../../../src/domain/api/callables';
 import type { EpochMs } from '../../../src/domain/dates';
 import type { UserDocument } from '../firestore/userDocument';
+import { runAndConfirmRedemption } from '../transfer/confirmRedemption';
 import { readCurrentUser } from './currentUser';
 import { createRefusal } from './refusal';
-import { createServerContext, type CallerContext, type ServerContext } from './serverContext';
+import {
+  createServerContext,
+  type Caller,
+  type CallerContext,
+  type ServerContext,
+} from './serverContext';
 
 /** The context of a request whose session the wrapper has checked against the user document. */
 export interface OwnerContext extends CallerContext {
@@ -38,18 +44,27 @@ function parseInput<Schema extends AnyObjectSchema>(
   }
 }
 
+function getCaller({ auth }: CallableRequest): Caller | null {
+  if (auth === undefined) return null;
+  return { userId: auth.uid, tokenVersion: auth.token.tokenVersion ?? 0 };
+}
+
 /** Defines a callable that needs no sign-in. */
 export function definePublicCallable<Schema extends AnyObjectSchema, Result>(
   schemaSource: SchemaSource<Schema>,
   handler: (
     context: ServerContext,
     input: InferType<Schema>,
-    authData: CallableRequest['auth'],
+    caller: Caller | null,
   ) => Promise<Result>,
 ): Callable<Result> {
   return onCall<unknown, Promise<Result>>({ region: FUNCTIONS_REGION }, async (request) => {
     const context = createServerContext();
-    return handler(context, parseInput(schemaSource, request.data, context.now), request.auth);
+    return handler(
+      context,
+      parseInput(schemaSource, request.data, context.now),
+      getCaller(request),
+    );
   });
 }
 
@@ -61,11 +76,12 @@ export function defineSignedInCallable<Schema extends AnyObjectSchema, Result>(
   schemaSource: SchemaSource<Schema>,
   handler: (context: CallerContext, input: InferType<Schema>) => Promise<Result>,
 ): Callable<Result> {
-  return definePublicCallable(schemaSource, (context, input, authData) => {
+  return definePublicCallable(schemaSource, (context, input, caller) => {
     // Not session_revoked: the SDK omits the token when a refresh fails, which is transient.
-    if (authData === undefined) throw new HttpsError('unauthenticated', 'ID token is missing');
-    const tokenVersion: number = authData.token.tokenVersion ?? 0;
-    return handler({ ...context, userId: authData.uid, tokenVersion }, input);
+    if (caller === null) throw new HttpsError('unauthenticated', 'ID token is missing');
+    return runAndConfirmRedemption({ ...context, ...caller }, (callerContext) =>
+      handler(callerContext, input),
+    );
   });
 }
 

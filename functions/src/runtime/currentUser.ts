@@ -4,9 +4,15 @@ import type { UserDocument } from '../firestore/userDocument';
 import { createRefusal } from './refusal';
 import type { CallerContext } from './serverContext';
 
+export function assertTokenVersion(user: UserDocument, tokenVersion: number): void {
+  if (user.tokenVersion !== tokenVersion) {
+    throw createRefusal('session_revoked', `tokenVersion ${tokenVersion} is outdated`);
+  }
+}
+
 /** Returns null when the caller has no user document. Refuses a deleted or transferred account. */
 export async function findCurrentUser(
-  { firestore, userId, tokenVersion }: CallerContext,
+  { firestore, userId, tokenVersion, onSessionVerified }: CallerContext,
   transaction?: Transaction,
 ): Promise<UserDocument | null> {
   const userRef = getUserRef(firestore, userId);
@@ -14,9 +20,8 @@ export async function findCurrentUser(
   const user = snapshot.data();
   if (user === undefined) return null;
   if (user.deleted) throw createRefusal('session_revoked', 'user.deleted is true');
-  if (user.tokenVersion !== tokenVersion) {
-    throw createRefusal('session_revoked', `tokenVersion ${tokenVersion} is outdated`);
-  }
+  assertTokenVersion(user, tokenVersion);
+  onSessionVerified?.(user);
   return user;
 }
 

@@ -17,6 +17,7 @@ const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
   already_checked_in: 'already-exists',
   invalid_credentials: 'permission-denied',
   code_locked: 'permission-denied',
+  own_code: 'failed-precondition',
 };
 
 /** `message` is for developers. The app maps `reason` to translated text. */

@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import type { EpochMs } from '../../../src/domain/dates';
+import type { UserDocument } from '../firestore/userDocument';
 
 /** The dependencies of every handler. Tests supply their own `now`; a request cannot. */
 export interface ServerContext {
@@ -10,10 +11,16 @@ export interface ServerContext {
   now: EpochMs;
 }
 
-/** The context of a signed-in request. Both added fields come from the verified ID token. */
-export interface CallerContext extends ServerContext {
+/** The claims of a verified ID token. */
+export interface Caller {
   userId: string;
   tokenVersion: number;
+}
+
+/** The context of a signed-in request. */
+export interface CallerContext extends ServerContext, Caller {
+  /** Gives the callable wrapper the user that a session check has read, which saves it a read. */
+  onSessionVerified?: (user: UserDocument) => void;
 }
 
 // The Firebase CLI's function discovery process does not inherit this variable from the shell.

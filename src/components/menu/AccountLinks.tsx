@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../IconTile';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
+import { DataExportRow } from './DataExportRow';
 
 export function AccountLinks(): ReactNode {
   const { t } = useTranslation();
@@ -27,12 +27,7 @@ export function AccountLinks(): ReactNode {
         subtitle={t('menu.recoveryCodeDetail')}
         onPress={() => navigation.navigate('RecoveryCode')}
       />
-      <ListRow
-        leading={<IconTile icon={Download} color="diet" />}
-        title={t('menu.exportData')}
-        subtitle={t('menu.exportDataDetail')}
-        onPress={() => navigation.navigate('DataExport')}
-      />
+      <DataExportRow />
       <ListRow
         leading={<IconTile icon={CircleQuestionMark} color="onSurfaceVariant" />}
         title={t('menu.help')}

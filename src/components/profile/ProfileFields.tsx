@@ -8,6 +8,7 @@ import {
   SEXES,
   type ProfileInput,
 } from '../../domain/profile';
+import { isNameAllowed } from '../../domain/publicNames';
 import { useValidationMessage } from '../../hooks/useValidationMessage';
 import { Field } from '../form/Field';
 import { FormTextField } from '../form/FormTextField';
@@ -27,6 +28,7 @@ export function ProfileFields(): ReactNode {
         name="nickname"
         label={t('profile.nickname')}
         hint={t('profile.nicknameHint')}
+        error={isNameAllowed(nickname) ? undefined : t('editProfile.nicknameNotPublished')}
         bounds={NICKNAME_LENGTH_BOUNDS}
         suffix={`${countCodePoints(nickname.trim())} / ${NICKNAME_LENGTH_BOUNDS.max}`}
       />

@@ -15,6 +15,7 @@ export const REFUSAL_REASONS = [
   'already_checked_in',
   'invalid_credentials',
   'code_locked',
+  'own_code',
 ] as const;
 
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];

@@ -1,1 +1,155 @@
-export {};
+export const editProfile = {
+  municipality: 'Municipality',
+  nicknameNotPublished: 'This name cannot be shown to others. You would appear anonymously.',
+  saved: 'Profile saved',
+};
+
+export const transfer = {
+  modes: { issue: 'Issue code', enter: 'Enter code' },
+  kinds: {
+    transfer: {
+      title: 'Move to a new phone',
+      description:
+        'Choose a PIN and we will give you a code that lasts {{dayCount}} days. It cancels any earlier transfer code.',
+      issue: 'Issue transfer code',
+      codeLabel: 'Your transfer code',
+      stepsTitle: 'On your new phone',
+      firstStep: 'Install Sanpoint',
+      secondStep: 'Tap “Restore from old phone”',
+      thirdStep: 'Enter this code and your PIN',
+      thirdStepDetail: 'This phone is then signed out',
+    },
+    recovery: {
+      title: 'If this phone is lost or broken',
+      description:
+        'A recovery code and its PIN bring back your records and points without this phone. The code never expires.',
+      issue: 'Issue recovery code',
+      codeLabel: 'Your recovery code, shown only once',
+      stepsTitle: 'Keep it safe',
+      firstStep: 'Write it down, or share it to somewhere off this phone',
+      secondStep: 'Note your PIN in a different place',
+      thirdStep: 'When you need it, enter it on a new phone',
+      thirdStepDetail: 'Tap “Restore from old phone” on the first screen',
+    },
+  },
+  pin: 'PIN',
+  newPinHint: '{{pinLength}} digits. Avoid one that is easy to guess, such as your birthday.',
+  pinConfirmation: 'Confirm PIN',
+  validation: {
+    invalidCode: 'Enter all {{codeLength}} letters and numbers of the code',
+    invalidPin: 'Enter {{pinLength}} digits',
+    pinMismatch: 'The two PINs do not match',
+  },
+  validity: 'Works once, until {{time}}',
+  copy: 'Copy code',
+  copied: 'Code copied',
+  reissue: 'Issue a new code',
+  warningTitle: 'Never tell anyone your PIN',
+  warningMessage:
+    'Anyone with the code and the PIN can take your account. Prefecture staff will never ask for them.',
+};
+
+export const recoveryCode = {
+  statuses: {
+    none: {
+      title: 'Protect your records',
+      message:
+        'A recovery code brings back your records and points if this phone is lost or broken.',
+    },
+    active: {
+      title: 'You already have a recovery code',
+      message: 'If you have lost it, issue a new one. The earlier code then stops working.',
+    },
+    used: {
+      title: 'Your recovery code has been used',
+      message: 'A code works only once. Issue a new one to stay protected.',
+    },
+    locked: {
+      title: 'Your recovery code is locked',
+      message: 'A wrong PIN was entered too many times. Issue a new code to stay protected.',
+    },
+  },
+  setUp: 'Get a code',
+  dismiss: 'Not now',
+  validity: 'Works once, never expires',
+  share: 'Share',
+  shareText:
+    'Sanpoint recovery code: {{code}}\nOn a new phone, tap “Restore from old phone”, then enter this code and your PIN.',
+  confirmSaved: 'I have saved the code',
+};
+
+export const restore = {
+  link: 'Restore from old phone',
+  description: 'Enter the code from Menu → Transfer on your old phone, or your recovery code.',
+  code: 'Transfer or recovery code',
+  codeHint: '{{codeLength}} letters and numbers. Small letters are fine.',
+  pinHint: 'The PIN you chose for this code. {{attemptCount}} wrong PINs lock the code.',
+  submit: 'Restore my account',
+  help: 'No code?',
+  lockedMessage:
+    'A wrong PIN was entered {{attemptCount}} times. Your records are safe. Issue a new code from Menu → Transfer on your old phone. If you no longer have that phone, see “No code?”.',
+  welcomeBack: 'Welcome back',
+  completeTitle: 'Your account is restored',
+  completeMessage: '{{nickname}}, your records and {{points, number}} pt are now on this phone.',
+  healthAccess: 'To keep counting, let Sanpoint read your steps from {{provider}} on this phone.',
+};
+
+export const replaceAccount = {
+  title: 'This phone already has an account',
+  message:
+    'Entering a code replaces “{{nickname}}” ({{points, number}} pt) on this phone. First choose what happens to it.',
+  keep: 'Keep this account',
+  keepDetail: 'Issue a recovery code, so you can get it back',
+  delete: 'Delete this account',
+  deleteDetail: 'Afterwards, tap “Restore from old phone”',
+};
+
+export const sessionEnd = {
+  transfer: {
+    title: 'Your account moved to another phone',
+    message:
+      'Your records and points are on the new phone. If this was not you, contact {{email}}.',
+  },
+  deletion: {
+    title: 'Your account has been deleted',
+    message: 'Thank you for walking with us. You can start again at any time.',
+  },
+  unknown: {
+    title: 'This phone has been signed out',
+    message:
+      'If you transferred your account, your records and points are on the new phone. If not, restore it with your recovery code or contact {{email}}.',
+  },
+  unsentMessage:
+    'These entries were never uploaded, so they did not move. Note them before they are erased, and enter them on your new phone.',
+  share: 'Share this list',
+  erase: 'Erase and continue',
+};
+
+export const deleteAccount = {
+  warningTitle: 'This cannot be undone',
+  warningMessage: 'Your transfer and recovery codes stop working too.',
+  lossesTitle: 'What you will lose',
+  losses: {
+    records: {
+      title: 'All steps and health records',
+      detail: 'Blood pressure, weight, diet and check-ups',
+    },
+    points: {
+      title: '{{points, number}} pt and your benefit card',
+      detail: 'With your points history and event check-ins',
+    },
+    profile: {
+      title: 'Your profile and reminders',
+      detail: 'You leave your group, and rankings lose your name',
+    },
+  },
+  alternativesTitle: 'Before you delete',
+  transferTitle: 'Changing phones?',
+  transferDetail: 'Use Transfer and keep everything',
+  submit: 'Delete my account',
+  confirmTitle: 'Delete your account?',
+  confirmMessage:
+    'All records of “{{nickname}}” and {{points, number}} pt will be deleted for good.',
+  confirm: 'Delete permanently',
+  keep: 'Keep my account',
+};

@@ -18,7 +18,9 @@ export const failure = {
   event_ended: 'The event has ended.',
   already_checked_in: 'Already checked in',
   invalid_credentials: 'Wrong code or PIN',
-  code_locked: 'This code is locked after 5 wrong PINs. Issue a new code on your old phone.',
+  code_locked: 'This code is locked',
+  own_code:
+    'This code is for the account that is already on this phone. Enter it on your new phone.',
 };
 
 export const validation = {

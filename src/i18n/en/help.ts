@@ -1,1 +1,134 @@
-export {};
+export const help = {
+  topics: {
+    points: {
+      title: 'How points work',
+      summary: 'Earning, the daily limit and benefits',
+      sections: [
+        {
+          heading: 'Up to {{dailyCap}} pt a day',
+          body: 'Step points count first. A record added after the limit is saved but earns nothing. Event points are on top of the limit. Days follow Japan time.',
+        },
+        {
+          heading: 'Check-up points arrive over several days',
+          body: 'Of the {{checkupPoints}} pt, you get what fits under the day’s limit at once. The rest follows on later days when you open the app, up to {{deferredLimit}} pt a day.',
+        },
+        {
+          heading: 'Adding, changing and deleting',
+          body: 'You can add a record up to {{entryAgeDays}} days late. Deleting a record on the day it earned removes its points. After that day, they stay. Steps you type in earn no points.',
+        },
+        {
+          heading: 'Using your benefits',
+          body: 'When you reach a tier, you get a benefit card to show at partner shops. Using it does not spend your points.',
+        },
+      ],
+    },
+    rankings: {
+      title: 'How rankings work',
+      summary: 'Averages, and when they update',
+      sections: [
+        {
+          heading: 'Average steps a day',
+          body: 'Your steps in the week or month are divided by its days so far, including today. A day without steps counts as 0. Weeks run from Monday to Sunday. Equal averages share a rank.',
+        },
+        {
+          heading: 'Updated every hour',
+          body: 'Your steps are uploaded when you open the app. You can also see last week and last month.',
+        },
+        {
+          heading: 'Groups and municipalities',
+          body: 'A group is ranked once it has {{minMemberCount}} members, by the average of all of them. A municipality’s average is over the residents who used the app in that period.',
+        },
+        {
+          heading: 'Steps that are left out',
+          body: 'Steps you type in, and days with more than {{stepLimit, number}} steps, are not ranked.',
+        },
+        {
+          heading: 'What others see',
+          body: 'Only your nickname, average steps and rank. You can choose to be anonymous in the Menu.',
+        },
+      ],
+    },
+    steps: {
+      title: 'If steps are missing',
+      summary: 'Settings to check on iPhone and Android',
+      sections: [
+        {
+          heading: 'Try this first',
+          body: 'Pull down on Home to read your steps again. Each time you open the app it reads the last {{readDays}} days, or up to {{maxReadDays}} after a longer break. Open it at least once a week.',
+        },
+        {
+          heading: 'On iPhone',
+          body: '1. In the Health app, tap your picture → Apps → Sanpoint, and turn on Steps.\n\n2. In Settings → Privacy & Security → Motion & Fitness, turn on Fitness Tracking.',
+        },
+        {
+          heading: 'On Android',
+          body: '1. Open Health Connect. On Android 9 to 13, install it from the Play Store first. It is not available on Android 8.\n\n2. In App permissions → Sanpoint, allow Steps.\n\n3. Connect your step-counting app to Health Connect and let it write steps. Earlier steps may not appear.',
+        },
+        {
+          heading: 'Phone settings that interfere',
+          body: 'Battery saver and battery optimisation can stop your step-counting app, so exempt it from them. Flight mode and data saver delay uploads. Keep the date and time set automatically.',
+        },
+        {
+          heading: 'If another app shows a different number',
+          body: 'Steps typed into Apple Health or Health Connect are not counted. Steps measured by both a phone and a watch count once. A watch’s steps appear after it has synced with your phone.',
+        },
+      ],
+    },
+    transfer: {
+      title: 'Changing phones',
+      summary: 'Transfer, and lost or broken phones',
+      sections: [
+        {
+          heading: 'If your old phone works',
+          body: '1. On the old phone, open Menu → Transfer, choose a PIN and issue a code.\n\n2. Within {{codeLifetimeDays}} days, tap “Restore from old phone” on the new one, and enter the code and PIN.\n\n3. On the new phone, allow access to your steps and set your reminders again.',
+        },
+        {
+          heading: 'If it is lost or broken',
+          body: 'Tap “Restore from old phone” on the new phone, and enter your recovery code and its PIN. Issue that code in advance, from Menu → Recovery code.',
+        },
+        {
+          heading: 'If a code is refused',
+          body: 'A code stops working once it is used, expired or replaced by a newer one. {{attemptCount}} wrong PINs lock it. Issue a new code on your old phone.',
+        },
+        {
+          heading: 'If you have no old phone and no working code',
+          body: 'We hold no name or email address for you, so the app cannot restore your account. If your recovery code is locked, contact us with your nickname and, if you have it, your card number.',
+        },
+        {
+          heading: 'Before you remove the app',
+          body: 'Removing the app or resetting your phone can lose your account. Issue a recovery code first.',
+        },
+      ],
+    },
+    estimates: {
+      title: 'The yen estimate',
+      summary: 'What yen, distance and calories mean',
+      sections: [
+        {
+          heading: 'The yen figure is an estimate',
+          body: 'It is the medical cost that walking may save, at ¥{{yenPerStep}} a step. {{exampleSteps, number}} steps come to ¥{{exampleYen, number}}. It is not money that you receive, or a promise that your own costs will fall.',
+        },
+        {
+          heading: 'Distance and calories',
+          body: 'Distance is estimated from your steps and height, and calories from that distance and your latest weight. Recording your weight makes them more accurate.',
+        },
+      ],
+    },
+  },
+  pointValues: {
+    steps: '{{minSteps, number}} steps in a day',
+    bp: 'First entry of the day',
+    weight: 'First entry of the day',
+    diet: 'For all items, at {{itemPoints}} pt each',
+    checkup: 'Once for each kind, from April to March',
+    event: 'Events',
+    eventDetail: 'Each event shows its own points',
+  },
+  contact: {
+    title: 'Contact us',
+    message: 'Still need help? Write to {{prefecture}}. Never include your PIN.',
+    compose: 'Write an email',
+    subject: 'About Sanpoint (version {{version}})',
+    noMailApp: 'No email app could be opened. Please write to the address shown.',
+  },
+};

@@ -18,8 +18,8 @@ export const failure = {
   event_ended: 'イベントは終了しました。',
   already_checked_in: 'すでにチェックイン済みです',
   invalid_credentials: 'コードまたは暗証番号が違います',
-  code_locked:
-    '暗証番号を5回間違えたため、このコードは使えません。元のスマホで新しいコードを発行してください。',
+  code_locked: 'このコードはロックされています',
+  own_code: 'このスマホで使用中のアカウントのコードです。新しいスマホで入力してください。',
 };
 
 export const validation = {

@@ -1,28 +1,39 @@
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { UnsentEntriesNotice } from '../../components/transfer/UnsentEntriesNotice';
 import { useAccount } from '../../hooks/useAccount';
+import { useLocalData } from '../../hooks/useLocalData';
 import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
+import { getFailureReason } from '../../services/failure';
+import { getSessionEndCause } from '../../services/session/sessionEnd';
 
+/** Erases a revoked account from this phone, after listing any entries that exist only here. */
 export function SessionEndedScreen(): ReactNode {
-  const { t } = useTranslation();
   const { session } = useServices();
-  const { showError } = useToast();
   const account = useAccount();
+  const { outbox } = useLocalData();
+  const hasUnsentEntries = outbox.length > 0 && getSessionEndCause(account) === 'transfer';
+  const { mutate: eraseAccount, error } = useMutation({
+    mutationFn: () => session.eraseAccount(account),
+  });
+
+  useEffect(() => {
+    if (!hasUnsentEntries) eraseAccount();
+  }, [hasUnsentEntries, eraseAccount]);
+
+  if (hasUnsentEntries && error === null) {
+    return <UnsentEntriesNotice entries={outbox} onErase={eraseAccount} />;
+  }
   return (
     <Screen>
-      <EmptyState
-        icon={Smartphone}
-        title={t('common.appName')}
-        message={t('failure.session_revoked')}
-        action={{
-          label: t('common.continue'),
-          onPress: () => void session.eraseAccount(account).catch(showError),
-        }}
-      />
+      {error === null ? (
+        <Skeleton blocks={['row', 'card', 'card']} />
+      ) : (
+        <ErrorState reason={getFailureReason(error)} onRetry={eraseAccount} />
+      )}
     </Screen>
   );
 }

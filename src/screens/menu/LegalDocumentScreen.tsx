@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { TextSections } from '../../components/menu/TextSections';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { getLegalSections } from '../../domain/legal/legalDocuments';
@@ -17,14 +16,7 @@ export function LegalDocumentScreen({ route }: ScreenProps<'LegalDocument'>): Re
 
   return (
     <Screen header={<StackHeader title={t(`legal.${documentId}`)} />}>
-      {getLegalSections(documentId, language, config).map(({ heading, body }) => (
-        <Card key={heading}>
-          <AppText role="heading" variant="heading">
-            {heading}
-          </AppText>
-          <AppText selectable>{body}</AppText>
-        </Card>
-      ))}
+      <TextSections sections={getLegalSections(documentId, language, config)} />
     </Screen>
   );
 }

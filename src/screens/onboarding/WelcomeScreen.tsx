@@ -14,6 +14,7 @@ import { IconTile } from '../../components/IconTile';
 import { Landscape } from '../../components/Landscape';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { SessionEndBanner } from '../../components/transfer/SessionEndBanner';
 import { getLocalizedName } from '../../domain/language';
 import { MAX_STEP_POINTS } from '../../domain/points/stepPoints';
 import { usePreferences } from '../../hooks/usePreferences';
@@ -34,7 +35,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   return (
     <Screen
       footer={
-        <Button label={t('welcome.start')} onPress={() => navigation.navigate('TermsStep')} />
+        <>
+          <Button label={t('welcome.start')} onPress={() => navigation.navigate('TermsStep')} />
+          <Button
+            variant="text"
+            label={t('restore.link')}
+            onPress={() => navigation.navigate('Restore')}
+          />
+        </>
       }
     >
       <View style={styles.header}>
@@ -50,6 +58,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           />
         </HeaderRow>
       </View>
+      <SessionEndBanner />
       <Landscape height={LANDSCAPE_HEIGHT} />
       <View>
         <AppText variant="captionStrong" color="primary">

@@ -19,3 +19,9 @@ export const USER_KEYS = {
   manifest: 'manifest',
   monthPrefix: 'months/',
 } as const;
+
+/** Every key in secure storage, except those of Firebase Auth. */
+export const SECURE_KEYS = {
+  transferRequestId: 'transferRequestId',
+  pendingRedemption: 'pendingRedemption',
+} as const;

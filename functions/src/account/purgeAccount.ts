@@ -1,0 +1,47 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { getUserRef, getUsersCollection } from '../firestore/collections';
+import { removeUserFromGroup } from '../groups/leaveGroup';
+import { removeUserFromRankings } from '../rankings/removeUserFromRankings';
+import { deleteQueryResults } from '../rankings/writeInBatches';
+import { ignoreMissingAuthUser } from '../runtime/authErrors';
+import type { Caller, ServerContext } from '../runtime/serverContext';
+import { getUserCodesQuery } from '../transfer/transferCodes';
+
+/** Removes all data of a user who is marked `deleted`. Every step is idempotent. */
+export async function purgeAccount(context: ServerContext & Caller): Promise<void> {
+  const { firestore, auth, userId, tokenVersion, now } = context;
+  const userRef = getUserRef(firestore, userId);
+
+  // What other residents can see goes first.
+  await removeUserFromRankings(context, userId);
+  await removeUserFromGroup(context, userId);
+  await deleteQueryResults(getUserCodesQuery(firestore, userId));
+  for (const collection of await userRef.listCollections()) {
+    await firestore.recursiveDelete(collection);
+  }
+
+  // The tombstone keeps an unexpired ID token from creating the account again.
+  const tombstone = { deleted: true, deletedAt: Timestamp.fromMillis(now), tokenVersion };
+  await userRef.withConverter(null).set({ ...tombstone, isDeletionPending: true });
+  await auth.deleteUser(userId).catch(ignoreMissingAuthUser);
+  await userRef.withConverter(null).set(tombstone);
+}
+
+/** Finishes the deletions that stopped halfway. One failure does not block the other accounts. */
+export async function handleFinishDeletions(context: ServerContext): Promise<void> {
+  const { docs } = await getUsersCollection(context.firestore)
+    .where('deleted', '==', true)
+    .where('isDeletionPending', '==', true)
+    .get();
+
+  const errors: unknown[] = [];
+  for (const user of docs) {
+    const { tokenVersion } = user.data();
+    await purgeAccount({ ...context, userId: user.id, tokenVersion }).catch((error: unknown) =>
+      errors.push(error),
+    );
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(errors, `${errors.length} of ${docs.length} deletions failed`);
+  }
+}

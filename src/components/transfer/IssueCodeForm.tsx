@@ -1,0 +1,78 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { IssuedCode } from '../../domain/api/account';
+import {
+  newPinSchema,
+  PIN_LENGTH,
+  TRANSFER_CODE_LIFETIME_DAYS,
+  type TransferCodeKind,
+} from '../../domain/transfer';
+import { useAccount } from '../../hooks/useAccount';
+import { useFailureMessage } from '../../hooks/useFailureMessage';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { issueCode } from '../../services/transfer/issueCode';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { FieldError } from '../form/FieldError';
+import { Screen } from '../Screen';
+import { PinField } from './CredentialFields';
+import { RecoveryCodeStatusBanner } from './RecoveryCodeStatusBanner';
+import { TransferCard } from './TransferCard';
+
+interface IssueCodeFormProps {
+  kind: TransferCodeKind;
+  header: ReactNode;
+  onIssued: (issuedCode: IssuedCode) => void;
+}
+
+/** A whole screen, on which the resident chooses the PIN of a new code. */
+export function IssueCodeForm({ kind, header, onIssued }: IssueCodeFormProps): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const form = useSchemaForm(newPinSchema, { pin: '', pinConfirmation: '' });
+  const issue = useMutation({
+    mutationFn: (pin: string) => issueCode(account, kind, pin),
+    onSuccess: (issuedCode) => {
+      account.platform.playHaptic('success');
+      onIssued(issuedCode);
+    },
+  });
+  const failureMessage = useFailureMessage(issue.error);
+  const submitForm = form.handleSubmit(({ pin }) => issue.mutate(pin));
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          <FieldError message={failureMessage} />
+          <Button
+            label={t(`transfer.kinds.${kind}.issue`)}
+            isBusy={issue.isPending}
+            onPress={() => void submitForm()}
+          />
+        </>
+      }
+    >
+      {kind === 'recovery' && <RecoveryCodeStatusBanner />}
+      <TransferCard kind={kind}>
+        <AppText role="heading" variant="heading" align="center">
+          {t(`transfer.kinds.${kind}.title`)}
+        </AppText>
+        <AppText color="onSurfaceVariant">
+          {t(`transfer.kinds.${kind}.description`, { dayCount: TRANSFER_CODE_LIFETIME_DAYS })}
+        </AppText>
+      </TransferCard>
+      <FormProvider {...form}>
+        <PinField
+          name="pin"
+          label={t('transfer.pin')}
+          hint={t('transfer.newPinHint', { pinLength: PIN_LENGTH })}
+        />
+        <PinField name="pinConfirmation" label={t('transfer.pinConfirmation')} />
+      </FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { IssuedCode } from '../../domain/api/account';
+import { formatCode } from '../../domain/input';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useRevocationPolling } from '../../hooks/useRevocationPolling';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { SPACING } from '../../theme/dimensions';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Badge } from '../Badge';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+import { SectionLabel } from '../SectionLabel';
+import { SyncStatusLine } from '../SyncStatusLine';
+import { TransferCard } from './TransferCard';
+
+/** A new transfer or recovery code, and how to use it. */
+export function IssuedCodeView({ code, expiresAt }: IssuedCode): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { sharing } = useServices().platform;
+  const { showToast, showError } = useToast();
+  useRevocationPolling();
+
+  const kind = expiresAt === null ? 'recovery' : 'transfer';
+  const formattedCode = formatCode(code);
+  const validity =
+    expiresAt === null
+      ? t('recoveryCode.validity')
+      : t('transfer.validity', { time: formatter.formatTimestamp(expiresAt) });
+
+  function copyCode(): void {
+    sharing
+      .copyText(formattedCode)
+      .then(() => showToast({ tone: 'success', message: t('transfer.copied') }), showError);
+  }
+
+  function shareCode(): void {
+    sharing.shareText(t('recoveryCode.shareText', { code: formattedCode })).catch(showError);
+  }
+
+  return (
+    <>
+      <TransferCard kind={kind}>
+        <AppText color="onSurfaceVariant">{t(`transfer.kinds.${kind}.codeLabel`)}</AppText>
+        {/* The label makes a screen reader spell the code. */}
+        <AppText
+          selectable
+          variant="title"
+          align="center"
+          role="heading"
+          aria-label={[...code].join(' ')}
+        >
+          {formattedCode}
+        </AppText>
+        <Badge icon={Clock} color="warning" label={validity} />
+        <View style={styles.actions}>
+          <Button variant="secondary" icon={Copy} label={t('transfer.copy')} onPress={copyCode} />
+          {kind === 'recovery' && (
+            <Button
+              variant="secondary"
+              icon={Share}
+              label={t('recoveryCode.share')}
+              onPress={shareCode}
+            />
+          )}
+        </View>
+      </TransferCard>
+      <SectionLabel>{t(`transfer.kinds.${kind}.stepsTitle`)}</SectionLabel>
+      <ListGroup>
+        <ListRow leading={<Avatar name="1" />} title={t(`transfer.kinds.${kind}.firstStep`)} />
+        <ListRow leading={<Avatar name="2" />} title={t(`transfer.kinds.${kind}.secondStep`)} />
+        <ListRow
+          leading={<Avatar name="3" />}
+          title={t(`transfer.kinds.${kind}.thirdStep`)}
+          subtitle={t(`transfer.kinds.${kind}.thirdStepDetail`)}
+        />
+      </ListGroup>
+      <SyncStatusLine />
+      <Banner
+        icon={ShieldAlert}
+        title={t('transfer.warningTitle')}
+        message={t('transfer.warningMessage')}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+});

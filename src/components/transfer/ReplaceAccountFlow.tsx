@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../hooks/useAccount';
+import { Banner } from '../Banner';
+import { IconTile } from '../IconTile';
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+import { Screen } from '../Screen';
+import { RecoveryCodeSetup } from './RecoveryCodeSetup';
+import { RedeemCodeForm } from './RedeemCodeForm';
+
+/**
+ * "Enter code" on a phone that has an account. That account first gets a recovery code: no phone
+ * will be signed in to it, so it would be lost when a transfer code expired.
+ */
+export function ReplaceAccountFlow({ header }: { header: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { nickname, pointsBalance } = useUser();
+  const [step, setStep] = useState<'choice' | 'recoveryCode' | 'redemption'>('choice');
+
+  if (step === 'redemption') return <RedeemCodeForm header={header} />;
+  if (step === 'recoveryCode') {
+    return <RecoveryCodeSetup header={header} onComplete={() => setStep('redemption')} />;
+  }
+  return (
+    <Screen header={header}>
+      <Banner
+        title={t('replaceAccount.title')}
+        message={t('replaceAccount.message', { nickname, points: pointsBalance })}
+      />
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon={KeyRound} color="points" />}
+          title={t('replaceAccount.keep')}
+          subtitle={t('replaceAccount.keepDetail')}
+          onPress={() => setStep('recoveryCode')}
+        />
+        <ListRow
+          leading={<IconTile icon={Trash} color="error" />}
+          title={t('replaceAccount.delete')}
+          titleColor="error"
+          subtitle={t('replaceAccount.deleteDetail')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

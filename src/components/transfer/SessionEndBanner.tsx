@@ -1,0 +1,27 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServices } from '../../hooks/useServices';
+import { Banner } from '../Banner';
+
+/** Explains why the phone has just returned to onboarding. Renders nothing on a new install. */
+export function SessionEndBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { session, config } = useServices();
+  const endCause = useStore(session.store, (state) =>
+    state.status === 'signedOut' ? state.endCause : undefined,
+  );
+  useAnnouncement(endCause && t(`sessionEnd.${endCause}.title`));
+  if (endCause === undefined) return null;
+
+  return (
+    <Banner
+      icon={Info}
+      color="weight"
+      title={t(`sessionEnd.${endCause}.title`)}
+      message={t(`sessionEnd.${endCause}.message`, { email: config.contactEmail })}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import { useMutation } from '@tanstack/react-query';
+import Coins from 'lucide-react-native/icons/coins';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { FieldError } from '../../components/form/FieldError';
+import { IconHalo } from '../../components/IconHalo';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { DataExportRow } from '../../components/menu/DataExportRow';
+import { Screen } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
+import { StackHeader } from '../../components/StackHeader';
+import { useAccount, useUser } from '../../hooks/useAccount';
+import { useFailureMessage } from '../../hooks/useFailureMessage';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+
+const LOSSES = [
+  { name: 'records', icon: HeartPulse, color: 'bloodPressure' },
+  { name: 'points', icon: Coins, color: 'points' },
+  { name: 'profile', icon: Users, color: 'diet' },
+] as const;
+
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useServices();
+  const account = useAccount();
+  const { nickname, pointsBalance: points } = useUser();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeDialog = (): void => setIsConfirming(false);
+  const deletion = useMutation({
+    mutationFn: () => session.deleteAccount(account),
+    onMutate: closeDialog,
+  });
+  const failureMessage = useFailureMessage(deletion.error);
+
+  return (
+    <Screen
+      header={<StackHeader title={t('menu.deleteAccount')} />}
+      footer={
+        <>
+          <FieldError message={failureMessage} />
+          <Button
+            variant="destructive"
+            label={t('deleteAccount.submit')}
+            isBusy={deletion.isPending}
+            onPress={() => setIsConfirming(true)}
+          />
+        </>
+      }
+    >
+      <Banner
+        color="error"
+        title={t('deleteAccount.warningTitle')}
+        message={t('deleteAccount.warningMessage')}
+      />
+      <SectionLabel>{t('deleteAccount.lossesTitle')}</SectionLabel>
+      <ListGroup>
+        {LOSSES.map(({ name, icon, color }) => (
+          <ListRow
+            key={name}
+            leading={<IconTile icon={icon} color={color} />}
+            title={t(`deleteAccount.losses.${name}.title`, { points })}
+            subtitle={t(`deleteAccount.losses.${name}.detail`)}
+          />
+        ))}
+      </ListGroup>
+      <SectionLabel>{t('deleteAccount.alternativesTitle')}</SectionLabel>
+      <ListGroup>
+        <DataExportRow />
+        <ListRow
+          leading={<IconTile icon={Smartphone} color="weight" />}
+          title={t('deleteAccount.transferTitle')}
+          subtitle={t('deleteAccount.transferDetail')}
+          onPress={() => navigation.navigate('Transfer')}
+        />
+      </ListGroup>
+      {isConfirming && (
+        <Dialog
+          title={t('deleteAccount.confirmTitle')}
+          message={t('deleteAccount.confirmMessage', { nickname, points })}
+          illustration={<IconHalo icon={Trash} color="error" />}
+          tint="error"
+          onClose={closeDialog}
+        >
+          <Button variant="secondary" label={t('deleteAccount.keep')} onPress={closeDialog} />
+          <Button
+            variant="destructive"
+            label={t('deleteAccount.confirm')}
+            onPress={deletion.mutate}
+          />
+        </Dialog>
+      )}
+    </Screen>
+  );
+}

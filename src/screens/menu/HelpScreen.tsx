@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ContactCard } from '../../components/help/ContactCard';
+import { HELP_TOPICS } from '../../components/help/helpTopics';
+import { IconTile } from '../../components/IconTile';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { StackHeader } from '../../components/StackHeader';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<StackHeader title={t('menu.help')} />}>
+      <ListGroup>
+        {HELP_TOPICS.map(({ topic, icon, color }) => (
+          <ListRow
+            key={topic}
+            leading={<IconTile icon={icon} color={color} />}
+            title={t(`help.topics.${topic}.title`)}
+            subtitle={t(`help.topics.${topic}.summary`)}
+            onPress={() => navigation.navigate('HelpTopic', { topic })}
+          />
+        ))}
+      </ListGroup>
+      <ContactCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { IssuedCode } from '../../domain/api/account';
+import type { TransferCodeKind } from '../../domain/transfer';
+import type { Account } from '../account/Account';
+import { OperationError } from '../failure';
+import { DISMISSED_RECOVERY_STATUS } from './transferSettings';
+
+async function uploadPendingEntries(account: Account): Promise<void> {
+  await account.refresh();
+  const { failureReason } = account.sync.store.getState();
+  if (failureReason !== null) throw new OperationError(failureReason, 'sync failed');
+
+  // An entry that the server refuses can never upload, so it must not block the transfer.
+  const unsentEntry = account.localStore
+    .getData()
+    .outbox.find((entry) => entry.syncState === 'pending');
+  if (unsentEntry !== undefined) {
+    throw new OperationError(
+      unsentEntry.failureReason ?? 'unreachable',
+      'outbox has pending entries',
+    );
+  }
+}
+
+/** Uploads the pending entries first, so that the code restores everything on this phone. */
+export async function issueCode(
+  account: Account,
+  kind: TransferCodeKind,
+  pin: string,
+): Promise<IssuedCode> {
+  const { backend, user, settings, platform } = account;
+  await uploadPendingEntries(account);
+  if (kind === 'transfer') return backend.callFunction('issueTransfer', { pin });
+
+  const issuedCode = await backend.callFunction('issueRecoveryCode', { pin });
+  // The previous code is already cancelled, so a storage failure must not hide the new one.
+  await Promise.all([
+    user.update({ recoveryCodeStatus: 'active' }),
+    settings.set(DISMISSED_RECOVERY_STATUS, null),
+  ]).catch((error: unknown) => platform.crashReporter.reportError(error));
+  return issuedCode;
+}

@@ -1,0 +1,82 @@
+import { waitFor } from '@testing-library/react-native';
+import { createTestRecord, readUser } from '../support/backend';
+import { dropReplies, isCallTo, network } from '../support/network';
+import { completeOnboarding } from '../support/onboarding';
+import { expectText, launchApp, press, waitForSync } from '../support/screens';
+import { createSignedInPhone, type TestPhone } from '../support/TestPhone';
+import { openMenuRow } from '../support/transferScreens';
+
+const PERSONAL_DATA = /Kikuno|64\.2\b/;
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await createSignedInPhone({ nickname: 'Kikuno' });
+  const value = createTestRecord(phone.clock.getTime(), { type: 'weight', weightKg: 64.2 });
+  await phone.account.localStore.saveEntries([{ kind: 'record', value }]);
+  await openMenuRow(phone, 'Delete account');
+});
+
+async function confirmDeletion() {
+  await press('Delete my account');
+  await press('Delete permanently');
+}
+
+function dumpPhone() {
+  const queries = phone.services.queryClient.getQueriesData({});
+  return JSON.stringify([...phone.plainStorage.items, ...phone.keychain.items, queries]);
+}
+
+describe('Delete account', () => {
+  it('sends nothing when the confirmation is declined', async () => {
+    await press('Delete my account');
+    await press('Keep my account');
+    expect(network.requests.filter(isCallTo('deleteAccount'))).toEqual([]);
+  });
+
+  it('keeps the account offline', async () => {
+    network.setConnected(false);
+    await confirmDeletion();
+    await expectText(/^Could not connect/);
+    expect(await readUser(phone.server)).toMatchObject({ deleted: false });
+  });
+
+  it('deletes exported files', async () => {
+    await confirmDeletion();
+    await waitFor(() => expect(phone.sharing.deleteSharedFiles).toHaveBeenCalled());
+  });
+
+  it('leaves no personal data for a new account on the same phone', async () => {
+    expect(dumpPhone()).toMatch(PERSONAL_DATA);
+    await confirmDeletion();
+    await completeOnboarding();
+    await waitForSync();
+    expect(dumpPhone()).not.toMatch(PERSONAL_DATA);
+  });
+});
+
+describe('after the reply to a deletion was dropped', () => {
+  beforeEach(async () => {
+    dropReplies(isCallTo('deleteAccount'));
+    await confirmDeletion();
+    await expectText(/^Could not connect/);
+    network.interceptor = null;
+  });
+
+  it('the next sync reports the deletion', async () => {
+    phone.lifecycle.enterForeground();
+    await expectText('Your account has been deleted');
+  });
+
+  it('a retry reports the deletion', async () => {
+    await confirmDeletion();
+    await expectText('Your account has been deleted');
+  });
+
+  it('a launch without an Auth user erases the local data', async () => {
+    phone.keychain.items.clear();
+    await launchApp(phone);
+    await expectText('Get started');
+    expect(dumpPhone()).not.toMatch(PERSONAL_DATA);
+  });
+});

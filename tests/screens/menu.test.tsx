@@ -1,0 +1,82 @@
+import { waitFor } from '@testing-library/react-native';
+import { readDailySteps, readUser } from '../support/backend';
+import { network } from '../support/network';
+import { expectText, fillField, press } from '../support/screens';
+import { createSignedInPhone, type TestPhone } from '../support/TestPhone';
+import { openMenuRow } from '../support/transferScreens';
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await createSignedInPhone();
+  phone.healthStore.stepsByDate = { [phone.getDate()]: 4000 };
+});
+
+describe('Profile', () => {
+  beforeEach(() => openMenuRow(phone, /^Haru, Profile/));
+
+  it('shows the saved municipality on the Menu', async () => {
+    await press(/^Municipality/);
+    await press('Ube City', 'radio');
+    await press('Save');
+    await expectText('Profile · Ube City');
+  });
+
+  it('stores the changes on the server', async () => {
+    await fillField('Nickname', ' Kikuno ');
+    await fillField('Height', '１６０．５');
+    await press('Save');
+    await expectText('Profile saved');
+    expect(await readUser(phone.server)).toMatchObject({ nickname: 'Kikuno', heightCm: 160.5 });
+  });
+
+  it('recalculates the distance after a height change', async () => {
+    await fillField('Height', '160');
+    await press('Save');
+    await waitFor(async () => {
+      expect(await readDailySteps(phone.server)).toMatchObject([{ distanceKm: 2.88 }]);
+    });
+  });
+
+  it('rejects a 1-character nickname', async () => {
+    await fillField('Nickname', 'K');
+    await press('Save');
+    await expectText('Use 2 to 12 characters');
+  });
+
+  it('keeps the stored profile when the save fails', async () => {
+    network.setConnected(false);
+    await fillField('Nickname', 'Kikuno');
+    await press('Save');
+    await expectText(/^Could not connect/);
+    expect(phone.account.user.get().nickname).toBe('Haru');
+  });
+
+  it('asks before discarding an edit', async () => {
+    await fillField('Nickname', 'Kikuno');
+    await press('Back');
+    await expectText('Discard what you entered?');
+  });
+});
+
+describe('Help', () => {
+  beforeEach(() => openMenuRow(phone, /^Help$/));
+
+  it.each([
+    [/^How points work/, 'Up to 30 pt a day'],
+    [/^How rankings work/, /more than 100,000 steps/],
+    [/^If steps are missing/, /last 7 days, or up to 30/],
+    [/^Changing phones/, /Within 7 days/],
+    [/^The yen estimate/, /¥0\.061 a step\. 10,000 steps come to ¥610/],
+  ])('states the figures of %s', async (topic, expectedText) => {
+    await press(topic);
+    await expectText(expectedText);
+  });
+
+  it('opens an email to the configured address', async () => {
+    await press('Write an email');
+    expect(phone.links.openUrl).toHaveBeenCalledWith(
+      expect.stringContaining(`mailto:${phone.services.config.contactEmail}?subject=`),
+    );
+  });
+});

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+import { DAY_MS } from '../../src/domain/dates';
+import { expectText, launchApp, press, waitForSync } from '../support/screens';
+import { createSignedInPhone, type TestPhone } from '../support/TestPhone';
+import { enterWrongPins, issueTestCode } from '../support/transfer';
+import {
+  openMenuRow,
+  openRestoreScreen,
+  readIssuedCode,
+  submitCredentials,
+  submitNewPin,
+} from '../support/transferScreens';
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await createSignedInPhone();
+});
+
+async function launchWithAccountAge(dayCount: number) {
+  await phone.account.user.update({ createdAt: phone.clock.getTime() - dayCount * DAY_MS });
+  await launchApp(phone);
+  await waitForSync();
+}
+
+describe('Recovery code', () => {
+  it('shares the code', async () => {
+    await openMenuRow(phone, /^Recovery code/);
+    await submitNewPin();
+    const code = await readIssuedCode();
+    await press(/^Share$/);
+    expect(phone.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining(code));
+  });
+
+  it('warns that a new code cancels the existing one', async () => {
+    await issueTestCode(phone.server, 'recovery');
+    await openMenuRow(phone, /^Recovery code/);
+    await expectText(/The earlier code then stops working/);
+  });
+});
+
+describe('the suggestion on Home', () => {
+  it('is absent after 6 days', async () => {
+    await launchWithAccountAge(6);
+    expect(screen.queryByText('Protect your records')).toBeNull();
+  });
+
+  it('appears after 7 days', async () => {
+    await launchWithAccountAge(7);
+    await expectText('Protect your records');
+  });
+
+  it('stays dismissed after a restart', async () => {
+    await launchWithAccountAge(7);
+    await press('Not now');
+    await launchWithAccountAge(8);
+    expect(screen.queryByText('Protect your records')).toBeNull();
+  });
+
+  it('disappears once a code is issued', async () => {
+    await launchWithAccountAge(7);
+    await press('Get a code');
+    await submitNewPin();
+    await press('I have saved the code');
+    await screen.findByRole('tab', { name: 'Home' });
+    expect(screen.queryByText('Get a code')).toBeNull();
+  });
+
+  it('appears again once the code has been used', async () => {
+    const credentials = await issueTestCode(phone.server, 'recovery');
+    await openRestoreScreen();
+    await submitCredentials(credentials);
+    await press('Set up later');
+    await expectText('Your recovery code has been used');
+  });
+
+  it('appears once the code is locked', async () => {
+    await enterWrongPins(phone.server, await issueTestCode(phone.server, 'recovery'), 5);
+    await launchApp(phone);
+    await expectText('Your recovery code is locked');
+  });
+});

@@ -1,0 +1,179 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createTestRecord, readRecords, readUser } from '../support/backend';
+import {
+  dropRequests,
+  isCallTo,
+  isFirestoreWrite,
+  network,
+  stallRequests,
+} from '../support/network';
+import { expectText, launchApp, press } from '../support/screens';
+import { createSignedInPhone, type TestPhone } from '../support/TestPhone';
+import { issueTestCode, PIN, transferAccount, WRONG_PIN } from '../support/transfer';
+import {
+  openMenuRow,
+  openRestoreScreen,
+  readIssuedCode,
+  submitCredentials,
+  submitNewPin,
+} from '../support/transferScreens';
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await createSignedInPhone();
+});
+
+function savePendingWeight(weightKg = 64.2) {
+  const value = createTestRecord(phone.clock.getTime(), { type: 'weight', weightKg });
+  return phone.account.localStore.saveEntries([{ kind: 'record', value }]);
+}
+
+describe('Issue code', () => {
+  beforeEach(() => openMenuRow(phone, /^Transfer/));
+
+  it.each([
+    ['482', '482', 'Enter 4 digits'],
+    [PIN, WRONG_PIN, 'The two PINs do not match'],
+  ])('rejects the PINs %s and %s', async (pin, pinConfirmation, expectedMessage) => {
+    await submitNewPin(pin, pinConfirmation);
+    await expectText(expectedMessage);
+  });
+
+  it('uploads pending entries first', async () => {
+    await savePendingWeight();
+    await submitNewPin();
+    await readIssuedCode();
+    expect(await readRecords(phone.server)).toMatchObject([{ weightKg: 64.2 }]);
+  });
+
+  it('issues no code when an upload fails', async () => {
+    dropRequests(isFirestoreWrite);
+    await savePendingWeight();
+    await submitNewPin();
+    await expectText(/^Could not connect/);
+    expect(network.requests.filter(isCallTo('issueTransfer'))).toEqual([]);
+  });
+
+  it('is not blocked by an entry that the server refuses', async () => {
+    await savePendingWeight(1);
+    await submitNewPin();
+    await expectText('Your transfer code');
+  });
+
+  it('copies the code', async () => {
+    await submitNewPin();
+    const code = await readIssuedCode();
+    await press('Copy code');
+    expect(phone.sharing.copyText).toHaveBeenCalledWith(code);
+  });
+});
+
+describe('Restore from old phone', () => {
+  let credentials;
+  let newPhone: TestPhone;
+
+  beforeEach(async () => {
+    credentials = await issueTestCode(phone.server);
+    newPhone = await openRestoreScreen();
+  });
+
+  it('reports a wrong PIN', async () => {
+    await submitCredentials({ ...credentials, pin: WRONG_PIN });
+    await expectText('Wrong code or PIN');
+  });
+
+  it('changes nothing offline', async () => {
+    network.setConnected(false);
+    await submitCredentials(credentials);
+    await expectText(/^Could not connect/);
+    expect(await readUser(phone.server)).toMatchObject({ tokenVersion: 0 });
+  });
+
+  it('offers Retry after 15 seconds without a reply', async () => {
+    stallRequests(isCallTo('redeemTransfer'));
+    await submitCredentials(credentials);
+    await waitFor(() => expect(network.requests.some(isCallTo('redeemTransfer'))).toBe(true));
+    await screen.findByRole('button', { name: 'Restore my account', busy: true });
+
+    newPhone.clock.advanceTime(15_000);
+    network.interceptor = null;
+    await press('Retry');
+
+    await expectText('Your account is restored');
+  });
+
+  it('asks for health permission', async () => {
+    await submitCredentials(credentials);
+    await press('Connect my steps');
+    await screen.findByRole('tab', { name: 'Home' });
+    expect(newPhone.healthStore.access).toBe('granted');
+  });
+});
+
+describe('Enter code on a phone that has an account', () => {
+  beforeEach(async () => {
+    await openMenuRow(phone, /^Transfer/);
+    await press('Enter code', 'radio');
+  });
+
+  async function keepAccount() {
+    await press(/^Keep this account/);
+    await submitNewPin();
+    const code = await readIssuedCode();
+    await press('I have saved the code');
+    return code;
+  }
+
+  it('accepts no code until the resident has kept or deleted the account', async () => {
+    await expectText('This phone already has an account');
+    expect(screen.queryByLabelText('Transfer or recovery code')).toBeNull();
+  });
+
+  it('refuses its own code', async () => {
+    await submitCredentials({ code: await keepAccount() });
+    await expectText(/^This code is for the account that is already on this phone/);
+  });
+
+  it('opens the other account', async () => {
+    const otherPhone = await createSignedInPhone({ nickname: 'Kikuno' });
+    await keepAccount();
+    await submitCredentials(await issueTestCode(otherPhone.server));
+    await expectText(/^Kikuno, your records/);
+  });
+});
+
+describe('the old phone', () => {
+  beforeEach(async () => {
+    await launchApp(phone);
+    await phone.account.refresh();
+    await transferAccount(phone.server);
+  });
+
+  it('explains the transfer on the welcome screen after its next sync', async () => {
+    phone.lifecycle.enterForeground();
+    await expectText('Get started');
+    await expectText('Your account moved to another phone');
+  });
+
+  it('explains the sign-out when Auth has no user at launch', async () => {
+    phone.keychain.items.clear();
+    await launchApp(phone);
+    await expectText('This phone has been signed out');
+  });
+
+  it('lists an entry that was never uploaded', async () => {
+    await savePendingWeight();
+    phone.lifecycle.enterForeground();
+    await expectText(/^These entries were never uploaded/);
+    await expectText('64.2 kg');
+  });
+
+  it('erases the listed entries on confirmation', async () => {
+    await savePendingWeight();
+    phone.lifecycle.enterForeground();
+    await press('Erase and continue');
+    await expectText('Get started');
+    expect([...phone.plainStorage.items.keys()].join()).not.toContain('users/');
+  });
+});
