@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { runRankingJob } from '../emulators/runRankingJob';
 import type { PreviewControls } from '../preview/PreviewControls';
 import { DEMO_RESIDENT_ID } from '../seed/testLogins';
 
@@ -13,6 +14,7 @@ const ACTIONS: PanelAction[] = [
     run: (controls) => controls.reinstallApp(DEMO_RESIDENT_ID),
   },
   { label: 'Start a new install', run: (controls) => controls.reinstallApp(null) },
+  { label: 'Compute rankings now', run: runRankingJob },
 ];
 
 export function ActionButtons({ controls }: { controls: PreviewControls }): ReactNode {

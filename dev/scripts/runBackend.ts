@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { runScript } from './processes';
-import { startBackend } from './startBackend';
+import { scheduleRankingJob, startBackend } from './startBackend';
 
 runScript(async () => {
   await startBackend();
+  scheduleRankingJob();
   await once(process, 'SIGINT');
 });

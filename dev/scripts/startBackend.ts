@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '../../src/domain/dates';
 import { createEmulatorContext } from '../emulators/adminContext';
+import { runRankingJob } from '../emulators/runRankingJob';
 import { startEmulators } from '../emulators/startEmulators';
 import { seedPrefecture } from '../seed/seedPrefecture';
 import { startProcess } from './processes';
@@ -9,4 +11,9 @@ export async function startBackend(): Promise<void> {
   await seedPrefecture(createEmulatorContext());
   startProcess('npm', ['run', '--silent', 'watch', '--workspace', 'functions']);
   console.log('Backend ready');
+}
+
+/** Stands in for the hourly schedule. */
+export function scheduleRankingJob(): void {
+  setInterval(() => void runRankingJob().catch(console.error), MINUTE_MS);
 }

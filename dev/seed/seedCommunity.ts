@@ -1,3 +1,36 @@
+import { getUserRef } from '../../functions/src/firestore/collections';
+import { handleComputeRankings } from '../../functions/src/rankings/computeRankings';
+import { writeInBatches } from '../../functions/src/rankings/writeInBatches';
 import type { ServerContext } from '../../functions/src/runtime/serverContext';
+import { groupNames } from './communityNames.json';
+import { generateResident } from './generateResident';
+import { seedGroup } from './seedGroup';
+import { DEMO_RESIDENT_ID } from './testLogins';
 
-export const seedCommunity: (context: ServerContext) => Promise<void> = async () => {};
+const UNGROUPED_RESIDENT_COUNT = 160;
+const MAX_GROUP_SIZE = 11;
+const DEMO_GROUP = { ownerUserId: DEMO_RESIDENT_ID, joinCode: 'W4RK8N2P' };
+
+export function listResidentIds(prefix: string, count: number): string[] {
+  return Array.from({ length: count }, (_, index) => `${prefix}-${index}`);
+}
+
+export function seedUngroupedResidents(
+  { firestore, now }: ServerContext,
+  residentIds: string[],
+): Promise<void> {
+  return writeInBatches(firestore, residentIds, (batch, id) =>
+    batch.set(getUserRef(firestore, id), generateResident(id, now)),
+  );
+}
+
+/** Adds residents and groups of 2 to 12 members, and publishes the first rankings. */
+export async function seedCommunity(context: ServerContext): Promise<void> {
+  await seedUngroupedResidents(context, listResidentIds('resident', UNGROUPED_RESIDENT_COUNT));
+  for (const [index, name] of groupNames.entries()) {
+    const residentCount = MAX_GROUP_SIZE - (index % (MAX_GROUP_SIZE - 1));
+    const residentIds = listResidentIds(`member-${index}`, residentCount);
+    await seedGroup(context, { name, residentIds, ...(index === 0 && DEMO_GROUP) });
+  }
+  await handleComputeRankings(context);
+}
