@@ -2,6 +2,7 @@ import type { NavigationState } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useOnboardingDraft } from '../hooks/useOnboardingDraft';
 import { LegalDocumentScreen } from '../screens/menu/LegalDocumentScreen';
+import { GroupStepScreen } from '../screens/onboarding/GroupStepScreen';
 import { HealthStepScreen } from '../screens/onboarding/HealthStepScreen';
 import { MunicipalityStepScreen } from '../screens/onboarding/MunicipalityStepScreen';
 import { ProfileStepScreen } from '../screens/onboarding/ProfileStepScreen';
@@ -33,6 +34,7 @@ export function OnboardingNavigator(): ReactNode {
         <Stack.Screen name="TermsStep" component={TermsStepScreen} />
         <Stack.Screen name="ProfileStep" component={ProfileStepScreen} />
         <Stack.Screen name="MunicipalityStep" component={MunicipalityStepScreen} />
+        <Stack.Screen name="GroupStep" component={GroupStepScreen} />
         <Stack.Screen name="HealthStep" component={HealthStepScreen} />
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
         {renderRestoreRoutes()}

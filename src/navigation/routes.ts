@@ -11,6 +11,7 @@ export const ONBOARDING_STEPS = [
   'TermsStep',
   'ProfileStep',
   'MunicipalityStep',
+  'GroupStep',
   'HealthStep',
 ] as const;
 export type OnboardingStepName = (typeof ONBOARDING_STEPS)[number];

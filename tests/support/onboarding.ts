@@ -16,13 +16,18 @@ export async function fillProfile({ nickname = 'Haru', height = '170' } = {}) {
   await fillField('Height', height);
 }
 
-/** Goes from the welcome screen to the last step, which asks for health access. */
-export async function reachHealthStep(profile = {}) {
+export async function reachGroupStep(profile = {}) {
   await acceptTerms();
   await fillProfile(profile);
   await press('Continue');
   await press('Hagi City', 'radio');
   await press('Continue');
+}
+
+/** Goes from the welcome screen to the last step, which asks for health access. */
+export async function reachHealthStep(profile = {}) {
+  await reachGroupStep(profile);
+  await press('Continue without a group');
 }
 
 export async function completeOnboarding(profile = {}) {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { seedGroup } from '../../seed/seedGroup';
 import type { Scene } from '../Scene';
 
 export const showOnboarding: Scene = async (phone, capture) => {
@@ -19,7 +21,7 @@ export const showOnboarding: Scene = async (phone, capture) => {
   await phone.press(t('profile.sexes.f'), 'radio');
   await phone.press(t('profile.birthYear'));
   await capture('onboarding-birth-year');
-  await phone.press(String(new Date().getFullYear() - 65), 'radio');
+  await phone.press(String(new Date().getFullYear() - 64), 'radio');
   await capture('onboarding-profile');
 
   await phone.updateSimulator({ network: 'offline' });
@@ -29,6 +31,18 @@ export const showOnboarding: Scene = async (phone, capture) => {
   await phone.updateSimulator({ network: 'online' });
   await phone.press(/萩市|Hagi City/, 'radio');
   await capture('onboarding-municipality');
+  await phone.press(t('common.continue'));
+
+  await capture('onboarding-group');
+  await phone.fillField(t('groups.joinCode'), '0000 0000');
+  await phone.press(t('groups.join'));
+  await phone.waitForText(t('failure.invalid_code'));
+  await capture('onboarding-group-wrong-code');
+  const group = await seedGroup(phone.server, { name: '総務課', residentIds: [randomUUID()] });
+  await phone.fillField(t('groups.joinCode'), group.joinCode);
+  await phone.press(t('groups.join'));
+  await phone.waitForText(t('groups.joined'));
+  await capture('onboarding-group-joined');
   await phone.press(t('common.continue'));
 
   await capture('onboarding-health');

@@ -1,5 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DAY_MS } from '../../domain/dates';
+import { useUser } from '../../hooks/useAccount';
+import { useGroup } from '../../hooks/useGroup';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
 
 export function GroupMenuRow(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { groupId } = useUser();
+  const groupName = useGroup({ staleTime: DAY_MS }).data?.name ?? t('groups.menuMember');
+  return (
+    <ListRow
+      leading={<IconTile icon={Users} color="primary" />}
+      title={t('groups.title')}
+      subtitle={groupId === null ? t('groups.menuPrompt') : groupName}
+      onPress={() => navigation.navigate('Group')}
+    />
+  );
 }

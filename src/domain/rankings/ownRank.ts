@@ -1,10 +1,12 @@
 import type { EpochMs } from '../dates';
+import type { User } from '../user';
 import {
   countPages,
   RANKING_PAGE_SIZE,
   type RankedAverage,
   type RankingPage,
   type RankingRow,
+  type RankingScope,
   type RankingSummary,
 } from './ranking';
 
@@ -18,6 +20,11 @@ export interface OwnRank extends RankingRow {
   nextHigher: RankedAverage | null;
 }
 
+/** Returns null for the group scope when the user has no group. */
+export function getOwnTargetId(user: User, scope: RankingScope): string | null {
+  return { individual: user.id, group: user.groupId, municipality: user.municipalityId }[scope];
+}
+
 export function findOwnRank(
   { rowCount, computedAt }: RankingSummary,
   page: RankingPage,
@@ -29,6 +36,12 @@ export function findOwnRank(
   const higherRow = page.rows.findLast((row) => row.avgSteps > ownRow.avgSteps) ?? page.nextHigher;
   const nextHigher = higherRow && { rank: higherRow.rank, avgSteps: higherRow.avgSteps };
   return { ...ownRow, rowCount, computedAt, nextHigher };
+}
+
+/** Returns null in the lower half, where a percentage would only discourage. */
+export function calculateTopPercent({ rank, rowCount }: OwnRank): number | null {
+  const percent = Math.ceil((rank * 100) / rowCount);
+  return percent <= 50 ? percent : null;
 }
 
 /** Returns the other page that holds rows near `targetId`, or null when `page` holds them all. */

@@ -22,7 +22,7 @@ export function MunicipalityStepScreen({ navigation }: ScreenProps<'Municipality
 
   function submitStep(): void {
     setHasSubmitted(true);
-    if (municipalityId !== null) navigation.navigate('HealthStep');
+    if (municipalityId !== null) navigation.navigate('GroupStep');
   }
 
   const isMissing = hasSubmitted && municipalityId === null;

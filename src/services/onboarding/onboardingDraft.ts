@@ -5,6 +5,9 @@ export interface OnboardingDraft extends ProfileInput {
   hasAcceptedTerms: boolean;
   /** The number of onboarding steps on the navigation stack, which a restart reopens. */
   openStepCount: number;
+  joinCode: string;
+  /** Null until the resident has joined a group. */
+  joinedGroupName: string | null;
 }
 
 export const EMPTY_ONBOARDING_DRAFT: OnboardingDraft = {
@@ -15,4 +18,6 @@ export const EMPTY_ONBOARDING_DRAFT: OnboardingDraft = {
   sex: null,
   heightCm: '',
   municipalityId: null,
+  joinCode: '',
+  joinedGroupName: null,
 };

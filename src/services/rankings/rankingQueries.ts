@@ -1,8 +1,10 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
-import type { Period } from '../../domain/periods';
+import { HOUR_MS, type DateKey } from '../../domain/dates';
+import { getPeriod, type Period } from '../../domain/periods';
 import type { CohortAverages } from '../../domain/rankings/cohorts';
 import { findOwnRank, type OwnRank } from '../../domain/rankings/ownRank';
 import { getRankingId, type RankingKey } from '../../domain/rankings/ranking';
+import type { Account } from '../account/Account';
 import type { CoreServices } from '../CoreServices';
 import { fetchRankingSummary, fetchTargetPage } from './rankingReads';
 
@@ -36,4 +38,15 @@ export function getCohortAveragesQuery(
     queryKey: [RANKINGS_QUERY_KEY, rankingId, 'cohortAverages'],
     queryFn: async () => (await fetchRankingSummary(backend, rankingId))?.cohortAverages ?? {},
   };
+}
+
+export function invalidateRankings({ queryClient }: CoreServices): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [RANKINGS_QUERY_KEY] });
+}
+
+/** Reads the resident's rank in the current week, unless the cached one is under an hour old. */
+export function refreshWeekRank(account: Account, today: DateKey): Promise<void> {
+  const key: RankingKey = { scope: 'individual', period: getPeriod('week', today) };
+  const { queryKey, queryFn } = getOwnRankQuery(account, key, account.user.get().id);
+  return account.queryClient.prefetchQuery({ queryKey, queryFn, staleTime: HOUR_MS });
 }

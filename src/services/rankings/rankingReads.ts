@@ -7,6 +7,9 @@ export interface RunReference {
   runId: string;
 }
 
+/** The page's run has been deleted, so the reader must start again from the ranking document. */
+export class MissingPageError extends Error {}
+
 /** Returns null when the ranking has not been computed yet. */
 export async function fetchRankingSummary(
   backend: Backend,
@@ -18,15 +21,15 @@ export async function fetchRankingSummary(
   return { runId, computedAt: computedAt.toMillis(), rowCount, cohortAverages };
 }
 
-/** Returns null when the page does not exist, which is the case once its run has been deleted. */
 export async function fetchRankingPage(
   backend: Backend,
   { rankingId, runId }: RunReference,
   pageIndex: number,
-): Promise<RankingPage | null> {
+): Promise<RankingPage> {
   const path = `rankings/${rankingId}/pages/${getPageId(runId, pageIndex)}`;
   const snapshot = await backend.awaitReply(getDoc(doc(backend.firestore, path)));
-  return snapshot.exists() ? (snapshot.data() as RankingPage) : null;
+  if (!snapshot.exists()) throw new MissingPageError(`${path} does not exist`);
+  return snapshot.data() as RankingPage;
 }
 
 export async function fetchTargetPage(

@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFailureMessage } from '../../hooks/useFailureMessage';
+import { useToast } from '../../hooks/useToast';
+import { Button } from '../Button';
+import { FieldError } from '../form/FieldError';
+
+export interface Confirmation {
+  message: string;
+  confirmLabel: string;
+  successMessage: string;
+  runAction: () => Promise<void>;
+}
+
+interface ConfirmationButtonsProps {
+  confirmation: Confirmation;
+  onClose: () => void;
+}
+
+/** For a dialog or sheet. A failure is shown in place, because the modal would cover a toast. */
+export function ConfirmationButtons({
+  confirmation,
+  onClose,
+}: ConfirmationButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const action = useMutation({
+    mutationFn: confirmation.runAction,
+    onSuccess: () => {
+      onClose();
+      showToast({ tone: 'success', message: confirmation.successMessage });
+    },
+  });
+  return (
+    <>
+      <FieldError message={useFailureMessage(action.error)} />
+      <Button
+        variant="destructive"
+        label={confirmation.confirmLabel}
+        isBusy={action.isPending}
+        onPress={action.mutate}
+      />
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        isDisabled={action.isPending}
+        onPress={onClose}
+      />
+    </>
+  );
+}

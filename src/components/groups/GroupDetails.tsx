@@ -1,0 +1,67 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Group } from '../../domain/groups';
+import { useAccount, useUser } from '../../hooks/useAccount';
+import { useFormatter } from '../../hooks/useFormatter';
+import { getGroupMembersQuery, invalidateGroup } from '../../services/groups/groupQueries';
+import { invalidateRankings } from '../../services/rankings/rankingQueries';
+import { AppText } from '../AppText';
+import { Banner } from '../Banner';
+import { CachedCopyNotice } from '../CachedCopyNotice';
+import { QueryView } from '../QueryView';
+import { RankedList } from '../rankings/RankedList';
+import { useRankingRows } from '../rankings/useRankingRows';
+import { SectionLabel } from '../SectionLabel';
+import { Skeleton } from '../Skeleton';
+import { GroupSummaryCard } from './GroupSummaryCard';
+import { JoinCodeCard } from './JoinCodeCard';
+
+export function GroupDetails({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const account = useAccount();
+  const membersQuery = useQuery(getGroupMembersQuery(account, group.id));
+  const canRemoveMembers = group.ownerUserId === useUser().id;
+  const { getRowProps, sheet } = useRankingRows('individual', { canRemoveMembers });
+
+  const header = (
+    <>
+      <CachedCopyNotice query={membersQuery} />
+      <GroupSummaryCard group={group} />
+      {group.isNameHidden && (
+        <Banner
+          title={t('groups.nameHiddenTitle')}
+          message={t('publicNames.hiddenByStaff', { contactEmail: account.config.contactEmail })}
+        />
+      )}
+      <JoinCodeCard group={group} />
+      <SectionLabel>{t('groups.members')}</SectionLabel>
+    </>
+  );
+  const footer = (
+    <QueryView query={membersQuery} skeleton={<Skeleton blocks={['row', 'row', 'row']} />}>
+      {({ computedAt }) => (
+        <AppText variant="caption" color="onSurfaceVariant" align="center">
+          {t('rankings.metricWithTime', { time: formatter.formatTimestamp(computedAt) })}
+        </AppText>
+      )}
+    </QueryView>
+  );
+
+  return (
+    <>
+      <RankedList
+        rows={membersQuery.data?.members ?? []}
+        getRowProps={(row) => ({
+          ...getRowProps(row),
+          caption: row.targetId === group.ownerUserId ? t('groups.owner') : undefined,
+        })}
+        header={header}
+        footer={footer}
+        onRefresh={() => Promise.all([invalidateGroup(account), invalidateRankings(account)])}
+      />
+      {sheet}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { useQuery } from '@tanstack/react-query';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MIN_RANKED_MEMBER_COUNT, type Group } from '../../domain/groups';
+import { getPeriod } from '../../domain/periods';
+import { useAccount, useUser } from '../../hooks/useAccount';
+import { useToday } from '../../hooks/useDeviceStatus';
+import { useFormatter } from '../../hooks/useFormatter';
+import { getOwnRankQuery } from '../../services/rankings/rankingQueries';
+import { SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Columns } from '../Columns';
+import { IconTile } from '../IconTile';
+import { Quantity } from '../Quantity';
+
+function GroupRank({ groupId }: { groupId: string }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const period = getPeriod('week', useToday());
+  const { data } = useQuery(getOwnRankQuery(useAccount(), { scope: 'group', period }, groupId));
+  if (data === null) return <AppText color="onSurfaceVariant">{t('groups.awaitingRank')}</AppText>;
+
+  return (
+    <Columns>
+      <View>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('rankings.weekRank')}
+        </AppText>
+        <Quantity
+          value={data ? t('rankings.rank', { rank: data.rank }) : '–'}
+          unit={data && t('rankings.groupTotal', { rowCount: data.rowCount })}
+        />
+      </View>
+      <View>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('groups.dailyAverage')}
+        </AppText>
+        <Quantity
+          value={data ? formatter.formatNumber(data.avgSteps) : '–'}
+          unit={data && t('units.steps')}
+        />
+      </View>
+    </Columns>
+  );
+}
+
+export function GroupSummaryCard({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const isOwner = group.ownerUserId === useUser().id;
+  const missingMemberCount = MIN_RANKED_MEMBER_COUNT - group.memberCount;
+
+  return (
+    <Card tint="primary" hasGradient>
+      <View style={styles.heading}>
+        {!isLargeText && <IconTile icon={Users} color="primary" />}
+        <View style={styles.title}>
+          <AppText role="heading" variant="value">
+            {group.name}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('groups.memberCount', { count: group.memberCount })}
+            {isOwner && ` · ${t('groups.ownerNote')}`}
+          </AppText>
+        </View>
+      </View>
+      {missingMemberCount > 0 ? (
+        <AppText>{t('groups.missingMembers', { count: missingMemberCount })}</AppText>
+      ) : (
+        <GroupRank groupId={group.id} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { normalizeCode } from '../../domain/input';
+import { useFailureMessage } from '../../hooks/useFailureMessage';
+import { Banner } from '../Banner';
+import { TextField } from '../form/TextField';
+
+interface JoinCodeFieldProps {
+  /** The last attempt to join. Its error is shown until the code is changed. */
+  attempt: { variables: string | undefined; error: unknown };
+  onSubmit: () => void;
+  onChangeText?: (text: string) => void;
+  autoFocus?: boolean;
+}
+
+/** The `joinCode` field of the enclosing `FormProvider`, and a notice of what joining shares. */
+export function JoinCodeField({
+  attempt,
+  onSubmit,
+  onChangeText,
+  autoFocus,
+}: JoinCodeFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ name: 'joinCode' });
+  const { ref, value, onChange } = field;
+  const isAttemptedCode = normalizeCode(value) === attempt.variables;
+  const failureMessage = useFailureMessage(isAttemptedCode ? attempt.error : null);
+  return (
+    <>
+      <TextField
+        ref={ref}
+        label={t('groups.joinCode')}
+        hint={t('groups.joinCodeHint')}
+        error={fieldState.invalid ? t('groups.joinCodeLength') : failureMessage}
+        variant="title"
+        value={value}
+        onChangeText={(text) => {
+          onChange(text);
+          onChangeText?.(text);
+        }}
+        onSubmitEditing={onSubmit}
+        // Each of these opens a Latin keyboard instead of the kana one.
+        keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'visible-password'}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        autoFocus={autoFocus}
+      />
+      <Banner
+        icon={ShieldCheck}
+        color="weight"
+        title={t('groups.privacyTitle')}
+        message={t('groups.privacyMessage')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Flag from 'lucide-react-native/icons/flag';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ReportNameInput } from '../../domain/api/community';
+import { useAccount, useSetting } from '../../hooks/useAccount';
+import { useToast } from '../../hooks/useToast';
+import { removeGroupMember } from '../../services/groups/groupActions';
+import { HIDDEN_NAME_IDS, reportName, setNameHidden } from '../../services/publicNames/publicNames';
+import { AppText } from '../AppText';
+import { ConfirmationButtons, type Confirmation } from '../groups/ConfirmationButtons';
+import { IconTile } from '../IconTile';
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+import { Sheet } from '../Sheet';
+
+export interface NameTarget extends ReportNameInput {
+  /** As the pressed row shows it. */
+  name: string;
+  hasPublicName: boolean;
+}
+
+interface NameSheetProps {
+  target: NameTarget;
+  canRemoveMember: boolean;
+  onClose: () => void;
+}
+
+/** Confirms an action inside the sheet, because iOS cannot present a dialog beside it. */
+export function NameSheet({ target, canRemoveMember, onClose }: NameSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { showError } = useToast();
+  const { scope, targetId, name, hasPublicName } = target;
+  const isHidden = useSetting(HIDDEN_NAME_IDS).includes(targetId);
+  const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+
+  if (confirmation !== null) {
+    return (
+      <Sheet title={name} onClose={onClose}>
+        <AppText>{confirmation.message}</AppText>
+        <ConfirmationButtons confirmation={confirmation} onClose={onClose} />
+      </Sheet>
+    );
+  }
+
+  const report: Confirmation = {
+    message: t('publicNames.reportQuestion'),
+    confirmLabel: t('publicNames.confirmReport'),
+    successMessage: t('publicNames.reported'),
+    runAction: () => reportName(account, { scope, targetId }),
+  };
+  const removal: Confirmation = {
+    message: t('groups.removeMember.message'),
+    confirmLabel: t('groups.removeMember.confirm'),
+    successMessage: t('groups.removeMember.done'),
+    runAction: () => removeGroupMember(account, targetId),
+  };
+
+  return (
+    <Sheet title={name} onClose={onClose}>
+      <ListGroup>
+        {hasPublicName && (
+          <ListRow
+            leading={<IconTile icon={isHidden ? Eye : EyeOff} color="weight" />}
+            title={t(isHidden ? 'publicNames.unhide' : 'publicNames.hide')}
+            subtitle={isHidden ? undefined : t('publicNames.hideDetail')}
+            onPress={() => {
+              setNameHidden(account, targetId, !isHidden).catch(showError);
+              onClose();
+            }}
+          />
+        )}
+        {hasPublicName && (
+          <ListRow
+            leading={<IconTile icon={Flag} color="warning" />}
+            title={t('publicNames.report')}
+            subtitle={t('publicNames.reportDetail')}
+            onPress={() => setConfirmation(report)}
+          />
+        )}
+        {canRemoveMember && (
+          <ListRow
+            leading={<IconTile icon={UserMinus} color="error" />}
+            title={t('groups.removeMember.action')}
+            titleColor="error"
+            onPress={() => setConfirmation(removal)}
+          />
+        )}
+      </ListGroup>
+    </Sheet>
+  );
+}

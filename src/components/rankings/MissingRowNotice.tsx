@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { RankingKey } from '../../domain/rankings/ranking';
+import { useMissingRowReason } from '../../hooks/useMissingRowReason';
+import { SPACING } from '../../theme/dimensions';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { PINNED_MAX_TEXT_SCALE } from './RankedRow';
+
+/** Takes the pinned row's position when the resident has no row. */
+export function MissingRowNotice({ rankingKey }: { rankingKey: RankingKey }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const reason = useMissingRowReason(rankingKey);
+  if (reason === null) return null;
+
+  const message = t(`rankings.missingRow.${reason}`);
+  const action =
+    rankingKey.scope === 'group'
+      ? { label: message, onPress: () => navigation.navigate('Group') }
+      : undefined;
+  return (
+    <Card tint="weight" action={action} style={styles.card}>
+      <Icon icon={Info} color="weight" />
+      <AppText maxScale={PINNED_MAX_TEXT_SCALE} style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Icon icon={ChevronRight} color="onSurfaceVariant" />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', marginTop: -SPACING.sm, padding: SPACING.md },
+  message: { flex: 1 },
+});

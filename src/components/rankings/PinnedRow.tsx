@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { OwnRank } from '../../domain/rankings/ownRank';
+import type { RankingKey } from '../../domain/rankings/ranking';
+import { useRowName } from '../../hooks/useRowName';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
+import { RankedRow } from './RankedRow';
+import { useGapMessage } from './useGapMessage';
+
+interface PinnedRowProps {
+  rankingKey: RankingKey;
+  ownRank: OwnRank;
+}
+
+export function PinnedRow({ rankingKey, ownRank }: PinnedRowProps): ReactNode {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const getRowName = useRowName(rankingKey.scope);
+  const gapMessage = useGapMessage(ownRank);
+  return (
+    <View style={[styles.frame, { backgroundColor: colors.surface, borderColor: colors.primary }]}>
+      <RankedRow
+        row={ownRank}
+        name={getRowName(ownRank)}
+        caption={gapMessage}
+        isOwn
+        isPinned
+        onPress={() => navigation.navigate('NearbyRanks', rankingKey)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    marginTop: -SPACING.sm,
+    borderRadius: RADIUS.card,
+    borderWidth: BORDER_WIDTH,
+    overflow: 'hidden',
+  },
+});

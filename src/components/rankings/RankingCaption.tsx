@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EpochMs } from '../../domain/dates';
+import type { Period } from '../../domain/periods';
+import { useFormatter } from '../../hooks/useFormatter';
+import { AppText } from '../AppText';
+
+interface RankingCaptionProps {
+  period: Period;
+  computedAt: EpochMs | undefined;
+}
+
+export function RankingCaption({ period, computedAt }: RankingCaptionProps): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const startDate = formatter.formatDate(period.startDate, 'monthDay');
+  const endDate = formatter.formatDate(period.endDate, 'monthDay');
+  return (
+    <>
+      <AppText variant="bodyStrong">{t('rankings.dateRange', { startDate, endDate })}</AppText>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {computedAt === undefined
+          ? t('rankings.metric')
+          : t('rankings.metricWithTime', { time: formatter.formatTimestamp(computedAt) })}
+      </AppText>
+    </>
+  );
+}

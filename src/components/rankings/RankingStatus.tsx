@@ -1,0 +1,46 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RankingScope } from '../../domain/rankings/ranking';
+import type { RankingView } from '../../services/rankings/rankingView';
+import { EmptyState } from '../EmptyState';
+import { QueryView } from '../QueryView';
+import { Skeleton } from '../Skeleton';
+
+interface RankingStatusProps {
+  scope: RankingScope;
+  query: UseQueryResult<RankingView | null>;
+}
+
+/** The loading, error and empty states of a ranking. Renders nothing once it has rows. */
+export function RankingStatus({ scope, query }: RankingStatusProps): ReactNode {
+  const { t } = useTranslation();
+
+  function renderEmptyState(view: RankingView | null): ReactNode {
+    if (view === null) {
+      return (
+        <EmptyState
+          icon={Hourglass}
+          title={t('rankings.unpublished.title')}
+          message={t('rankings.unpublished.message')}
+        />
+      );
+    }
+    if (view.rowCount > 0) return null;
+    return (
+      <EmptyState
+        icon={Trophy}
+        title={t('rankings.emptyTitle')}
+        message={t(`rankings.emptyMessages.${scope}`)}
+      />
+    );
+  }
+
+  return (
+    <QueryView query={query} skeleton={<Skeleton blocks={['card', 'row', 'row', 'row']} />}>
+      {renderEmptyState}
+    </QueryView>
+  );
+}

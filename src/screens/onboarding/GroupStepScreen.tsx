@@ -1,0 +1,71 @@
+import { useMutation } from '@tanstack/react-query';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { JoinCodeField } from '../../components/groups/JoinCodeField';
+import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
+import { joinCodeFormSchema } from '../../domain/groups';
+import { useOnboardingDraft } from '../../hooks/useOnboardingDraft';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/routes';
+import { registerAndJoinGroup } from '../../services/onboarding/registerAndJoinGroup';
+
+export function GroupStepScreen({ navigation }: ScreenProps<'GroupStep'>): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const [draft, updateDraft] = useOnboardingDraft();
+  const form = useSchemaForm(joinCodeFormSchema, { joinCode: draft.joinCode });
+  const join = useMutation({
+    mutationFn: (joinCode: string) => registerAndJoinGroup(services, draft, joinCode),
+    onSuccess: ({ name }) => updateDraft({ joinedGroupName: name }),
+  });
+  const submitForm = (): void => void form.handleSubmit(({ joinCode }) => join.mutate(joinCode))();
+  const openNextStep = (): void => navigation.navigate('HealthStep');
+
+  if (draft.joinedGroupName !== null) {
+    return (
+      <OnboardingStep
+        name="GroupStep"
+        title={t('groups.title')}
+        description={t('groups.onboarding.joinedDescription')}
+        footer={<Button label={t('common.continue')} onPress={openNextStep} />}
+      >
+        <EmptyState icon={Users} title={draft.joinedGroupName} message={t('groups.joined')} />
+      </OnboardingStep>
+    );
+  }
+
+  const hasCode = draft.joinCode.trim() !== '';
+  return (
+    <OnboardingStep
+      name="GroupStep"
+      title={t('groups.onboarding.title')}
+      description={t('groups.onboarding.description')}
+      footer={
+        <>
+          {hasCode && (
+            <Button label={t('groups.join')} isBusy={join.isPending} onPress={submitForm} />
+          )}
+          <Button
+            variant={hasCode ? 'text' : 'primary'}
+            label={t('groups.onboarding.skip')}
+            isDisabled={join.isPending}
+            onPress={openNextStep}
+          />
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        <JoinCodeField
+          attempt={join}
+          onSubmit={submitForm}
+          onChangeText={(joinCode) => updateDraft({ joinCode })}
+        />
+      </FormProvider>
+    </OnboardingStep>
+  );
+}

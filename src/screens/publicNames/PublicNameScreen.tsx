@@ -1,0 +1,80 @@
+import { useMutation } from '@tanstack/react-query';
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ChoiceRow } from '../../components/form/ChoiceRow';
+import { ListGroup } from '../../components/ListGroup';
+import { Screen } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
+import { StackHeader } from '../../components/StackHeader';
+import { isNameAllowed } from '../../domain/publicNames';
+import { useAccount, useSetting, useUser } from '../../hooks/useAccount';
+import { useToast } from '../../hooks/useToast';
+import {
+  HIDDEN_NAME_IDS,
+  setAnonymity,
+  unhideAllNames,
+} from '../../services/publicNames/publicNames';
+
+export function PublicNameScreen(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const user = useUser();
+  const { showToast, showError } = useToast();
+  const hiddenNameCount = useSetting(HIDDEN_NAME_IDS).length;
+  const save = useMutation({
+    mutationFn: (isAnonymous: boolean) => setAnonymity(account, isAnonymous),
+    onSuccess: (_, isAnonymous) => {
+      const message = t(isAnonymous ? 'publicNames.anonymityOn' : 'publicNames.anonymityOff');
+      showToast({ tone: 'success', message });
+    },
+    onError: showError,
+    // Sends quick successive choices in order.
+    scope: { id: 'setAnonymity' },
+  });
+  const isAnonymous = save.isPending ? save.variables : user.isAnonymous;
+  const blockedMessage = user.isNameHidden
+    ? t('publicNames.hiddenByStaff', { contactEmail: account.config.contactEmail })
+    : t('publicNames.filtered');
+
+  return (
+    <Screen header={<StackHeader title={t('publicNames.title')} />}>
+      {(user.isNameHidden || !isNameAllowed(user.nickname)) && (
+        <Banner title={t('publicNames.blockedTitle')} message={blockedMessage} />
+      )}
+      <SectionLabel>{t('publicNames.ownSection')}</SectionLabel>
+      <ListGroup>
+        <ChoiceRow
+          role="radio"
+          label={t('publicNames.showNickname', { nickname: user.nickname })}
+          isChecked={!isAnonymous}
+          onPress={() => save.mutate(false)}
+        />
+        <ChoiceRow
+          role="radio"
+          label={t('publicNames.appearAnonymously')}
+          isChecked={isAnonymous}
+          onPress={() => save.mutate(true)}
+        />
+      </ListGroup>
+      <AppText color="onSurfaceVariant">{t('publicNames.anonymityHint')}</AppText>
+
+      <SectionLabel>{t('publicNames.otherSection')}</SectionLabel>
+      <Card>
+        <AppText>{t('publicNames.hidingHint')}</AppText>
+        {hiddenNameCount > 0 && (
+          <Button
+            variant="secondary"
+            icon={Eye}
+            label={t('publicNames.unhideAll', { nameCount: hiddenNameCount })}
+            onPress={() => void unhideAllNames(account).catch(showError)}
+          />
+        )}
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
+import { doc, getDoc } from 'firebase/firestore/lite';
+import type { ListGroupMembersResult } from '../../domain/api/community';
+import { MINUTE_MS } from '../../domain/dates';
+import type { Group } from '../../domain/groups';
+import type { Account } from '../account/Account';
+import { reloadUser } from '../account/userDocument';
+import type { Backend } from '../backend/Backend';
+import type { CoreServices } from '../CoreServices';
+import { getFailureReason } from '../failure';
+
+export const GROUP_QUERY_KEY = 'group';
+
+/** Short, because an organiser who has shared the code comes back to see who has joined. */
+const STALE_TIME_MS = 5 * MINUTE_MS;
+
+export async function fetchGroup(backend: Backend, id: string): Promise<Group> {
+  const snapshot = await backend.awaitReply(getDoc(doc(backend.firestore, 'groups', id)));
+  const { name, joinCode, ownerUserId, memberCount, isNameHidden } = snapshot.data() as Group;
+  return { id, name, joinCode, ownerUserId, memberCount, isNameHidden };
+}
+
+/** A refused read means that the owner has removed the resident, so the user is reloaded. */
+async function awaitMemberRead<Result>(account: Account, read: Promise<Result>): Promise<Result> {
+  try {
+    return await read;
+  } catch (error) {
+    const reason = getFailureReason(error);
+    if (reason === 'permission_denied' || reason === 'not_in_group') await reloadUser(account);
+    throw error;
+  }
+}
+
+export function getGroupQuery(account: Account, groupId: string | null): UseQueryOptions<Group> {
+  return {
+    queryKey: [GROUP_QUERY_KEY, groupId],
+    queryFn:
+      groupId === null
+        ? skipToken
+        : () => awaitMemberRead(account, fetchGroup(account.backend, groupId)),
+    staleTime: STALE_TIME_MS,
+  };
+}
+
+export function getGroupMembersQuery(
+  account: Account,
+  groupId: string,
+): UseQueryOptions<ListGroupMembersResult> {
+  return {
+    queryKey: [GROUP_QUERY_KEY, groupId, 'members'],
+    queryFn: () => awaitMemberRead(account, account.backend.callFunction('listGroupMembers', {})),
+    staleTime: STALE_TIME_MS,
+  };
+}
+
+export function invalidateGroup({ queryClient }: CoreServices): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [GROUP_QUERY_KEY] });
+}

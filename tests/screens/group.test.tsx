@@ -1,0 +1,143 @@
+import { screen } from '@testing-library/react-native';
+import { handleRemoveGroupMember } from '../../functions/src/groups/manageGroup';
+import { formatCode } from '../../src/domain/input';
+import { createTestUser } from '../support/backend';
+import { createTestGroup, readGroup } from '../support/community';
+import { dropReplies, isCallTo, network } from '../support/network';
+import {
+  createPhoneInUnusedWeek,
+  openMenuRow,
+  publishEntries,
+  pullToRefreshList,
+} from '../support/rankingScreens';
+import { expectText, fillField, press } from '../support/screens';
+
+let phone;
+let otherResident;
+
+beforeEach(async () => {
+  phone = await createPhoneInUnusedWeek();
+  otherResident = await createTestUser(phone.server, { nickname: 'Mika' });
+});
+
+describe('without a group', () => {
+  beforeEach(() => openMenuRow(phone, 'Group'));
+
+  async function submitGroupName(name) {
+    await press('Create a group');
+    await fillField('Group name', name);
+    await press('Create');
+  }
+
+  it('creates a group and says how many members it lacks', async () => {
+    await submitGroupName(' Night Owls ');
+    await expectText('Invite 2 more members to enter the ranking.');
+  });
+
+  it('shows why a name is refused', async () => {
+    await submitGroupName('visit spam.com');
+    await expectText('That name cannot be used. Please choose another.');
+  });
+
+  it('opens the group when a creation is retried after a lost reply', async () => {
+    dropReplies(isCallTo('createGroup'));
+    await submitGroupName('Night Owls');
+    await expectText(/^Could not connect/);
+    network.interceptor = null;
+    await press('Create');
+    await expectText('1 member · you are the organiser');
+  });
+
+  it.each([
+    ['ABC', 'Enter the 8 characters of the code'],
+    ['0000 0000', 'That code is not right. Check it and enter it again.'],
+  ])('answers the join code %p with %p', async (joinCode, expectedMessage) => {
+    await press('Join with a code');
+    await fillField('Join code', joinCode);
+    await press('Join');
+    await expectText(expectedMessage);
+  });
+});
+
+describe('as the owner', () => {
+  let group;
+
+  beforeEach(async () => {
+    const members = [otherResident, await createTestUser(phone.server, { nickname: 'Sho' })];
+    group = await createTestGroup(phone.server, members);
+    const entries = [{ targetId: group.groupId, label: 'Morning Walkers', avgSteps: 7912 }];
+    await publishEntries(phone, entries, { scope: 'group' });
+    await openMenuRow(phone, 'Group');
+  });
+
+  it('shows the published average of the group', async () => {
+    await expectText('7,912');
+  });
+
+  it('copies the join code', async () => {
+    await press('Copy the join code');
+    expect(phone.sharing.copyText).toHaveBeenCalledWith(group.joinCode);
+  });
+
+  it('shares an invitation with the join code', async () => {
+    await press('Share the join code');
+    const expectedText = expect.stringContaining(formatCode(group.joinCode));
+    expect(phone.sharing.shareText).toHaveBeenCalledWith(expectedText);
+  });
+
+  it('renames the group', async () => {
+    await press('Group settings');
+    await press(/^Rename the group/);
+    await fillField('Group name', 'Night Owls');
+    await press('Save');
+    expect(await screen.findByLabelText('Rename the group, Night Owls')).toBeVisible();
+  });
+
+  it('shows the new code after replacing it', async () => {
+    await press('Group settings');
+    await press(/^Replace the join code/);
+    await press('Replace');
+    await expectText('Join code replaced');
+    await expectText(formatCode((await readGroup(phone.server, group.groupId)).joinCode));
+  });
+
+  it('removes a member', async () => {
+    await press(/^Rank 1, Mika/);
+    await press('Remove from the group');
+    await press('Remove');
+    await expectText('2 members · you are the organiser');
+  });
+
+  it('returns to the introduction after leaving', async () => {
+    await press('Group settings');
+    await press('Leave the group');
+    await press('Leave');
+    await expectText('Walk together');
+  });
+});
+
+describe('as a member', () => {
+  beforeEach(async () => {
+    await createTestGroup(otherResident, [phone.server]);
+    await openMenuRow(phone, 'Group');
+    await expectText('Mika');
+  });
+
+  it('offers no owner settings', async () => {
+    await press('Group settings');
+    await expectText('Leave the group');
+    expect(screen.queryByText(/^(Rename|Replace)/)).toBeNull();
+  });
+
+  it('offers no removal of another member', async () => {
+    await press(/^Rank 1, Mika/);
+    await expectText('Report this name');
+    expect(screen.queryByText('Remove from the group')).toBeNull();
+  });
+
+  it('returns to the introduction after being removed', async () => {
+    await handleRemoveGroupMember(otherResident, { userId: phone.server.userId });
+    pullToRefreshList();
+    await expectText('Walk together');
+  });
+});
