@@ -30,7 +30,10 @@ export function RecordChartScreen({ route }: ScreenProps<'RecordChart'>): ReactN
   const Trend = type === 'bp' ? BloodPressureTrend : WeightTrend;
 
   return (
-    <Screen header={<StackHeader title={t('recordChart.title')} />} footer={<ShareReportButton />}>
+    <Screen
+      header={<StackHeader title={t('recordChart.title')} />}
+      footer={<ShareReportButton dayCount={dayCount} />}
+    >
       <SegmentedControl
         label={t('records.type')}
         options={CHART_TYPES.map((value) => ({ value, label: t(`recordTypes.${value}`) }))}
