@@ -1,0 +1,83 @@
+import {
+  Timestamp,
+  type CollectionReference,
+  type DocumentSnapshot,
+  type Firestore,
+} from 'firebase-admin/firestore';
+import { warn } from 'firebase-functions/logger';
+import { mixed, number, object, string, type InferType } from 'yup';
+import { checkInCodeSchema } from '../../../src/domain/events/checkInCode';
+import type { HealthEvent } from '../../../src/domain/events/healthEvent';
+import { normalizeCode } from '../../../src/domain/input';
+import { parseStaffDocuments } from '../../../src/domain/staffDocuments';
+import { documentIdSchema } from '../../../src/domain/validation';
+import { getCollection, type Collection } from '../firestore/collections';
+
+const MAX_EVENT_POINTS = 10_000;
+
+const timestampSchema = mixed((value): value is Timestamp => value instanceof Timestamp).required();
+
+const eventDocumentSchema = object({
+  id: documentIdSchema,
+  title: string().required(),
+  titleEn: string().nullable(),
+  description: string().defined(),
+  descriptionEn: string().nullable(),
+  venue: string().required(),
+  venueEn: string().nullable(),
+  municipalityId: string().required(),
+  startsAt: timestampSchema,
+  endsAt: timestampSchema.test(
+    'notBeforeStart',
+    (endsAt, { parent: { startsAt } }) =>
+      !(startsAt instanceof Timestamp) || endsAt.toMillis() >= startsAt.toMillis(),
+  ),
+  checkInCode: checkInCodeSchema.test('notBlank', (code) => normalizeCode(code) !== ''),
+  points: number().required().integer().min(0).max(MAX_EVENT_POINTS),
+});
+
+type EventDocument = InferType<typeof eventDocumentSchema>;
+
+interface CheckInDocument {
+  userId: string;
+  eventId: string;
+  checkedInAt: Timestamp;
+}
+
+export function getEventsCollection(firestore: Firestore): CollectionReference {
+  return firestore.collection('events');
+}
+
+export function getCheckInsCollection(
+  firestore: Firestore,
+  userId: string,
+): Collection<CheckInDocument> {
+  return getCollection(firestore, `users/${userId}/checkIns`);
+}
+
+/** Skips a malformed document, and logs its id and field but none of its values. */
+export function parseEventDocuments(snapshots: DocumentSnapshot[]): EventDocument[] {
+  const documents = snapshots
+    .filter(({ exists }) => exists)
+    .map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
+  return parseStaffDocuments(documents, eventDocumentSchema, ({ id, field }) => {
+    warn('invalid_staff_document', { collectionName: 'events', id, field });
+  });
+}
+
+/** Copies an allowlist, so that neither `checkInCode` nor a field added by staff is published. */
+export function toHealthEvent(document: EventDocument): HealthEvent {
+  return {
+    id: document.id,
+    title: document.title,
+    titleEn: document.titleEn ?? null,
+    description: document.description,
+    descriptionEn: document.descriptionEn ?? null,
+    venue: document.venue,
+    venueEn: document.venueEn ?? null,
+    municipalityId: document.municipalityId,
+    startsAt: document.startsAt.toMillis(),
+    endsAt: document.endsAt.toMillis(),
+    points: document.points,
+  };
+}

@@ -1,0 +1,46 @@
+import { Timestamp, type Firestore, type Query } from 'firebase-admin/firestore';
+import {
+  getDayStart,
+  getMonthRange,
+  getNextDayStart,
+  type DateRange,
+  type MonthKey,
+} from '../../../src/domain/dates';
+import type { HealthEvent } from '../../../src/domain/events/healthEvent';
+import { getEventsCollection, parseEventDocuments, toHealthEvent } from './eventDocuments';
+
+const ALL_DATES: DateRange = { startDate: '1900-01-01', endDate: '2999-12-31' };
+
+function getOverlapQuery(firestore: Firestore, { startDate, endDate }: DateRange): Query {
+  // With endsAt first in the index, the scan skips every event that ended before the range.
+  return getEventsCollection(firestore)
+    .where('endsAt', '>=', Timestamp.fromMillis(getDayStart(startDate)))
+    .where('startsAt', '<', Timestamp.fromMillis(getNextDayStart(endDate)))
+    .orderBy('endsAt')
+    .orderBy('startsAt');
+}
+
+/** Costs one read for each 1,000 matches. */
+export async function countDocuments(query: Query): Promise<number> {
+  return (await query.count().get()).data().count;
+}
+
+export async function readMonthEvents(
+  firestore: Firestore,
+  month: MonthKey,
+): Promise<HealthEvent[]> {
+  const { docs } = await getOverlapQuery(firestore, getMonthRange(month)).get();
+  return parseEventDocuments(docs)
+    .map(toHealthEvent)
+    .sort((first, second) => first.startsAt - second.startsAt);
+}
+
+/**
+ * A document whose `startsAt` or `endsAt` is not a timestamp matches no month, so only a full scan
+ * can log it. The scan runs only if fewer than `documentCount` documents have both timestamps.
+ */
+export async function logUndatedEvents(firestore: Firestore, documentCount: number): Promise<void> {
+  const datedCount = await countDocuments(getOverlapQuery(firestore, ALL_DATES));
+  if (datedCount >= documentCount) return;
+  parseEventDocuments((await getEventsCollection(firestore).get()).docs);
+}

@@ -1,0 +1,60 @@
+import {
+  getDayStart,
+  getNextDayStart,
+  toDateKey,
+  type DateKey,
+  type DateRange,
+  type EpochMs,
+} from '../dates';
+import { getLocalizedName, type Language } from '../language';
+
+/** Both bounds are inclusive. */
+export interface EventWindow {
+  startsAt: EpochMs;
+  endsAt: EpochMs;
+}
+
+/** An event as residents receive it, without its check-in code. */
+export interface HealthEvent extends EventWindow {
+  id: string;
+  title: string;
+  titleEn: string | null;
+  description: string;
+  descriptionEn: string | null;
+  venue: string;
+  venueEn: string | null;
+  municipalityId: string;
+  points: number;
+}
+
+export type EventPhase = 'upcoming' | 'running' | 'ended';
+
+export function getEventPhase({ startsAt, endsAt }: EventWindow, now: EpochMs): EventPhase {
+  if (now < startsAt) return 'upcoming';
+  return now <= endsAt ? 'running' : 'ended';
+}
+
+/** An event that ends exactly at midnight does not include the day that starts then. */
+function getLastCalendarTime({ startsAt, endsAt }: EventWindow): EpochMs {
+  return Math.max(startsAt, endsAt - 1);
+}
+
+export function getEventDateRange(event: EventWindow): DateRange {
+  return { startDate: toDateKey(event.startsAt), endDate: toDateKey(getLastCalendarTime(event)) };
+}
+
+export function filterEventsByDate(events: HealthEvent[], date: DateKey): HealthEvent[] {
+  const dayStart = getDayStart(date);
+  const nextDayStart = getNextDayStart(date);
+  return events.filter(
+    (event) => event.startsAt < nextDayStart && getLastCalendarTime(event) >= dayStart,
+  );
+}
+
+export function getEventText(
+  event: HealthEvent,
+  field: 'title' | 'description' | 'venue',
+  language: Language,
+): string {
+  return getLocalizedName({ name: event[field], nameEn: event[`${field}En`] }, language);
+}
