@@ -1,0 +1,78 @@
+import { getFunctionUrl } from '../../dev/emulators/addresses';
+import { renderPrivacyPage } from '../../functions/src/staticPages/privacyPage';
+
+function requestPage(path, { method = 'GET', headers = {} } = {}) {
+  const url = getFunctionUrl(`serveStaticPage/${path}`);
+  return fetch(url, { method, headers: { connection: 'close', ...headers } });
+}
+
+async function readPage(path, headers = {}) {
+  return (await requestPage(path, { headers })).text();
+}
+
+describe('serveStaticPage', () => {
+  it.each([
+    ['blood-pressure', '*', '家庭で血圧を測りましょう'],
+    ['blood-pressure/', 'fr', '家庭で血圧を測りましょう'],
+    ['blood-pressure', 'en-GB,en;q=0.9', 'Measure your blood pressure at home'],
+    ['blood-pressure?lang=en', 'ja', 'Measure your blood pressure at home'],
+    ['privacy', '*', 'プライバシーポリシー'],
+    ['privacy?lang=en', '*', 'Privacy policy'],
+  ])('serves %s with Accept-Language %s as "%s"', async (path, acceptedLanguages, heading) => {
+    const html = await readPage(path, { 'accept-language': acceptedLanguages });
+    expect(html).toContain(`<h1>${heading}</h1>`);
+  });
+
+  it.each([
+    'upper-arm cuff',
+    'Sit for 1–2 minutes',
+    'Within an hour of waking',
+    'After the toilet',
+    'Before medicine and breakfast',
+    'Before bed',
+    'two readings each time',
+    '135/85',
+    'five days or more',
+  ])('states "%s" on the blood pressure page', async (fact) => {
+    expect(await readPage('blood-pressure?lang=en')).toContain(fact);
+  });
+
+  it('names the configured prefecture in the privacy policy', async () => {
+    expect(await readPage('privacy')).toContain('山口県は、');
+  });
+
+  it('links deletion requests to the configured address', async () => {
+    expect(await readPage('privacy')).toContain('href="mailto:sanpoint@pref.example?');
+  });
+
+  it('uses only the light colours when theme is light', async () => {
+    expect(await readPage('blood-pressure?theme=light')).not.toContain('color-scheme: dark');
+  });
+
+  it('ignores invalid parameters', async () => {
+    const html = await readPage('privacy?lang=<b>&theme[]=dark&scale=1e9');
+    expect(html).toBe(await readPage('privacy'));
+  });
+
+  it('allows no script', async () => {
+    const { headers } = await requestPage('blood-pressure');
+    expect(headers.get('content-security-policy')).toBe(
+      "default-src 'none'; style-src 'unsafe-inline'",
+    );
+  });
+
+  it.each([
+    ['GET', 'unknown', 404],
+    ['POST', 'privacy', 405],
+  ])('answers %s %s with %i', async (method, path, status) => {
+    expect((await requestPage(path, { method })).status).toBe(status);
+  });
+
+  it('escapes the parameters of the privacy policy', () => {
+    const html = renderPrivacyPage(
+      { language: 'en', colorScheme: null, textScale: 1 },
+      { prefecture: { name: '県', nameEn: '<b>Prefecture' }, contactEmail: '"><b>@pref.example' },
+    );
+    expect(html).not.toContain('<b>');
+  });
+});
