@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { PHONE_QUERY, type PreviewControls } from '../preview/PreviewControls';
+import { DEMO_CHECK_IN_CODE } from '../seed/demoEvents';
 import { ActionButtons } from './ActionButtons';
 import './panel.css';
+import { ReminderButtons } from './ReminderButtons';
 import { SimulatorFields } from './SimulatorFields';
 
 export function PreviewShell(): ReactNode {
@@ -18,6 +20,10 @@ export function PreviewShell(): ReactNode {
         <h1>Dev panel</h1>
         {controls && <SimulatorFields controls={controls} />}
         {controls && <ActionButtons controls={controls} />}
+        <div>
+          Event check-in code: <strong>{DEMO_CHECK_IN_CODE}</strong>
+        </div>
+        {controls && <ReminderButtons controls={controls} />}
       </aside>
     </main>
   );

@@ -1,5 +1,9 @@
 import type { HealthAccess, HealthStore } from '../../src/platform/health/HealthStore';
-import type { NotificationPermission } from '../../src/platform/notifications/Notifications';
+import type {
+  LocalNotification,
+  NotificationPermission,
+  NotificationTarget,
+} from '../../src/platform/notifications/Notifications';
 
 /** The query string that loads the app alone, without the panel. */
 export const PHONE_QUERY = '?phone';
@@ -32,6 +36,8 @@ export interface PreviewControls {
   updateSimulator(changes: Partial<SimulatorState>): void;
   /** Erases the app's data, signs in as `userId` if given, and reloads. */
   reinstallApp(userId: string | null): Promise<void>;
+  listReminders(): LocalNotification[];
+  tapReminder(target: NotificationTarget): void;
 }
 
 declare global {

@@ -91,6 +91,8 @@ export function startPreviewPhone(): void {
       lifecycle.enterForeground();
     },
     reinstallApp: (userId) => reinstallApp(firebase.auth, userId),
+    listReminders: () => [...notifications.scheduled.values()],
+    tapReminder: (target) => notifications.tapNotification(target),
   };
   startApp({ config: EMULATOR_APP_CONFIG, platform, firebase }, PhoneFrame);
 }

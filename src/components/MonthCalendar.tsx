@@ -62,7 +62,13 @@ export function MonthCalendar({
           isDisabled={minMonth !== undefined && month <= minMonth}
           onPress={() => onMonthChange(addMonths(month, -1))}
         />
-        <AppText role="heading" variant="heading" align="center" style={styles.cell}>
+        <AppText
+          role="heading"
+          variant="heading"
+          align="center"
+          maxScale={CALENDAR_MAX_TEXT_SCALE}
+          style={styles.cell}
+        >
           {formatter.formatDate(month, 'yearMonth')}
         </AppText>
         <IconButton

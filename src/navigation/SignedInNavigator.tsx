@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAccountRefresh } from '../hooks/useAccountRefresh';
 import { DisplayScreen } from '../screens/menu/DisplayScreen';
 import { LegalDocumentScreen } from '../screens/menu/LegalDocumentScreen';
@@ -8,14 +8,16 @@ import { renderCommunityRoutes } from './featureRoutes/communityRoutes';
 import { renderEventRoutes } from './featureRoutes/eventRoutes';
 import { renderProgressRoutes } from './featureRoutes/progressRoutes';
 import { renderRecordRoutes } from './featureRoutes/recordRoutes';
+import { ReminderTapHandler } from './ReminderTapHandler';
 import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
 import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 export function SignedInNavigator(): ReactNode {
+  const [isReady, setIsReady] = useState(false);
   useAccountRefresh();
   return (
-    <ThemedNavigationContainer>
+    <ThemedNavigationContainer onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Display" component={DisplayScreen} />
@@ -27,6 +29,7 @@ export function SignedInNavigator(): ReactNode {
         {renderAccountRoutes()}
         {renderProgressRoutes()}
       </Stack.Navigator>
+      {isReady && <ReminderTapHandler />}
     </ThemedNavigationContainer>
   );
 }

@@ -9,6 +9,7 @@ import { DeviceStatus } from './DeviceStatus';
 import { getDefaultPreferences, type DisplayPreferences } from './displayPreferences';
 import { EMPTY_ONBOARDING_DRAFT, type OnboardingDraft } from './onboarding/onboardingDraft';
 import { createQueryClient, startQueryCache } from './queryCache';
+import { ReminderScheduler } from './reminders/ReminderScheduler';
 import { Session } from './session/Session';
 import { JsonStorage } from './storage/JsonStorage';
 import { PersistedState } from './storage/PersistedState';
@@ -27,6 +28,7 @@ export interface AppServices extends CoreServices {
   preferences: PersistedState<DisplayPreferences>;
   onboardingDraft: PersistedState<OnboardingDraft>;
   session: Session;
+  reminders: ReminderScheduler;
   /** Resolves once the preferences, the draft and the query cache are loaded from storage. */
   storageLoaded: Promise<void>;
   /** Resolves once the session has left its first `loading` state. */
@@ -59,6 +61,7 @@ export function startServices({ config, platform, firebase }: AppDependencies): 
   preferences.store.subscribe(({ language }) => {
     if (language !== i18n.language) void i18n.changeLanguage(language);
   });
+  const reminders = new ReminderScheduler(core, session, i18n);
 
   async function loadStorage(): Promise<void> {
     try {
@@ -72,5 +75,14 @@ export function startServices({ config, platform, firebase }: AppDependencies): 
   const storageLoaded = loadStorage();
   const sessionResumed = storageLoaded.then(() => session.resume());
   startBackgroundSync(platform, session, sessionResumed);
-  return { ...core, i18n, preferences, onboardingDraft, session, storageLoaded, sessionResumed };
+  return {
+    ...core,
+    i18n,
+    preferences,
+    onboardingDraft,
+    session,
+    reminders,
+    storageLoaded,
+    sessionResumed,
+  };
 }

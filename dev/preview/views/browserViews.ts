@@ -2,6 +2,7 @@ import type { NativeViews } from '../../../src/platform/views/NativeViews';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserQrScanner } from './BrowserQrScanner';
 import { BrowserWebPageView } from './BrowserWebPageView';
+import './switch.css';
 
 export const browserViews: NativeViews = {
   DateTimePicker: BrowserDateTimePicker,

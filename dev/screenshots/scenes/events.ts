@@ -1,1 +1,101 @@
-export {};
+import { addDays, toDateKey, toMonthKey } from '../../../src/domain/dates';
+import { Formatter } from '../../../src/i18n/Formatter';
+import { DEMO_CHECK_IN_CODE, DEMO_EVENTS } from '../../seed/demoEvents';
+import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
+import type { PreviewPhone } from '../PreviewPhone';
+import type { Scene } from '../Scene';
+
+function getTitle({ variant }: PreviewPhone, name: keyof typeof DEMO_EVENTS): string {
+  return variant.language === 'ja' ? DEMO_EVENTS[name].title : DEMO_EVENTS[name].titleEn;
+}
+
+/** Requires the calendar to show the current month. */
+async function selectDay(phone: PreviewPhone, dayOffset: number): Promise<void> {
+  const { t, variant } = phone;
+  const today = toDateKey(Date.now());
+  const date = addDays(today, dayOffset);
+  if (toMonthKey(date) !== toMonthKey(today)) {
+    await phone.press(t(dayOffset > 0 ? 'common.nextMonth' : 'common.previousMonth'));
+  }
+  await phone.press(
+    new Formatter(variant.language, t, today).formatDate(date, 'monthDayWeekday'),
+    'radio',
+  );
+}
+
+export const showUpcomingEvents: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signInAsNewResident();
+  await phone.updateSimulator({ network: 'offline' });
+  await phone.press(t('tabs.Events'), 'tab');
+  await phone.waitForText(t('common.loadFailed'));
+  await capture('events-error');
+
+  await phone.updateSimulator({ network: 'online' });
+  await phone.waitForText(getTitle(phone, 'townWalk'));
+  await capture('events');
+  await selectDay(phone, 2);
+  await phone.press(getTitle(phone, 'cookingClass'));
+  await phone.press(t('reminders.markEvent'), 'switch');
+  await capture('event-upcoming');
+};
+
+export const showPastEvents: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signIn(DEMO_RESIDENT_ID);
+  await phone.press(t('tabs.Events'), 'tab');
+  await selectDay(phone, -3);
+  await phone.waitForText(t('events.statuses.checkedIn'));
+  await phone.updateSimulator({ network: 'offline' });
+  await capture('events-past-offline');
+  await phone.updateSimulator({ network: 'online' });
+  await phone.press(getTitle(phone, 'cookingClass'));
+  await capture('event-ended');
+};
+
+export const showMissingEvents: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signInAsNewResident();
+  await phone.page.evaluate(
+    (month) => window.previewControls?.tapReminder({ type: 'event', eventId: 'removed', month }),
+    toMonthKey(toDateKey(Date.now())),
+  );
+  await phone.waitForText(t('events.notFound.title'));
+  await capture('event-not-found');
+  await phone.press(t('events.notFound.action'));
+  await selectDay(phone, 7);
+  await phone.waitForText(t('events.emptyDay.title'));
+  await capture('events-empty-day');
+};
+
+export const showEventCheckIn: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signInAsNewResident();
+  await phone.press(t('tabs.Events'), 'tab');
+  await phone.press(getTitle(phone, 'townWalk'));
+  await capture('event-running');
+  await phone.press(t('common.back'));
+  await phone.press(getTitle(phone, 'walkingWeek'));
+  await phone.updateSimulator({ network: 'offline' });
+  await capture('event-offline');
+
+  await phone.updateSimulator({ network: 'online', cameraPermission: 'denied' });
+  await phone.press(t('checkIn.title'));
+  await phone.press(t('checkIn.methods.camera'), 'radio');
+  await capture('check-in-camera-denied');
+  await phone.updateSimulator({ cameraPermission: 'granted' });
+  await phone.press(t('common.retry'));
+  await capture('check-in-scanner');
+
+  await phone.press(t('checkIn.methods.keyboard'), 'radio');
+  await phone.fillField(t('checkIn.code'), 'RUN99');
+  await phone.press(t('checkIn.submit'));
+  await phone.waitForText(t('failure.invalid_code'));
+  await capture('check-in-wrong-code');
+  await phone.fillField(t('checkIn.code'), DEMO_CHECK_IN_CODE);
+  await phone.press(t('checkIn.submit'));
+  await phone.waitForText(t('checkIn.confirmation'));
+  await capture('check-in-confirmation');
+  await phone.press(t('common.done'));
+  await capture('event-checked-in');
+};

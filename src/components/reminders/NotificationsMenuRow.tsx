@@ -1,5 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listActiveSlots } from '../../domain/reminders';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useReminders } from '../../hooks/useReminders';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
+
+function useReminderSummary(): string {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { permission, preferences, remindedEvents } = useReminders();
+  if (permission === 'denied') return t('reminders.summary.denied');
+  if (permission === 'undetermined') return t('reminders.summary.off');
+
+  const times = listActiveSlots(preferences)
+    .map((slot) => formatter.formatTimeOfDay(preferences[slot].time))
+    .join(t('reminders.summary.timeSeparator'));
+  const parts: string[] = [];
+  if (times !== '') parts.push(t('reminders.summary.bloodPressure', { times }));
+  if (preferences.hasMunicipalityEvents || remindedEvents.length > 0) parts.push(t('tabs.Events'));
+  return parts.length > 0 ? parts.join(' · ') : t('reminders.summary.off');
+}
 
 export function NotificationsMenuRow(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<IconTile icon={Bell} color="points" />}
+      title={t('reminders.title')}
+      subtitle={useReminderSummary()}
+      onPress={() => navigation.navigate('Notifications')}
+    />
+  );
 }

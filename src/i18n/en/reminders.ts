@@ -1,1 +1,28 @@
-export {};
+export const reminders = {
+  title: 'Notifications',
+  channelName: 'Blood pressure and event reminders',
+  bloodPressure: 'Blood pressure',
+  slots: {
+    first: { title: 'Daily reminder', hint: 'Before breakfast is best', time: 'Reminder time' },
+    evening: { title: 'Evening reminder', hint: 'Measure again before bed', time: 'Evening time' },
+  },
+  delayHint: 'Your phone may deliver a reminder a little late.',
+  municipalityEvents: 'Events in my area',
+  municipalityEventsHint: 'The day before, at about {{time}}',
+  markEvent: 'Remind me the day before',
+  markEventHint: 'You can also turn any event’s reminder on or off on its own page.',
+  approximateTime: 'Around {{time}}',
+  remindedEvents: 'Events with a reminder',
+  deniedTitle: 'Notifications are not allowed',
+  deniedMessage: 'To get reminders, allow notifications in your phone’s settings.',
+  summary: {
+    off: 'Off',
+    denied: 'Turned off in your phone’s settings',
+    bloodPressure: 'Blood pressure at {{times}}',
+    timeSeparator: ' and ',
+  },
+  bloodPressureTitle: 'Time to measure your blood pressure',
+  bloodPressureBody: 'Sit for 1–2 minutes, then measure and record it.',
+  eventTitle: 'Tomorrow: {{title}}',
+  eventBody: 'From {{time}} at {{venue}}.',
+};

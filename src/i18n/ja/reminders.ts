@@ -1,1 +1,28 @@
-export {};
+export const reminders = {
+  title: '通知',
+  channelName: '血圧とイベントのお知らせ',
+  bloodPressure: '血圧',
+  slots: {
+    first: { title: '毎日のお知らせ', hint: '朝食の前がおすすめです', time: 'お知らせの時刻' },
+    evening: { title: '夜のお知らせ', hint: '寝る前にも測りましょう', time: '夜の時刻' },
+  },
+  delayHint: 'スマホの状態により、通知が少し遅れることがあります。',
+  municipalityEvents: '地元のイベント',
+  municipalityEventsHint: '前日の {{time}} ごろに通知',
+  markEvent: '前日に通知する',
+  markEventHint: 'ほかの地域のイベントも、イベントの画面から1件ずつ通知を設定できます。',
+  approximateTime: '{{time}} ごろ',
+  remindedEvents: '通知するイベント',
+  deniedTitle: '通知が許可されていません',
+  deniedMessage: 'お知らせを受け取るには、スマホの設定で通知を許可してください。',
+  summary: {
+    off: 'オフ',
+    denied: 'スマホの設定でオフになっています',
+    bloodPressure: '血圧 {{times}}',
+    timeSeparator: '、',
+  },
+  bloodPressureTitle: '血圧を測る時間です',
+  bloodPressureBody: '座って1〜2分休んでから測り、記録しましょう。',
+  eventTitle: '明日は「{{title}}」です',
+  eventBody: '{{time}} から、{{venue}}で開催されます。',
+};

@@ -1,5 +1,70 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CachedCopyNotice } from '../../components/CachedCopyNotice';
+import { DayEventList } from '../../components/events/DayEventList';
+import { EventDayCell } from '../../components/events/EventDayCell';
+import { MonthCalendar } from '../../components/MonthCalendar';
+import { MunicipalityFilter } from '../../components/MunicipalityFilter';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { TabHeader } from '../../components/TabHeader';
+import { getMonthRange, toMonthKey, type DateKey, type MonthKey } from '../../domain/dates';
+import { filterEventsByDate } from '../../domain/events/healthEvent';
+import { useToday } from '../../hooks/useDeviceStatus';
+import { useMonthEvents } from '../../hooks/useEvents';
+import { useServices } from '../../hooks/useServices';
+import { getFirstRetainedMonth } from '../../services/localStore/LocalStore';
 
 export function EventsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { platform } = useServices();
+  const today = useToday();
+  // Null follows today, also across midnight.
+  const [chosenDate, setChosenDate] = useState<DateKey | null>(null);
+  const [municipalityId, setMunicipalityId] = useState<string | null>(null);
+
+  const selectedDate = chosenDate ?? today;
+  const query = useMonthEvents(toMonthKey(selectedDate));
+  const events = (query.data?.events ?? []).filter(
+    (event) => municipalityId === null || event.municipalityId === municipalityId,
+  );
+
+  function selectDate(date: DateKey): void {
+    platform.playHaptic('selection');
+    setChosenDate(date === today ? null : date);
+  }
+
+  function selectMonth(month: MonthKey): void {
+    selectDate(month === toMonthKey(today) ? today : getMonthRange(month).startDate);
+  }
+
+  return (
+    <Screen
+      header={
+        <TabHeader title={t('tabs.Events')}>
+          <MunicipalityFilter municipalityId={municipalityId} onChange={setMunicipalityId} />
+        </TabHeader>
+      }
+      onRefresh={query.refetch}
+    >
+      <CachedCopyNotice query={query} />
+      <MonthCalendar
+        month={toMonthKey(selectedDate)}
+        minMonth={getFirstRetainedMonth(today)}
+        onMonthChange={selectMonth}
+        renderDay={(date) => (
+          <EventDayCell
+            date={date}
+            eventCount={filterEventsByDate(events, date).length}
+            isSelected={date === selectedDate}
+            onPress={() => selectDate(date)}
+          />
+        )}
+      />
+      <QueryView query={query} skeleton={<Skeleton blocks={['row', 'row']} />}>
+        {() => <DayEventList date={selectedDate} monthEvents={events} onSelectDate={selectDate} />}
+      </QueryView>
+    </Screen>
+  );
 }

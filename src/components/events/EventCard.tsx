@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { MonthKey } from '../../domain/dates';
+import { getEventText, type HealthEvent } from '../../domain/events/healthEvent';
+import { useEventStatus } from '../../hooks/useEvents';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useMunicipalityName } from '../../hooks/useMunicipalities';
+import { RADIUS, SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { EventBadges } from './EventBadges';
+import { formatEventBounds } from './eventSchedule';
+
+const TIME_COLUMN_MIN_WIDTH = 64;
+const DIVIDER_WIDTH = 3;
+
+export function EventCard({ event, month }: { event: HealthEvent; month: MonthKey }): ReactNode {
+  const { t } = useTranslation();
+  const { colors, isLargeText } = useTheme();
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const status = useEventStatus(event);
+  const municipality = useMunicipalityName(event.municipalityId);
+
+  const title = getEventText(event, 'title', formatter.language);
+  const venue = getEventText(event, 'venue', formatter.language);
+  const location =
+    municipality === undefined ? venue : t('events.location', { venue, municipality });
+  const bounds = formatEventBounds(event, formatter);
+  const range = t('events.range', bounds);
+  const pointsLabel = event.points > 0 ? t('units.pointGain', { points: event.points }) : null;
+  const action = {
+    label: [title, range, location, pointsLabel, t(`events.statuses.${status}`)]
+      .filter(Boolean)
+      .join(', '),
+    onPress: () => navigation.navigate('Event', { eventId: event.id, month }),
+  };
+  const dividerColor = status === 'ended' ? colors.outline : colors.primary;
+
+  return (
+    <Card action={action} style={!isLargeText && styles.row}>
+      {isLargeText ? (
+        <AppText variant="captionStrong">{range}</AppText>
+      ) : (
+        <>
+          <View style={styles.timeColumn}>
+            <AppText variant="bodyStrong">{bounds.start}</AppText>
+            <AppText variant="caption" color="onSurfaceVariant">
+              {t('events.rangeEnd', bounds)}
+            </AppText>
+          </View>
+          <View style={[styles.divider, { backgroundColor: dividerColor }]} />
+        </>
+      )}
+      <View style={styles.details}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <View style={styles.location}>
+          <Icon icon={MapPin} color="onSurfaceVariant" size="sm" />
+          <AppText variant="caption" color="onSurfaceVariant">
+            {location}
+          </AppText>
+        </View>
+        <EventBadges status={status} pointsLabel={pointsLabel} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  timeColumn: { minWidth: TIME_COLUMN_MIN_WIDTH },
+  divider: { width: DIVIDER_WIDTH, borderRadius: RADIUS.round },
+  details: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
+  location: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginBottom: SPACING.xs,
+  },
+});

@@ -1,0 +1,46 @@
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MINUTE_MS } from '../../domain/dates';
+import type { HealthEvent } from '../../domain/events/healthEvent';
+import { applyEventOverride, getEventReminderTime, hasEventReminder } from '../../domain/reminders';
+import { useUser } from '../../hooks/useAccount';
+import { useNow } from '../../hooks/useDeviceStatus';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useReminders } from '../../hooks/useReminders';
+import { IconTile } from '../IconTile';
+import { ListGroup } from '../ListGroup';
+import { NotificationsDeniedBanner } from './NotificationsDeniedBanner';
+import { ReminderSwitchRow } from './ReminderSwitchRow';
+
+/** Renders nothing once the time of the event's reminder has passed. */
+export function EventReminderSwitch({ event }: { event: HealthEvent }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { municipalityId } = useUser();
+  const { preferences, updatePreferences } = useReminders();
+  const now = useNow(MINUTE_MS);
+  const reminderTime = getEventReminderTime(event);
+  if (reminderTime <= now) return null;
+
+  return (
+    <>
+      <ListGroup>
+        <ReminderSwitchRow
+          leading={<IconTile icon={Bell} color="points" />}
+          title={t('reminders.markEvent')}
+          subtitle={t('reminders.approximateTime', {
+            time: formatter.formatTimestamp(reminderTime),
+          })}
+          isOn={hasEventReminder(preferences, event, municipalityId)}
+          onChange={(isOn) =>
+            updatePreferences({
+              eventOverrides: applyEventOverride(preferences.eventOverrides, event, isOn),
+            })
+          }
+        />
+      </ListGroup>
+      <NotificationsDeniedBanner />
+    </>
+  );
+}

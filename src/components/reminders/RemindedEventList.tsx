@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toDateKey } from '../../domain/dates';
+import { getEventText } from '../../domain/events/healthEvent';
+import { getEventMonth } from '../../domain/reminders';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useReminders } from '../../hooks/useReminders';
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+import { SectionLabel } from '../SectionLabel';
+
+export function RemindedEventList(): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const { remindedEvents } = useReminders();
+  if (remindedEvents.length === 0) return null;
+
+  return (
+    <>
+      <SectionLabel>{t('reminders.remindedEvents')}</SectionLabel>
+      <ListGroup>
+        {remindedEvents.map((event) => (
+          <ListRow
+            key={event.id}
+            title={getEventText(event, 'title', formatter.language)}
+            subtitle={formatter.formatRelativeDate(toDateKey(event.startsAt))}
+            onPress={() =>
+              navigation.navigate('Event', { eventId: event.id, month: getEventMonth(event) })
+            }
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

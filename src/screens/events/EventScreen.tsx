@@ -1,0 +1,47 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CachedCopyNotice } from '../../components/CachedCopyNotice';
+import { EmptyState } from '../../components/EmptyState';
+import { CheckInFooter } from '../../components/events/CheckInFooter';
+import { EventDetails } from '../../components/events/EventDetails';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { StackHeader } from '../../components/StackHeader';
+import { useMonthEvents } from '../../hooks/useEvents';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function EventScreen({ route, navigation }: ScreenProps<'Event'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useMonthEvents(route.params.month);
+  const event = query.data?.events.find(({ id }) => id === route.params.eventId);
+
+  return (
+    <Screen
+      header={<StackHeader title={t('events.detailTitle')} />}
+      footer={event && <CheckInFooter event={event} />}
+      onRefresh={query.refetch}
+    >
+      <CachedCopyNotice query={query} />
+      <QueryView query={query} skeleton={<Skeleton blocks={['card', 'row', 'card']} />}>
+        {() =>
+          event ? (
+            <EventDetails event={event} />
+          ) : (
+            <EmptyState
+              icon={CalendarX}
+              color="warning"
+              title={t('events.notFound.title')}
+              message={t('events.notFound.message')}
+              action={{
+                label: t('events.notFound.action'),
+                onPress: () => navigation.popTo('Tabs', { screen: 'Events' }),
+              }}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { parseJapanTime } from '../support/backend';
+import { createPhoneWithIsolatedEvents, getTwoHourWindow } from '../support/eventPhone';
+import { storeEvent } from '../support/events';
+import { expectText, launchApp, press, waitForSync } from '../support/screens';
+
+const EVENT_TARGET = { type: 'event', eventId: 'walk', month: '2027-02' };
+
+let phone;
+let staff;
+
+async function openNotifications() {
+  await launchApp(phone);
+  await press('Menu', 'tab');
+  await press(/^Notifications/);
+}
+
+async function enableSwitch(name) {
+  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', true);
+}
+
+function listDisabledFlags() {
+  return screen.getAllByRole('switch').map(({ props }) => props.disabled);
+}
+
+function expectTriggers(expectedTriggers) {
+  return waitFor(() => {
+    const triggers = [...phone.notifications.scheduled.values()].map(({ trigger }) => trigger);
+    expect(triggers).toEqual(expectedTriggers);
+  });
+}
+
+beforeEach(async () => {
+  ({ phone, staff } = await createPhoneWithIsolatedEvents());
+  await storeEvent(staff, { id: 'walk', ...getTwoHourWindow('2027-02-01T09:00') });
+});
+
+describe('the Notifications screen', () => {
+  it('schedules the daily reminder at the chosen time', async () => {
+    await openNotifications();
+    await enableSwitch('Daily reminder');
+    await press('Reminder time, 7:00');
+    fireEvent(screen.getByTestId('DateTimePicker'), 'change', parseJapanTime('2027-01-08T06:30'));
+    await expectTriggers([{ type: 'daily', hour: 6, minute: 30 }]);
+  });
+
+  it('shows both times in the Menu', async () => {
+    await openNotifications();
+    await enableSwitch('Daily reminder');
+    await enableSwitch('Evening reminder');
+    await press('Back');
+    await expectText('Blood pressure at 7:00 and 21:00');
+  });
+
+  it('lists the events that have a reminder', async () => {
+    await openNotifications();
+    await enableSwitch('Events in my area');
+    await expectText('Morning walk');
+  });
+
+  it.each(['denied', 'undetermined'])(
+    'disables the switches when a refusal is reported as %s',
+    async (promptResult) => {
+      phone.notifications.promptResult = promptResult;
+      await openNotifications();
+      await enableSwitch('Daily reminder');
+      await expectText('Notifications are not allowed');
+      expect(listDisabledFlags()).toEqual([true, true]);
+    },
+  );
+
+  it('enables the switches on return from the settings', async () => {
+    phone.notifications.permission = 'denied';
+    phone.links.openAppSettings.mockImplementation(async () => {
+      phone.notifications.permission = 'granted';
+    });
+    await openNotifications();
+    await press('Open settings');
+
+    phone.lifecycle.enterForeground();
+
+    await waitFor(() => expect(listDisabledFlags()).toEqual([false, false]));
+  });
+});
+
+it('schedules a reminder for an event that is marked on its page', async () => {
+  phone.notifications.tapNotification(EVENT_TARGET);
+  await launchApp(phone);
+  await enableSwitch('Remind me the day before');
+  await expectTriggers([{ type: 'once', time: parseJapanTime('2027-01-31T18:00') }]);
+});
+
+describe.each([
+  ['a blood pressure reminder', { type: 'bloodPressure' }, /^Systolic/],
+  ['an event reminder', EVENT_TARGET, 'An easy 4 km walk.'],
+  ['the reminder of a removed event', { ...EVENT_TARGET, eventId: 'removed' }, 'Event not found'],
+])('a tap on %s', (_, target, expectedText) => {
+  it('opens its screen from a cold start', async () => {
+    phone.notifications.tapNotification(target);
+    await launchApp(phone);
+    await expectText(expectedText);
+  });
+
+  it('opens its screen in the running app', async () => {
+    await launchApp(phone);
+    await waitForSync();
+    phone.notifications.tapNotification(target);
+    await expectText(expectedText);
+  });
+});
