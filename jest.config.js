@@ -20,13 +20,13 @@ const UNTRANSPILED_PACKAGES = [
 
 const FAIL_ON_CONSOLE = '<rootDir>/tests/support/failOnConsole.ts';
 
-function createNodeProject(displayName, directories) {
+function createNodeProject(displayName, directories, setupFiles = []) {
   return {
     displayName,
     testEnvironment: 'node',
     testMatch: directories.map((directory) => `<rootDir>/${directory}/**/*.test.ts`),
     transform: { '\\.ts$': '@swc/jest' },
-    setupFilesAfterEnv: [FAIL_ON_CONSOLE],
+    setupFilesAfterEnv: [FAIL_ON_CONSOLE, ...setupFiles],
   };
 }
 
@@ -52,7 +52,11 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('unit', ['src/domain', 'functions/src', 'plugins', 'tests/config']),
-    createNodeProject('backend', ['tests/rules', 'tests/functions']),
+    createNodeProject(
+      'backend',
+      ['tests/rules', 'tests/functions'],
+      ['<rootDir>/tests/support/failOnUnindexedQuery.ts'],
+    ),
     createNodeProject('browser', ['tests/browser']),
     createNativeProject('ios', [
       'src/!(domain)/**/*.test.{ts,tsx}',

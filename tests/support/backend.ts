@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { createEmulatorContext } from '../../dev/emulators/adminContext';
+import { toRecordDocument } from '../../dev/seed/toRecordDocument';
 import {
   getDailyStepsCollection,
   getPointsCollection,
@@ -79,12 +80,7 @@ export async function storeRecord({ firestore, userId, now }: CallerContext, fie
   const record = createTestRecord(now, fields);
   await getRecordsCollection(firestore, userId)
     .doc(record.id)
-    .set({
-      ...record,
-      userId,
-      recordedAt: Timestamp.fromMillis(record.recordedAt),
-      updatedAt: Timestamp.fromMillis(record.updatedAt),
-    });
+    .set(toRecordDocument(record, userId));
   return record;
 }
 

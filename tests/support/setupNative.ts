@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { checkQueryRequest } from './failOnUnindexedQuery';
 import { network } from './network';
 
 jest.mock(
@@ -16,9 +17,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// A cold Babel cache blocks for longer than the emulators keep an idle connection open.
 const nodeFetch = globalThis.fetch;
 globalThis.fetch = (input, init) => {
+  if (String(input).includes(':runQuery')) checkQueryRequest(JSON.parse(init.body));
+
+  // A cold Babel cache blocks for longer than the emulators keep an idle connection open.
   const headers = new Headers(init?.headers);
   headers.set('connection', 'close');
   return nodeFetch(input, { ...init, headers });
