@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorToken } from '../theme/colors';
 import { SPACING } from '../theme/dimensions';
+import { useTheme } from '../theme/Theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Overlay } from './Overlay';
@@ -26,12 +27,13 @@ export function Dialog({
   tint,
   children,
 }: DialogProps): ReactNode {
+  const { isLargeText } = useTheme();
   const marginBottom = useSafeAreaInsets().bottom + SPACING.xl;
   return (
     <Overlay label={title} justifyContent="center" onClose={onClose}>
       <Card tint={tint} hasGradient style={[styles.dialog, { marginBottom }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {illustration && <View style={styles.illustration}>{illustration}</View>}
+          {illustration && !isLargeText && <View style={styles.illustration}>{illustration}</View>}
           <AppText role="heading" variant="value" align="center">
             {title}
           </AppText>
