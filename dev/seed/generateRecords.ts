@@ -10,7 +10,7 @@ import {
   type RecordValues,
 } from '../../src/domain/records/healthRecord';
 
-const CHECKUP_KINDS_BY_AGE_DAYS: Record<number, CheckupKind> = { 5: 'dental', 70: 'specific' };
+const CHECKUP_KINDS_BY_AGE_DAYS: Record<number, CheckupKind> = { 5: 'dental', 110: 'specific' };
 const TREND_DAY_COUNT = 120;
 
 /** Returns repeatable values for `date`. Weight and blood pressure fall slowly towards `today`. */

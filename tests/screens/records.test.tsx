@@ -1,5 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Circle } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 import { DAY_MS } from '../../src/domain/dates';
 import { readDailySteps, readUser, storeRecord } from '../support/backend';
 import { expectButton, uploadRecord } from '../support/records';
@@ -37,6 +39,18 @@ describe('the type filter', () => {
     await uploadRecord(phone, { ...WEIGHT, weightKg: 65 });
     await expectButton(/^Weight, 65\.0 kg/);
   });
+});
+
+it('appends the next batch of records at the end of the list', async () => {
+  await Promise.all(Array.from({ length: 61 }, () => storeRecord(phone.server, WEIGHT)));
+  phone.plainStorage.items.clear();
+  await openRecords();
+  await expectText('64.2');
+  const list = screen.UNSAFE_getByType(FlashList.type);
+
+  fireEvent(list, 'endReached');
+
+  await waitFor(() => expect(list.props.data).toHaveLength(61));
 });
 
 it('downloads records from before the retained months on request', async () => {
@@ -122,6 +136,12 @@ describe('the weight chart', () => {
 
   it('draws one weight inside the plot', async () => {
     expect(listDotCoordinates(await openChart([[0, 64.5]]), 'cy')).toEqual([105]);
+  });
+
+  it('does not clip a single weight at the right edge', async () => {
+    const plot = await openChart([[0, 64.5]]);
+    const lineSvg = plot.findAllByType(Svg).at(-1);
+    expect(StyleSheet.flatten(lineSvg.parent.props.style).width).toBeGreaterThanOrEqual(310);
   });
 
   it('draws equal weights at half height', async () => {

@@ -43,6 +43,7 @@ export const showRecordForms: Scene = async (phone, capture) => {
   await capture('records-advice');
 
   await phone.press('184/90');
+  await phone.page.getByRole('alert').waitFor({ state: 'hidden' });
   await capture('record-form-edit');
   await phone.press(t('recordDeletion.open'));
   await capture('record-deletion');

@@ -13,9 +13,12 @@ const PLOT_HEIGHT = 190;
 /** The space that gifted-charts always leaves above its plot. The other edges match it. */
 const PLOT_INSET = 10;
 const TOTAL_HEIGHT = PLOT_HEIGHT + 2 * PLOT_INSET;
+/** gifted-charts draws its SVG this far above its container, less `yAxisExtraHeight`. */
+const SVG_TOP_OFFSET = 11;
 const LINE_WIDTH = 2;
 const DOT_RADIUS = { sparse: 4, dense: 2 };
-const MAX_SPARSE_POINT_COUNT = 31;
+const MIN_SPARSE_DOT_DISTANCE = 6;
+const MAX_AXIS_STEP_COUNT = 6;
 
 export interface PlotLine {
   color: ColorToken;
@@ -43,6 +46,7 @@ export function TrendPlot({
   const plotWidth = width - 2 * PLOT_INSET;
   const { min, max, ticks } = calculateValueAxis(
     lines.flatMap(({ values, guideValue }) => values.concat(guideValue ?? [])),
+    MAX_AXIS_STEP_COUNT,
   );
   const getX = (position: number): number => PLOT_INSET + position * plotWidth;
   const getY = (value: number): number => PLOT_INSET + ((max - value) / (max - min)) * PLOT_HEIGHT;
@@ -59,11 +63,15 @@ export function TrendPlot({
     );
   }
 
+  const isDense = positions.some(
+    (position, index) =>
+      getX(positions[index + 1] ?? Infinity) - getX(position) < MIN_SPARSE_DOT_DISTANCE,
+  );
   const dataSet = lines.map(({ color, values }) => ({
     data: values.map((value, index) => ({ x: positions[index], value: value - min })),
     color: colors[color],
     dataPointsColor: colors[color],
-    dataPointsRadius: DOT_RADIUS[positions.length > MAX_SPARSE_POINT_COUNT ? 'dense' : 'sparse'],
+    dataPointsRadius: isDense ? DOT_RADIUS.dense : DOT_RADIUS.sparse,
     thickness: LINE_WIDTH,
   }));
 
@@ -108,9 +116,11 @@ export function TrendPlot({
               maxValue={max - min}
               xOffset={0}
               xScale={plotWidth}
+              // With `dataSet`, the SVG's width comes from `spacing` and not from the x values.
+              spacing={plotWidth / positions.length}
               initialSpacing={PLOT_INSET}
               endSpacing={PLOT_INSET}
-              yAxisExtraHeight={0}
+              yAxisExtraHeight={SVG_TOP_OFFSET}
               yAxisLabelWidth={0}
               yAxisThickness={0}
               xAxisThickness={0}

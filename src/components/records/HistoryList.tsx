@@ -80,6 +80,7 @@ export function HistoryList<Item extends { id: string }>({
       onEndReached={hasMoreItems ? () => setVisibleCount(visibleCount + ITEMS_PER_BATCH) : null}
       refreshControl={refreshControl}
       showsVerticalScrollIndicator={false}
+      contentContainerStyle={items.length === 0 ? styles.emptyContent : undefined}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={pages.state.status === 'loaded' ? emptyState : null}
@@ -90,6 +91,7 @@ export function HistoryList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
   header: { paddingBottom: SPACING.sm },
   date: { paddingBottom: SPACING.sm },
   laterDate: { paddingTop: SPACING.sm },

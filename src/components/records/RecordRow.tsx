@@ -25,6 +25,19 @@ const SYNC_BADGE_STYLES = {
   failed: { icon: CloudAlert, color: 'error' },
 } as const;
 
+/** Wraps between `parts`, because Japanese text would otherwise break inside a word. */
+function DetailLine({ parts }: { parts: string[] }): ReactNode {
+  return (
+    <View style={styles.details}>
+      {parts.map((part, index) => (
+        <AppText key={index} variant="caption" color="onSurfaceVariant">
+          {index < parts.length - 1 ? `${part} ·` : part}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
 interface RecordRowProps {
   record: LocalRecord;
   onPress: () => void;
@@ -49,7 +62,7 @@ export function RecordRow({ record, onPress }: RecordRowProps): ReactNode {
     deferredPoints > 0 ? t('records.deferredPoints', { points: deferredPoints }) : null;
   const failureText =
     syncState === 'failed' && failureReason ? t(`failure.${failureReason}`) : null;
-  const details = [pulseText ?? title, timeText, syncState === 'uploaded' && stateText];
+  const details = [pulseText ?? title, timeText, syncState === 'uploaded' ? stateText : null];
   const statusTexts = [stateText, pointsText, deferredText, failureText];
   const label = [title, valueWithUnit, pulseText, timeText, ...statusTexts]
     .filter(Boolean)
@@ -61,9 +74,7 @@ export function RecordRow({ record, onPress }: RecordRowProps): ReactNode {
         {!isLargeText && <IconTile {...RECORD_TYPE_STYLES[type]} />}
         <View style={isLargeText ? styles.stackedText : styles.text}>
           <Quantity variant="heading" value={value} unit={unit} />
-          <AppText variant="caption" color="onSurfaceVariant">
-            {details.filter(Boolean).join(' · ')}
-          </AppText>
+          <DetailLine parts={details.filter((part) => part !== null)} />
           {deferredText !== null && (
             <AppText variant="caption" color="points">
               {deferredText}
@@ -91,6 +102,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stack: { alignItems: 'flex-start', gap: SPACING.xs, maxWidth: '100%' },
   text: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
   stackedText: { alignSelf: 'stretch' },
   badges: { alignItems: 'flex-end', gap: SPACING.xs },
 });
