@@ -1,7 +1,7 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { shopSchema, type Shop } from '../domain/benefits/shop';
-import { tierSchema, type Tier } from '../domain/benefits/tier';
-import { DAY_MS } from '../domain/dates';
+import { listValidTiers, tierSchema, type Tier } from '../domain/benefits/tier';
+import { DAY_MS, HOUR_MS } from '../domain/dates';
 import { fetchStaffCollection } from './backend/staffCollections';
 import type { CoreServices } from './CoreServices';
 import { PERMANENT_QUERY_META } from './queryCache';
@@ -14,7 +14,11 @@ export function getTiersQuery(services: CoreServices): UseQueryOptions<Tier[]> {
   return {
     queryKey: ['tiers'],
     queryFn: () => fetchStaffCollection(services, 'tiers', tierSchema),
-    staleTime: TIERS_STALE_TIME_MS,
+    // Without a valid tier, the resident is waiting for staff to issue or extend one.
+    staleTime: ({ state }) => {
+      const validTiers = listValidTiers(state.data ?? [], services.device.store.getState().today);
+      return validTiers.length > 0 ? TIERS_STALE_TIME_MS : HOUR_MS;
+    },
     meta: PERMANENT_QUERY_META,
   };
 }

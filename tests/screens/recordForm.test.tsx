@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/dates';
-import { readPointEntries } from '../support/backend';
+import { parseJapanTime, readPointEntries } from '../support/backend';
 import { isFirestoreWrite, network, replyWithError, stallRequests } from '../support/network';
 import { expectButton, submitBloodPressure, submitWeight, uploadRecord } from '../support/records';
 import { expectText, fillField, launchApp, press, waitForSync } from '../support/screens';
@@ -86,6 +86,17 @@ it('earns for the date that was picked', async () => {
 
   await expectText('Saved. +2 pt');
   expect(await readPointEntries(phone.server)).toMatchObject([{ date: phone.getDate(-3) }]);
+});
+
+it('updates the time of an empty form on return to the foreground', async () => {
+  await press(/^Log: Weight/);
+  await screen.findByLabelText('Your weight');
+
+  phone.clock.setTime(parseJapanTime(`${phone.getDate(1)}T07:30`));
+  phone.lifecycle.enterForeground();
+
+  await expectButton('Time, 7:30');
+  await expectButton('Date, Today');
 });
 
 it('refuses a time in the future', async () => {

@@ -1,16 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  EMPTY_RECORD_VALUES,
-  type HealthRecord,
-  type RecordType,
-} from '../../domain/records/healthRecord';
-import { createRecordSchema, toRecordInput } from '../../domain/records/recordSchema';
+import { type HealthRecord, type RecordType } from '../../domain/records/healthRecord';
+import { useRecordForm } from '../../hooks/useRecordForm';
 import { useSaveRecord } from '../../hooks/useRecordMutations';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useServices } from '../../hooks/useServices';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { FormExit } from '../form/FormExit';
@@ -39,15 +33,8 @@ export function RecordForm({
 }: RecordFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { clock } = useServices().platform;
-  const [openedAt] = useState(() => clock.getTime());
   const isNew = storedRecord === undefined;
-  const storedRecordedAt = storedRecord?.recordedAt;
-
-  const form = useSchemaForm(
-    createRecordSchema(type, { getNow: () => clock.getTime(), storedRecordedAt }),
-    toRecordInput(storedRecord ?? EMPTY_RECORD_VALUES, storedRecordedAt ?? openedAt),
-  );
+  const form = useRecordForm(type, storedRecord);
   const save = useSaveRecord(type, storedRecord);
   const submitForm = form.handleSubmit((fields) => save.mutate(fields));
 
