@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { getUserRef } from '../../functions/src/firestore/collections';
 import { readUser, storeDailySteps } from '../support/backend';
 import { TestResident } from '../support/TestResident';
@@ -50,13 +51,32 @@ it('writes nothing on a replay', async () => {
   expect((await userRef.get()).updateTime).toEqual(updateTime);
 });
 
-describe('ten concurrent calls', () => {
-  it('pay the same date once', async () => {
+describe('concurrent calls', () => {
+  const START_INTERVAL_MS = 10;
+
+  it('pay once for ten identical requests', async () => {
     await storeDailySteps(resident.context, '2027-01-08', 8200);
 
-    await Promise.all(Array.from({ length: 10 }, () => resident.awardPoints(['2027-01-08'])));
+    // Staggered starts make some calls read while another one commits.
+    const calls = Array.from({ length: 10 }, async (_, index) => {
+      await setTimeout(index * START_INTERVAL_MS);
+      return (await resident.awardPoints(['2027-01-08'])).pointsBalance;
+    });
 
-    expect((await readUser(resident.context)).pointsBalance).toBe(10);
+    const balances = [
+      ...(await Promise.all(calls)),
+      (await readUser(resident.context)).pointsBalance,
+    ];
+    expect(new Set(balances)).toEqual(new Set([10]));
+  });
+
+  it('lose no points for different dates', async () => {
+    const dates = ['2027-01-05', '2027-01-06', '2027-01-07'];
+    for (const date of dates) await storeDailySteps(resident.context, date, 8200);
+
+    await Promise.all(dates.map((date) => resident.awardPoints([date])));
+
+    expect((await readUser(resident.context)).pointsBalance).toBe(30);
   });
 });
 
