@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ErrorState } from '../components/ErrorState';
 import { Screen } from '../components/Screen';
@@ -19,6 +20,7 @@ function SignedInView(): ReactNode {
 
 /** Selects the top-level view from the session state. */
 export function SessionNavigator(): ReactNode {
+  const { t } = useTranslation();
   const { session } = useServices();
   const state = useStore(session.store);
 
@@ -32,7 +34,11 @@ export function SessionNavigator(): ReactNode {
     case 'unavailable':
       return (
         <Screen>
-          <ErrorState reason={state.failureReason} onRetry={() => void session.resume()} />
+          <ErrorState
+            title={t('restore.unavailable')}
+            reason={state.failureReason}
+            onRetry={() => void session.resume()}
+          />
         </Screen>
       );
     case 'signedOut':

@@ -46,6 +46,16 @@ describe('Delete account', () => {
     await waitFor(() => expect(phone.sharing.deleteSharedFiles).toHaveBeenCalled());
   });
 
+  it('cancels the reminders', async () => {
+    phone.notifications.permission = 'granted';
+    await phone.services.reminders.updatePreferences(phone.account, {
+      first: { isEnabled: true, time: { hour: 7, minute: 0 } },
+    });
+    expect(phone.notifications.scheduled.size).toBe(1);
+    await confirmDeletion();
+    await waitFor(() => expect(phone.notifications.scheduled.size).toBe(0));
+  });
+
   it('leaves no personal data for a new account on the same phone', async () => {
     expect(dumpPhone()).toMatch(PERSONAL_DATA);
     await confirmDeletion();

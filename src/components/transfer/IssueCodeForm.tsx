@@ -10,20 +10,18 @@ import {
   type TransferCodeKind,
 } from '../../domain/transfer';
 import { useAccount } from '../../hooks/useAccount';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { issueCode } from '../../services/transfer/issueCode';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { FieldError } from '../form/FieldError';
-import { Screen } from '../Screen';
+import { SubmitFooter } from '../form/SubmitFooter';
 import { PinField } from './CredentialFields';
 import { RecoveryCodeStatusBanner } from './RecoveryCodeStatusBanner';
 import { TransferCard } from './TransferCard';
+import { TransferLayout, type TransferHeader } from './TransferLayout';
 
 interface IssueCodeFormProps {
   kind: TransferCodeKind;
-  header: ReactNode;
+  header: TransferHeader;
   onIssued: (issuedCode: IssuedCode) => void;
 }
 
@@ -39,21 +37,17 @@ export function IssueCodeForm({ kind, header, onIssued }: IssueCodeFormProps): R
       onIssued(issuedCode);
     },
   });
-  const failureMessage = useFailureMessage(issue.error);
   const submitForm = form.handleSubmit(({ pin }) => issue.mutate(pin));
 
   return (
-    <Screen
+    <TransferLayout
       header={header}
       footer={
-        <>
-          <FieldError message={failureMessage} />
-          <Button
-            label={t(`transfer.kinds.${kind}.issue`)}
-            isBusy={issue.isPending}
-            onPress={() => void submitForm()}
-          />
-        </>
+        <SubmitFooter
+          label={t(`transfer.kinds.${kind}.issue`)}
+          mutation={issue}
+          onPress={() => void submitForm()}
+        />
       }
     >
       {kind === 'recovery' && <RecoveryCodeStatusBanner />}
@@ -73,6 +67,6 @@ export function IssueCodeForm({ kind, header, onIssued }: IssueCodeFormProps): R
         />
         <PinField name="pinConfirmation" label={t('transfer.pinConfirmation')} />
       </FormProvider>
-    </Screen>
+    </TransferLayout>
   );
 }

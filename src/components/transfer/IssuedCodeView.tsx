@@ -51,7 +51,9 @@ export function IssuedCodeView({ code, expiresAt }: IssuedCode): ReactNode {
   return (
     <>
       <TransferCard kind={kind}>
-        <AppText color="onSurfaceVariant">{t(`transfer.kinds.${kind}.codeLabel`)}</AppText>
+        <AppText color="onSurfaceVariant" align="center">
+          {t(`transfer.kinds.${kind}.codeLabel`)}
+        </AppText>
         {/* The label makes a screen reader spell the code. */}
         <AppText
           selectable

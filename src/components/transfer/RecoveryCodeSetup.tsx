@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IssuedCode } from '../../domain/api/account';
 import { Button } from '../Button';
-import { Screen } from '../Screen';
 import { IssueCodeForm } from './IssueCodeForm';
 import { IssuedCodeView } from './IssuedCodeView';
+import { TransferLayout, type TransferHeader } from './TransferLayout';
 
 interface RecoveryCodeSetupProps {
-  header: ReactNode;
+  header: TransferHeader;
   onComplete: () => void;
 }
 
@@ -19,11 +19,11 @@ export function RecoveryCodeSetup({ header, onComplete }: RecoveryCodeSetupProps
     return <IssueCodeForm kind="recovery" header={header} onIssued={setIssuedCode} />;
   }
   return (
-    <Screen
+    <TransferLayout
       header={header}
       footer={<Button label={t('recoveryCode.confirmSaved')} onPress={onComplete} />}
     >
       <IssuedCodeView {...issuedCode} />
-    </Screen>
+    </TransferLayout>
   );
 }

@@ -9,22 +9,22 @@ import {
   MAX_PIN_ATTEMPT_COUNT,
   type TransferCredentials,
 } from '../../domain/transfer';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useServices } from '../../hooks/useServices';
 import { getFailureReason } from '../../services/failure';
+import { isConnectionFailure } from '../../services/transfer/isConnectionFailure';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
-import { FieldError } from '../form/FieldError';
 import { FormExit } from '../form/FormExit';
+import { SubmitFooter } from '../form/SubmitFooter';
 import { IconHalo } from '../IconHalo';
-import { Screen } from '../Screen';
 import { PinField, TransferCodeField } from './CredentialFields';
 import { TransferCard } from './TransferCard';
+import { TransferLayout, type TransferHeader } from './TransferLayout';
 
 /** A whole screen. When the restore succeeds, the session replaces the navigator. */
-export function RedeemCodeForm({ header }: { header: ReactNode }): ReactNode {
+export function RedeemCodeForm({ header }: { header: TransferHeader }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { session, platform } = useServices();
@@ -34,22 +34,17 @@ export function RedeemCodeForm({ header }: { header: ReactNode }): ReactNode {
     onError: () => platform.playHaptic('error'),
   });
   const submitForm = form.handleSubmit((credentials) => restore.mutate(credentials));
-  const failureMessage = useFailureMessage(restore.error);
   const failureReason = restore.error && getFailureReason(restore.error);
-  const isRetry = failureReason === 'timeout' || failureReason === 'unreachable';
 
   return (
-    <Screen
+    <TransferLayout
       header={header}
       footer={
-        <>
-          <FieldError message={failureMessage} />
-          <Button
-            label={t(isRetry ? 'common.retry' : 'restore.submit')}
-            isBusy={restore.isPending}
-            onPress={() => void submitForm()}
-          />
-        </>
+        <SubmitFooter
+          label={t(isConnectionFailure(failureReason) ? 'common.retry' : 'restore.submit')}
+          mutation={restore}
+          onPress={() => void submitForm()}
+        />
       }
     >
       <TransferCard kind="transfer">
@@ -80,6 +75,6 @@ export function RedeemCodeForm({ header }: { header: ReactNode }): ReactNode {
         </Dialog>
       )}
       <FormExit isDirty={form.formState.isDirty} isSaved={false} />
-    </Screen>
+    </TransferLayout>
   );
 }

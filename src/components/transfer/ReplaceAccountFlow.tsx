@@ -8,15 +8,15 @@ import { Banner } from '../Banner';
 import { IconTile } from '../IconTile';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
-import { Screen } from '../Screen';
 import { RecoveryCodeSetup } from './RecoveryCodeSetup';
 import { RedeemCodeForm } from './RedeemCodeForm';
+import { TransferLayout, type TransferHeader } from './TransferLayout';
 
 /**
  * "Enter code" on a phone that has an account. That account first gets a recovery code: no phone
  * will be signed in to it, so it would be lost when a transfer code expired.
  */
-export function ReplaceAccountFlow({ header }: { header: ReactNode }): ReactNode {
+export function ReplaceAccountFlow({ header }: { header: TransferHeader }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { nickname, pointsBalance } = useUser();
@@ -27,7 +27,7 @@ export function ReplaceAccountFlow({ header }: { header: ReactNode }): ReactNode
     return <RecoveryCodeSetup header={header} onComplete={() => setStep('redemption')} />;
   }
   return (
-    <Screen header={header}>
+    <TransferLayout header={header}>
       <Banner
         title={t('replaceAccount.title')}
         message={t('replaceAccount.message', { nickname, points: pointsBalance })}
@@ -47,6 +47,6 @@ export function ReplaceAccountFlow({ header }: { header: ReactNode }): ReactNode
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </ListGroup>
-    </Screen>
+    </TransferLayout>
   );
 }

@@ -58,7 +58,8 @@ export const recoveryCode = {
     },
     active: {
       title: 'You already have a recovery code',
-      message: 'If you have lost it, issue a new one. The earlier code then stops working.',
+      message:
+        'If you have lost it, issue a new one. The earlier code then stops working, so if an error appears, try again until you see the new code.',
     },
     used: {
       title: 'Your recovery code has been used',
@@ -88,6 +89,7 @@ export const restore = {
   help: 'No code?',
   lockedMessage:
     'A wrong PIN was entered {{attemptCount}} times. Your records are safe. Issue a new code from Menu → Transfer on your old phone. If you no longer have that phone, see “No code?”.',
+  unavailable: 'Could not check your account',
   welcomeBack: 'Welcome back',
   completeTitle: 'Your account is restored',
   completeMessage: '{{nickname}}, your records and {{points, number}} pt are now on this phone.',

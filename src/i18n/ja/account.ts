@@ -16,7 +16,7 @@ export const transfer = {
       stepsTitle: '新しいスマホでの操作',
       firstStep: 'さんポイントをインストール',
       secondStep: '「前のスマホから引き継ぐ」を押す',
-      thirdStep: 'このコードと暗証番号を入力',
+      thirdStep: 'コードと暗証番号を入力',
       thirdStepDetail: '引き継ぐと、このスマホでは使えなくなります',
     },
     recovery: {
@@ -58,7 +58,8 @@ export const recoveryCode = {
     },
     active: {
       title: '復旧コードは発行済みです',
-      message: '控えをなくした場合は、発行し直してください。以前の復旧コードは使えなくなります。',
+      message:
+        '控えをなくした場合は、発行し直してください。以前のコードは使えなくなります。エラーが出たときは、新しいコードが表示されるまでやり直してください。',
     },
     used: {
       title: '復旧コードは使用済みです',
@@ -86,9 +87,10 @@ export const restore = {
   codeHint: '英数字{{codeLength}}文字です。小文字でも入力できます。',
   pinHint: 'コードの発行時に決めた番号です。{{attemptCount}}回間違えると、コードがロックされます。',
   submit: '引き継ぐ',
-  help: 'コードがないときは',
+  help: 'コードがない場合',
   lockedMessage:
-    '暗証番号を{{attemptCount}}回間違えました。記録は消えていません。前のスマホの「メニュー」→「引き継ぎ」で、新しいコードを発行してください。前のスマホがない場合は、「コードがないときは」をご覧ください。',
+    '暗証番号を{{attemptCount}}回間違えました。記録は消えていません。前のスマホの「メニュー」→「引き継ぎ」で、新しいコードを発行してください。前のスマホがない場合は、「コードがない場合」をご覧ください。',
+  unavailable: 'アカウントを確認できません',
   welcomeBack: 'おかえりなさい',
   completeTitle: '引き継ぎが完了しました',
   completeMessage: '{{nickname}}さんの記録と{{points, number}} ptを、このスマホで使えます。',

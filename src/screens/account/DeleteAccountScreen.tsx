@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { FieldError } from '../../components/form/FieldError';
+import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { IconHalo } from '../../components/IconHalo';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
@@ -19,7 +19,6 @@ import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { StackHeader } from '../../components/StackHeader';
 import { useAccount, useUser } from '../../hooks/useAccount';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -40,21 +39,17 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     mutationFn: () => session.deleteAccount(account),
     onMutate: closeDialog,
   });
-  const failureMessage = useFailureMessage(deletion.error);
 
   return (
     <Screen
       header={<StackHeader title={t('menu.deleteAccount')} />}
       footer={
-        <>
-          <FieldError message={failureMessage} />
-          <Button
-            variant="destructive"
-            label={t('deleteAccount.submit')}
-            isBusy={deletion.isPending}
-            onPress={() => setIsConfirming(true)}
-          />
-        </>
+        <SubmitFooter
+          variant="destructive"
+          label={t('deleteAccount.submit')}
+          mutation={deletion}
+          onPress={() => setIsConfirming(true)}
+        />
       }
     >
       <Banner

@@ -2,9 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { FieldError } from '../../components/form/FieldError';
 import { FormExit } from '../../components/form/FormExit';
+import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { MunicipalityField } from '../../components/profile/MunicipalityField';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { Screen } from '../../components/Screen';
@@ -13,7 +12,6 @@ import { getDayStart } from '../../domain/dates';
 import { createProfileSchema, type Profile } from '../../domain/profile';
 import { useAccount, useUser } from '../../hooks/useAccount';
 import { useToday } from '../../hooks/useDeviceStatus';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToast } from '../../hooks/useToast';
 import { saveProfile } from '../../services/account/saveProfile';
@@ -34,21 +32,13 @@ export function ProfileScreen(): ReactNode {
     mutationFn: (profile: Profile) => saveProfile(account, profile),
     onSuccess: () => showToast({ tone: 'success', message: t('editProfile.saved') }),
   });
-  const failureMessage = useFailureMessage(save.error);
   const submitForm = form.handleSubmit((profile) => save.mutate(profile));
 
   return (
     <Screen
       header={<StackHeader title={t('menu.profile')} />}
       footer={
-        <>
-          <FieldError message={failureMessage} />
-          <Button
-            label={t('common.save')}
-            isBusy={save.isPending}
-            onPress={() => void submitForm()}
-          />
-        </>
+        <SubmitFooter label={t('common.save')} mutation={save} onPress={() => void submitForm()} />
       }
     >
       <FormProvider {...form}>

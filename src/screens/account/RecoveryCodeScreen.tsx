@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StackHeader } from '../../components/StackHeader';
 import { RecoveryCodeSetup } from '../../components/transfer/RecoveryCodeSetup';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -8,7 +7,7 @@ export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>):
   const { t } = useTranslation();
   return (
     <RecoveryCodeSetup
-      header={<StackHeader title={t('menu.recoveryCode')} />}
+      header={{ title: t('menu.recoveryCode') }}
       onComplete={() => navigation.goBack()}
     />
   );

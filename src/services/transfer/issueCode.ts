@@ -2,6 +2,7 @@ import type { IssuedCode } from '../../domain/api/account';
 import type { TransferCodeKind } from '../../domain/transfer';
 import type { Account } from '../account/Account';
 import { OperationError } from '../failure';
+import { isConnectionFailure } from './isConnectionFailure';
 import { DISMISSED_RECOVERY_STATUS } from './transferSettings';
 
 async function uploadPendingEntries(account: Account): Promise<void> {
@@ -12,7 +13,9 @@ async function uploadPendingEntries(account: Account): Promise<void> {
   // An entry that the server refuses can never upload, so it must not block the transfer.
   const unsentEntry = account.localStore
     .getData()
-    .outbox.find((entry) => entry.syncState === 'pending');
+    .outbox.find(
+      (entry) => entry.syncState === 'pending' || isConnectionFailure(entry.failureReason),
+    );
   if (unsentEntry !== undefined) {
     throw new OperationError(
       unsentEntry.failureReason ?? 'unreachable',
