@@ -37,6 +37,19 @@ it('exports steps, points and a record that is not uploaded, while offline', asy
   ]);
 });
 
+it('is offered before the account is deleted', async () => {
+  const phone = await createSignedInPhone();
+  await phone.account.steps.saveManualSteps(phone.getDate(), 3000);
+  await launchApp(phone);
+  await press('Menu', 'tab');
+  await press(/^Delete account/);
+  await press(/^Export my data/);
+
+  await press('Export everything');
+
+  expect(await readSharedRows(phone)).toMatchObject([{ Steps: '3000', Details: 'Typed in' }]);
+});
+
 it('shows an error when the file cannot be shared', async () => {
   const phone = await createSignedInPhone();
   phone.sharing.shareCsv.mockRejectedValue(new Error('write failed'));

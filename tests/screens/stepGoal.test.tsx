@@ -47,9 +47,9 @@ it('applies the chosen goal to the ring and the chart, but not to the points', a
 });
 
 it.each([
-  ['500 more', '5000', '5,500'],
-  ['500 fewer', '1200', '1,000'],
-  ['Use 8,000 steps', '5000', '8,000'],
+  ['Raise', '5000', '5500'],
+  ['Lower', '1200', '1000'],
+  ['Use 8,000 steps', '5000', '8000'],
 ])('"%s" changes the goal from %s to %s', async (button, text, expected) => {
   await launchApp(await createSignedInPhone({ birthYear: 2000 }));
   await press(/^Daily goal/);

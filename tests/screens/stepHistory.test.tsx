@@ -21,7 +21,7 @@ async function launchWithSteps(monthsAgo, stepsByDay) {
 }
 
 async function openMonth(monthsAgo) {
-  await press('Step history');
+  await press(/^Last 7 days/);
   for (let index = 0; index < monthsAgo; index++) await press('Previous month');
 }
 
@@ -101,7 +101,7 @@ it('compares the month with residents of the same age band and sex', async () =>
   await phone.account.steps.saveManualSteps(today, 1500 * dayCount);
   await launchApp(phone);
 
-  await press('Step history');
+  await press(/^Last 7 days/);
 
   await expectText('You are 500 steps a day above the average.');
 });

@@ -3,6 +3,8 @@ import type { Scene } from '../Scene';
 
 export const showHome: Scene = async (phone, capture) => {
   await phone.signIn(DEMO_RESIDENT_ID);
+  await capture('home-weekly-summary');
+  await phone.press(phone.t('weeklySummary.dismiss'));
   await capture('home');
 };
 

@@ -1,1 +1,71 @@
-export {};
+import { Timestamp } from 'firebase-admin/firestore';
+import { DAY_MS } from '../../../src/domain/dates';
+import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
+import type { Scene } from '../Scene';
+
+export const showStepHistoryAndGoal: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signIn(DEMO_RESIDENT_ID);
+  await phone.press(t('stepHistory.title'));
+  await phone.waitForText(t('cohortComparison.title'));
+  await capture('step-history');
+  await phone.press(t('common.previousMonth'));
+  await phone.waitForText(t('stepHistory.average'));
+  await capture('step-history-previous-month');
+
+  await phone.press(t('stepGoal.title'));
+  await capture('step-goal');
+  await phone.fillField(t('stepGoal.field'), '500');
+  await phone.press(t('common.save'));
+  await capture('step-goal-error');
+};
+
+export const showMilestones: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signInAsNewResident({ pointsBalance: 1000, seenMilestoneIds: [] });
+  await phone.waitForText(t('milestones.openCard'));
+  await capture('milestone-tier');
+
+  await phone.updateSimulator({ todaySteps: 8400 });
+  await phone.waitForText(t('milestones.firstGoalDay.title'));
+  await capture('milestone-several');
+  await phone.press(t('milestones.later'));
+  await capture('home-goal-met');
+
+  await phone.signInAsNewResident({ seenMilestoneIds: [] });
+  await phone.waitForText(t('milestones.firstGoalDay.title'));
+  await capture('milestone-first-goal');
+};
+
+export const showDoctorReport: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signIn(DEMO_RESIDENT_ID);
+  await phone.press(t('tabs.Records'), 'tab');
+  await phone.press(t('recordChart.title'));
+  await phone.press(t('doctorReport.open'));
+  await capture('doctor-report');
+
+  await phone.signInAsNewResident();
+  await phone.press(t('tabs.Records'), 'tab');
+  await phone.press(t('recordChart.title'));
+  await phone.press(t('doctorReport.open'));
+  await capture('doctor-report-empty');
+};
+
+export const showEvictedHistory: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signInAsNewResident({ createdAt: Timestamp.fromMillis(Date.now() - 800 * DAY_MS) });
+  await phone.press(t('stepHistory.title'));
+  await phone.press(t('common.previousMonth'));
+  await phone.press(t('common.previousMonth'));
+  await capture('step-history-empty');
+
+  await phone.press(t('common.back'));
+  await phone.press(t('tabs.Menu'), 'tab');
+  await phone.press(t('menu.exportData'));
+  await capture('data-export');
+  await phone.updateSimulator({ network: 'offline' });
+  await phone.press(t('dataExport.exportAll'));
+  await phone.waitForText(t('dataExport.downloadFailed'));
+  await capture('data-export-offline');
+};

@@ -18,7 +18,7 @@ export function GoalSuggestion({ onSelect }: { onSelect: (goal: number) => void 
       message={t('stepGoal.guideline', STEP_GUIDELINE)}
     >
       <Button
-        variant="secondary"
+        variant="text"
         label={t('stepGoal.useSuggestion', { goal })}
         onPress={() => onSelect(goal)}
       />

@@ -27,16 +27,16 @@ export function HomeCards(): ReactNode {
       <SyncStatusLine />
       <WeeklySummary goal={goal} />
       <TodayPoints />
-      <WeekChartCard goal={goal} onPress={() => navigation.navigate('StepHistory')} />
+      <WeekChartCard goal={goal} onOpenHistory={() => navigation.navigate('StepHistory')} />
+      <Columns>
+        <RankCard />
+        <NextTierCard />
+      </Columns>
       {!hasChosenGoal && (
         <ListGroup>
           <GoalMenuRow />
         </ListGroup>
       )}
-      <Columns>
-        <RankCard />
-        <NextTierCard />
-      </Columns>
       <RecoveryCodeSuggestion />
       <MilestonePresenter />
     </>

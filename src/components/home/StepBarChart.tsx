@@ -37,9 +37,6 @@ export function StepBarChart({ days, goal }: StepBarChartProps): ReactNode {
 
   return (
     <View aria-hidden onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <AppText variant="caption" color="onSurfaceVariant" align="right">
-        {t('home.goalLine', { goal })}
-      </AppText>
       <View style={[styles.plot, { paddingLeft: (columnWidth - barWidth) / 2 }]}>
         {width > 0 && (
           <BarChart

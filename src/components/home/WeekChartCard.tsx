@@ -19,10 +19,10 @@ const DAY_COUNT = 7;
 
 interface WeekChartCardProps {
   goal: number;
-  onPress?: () => void;
+  onOpenHistory?: () => void;
 }
 
-export function WeekChartCard({ goal, onPress }: WeekChartCardProps): ReactNode {
+export function WeekChartCard({ goal, onOpenHistory }: WeekChartCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const range = getTrailingRange(useToday(), DAY_COUNT);
@@ -37,28 +37,38 @@ export function WeekChartCard({ goal, onPress }: WeekChartCardProps): ReactNode 
         `${formatter.formatRelativeDate(date)} ${t('units.stepCount', { count: steps })}`,
     )
     .join('; ');
-  const label = `${t('home.lastWeek')}; ${goalDaysText}; ${summary}`;
+  const label = `${t('home.lastWeek')}; ${goalDaysText}; ${summary}; ${t('stepHistory.title')}`;
 
   return (
-    <Card action={onPress && { label, onPress }}>
+    <Card action={onOpenHistory && { label, onPress: onOpenHistory }}>
       <HeaderRow>
-        <View style={styles.title}>
-          <AppText role="heading" variant="heading">
-            {t('home.lastWeek')}
-          </AppText>
-          {onPress && <Icon icon={ChevronRight} color="onSurfaceVariant" />}
-        </View>
+        <AppText role="heading" variant="heading">
+          {t('home.lastWeek')}
+        </AppText>
         {goalDayCount > 0 && <Badge icon={Flame} color="primary" label={goalDaysText} />}
       </HeaderRow>
-      {onPress ? (
+      {onOpenHistory ? (
         <StepBarChart days={days} goal={goal} />
       ) : (
         <View accessible role="img" aria-label={summary}>
           <StepBarChart days={days} goal={goal} />
         </View>
       )}
+      <HeaderRow>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('home.goalLine', { goal })}
+        </AppText>
+        {onOpenHistory && (
+          <View style={styles.link}>
+            <AppText variant="captionStrong" color="primary">
+              {t('stepHistory.title')}
+            </AppText>
+            <Icon icon={ChevronRight} color="primary" size="sm" />
+          </View>
+        )}
+      </HeaderRow>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ title: { flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({ link: { flexDirection: 'row', alignItems: 'center' } });

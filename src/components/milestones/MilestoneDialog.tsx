@@ -12,6 +12,7 @@ import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePreferences } from '../../hooks/usePreferences';
 import { SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
@@ -74,6 +75,7 @@ export function MilestoneDialog({
 }: MilestoneDialogProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const { language } = usePreferences();
   const { title, message } = describeMilestone(milestone, t, language);
   useAnnouncement(title);
@@ -88,7 +90,7 @@ export function MilestoneDialog({
       title={title}
       message={message}
       tint="primary"
-      illustration={<MilestoneRing kind={milestone.kind} />}
+      illustration={!isLargeText && <MilestoneRing kind={milestone.kind} />}
       onClose={onClose}
     >
       {otherMilestones.map((otherMilestone) => (

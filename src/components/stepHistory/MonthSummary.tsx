@@ -2,7 +2,6 @@ import Crown from 'lucide-react-native/icons/crown';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MonthKey } from '../../domain/dates';
 import type { StepSummary } from '../../domain/progress/stepSummary';
 import { useFormatter } from '../../hooks/useFormatter';
 import { AppText } from '../AppText';
@@ -16,12 +15,11 @@ import { Quantity } from '../Quantity';
 import { StepMetrics } from '../steps/StepMetrics';
 
 interface MonthSummaryProps {
-  month: MonthKey;
   summary: StepSummary;
   goalDayCount: number;
 }
 
-export function MonthSummary({ month, summary, goalDayCount }: MonthSummaryProps): ReactNode {
+export function MonthSummary({ summary, goalDayCount }: MonthSummaryProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { totals, averageSteps, bestDay } = summary;
@@ -31,7 +29,7 @@ export function MonthSummary({ month, summary, goalDayCount }: MonthSummaryProps
       <Card>
         <HeaderRow>
           <AppText role="heading" variant="heading">
-            {t('stepHistory.monthTotal', { month: formatter.formatDate(month, 'yearMonth') })}
+            {t('stepHistory.monthTotal')}
           </AppText>
           {goalDayCount > 0 && (
             <Badge color="primary" label={t('stepHistory.goalDays', { count: goalDayCount })} />

@@ -24,7 +24,7 @@ export function MetricRow({ metrics }: { metrics: Metric[] }): ReactNode {
   const characterCount = metrics.map(({ value }) => value).join('').length;
   const requiredWidth = characterCount * WINDOW_WIDTH_PER_CHARACTER * fontScale * textScale;
   const variant = isLargeText || requiredWidth <= width ? 'value' : 'heading';
-  const dividerStyle = { borderLeftWidth: BORDER_WIDTH, borderColor: colors.outlineVariant };
+  const dividerColor = { borderColor: colors.outlineVariant };
 
   return (
     <View style={isLargeText ? styles.stack : styles.row}>
@@ -32,14 +32,22 @@ export function MetricRow({ metrics }: { metrics: Metric[] }): ReactNode {
         <View
           key={label}
           accessible
-          style={[styles.column, index > 0 && !isLargeText && dividerStyle]}
+          style={
+            isLargeText
+              ? [styles.stackedItem, dividerColor]
+              : [styles.column, index > 0 && styles.dividedColumn, dividerColor]
+          }
         >
           {value === undefined ? (
             <Quantity variant={variant} value="–" />
           ) : (
             <Quantity variant={variant} value={value} unit={unit} color={color} />
           )}
-          <AppText variant="caption" color="onSurfaceVariant" align="center">
+          <AppText
+            variant="caption"
+            color="onSurfaceVariant"
+            align={isLargeText ? undefined : 'center'}
+          >
             {label}
           </AppText>
         </View>
@@ -50,6 +58,8 @@ export function MetricRow({ metrics }: { metrics: Metric[] }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -SPACING.md },
-  stack: { gap: SPACING.md },
+  stack: { gap: SPACING.sm },
+  stackedItem: { borderTopWidth: BORDER_WIDTH, paddingTop: SPACING.sm },
   column: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+  dividedColumn: { borderLeftWidth: BORDER_WIDTH },
 });

@@ -21,7 +21,7 @@ export interface NotebookDay {
   weightKg: number | null;
 }
 
-interface DayGroup {
+export interface DayGroup {
   firstDate: DateKey;
   days: NotebookDay[];
 }

@@ -1,7 +1,7 @@
 export const home = {
   balanceLabel: 'Points balance {{points, number}} pt',
   goal: 'of {{goal, number}} steps',
-  goalLine: 'Dotted line: goal of {{goal, number}}',
+  goalLine: 'Goal line: {{goal, number}}',
   ringLabel: '{{steps, number}} of {{goal, number}} steps today',
   ringEmptyLabel: 'No steps yet today',
   nextAward_one: '{{count, number}} more step for +{{points}} pt',

@@ -3,8 +3,8 @@ export const stepGoal = {
   notChosen: '{{goal, number}} steps suggested. Choose your own',
   field: 'Steps a day',
   hint: 'Your goal does not change how you earn points.',
-  decrease: '{{steps}} fewer',
-  increase: '{{steps}} more',
+  decrease: 'Lower',
+  increase: 'Raise',
   suggestion: 'We suggest {{goal, number}} steps',
   guideline:
     'Japan’s 2023 physical activity guide recommends {{adultSteps, number}} steps a day, or {{seniorSteps, number}} from age {{seniorAge}}. Choose what suits your health.',
@@ -20,7 +20,7 @@ export const stepHistory = {
   emptyDay: 'No steps on this day.',
   emptyMonthTitle: 'No steps in this month',
   emptyMonthMessage: 'Carry your phone when you walk, and each day will appear here.',
-  monthTotal: '{{month}} total',
+  monthTotal: 'Month total',
   goalDays_one: '{{count}} goal day',
   goalDays_other: '{{count}} goal days',
   average: 'Average of recorded days',
@@ -74,7 +74,7 @@ export const milestones = {
   },
   firstGoalDay: {
     title: 'Your first goal day',
-    message: 'Congratulations. You need not reach it every day: each day that you do counts.',
+    message: 'Well done. Every goal day counts, in a row or not.',
   },
   openCard: 'See your card',
   later: 'Later',

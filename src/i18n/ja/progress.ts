@@ -1,10 +1,10 @@
 export const stepGoal = {
   title: '1日の目標',
-  notChosen: 'おすすめの{{goal, number}}歩です。変更できます',
+  notChosen: '{{goal, number}}歩（変更できます）',
   field: '目標歩数',
   hint: '目標を変えても、ポイントのたまり方は変わりません。',
-  decrease: '{{steps}}歩減らす',
-  increase: '{{steps}}歩増やす',
+  decrease: '減らす',
+  increase: '増やす',
   suggestion: 'おすすめは{{goal, number}}歩です',
   guideline:
     '国の身体活動・運動ガイド2023の目安は1日{{adultSteps, number}}歩、{{seniorAge}}歳以上は{{seniorSteps, number}}歩です。体調に合わせて、無理のない歩数を選びましょう。',
@@ -18,9 +18,9 @@ export const stepHistory = {
   goalPercent: '目標の{{percent}}%',
   exceedsLimit: '{{limit, number}}歩を超えた日は、ランキングの対象になりません。',
   emptyDay: 'この日の歩数はありません。',
-  emptyMonthTitle: 'この月の歩数はありません',
+  emptyMonthTitle: '歩数がありません',
   emptyMonthMessage: 'スマホを持って歩くと、毎日の歩数がここに並びます。',
-  monthTotal: '{{month}}の合計',
+  monthTotal: 'この月の合計',
   goalDays_one: '目標達成 {{count}}日',
   goalDays_other: '目標達成 {{count}}日',
   average: '記録のある日の平均',
@@ -42,8 +42,8 @@ export const cohortComparison = {
 };
 
 export const weeklySummary = {
-  title: '先週のふり返り',
-  dismiss: '先週のふり返りを非表示にする',
+  title: '先週のまとめ',
+  dismiss: '先週のまとめを非表示にする',
   stepsPerDay: '歩（1日平均）',
   trends: {
     up: '前の週より1日{{change, number}}歩多く歩きました。その調子です。',
@@ -70,7 +70,7 @@ export const milestones = {
   },
   firstGoalDay: {
     title: 'はじめての目標達成',
-    message: 'おめでとうございます。毎日でなくても大丈夫です。歩けた日を少しずつ増やしましょう。',
+    message: 'おめでとうございます。歩けた日を少しずつ増やしましょう。',
   },
   openCard: 'カードを見る',
   later: 'あとで',

@@ -20,6 +20,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLocalData } from '../../hooks/useLocalData';
 import { useToast } from '../../hooks/useToast';
 import {
   getLoadedRange,
@@ -38,6 +39,7 @@ export function DataExportScreen(): ReactNode {
   const formatter = useFormatter();
   const account = useAccount();
   const { showError } = useToast();
+  const hasLocalHistory = useLocalData().manifest !== null;
   const download = useMutation({ mutationFn: () => loadFullHistory(account) });
   const share = useMutation({
     mutationFn: () => shareLoadedHistory(account, t, formatter),
@@ -62,29 +64,31 @@ export function DataExportScreen(): ReactNode {
         <>
           <IconHalo icon={FileSpreadsheet} color="primary" />
           <AppText align="center">{t('dataExport.introduction')}</AppText>
-          <ListGroup>
-            {CONTENTS.map(({ name, icon, color }) => (
-              <ListRow
-                key={name}
-                leading={<IconTile icon={icon} color={color} />}
-                title={t(`dataExport.${name}`)}
-                subtitle={t(`dataExport.contents.${name}`)}
-              />
-            ))}
-          </ListGroup>
         </>
       ) : (
         <Banner title={t('dataExport.downloadFailed')} message={downloadFailure}>
-          <Button
-            variant="secondary"
-            label={t('dataExport.exportLoaded', {
-              month: formatter.formatDate(getLoadedRange(account).startDate, 'yearMonth'),
-            })}
-            isDisabled={share.isPending}
-            onPress={share.mutate}
-          />
+          {hasLocalHistory && (
+            <Button
+              variant="secondary"
+              label={t('dataExport.exportLoaded', {
+                month: formatter.formatDate(getLoadedRange(account).startDate, 'yearMonth'),
+              })}
+              isDisabled={share.isPending}
+              onPress={share.mutate}
+            />
+          )}
         </Banner>
       )}
+      <ListGroup>
+        {CONTENTS.map(({ name, icon, color }) => (
+          <ListRow
+            key={name}
+            leading={<IconTile icon={icon} color={color} />}
+            title={t(`dataExport.${name}`)}
+            subtitle={t(`dataExport.contents.${name}`)}
+          />
+        ))}
+      </ListGroup>
       <HealthDataNotice />
     </Screen>
   );

@@ -20,7 +20,6 @@ import {
   stepGoalSchema,
 } from '../../domain/progress/stepGoal';
 import { useAccount } from '../../hooks/useAccount';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useStepGoal } from '../../hooks/useStepGoal';
 import { useToast } from '../../hooks/useToast';
@@ -28,14 +27,11 @@ import { updateUser } from '../../services/account/userDocument';
 
 export function StepGoalScreen(): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const account = useAccount();
   const { showToast, showError } = useToast();
   const currentGoal = useStepGoal();
 
-  const form = useSchemaForm(stepGoalSchema, {
-    dailyStepGoal: formatter.formatNumber(currentGoal),
-  });
+  const form = useSchemaForm(stepGoalSchema, { dailyStepGoal: String(currentGoal) });
   const typedGoal = parseInteger(useWatch({ control: form.control, name: 'dailyStepGoal' }));
   const draftGoal = Number.isNaN(typedGoal) ? currentGoal : clampGoal(typedGoal);
   const save = useMutation({
@@ -47,7 +43,7 @@ export function StepGoalScreen(): ReactNode {
 
   function setDraftGoal(goal: number): void {
     account.platform.playHaptic('selection');
-    const text = formatter.formatNumber(clampGoal(goal));
+    const text = String(clampGoal(goal));
     form.setValue('dailyStepGoal', text, { shouldDirty: true, shouldValidate: true });
   }
 
@@ -78,13 +74,13 @@ export function StepGoalScreen(): ReactNode {
         <Button
           variant="secondary"
           icon={Minus}
-          label={t('stepGoal.decrease', { steps: STEP_GOAL_INCREMENT })}
+          label={t('stepGoal.decrease')}
           onPress={() => setDraftGoal(draftGoal - STEP_GOAL_INCREMENT)}
         />
         <Button
           variant="secondary"
           icon={Plus}
-          label={t('stepGoal.increase', { steps: STEP_GOAL_INCREMENT })}
+          label={t('stepGoal.increase')}
           onPress={() => setDraftGoal(draftGoal + STEP_GOAL_INCREMENT)}
         />
       </Columns>

@@ -50,7 +50,7 @@ function MonthDetails({ selectedDate, goal }: { selectedDate: DateKey; goal: num
   return (
     <>
       <SelectedDayCard date={selectedDate} day={daysByDate.get(selectedDate)} goal={goal} />
-      <MonthSummary month={month} summary={summary} goalDayCount={countGoalDays(days, goal)} />
+      <MonthSummary summary={summary} goalDayCount={countGoalDays(days, goal)} />
       <CohortComparisonCard month={month} totalSteps={summary.totals.steps} />
     </>
   );

@@ -6,6 +6,7 @@ import {
   groupDays,
   listReadings,
   listReportedSlots,
+  type DayGroup,
   type NotebookDay,
   type TimeSlot,
 } from '../../domain/report/notebook';
@@ -65,21 +66,24 @@ function renderMonthAverageRow(
   return `<tr class="average"><th>${t('report.average')}</th>${cells}</tr>`;
 }
 
+function renderMonthTable(report: Report, { firstDate, days }: DayGroup): string {
+  const slots = listReportedSlots(days);
+  return `
+    <section>
+      <h2>${report.formatter.formatDate(firstDate, 'yearMonth')}</h2>
+      <table>
+        ${renderTableHead(report, slots)}
+        <tbody>
+          ${days.map((day) => renderDayRow(report, slots, day)).join('')}
+          ${renderMonthAverageRow(report, slots, days)}
+        </tbody>
+      </table>
+    </section>`;
+}
+
 /** Returns one table per month, so that each page has its own column headings. */
 export function renderDayTables(report: Report): string {
-  const slots = listReportedSlots(report.days);
-  const tables = groupDays(report.days, toMonthKey).map(
-    ({ firstDate, days }) => `
-      <section>
-        <h2>${report.formatter.formatDate(firstDate, 'yearMonth')}</h2>
-        <table>
-          ${renderTableHead(report, slots)}
-          <tbody>
-            ${days.map((day) => renderDayRow(report, slots, day)).join('')}
-            ${renderMonthAverageRow(report, slots, days)}
-          </tbody>
-        </table>
-      </section>`,
-  );
-  return tables.join('');
+  return groupDays(report.days, toMonthKey)
+    .map((month) => renderMonthTable(report, month))
+    .join('');
 }

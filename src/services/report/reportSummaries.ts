@@ -68,6 +68,8 @@ export function renderWeightSummary(report: Report): string {
   const latestKg = weights.at(-1);
   if (firstKg === undefined || latestKg === undefined) return '';
 
+  // Rounding first keeps the change equal to the difference of the two printed weights.
+  const changeKg = (Math.round(latestKg * 10) - Math.round(firstKg * 10)) / 10;
   const headings = renderCells('th', [
     t('report.firstWeight'),
     t('report.latestWeight'),
@@ -78,7 +80,7 @@ export function renderWeightSummary(report: Report): string {
   const cells = renderCells('td', [
     formatter.formatNumber(firstKg, 1),
     formatter.formatNumber(latestKg, 1),
-    (latestKg > firstKg ? '+' : '') + formatter.formatNumber(latestKg - firstKg, 1),
+    (changeKg > 0 ? '+' : '') + formatter.formatNumber(changeKg, 1),
     formatMeasurement(formatter, calculateAverageWeight(days), 1),
     formatter.formatNumber(calculateBmi(latestKg, profile.heightCm), 1),
   ]);

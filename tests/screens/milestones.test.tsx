@@ -1,0 +1,138 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createEmulatorContext } from '../../dev/emulators/adminContext';
+import { seedBenefits } from '../../dev/seed/seedBenefits';
+import { DAY_MS } from '../../src/domain/dates';
+import { readUser, storeRecord } from '../support/backend';
+import { network } from '../support/network';
+import { createEstablishedPhone, eraseLocalData } from '../support/progress';
+import { expectText, launchApp, press, waitForSync } from '../support/screens';
+import { createSignedInPhone } from '../support/TestPhone';
+
+const FIRST_GOAL_TITLE = 'Your first goal day';
+
+beforeAll(() => seedBenefits(createEmulatorContext()));
+
+function storeReadings(phone, dayCount) {
+  return Promise.all(
+    Array.from({ length: dayCount }, (_, index) =>
+      storeRecord(phone.server, {
+        type: 'bp',
+        systolic: 128,
+        diastolic: 82,
+        recordedAt: phone.clock.getTime() - 2 * index * DAY_MS,
+      }),
+    ),
+  );
+}
+
+async function launchOnFirstGoalDay() {
+  const phone = await createSignedInPhone();
+  phone.healthStore.stepsByDate = { [phone.getDate()]: 8000 };
+  await launchApp(phone);
+  await expectText(FIRST_GOAL_TITLE);
+  return phone;
+}
+
+function expectSeenOnServer(phone, expectedIds) {
+  return waitFor(async () =>
+    expect((await readUser(phone.server)).seenMilestoneIds).toEqual(expectedIds),
+  );
+}
+
+it.each([7, 30])('celebrates readings on %i days that are not consecutive', async (dayCount) => {
+  const phone = await createEstablishedPhone();
+  await storeReadings(phone, dayCount);
+
+  await launchApp(phone);
+
+  await expectText(`${dayCount} days of blood pressure`);
+});
+
+it('counts two readings on one date as one day', async () => {
+  const phone = await createEstablishedPhone();
+  await storeReadings(phone, 6);
+  await storeReadings(phone, 6);
+
+  await launchApp(phone);
+  await waitForSync();
+
+  expect(screen.queryByText('7 days of blood pressure')).toBeNull();
+});
+
+it('opens the benefit card from the dialog of a new tier', async () => {
+  await launchApp(await createEstablishedPhone({ pointsBalance: 1000 }));
+  await expectText('Silver card unlocked');
+
+  await press('See your card');
+
+  await expectText('Card number');
+});
+
+it('dismisses simultaneous milestones with one press', async () => {
+  const phone = await createEstablishedPhone({ pointsBalance: 1000 });
+  await storeReadings(phone, 7);
+  await launchApp(phone);
+
+  await press('Later');
+
+  await expectSeenOnServer(phone, ['tier_bronze', 'tier_silver', 'bloodPressureDays7']);
+});
+
+it('ignores a goal day from before sign-up', async () => {
+  const phone = await createSignedInPhone();
+  phone.healthStore.stepsByDate = { [phone.getDate(-1)]: 9000 };
+
+  await launchApp(phone);
+  await expectText('Goal met on 1 of 7 days');
+
+  expect(screen.queryByText(FIRST_GOAL_TITLE)).toBeNull();
+});
+
+it('defers the dialog until Home is focused', async () => {
+  const phone = await createSignedInPhone();
+  await launchApp(phone);
+  await press('Menu', 'tab');
+  phone.healthStore.stepsByDate = { [phone.getDate()]: 8000 };
+  await phone.account.refresh();
+  expect(screen.queryByText(FIRST_GOAL_TITLE, { includeHiddenElements: true })).toBeNull();
+
+  await press('Home', 'tab');
+
+  await expectText(FIRST_GOAL_TITLE);
+});
+
+it('does not repeat a milestone after the account is restored from the server', async () => {
+  const phone = await launchOnFirstGoalDay();
+  await press('Carry on');
+  await expectSeenOnServer(phone, ['firstGoalDay']);
+
+  await eraseLocalData(phone);
+  await launchApp(phone);
+  await expectText('Goal met on 1 of 7 days');
+
+  expect(screen.queryByText(FIRST_GOAL_TITLE)).toBeNull();
+});
+
+describe('a milestone that is dismissed offline', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launchOnFirstGoalDay();
+    network.setConnected(false);
+    await press('Carry on');
+    await phone.account.refresh();
+  });
+
+  it('does not return after a restart', async () => {
+    await launchApp(phone);
+    await expectText('Goal met on 1 of 7 days');
+
+    expect(screen.queryByText(FIRST_GOAL_TITLE)).toBeNull();
+  });
+
+  it('is uploaded on reconnect', async () => {
+    network.setConnected(true);
+
+    await expectSeenOnServer(phone, ['firstGoalDay']);
+  });
+});
