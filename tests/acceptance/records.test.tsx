@@ -29,7 +29,7 @@ it('acceptance check 4: a weight added after 30 points is saved and earns 0', as
   await submitWeight('64.2');
 
   await expectText('Saved. No points, because the daily limit of 30 pt is reached.');
-  await expectButton(/^Weight, 64\.2 kg, [\d:]+, Uploaded$/);
+  await expectButton(/^64\.2 kg, Weight, [\d:]+, Uploaded$/);
   expect((await readUser(phone.server)).pointsBalance).toBe(30);
 });
 
@@ -39,11 +39,11 @@ it('acceptance check 5: an offline weight is pending, and uploads on reconnectin
   await waitForSync();
   network.setConnected(false);
   await submitWeight('64.2');
-  await expectButton(/^Weight, 64\.2 kg, .*Pending$/);
+  await expectButton(/^64\.2 kg, Weight, .*Pending$/);
 
   // The phone's clock does not advance, so the upload waits for no retry timer.
   network.setConnected(true);
 
-  await expectButton(/^Weight, 64\.2 kg, .*Uploaded, \+2 pt$/);
+  await expectButton(/^64\.2 kg, Weight, .*Uploaded, \+2 pt$/);
   expect(await readRecords(phone.server)).toMatchObject([{ weightKg: 64.2 }]);
 });

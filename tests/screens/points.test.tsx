@@ -37,12 +37,12 @@ describe('Home', () => {
   it('shows what each type has earned today', async () => {
     await uploadRecord(phone, BLOOD_PRESSURE);
     await launchApp(phone);
-    await expectButton('Log: Blood pressure, 128/82 mmHg, +3 today');
+    await expectButton('Log: Blood pressure, 128/82 mmHg, +3 pt');
   });
 
   it('shows the points to the next tier', async () => {
     await launchWithBalance(1240);
-    await expectButton('760 pt to the Gold card');
+    await expectButton('Next: Gold card, 760 pt to go');
   });
 });
 

@@ -55,7 +55,7 @@ it('saves the ticked diet items', async () => {
   await press('Used less salt', 'checkbox');
   await press('Ate vegetables', 'checkbox');
   await press('Save');
-  await expectButton(/^Diet, Vegetables, Less salt, .*\+2 pt$/);
+  await expectButton(/^Vegetables, Less salt, Diet, .*\+2 pt$/);
 });
 
 it('saves a full-width weight after a change of type', async () => {
@@ -64,7 +64,7 @@ it('saves a full-width weight after a change of type', async () => {
   await press('Weight', 'radio');
   await fillField('Your weight', '６４．２');
   await press('Save');
-  await expectButton(/^Weight, 64\.2 kg, .*Uploaded/);
+  await expectButton(/^64\.2 kg, Weight, .*Uploaded/);
 });
 
 it('shows a message beside a weight that is not a number', async () => {
@@ -74,7 +74,7 @@ it('shows a message beside a weight that is not a number', async () => {
 
 it('advises after a very high reading', async () => {
   await submitBloodPressure('180', '95');
-  await expectButton(/^Blood pressure, 180\/95/);
+  await expectButton(/^180\/95 mmHg/);
   await expectText('180/95 is a very high reading');
 });
 
@@ -109,7 +109,7 @@ it('refuses a time in the future', async () => {
 it('closes before the upload has replied', async () => {
   stallRequests(isFirestoreWrite);
   await submitWeight('64.2');
-  await expectButton(/^Weight, 64\.2 kg, .*Pending$/);
+  await expectButton(/^64\.2 kg, Weight, .*Pending$/);
   expect(screen.queryByLabelText('Your weight')).toBeNull();
 });
 
@@ -121,13 +121,13 @@ it('keeps an offline record after a restart', async () => {
   await launchApp(phone);
   await press('Records', 'tab');
 
-  await expectButton(/^Weight, 64\.2 kg, .*Pending$/);
+  await expectButton(/^64\.2 kg, Weight, .*Pending$/);
 });
 
 it('shows the reason on a record that the server refused', async () => {
   replyWithError(isFirestoreWrite, 403, 'PERMISSION_DENIED');
   await submitWeight('64.2');
-  await expectButton(/^Weight, 64\.2 kg, .*Failed, The server did not accept this/);
+  await expectButton(/^64\.2 kg, Weight, .*Failed, The server did not accept this/);
 });
 
 it('keeps the input when storage fails', async () => {

@@ -37,7 +37,7 @@ describe('the type filter', () => {
 
   it('clears itself when a record of another type is saved', async () => {
     await uploadRecord(phone, { ...WEIGHT, weightKg: 65 });
-    await expectButton(/^Weight, 65\.0 kg/);
+    await expectButton(/^65\.0 kg, Weight/);
   });
 });
 
@@ -61,7 +61,7 @@ it('downloads records from before the retained months on request', async () => {
 
   await press(/^Show before/);
 
-  await expectButton(/^Blood pressure, 128\/82/);
+  await expectButton(/^128\/82 mmHg/);
 });
 
 describe('a weight of today', () => {
@@ -69,19 +69,19 @@ describe('a weight of today', () => {
     await uploadRecord(phone, WEIGHT);
     await phone.account.steps.saveManualSteps(phone.getDate(), 4000);
     await openRecords();
-    await press(/^Weight, 64\.2 kg/);
+    await press(/^64\.2 kg, Weight/);
   });
 
   it('keeps its points when it is edited', async () => {
     await fillField('Your weight', '63.85');
     await press('Save');
-    await expectButton(/^Weight, 63\.85 kg, .*Uploaded, \+2 pt$/);
+    await expectButton(/^63\.85 kg, Weight, .*Uploaded, \+2 pt$/);
   });
 
   it('updates the calories when it is edited', async () => {
     await fillField('Your weight', '100');
     await press('Save');
-    await expectButton(/^Weight, 100\.0 kg, .*Uploaded/);
+    await expectButton(/^100\.0 kg, Weight, .*Uploaded/);
     expect((await readDailySteps(phone.server))[0].kcal).toBeCloseTo(321.3);
   });
 
@@ -104,7 +104,7 @@ describe('a weight of today', () => {
 
     await press('Undo');
 
-    await expectButton(/^Weight, 64\.2 kg, .*Uploaded, \+2 pt$/);
+    await expectButton(/^64\.2 kg, Weight, .*Uploaded, \+2 pt$/);
   });
 });
 

@@ -43,14 +43,16 @@ export function NextTierCard(): ReactNode {
   }
 
   const name = getLocalizedName(progress.nextTier, formatter.language);
-  const points = progress.remainingPoints;
-  const label = t('tiers.remaining', { name, points });
+  const caption = t('tiers.next', { name });
+  const points = formatter.formatNumber(progress.remainingPoints);
+  const unit = t('tiers.remainingUnit');
+  const label = `${caption}, ${points} ${unit}`;
   return (
     <Card style={styles.card} action={{ label, onPress: openCard }}>
       <AppText variant="caption" color="onSurfaceVariant">
-        {t('tiers.next', { name })}
+        {caption}
       </AppText>
-      <Quantity value={formatter.formatNumber(points)} unit={t('tiers.remainingUnit')} />
+      <Quantity value={points} unit={unit} />
       <ProgressBar progress={progress.fraction} color="points" />
     </Card>
   );

@@ -32,7 +32,7 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
     ? describeRecord(latestRecord, t).valueWithUnit
     : t(`recordTiles.hints.${type}`, { points: RECORD_POINTS[type] });
   const labelParts = [t('recordTiles.label', { type: title }), detail];
-  if (points > 0) labelParts.push(t('points.earnedToday', { points }));
+  if (points > 0) labelParts.push(t('units.pointGain', { points }));
 
   return (
     <Card
@@ -43,6 +43,12 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
         onPress: () => navigation.navigate('AddRecord', { type }),
       }}
     >
+      <View>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {detail}
+        </AppText>
+      </View>
       <View style={styles.icons}>
         <Icon icon={icon} color={color} size="lg" />
         {points > 0 ? (
@@ -51,18 +57,19 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
           <Icon icon={latestRecord ? Check : Plus} color="onSurfaceVariant" />
         )}
       </View>
-      <View>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="onSurfaceVariant">
-          {detail}
-        </AppText>
-      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: SPACING.xs, paddingVertical: SPACING.md },
+  // Reversed, so that the text order matches the label while the icons are on top.
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
   icons: {
     flexDirection: 'row',
     alignItems: 'center',

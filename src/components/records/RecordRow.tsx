@@ -63,10 +63,17 @@ export function RecordRow({ record, onPress }: RecordRowProps): ReactNode {
   const failureText =
     syncState === 'failed' && failureReason ? t(`failure.${failureReason}`) : null;
   const details = [pulseText ?? title, timeText, syncState === 'uploaded' ? stateText : null];
-  const statusTexts = [stateText, pointsText, deferredText, failureText];
-  const label = [title, valueWithUnit, pulseText, timeText, ...statusTexts]
-    .filter(Boolean)
-    .join(', ');
+  // Voice control needs the label to contain the visible text in its order.
+  const labelParts = [
+    details.includes(title) ? null : title,
+    valueWithUnit,
+    ...details,
+    deferredText,
+    details.includes(stateText) ? null : stateText,
+    pointsText,
+    failureText,
+  ];
+  const label = labelParts.filter((part) => part !== null).join(', ');
 
   return (
     <Touchable label={label} onPress={onPress} style={styles.container}>

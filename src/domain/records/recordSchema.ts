@@ -20,7 +20,7 @@ export const RECORD_BOUNDS = {
   pulse: { min: 30, max: 220 },
 } satisfies Record<string, Bounds>;
 
-export type NumberFieldName = keyof typeof RECORD_BOUNDS;
+type NumberFieldName = keyof typeof RECORD_BOUNDS;
 
 /** A record as the form holds it, before validation. */
 export interface RecordInput extends Record<NumberFieldName, string> {

@@ -42,7 +42,7 @@ export const recordTiles = {
     diet: '最大 +{{points}} pt',
     checkup: '各 {{points}} pt',
   },
-  label: '{{type}}を記録する',
+  label: '記録する：{{type}}',
 };
 
 export const tiers = {
