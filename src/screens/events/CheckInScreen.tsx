@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CheckInConfirmation } from '../../components/events/CheckInConfirmation';
 import { CheckInScanner } from '../../components/events/CheckInScanner';
+import { CODE_INPUT_PROPS } from '../../components/form/codeInputProps';
 import { FormExit } from '../../components/form/FormExit';
 import { FormTextField } from '../../components/form/FormTextField';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
@@ -77,10 +78,7 @@ export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): Re
             error={error}
             bounds={CHECK_IN_CODE_LENGTH_BOUNDS}
             variant="title"
-            keyboardType="ascii-capable"
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
+            {...CODE_INPUT_PROPS}
             onSubmitEditing={submitForm}
           />
         </FormProvider>
