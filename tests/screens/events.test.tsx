@@ -17,7 +17,7 @@ async function openCalendar(...events) {
 
 async function openEvent(fields) {
   await openCalendar(fields);
-  await press(/^Morning walk/);
+  await press(/Morning walk/);
 }
 
 async function listMarkedDays() {
@@ -115,7 +115,7 @@ describe('the event page', () => {
   ])('disables check-in for an event at %s, and says "%s"', async (start, hint) => {
     await openCalendar(getTwoHourWindow(start));
     await press(/1 event$/, 'radio');
-    await press(/^Morning walk/);
+    await press(/Morning walk/);
     await expectText(hint);
     expect(screen.getByRole('button', { name: 'Check in' })).toBeDisabled();
   });

@@ -36,7 +36,7 @@ export async function openRunningEvent(fields = {}) {
   const eventId = await storeEvent(phone.server, { title, ...fields });
   await launchApp(phone);
   await press('Events', 'tab');
-  await press(new RegExp(`^${title}`));
+  await press(new RegExp(title));
   return { phone, eventId, title };
 }
 

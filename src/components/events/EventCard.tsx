@@ -32,10 +32,11 @@ export function EventCard({ event, month }: { event: HealthEvent; month: MonthKe
   const location =
     municipality === undefined ? venue : t('events.location', { venue, municipality });
   const bounds = formatEventBounds(event, formatter);
-  const range = t('events.range', bounds);
+  const rangeEnd = t('events.rangeEnd', bounds);
+  const range = `${bounds.start} ${rangeEnd}`;
   const pointsLabel = event.points > 0 ? t('units.pointGain', { points: event.points }) : null;
   const action = {
-    label: [title, range, location, pointsLabel, t(`events.statuses.${status}`)]
+    label: [range, title, location, pointsLabel, t(`events.statuses.${status}`)]
       .filter(Boolean)
       .join(', '),
     onPress: () => navigation.navigate('Event', { eventId: event.id, month }),
@@ -51,7 +52,7 @@ export function EventCard({ event, month }: { event: HealthEvent; month: MonthKe
           <View style={styles.timeColumn}>
             <AppText variant="bodyStrong">{bounds.start}</AppText>
             <AppText variant="caption" color="onSurfaceVariant">
-              {t('events.rangeEnd', bounds)}
+              {rangeEnd}
             </AppText>
           </View>
           <View style={[styles.divider, { backgroundColor: dividerColor }]} />
