@@ -6,6 +6,7 @@ import {
   TRANSFER_CODE_LENGTH,
   type TransferValidationCode,
 } from '../../domain/transfer';
+import { CODE_INPUT_PROPS } from '../form/codeInputProps';
 import { TextField, type TextFieldProps } from '../form/TextField';
 
 interface CredentialFieldProps extends Omit<
@@ -47,8 +48,7 @@ export function TransferCodeField(): ReactNode {
       name="code"
       label={t('restore.code')}
       hint={t('restore.codeHint', { codeLength: TRANSFER_CODE_LENGTH })}
-      keyboardType="ascii-capable"
-      autoCapitalize="characters"
+      {...CODE_INPUT_PROPS}
     />
   );
 }
