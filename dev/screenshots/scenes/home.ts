@@ -5,6 +5,9 @@ export const showHome: Scene = async (phone, capture) => {
   await phone.signIn(DEMO_RESIDENT_ID);
   await capture('home-weekly-summary');
   await phone.press(phone.t('weeklySummary.dismiss'));
+  // Resets the scroll position, which the press changes on a small screen.
+  await phone.page.reload();
+  await phone.waitForSync();
   await capture('home');
 };
 

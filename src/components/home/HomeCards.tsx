@@ -27,6 +27,7 @@ export function HomeCards(): ReactNode {
       <SyncStatusLine />
       <WeeklySummary goal={goal} />
       <TodayPoints />
+      <RecoveryCodeSuggestion />
       <WeekChartCard goal={goal} onOpenHistory={() => navigation.navigate('StepHistory')} />
       <Columns>
         <RankCard />
@@ -37,7 +38,6 @@ export function HomeCards(): ReactNode {
           <GoalMenuRow />
         </ListGroup>
       )}
-      <RecoveryCodeSuggestion />
       <MilestonePresenter />
     </>
   );

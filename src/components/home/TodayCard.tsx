@@ -21,7 +21,9 @@ export function TodayCard({ goal }: { goal: number }): ReactNode {
   const day = useTodaySteps();
   // In every other status, the health banner offers manual entry.
   const offersManualEntry = useHealthStatus() === 'available' && day?.source !== 'health';
-  const label = day ? t('home.ringLabel', { steps: day.steps, goal }) : t('home.ringEmptyLabel');
+  const label = day
+    ? t('home.ringLabel', { steps: day.steps, goal })
+    : t('home.ringEmptyLabel', { goal });
   const openHistory = (): void => navigation.navigate('StepHistory');
 
   return (

@@ -9,7 +9,7 @@ import {
 import { calculateMean } from '../records/chartSeries';
 import { getRecordDate, listActiveRecords, type HealthRecord } from '../records/healthRecord';
 
-export const TIME_SLOTS = ['morning', 'evening', 'daytime'] as const;
+const TIME_SLOTS = ['morning', 'evening', 'daytime'] as const;
 export type TimeSlot = (typeof TIME_SLOTS)[number];
 
 /** One row of a blood pressure notebook. */

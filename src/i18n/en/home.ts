@@ -3,7 +3,7 @@ export const home = {
   goal: 'of {{goal, number}} steps',
   goalLine: 'Goal line: {{goal, number}}',
   ringLabel: '{{steps, number}} of {{goal, number}} steps today',
-  ringEmptyLabel: 'No steps yet today',
+  ringEmptyLabel: 'No steps yet today. Goal of {{goal, number}} steps',
   nextAward_one: '{{count, number}} more step for +{{points}} pt',
   nextAward_other: '{{count, number}} more steps for +{{points}} pt',
   maxAward: 'All {{points}} step points reached today',

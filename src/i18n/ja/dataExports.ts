@@ -1,6 +1,6 @@
 export const doctorReport = {
   open: '医師に見せるレポートを作る',
-  title: '医師に見せるレポート',
+  title: '受診用レポート',
   introduction: '血圧手帳と同じように、朝晩の血圧、平均、体重をA4のPDFにまとめます。',
   period: '期間',
   readingCount_one: '{{count, number}}回の測定',
@@ -8,8 +8,8 @@ export const doctorReport = {
   weightDayCount_one: '{{count}}日分の記録',
   weightDayCount_other: '{{count}}日分の記録',
   share: 'PDFを共有・印刷する',
-  emptyTitle: 'この期間の記録がありません',
-  emptyMessage: '血圧か体重を記録すると、レポートを作れます。',
+  emptyTitle: '記録がありません',
+  emptyMessage: 'この期間に血圧か体重の記録があると、レポートを作れます。',
   addReading: '血圧を記録する',
 };
 
@@ -58,7 +58,7 @@ export const dataExport = {
     records: '血圧、体重、食事、健診・検診',
     points: 'たまった日と理由',
   },
-  healthDataNotice: '健康情報を含みます。送る相手にご注意ください。',
+  healthDataNotice: '健康情報です。送り先にご注意ください。',
   exportAll: 'すべて書き出す',
   downloadFailed: '古いデータを取得できませんでした',
   exportLoaded: '{{month}}以降だけ書き出す',

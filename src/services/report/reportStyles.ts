@@ -5,7 +5,7 @@ const colors = COLORS.light;
 export const REPORT_STYLES = `
   @page { size: A4; margin: 12mm; }
   body {
-    margin: 0;
+    margin: 0 1px;
     color: ${colors.onSurface};
     background: ${colors.surface};
     font: 9.5pt/1.3 -apple-system, Roboto, 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif;

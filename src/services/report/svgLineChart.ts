@@ -10,7 +10,7 @@ const DATE_INTERVAL_COUNT = 6;
 const colors = COLORS.light;
 
 /** Each marker has its own shape, so that the series differ in a monochrome print. */
-export type Marker = '●' | '○' | '■';
+type Marker = '●' | '○' | '■';
 
 export interface ChartPoint {
   date: DateKey;
