@@ -10,21 +10,29 @@ import {
 import { useAccount } from './useAccount';
 
 interface RankingPages {
-  /** The loaded pages of the run, in ascending order. */
+  /** The loaded pages of the run, in the order of loading. */
   pages: RankingPage[];
   isLoading: boolean;
   error: Error | null;
   loadPage: (pageIndex: number) => void;
 }
 
-/** Loads pages on demand. They are not queries, so that they stay out of the persisted cache. */
+/**
+ * Loads pages on demand, and discards them when the `run` object changes. They are not queries, so
+ * that they stay out of the persisted cache.
+ */
 export function useRankingPages(run: RunReference | null | undefined): RankingPages {
   const account = useAccount();
-  const [loadedPages, setLoadedPages] = useState<Record<number, RankingPage>>({});
+  const [loaded, setLoaded] = useState<{ run?: RunReference; pages: RankingPage[] }>({ pages: [] });
   const { mutate, isPending, error, variables } = useMutation({
     mutationFn: (request: { run: RunReference; pageIndex: number }) =>
       fetchRankingPage(account.backend, request.run, request.pageIndex),
-    onSuccess: (page) => setLoadedPages((pages) => ({ ...pages, [page.pageIndex]: page })),
+    onSuccess: (page, request) =>
+      setLoaded((previous) => {
+        const pages = previous.run === request.run ? previous.pages : [];
+        const otherPages = pages.filter(({ pageIndex }) => pageIndex !== page.pageIndex);
+        return { run: request.run, pages: [...otherPages, page] };
+      }),
     onError: (cause) => cause instanceof MissingPageError && invalidateRankings(account),
   });
   const loadPage = useCallback(
@@ -34,10 +42,10 @@ export function useRankingPages(run: RunReference | null | undefined): RankingPa
     [mutate, run],
   );
 
-  const isCurrentRequest = variables?.run.runId === run?.runId;
+  const isCurrentRequest = variables?.run === run;
   return {
-    pages: Object.values(loadedPages).filter(({ runId }) => runId === run?.runId),
-    isLoading: isPending,
+    pages: loaded.run === run ? loaded.pages : [],
+    isLoading: isCurrentRequest && isPending,
     error: isCurrentRequest ? error : null,
     loadPage,
   };

@@ -97,6 +97,12 @@ describe('deletion', () => {
     expect(await serializeAllPages()).not.toMatch(/Sakura|removed-user/);
   });
 
+  it('redacts both of two users who are removed from one page concurrently', async () => {
+    await Promise.all([deleteResident(), removeUserFromRankings(resident, 'other')]);
+    const rows = await readPublishedRows(resident, FINAL_RANKING_ID);
+    expect(rows).toMatchObject([{ label: null }, { label: null }]);
+  });
+
   it('drops the row at the next run', async () => {
     await deleteResident();
     await handleComputeRankings(resident);

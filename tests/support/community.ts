@@ -51,6 +51,9 @@ export async function readRanking({ firestore }, rankingId: string) {
 export async function readPublishedRows(context, rankingId: string) {
   const { runId } = await readRanking(context, rankingId);
   const pages = getPagesCollection(context.firestore, rankingId);
-  const { docs } = await pages.where('runId', '==', runId).orderBy('pageIndex').get();
-  return docs.flatMap((page) => page.data().rows);
+  const { docs } = await pages.where('runId', '==', runId).get();
+  return docs
+    .map((page) => page.data())
+    .sort((first, second) => first.pageIndex - second.pageIndex)
+    .flatMap(({ rows }) => rows);
 }

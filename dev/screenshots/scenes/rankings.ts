@@ -1,7 +1,16 @@
+import { handleComputeRankings } from '../../../functions/src/rankings/computeRankings';
+import {
+  getPagesCollection,
+  getRankingsCollection,
+} from '../../../functions/src/rankings/rankingDocuments';
+import { toDateKey } from '../../../src/domain/dates';
+import { getPeriod, getPreviousPeriod } from '../../../src/domain/periods';
+import { getRankingId } from '../../../src/domain/rankings/ranking';
 import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
 import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
 
+const LONG_NICKNAME = '毎日一万歩をめざす母さん';
 const GAP_TEXT = /位まで|behind no\.|トップです|In the lead/;
 const FIRST_ROW_LABEL = /^(1位、|Rank 1,)/;
 
@@ -10,9 +19,42 @@ async function selectOption(phone: PreviewPhone, label: string): Promise<void> {
   await phone.waitForText(GAP_TEXT);
 }
 
+/** Adds a page to last week's ranking that only `userId` finds, so it affects no other scene. */
+async function addSixDigitPage({ server }: PreviewPhone, userId: string): Promise<void> {
+  const period = getPreviousPeriod(getPeriod('week', toDateKey(server.now)));
+  const rankingId = getRankingId({ scope: 'individual', period });
+  const ranking = await getRankingsCollection(server.firestore).doc(rankingId).get();
+  const targetIds = ['a', 'b', 'c', 'd', userId, 'e'];
+  await getPagesCollection(server.firestore, rankingId).add({
+    runId: ranking.get('runId'),
+    pageIndex: 2345,
+    targetIds,
+    rows: targetIds.map((targetId, index) => ({
+      targetId,
+      label: LONG_NICKNAME,
+      rank: 234_501 + index,
+      avgSteps: 100_000 - 1234 * index,
+    })),
+    nextHigher: null,
+  });
+}
+
+export const showRankingWithLargeFigures: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await addSixDigitPage(phone, await phone.signInAsNewResident({ nickname: LONG_NICKNAME }));
+  await phone.press(t('tabs.Ranking'), 'tab');
+  await phone.press(t('rankings.previousPeriods.week'));
+  await phone.waitForText('234,505');
+  await capture('ranking-large-figures');
+  await phone.press(GAP_TEXT);
+  await capture('ranking-nearby-large-figures');
+};
+
 export const showRankings: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signIn(DEMO_RESIDENT_ID);
+  // On a Monday the resident's only steps of the week are those that this sign-in has uploaded.
+  await handleComputeRankings({ ...phone.server, now: Date.now() });
   await phone.press(t('rankings.weekRank'));
   await phone.waitForText(GAP_TEXT);
   await capture('ranking-individual');
@@ -41,7 +83,7 @@ export const showRankings: Scene = async (phone, capture) => {
 export const showPublicName: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.updateSimulator({ healthAccess: 'denied' });
-  await phone.signInAsNewResident({ nickname: '毎日一万歩をめざす母さん', isNameHidden: true });
+  await phone.signInAsNewResident({ nickname: LONG_NICKNAME, isNameHidden: true });
   await phone.press(t('tabs.Ranking'), 'tab');
   await phone.press(t('rankings.scopes.group'), 'radio');
   await phone.press(FIRST_ROW_LABEL);

@@ -1,5 +1,6 @@
 import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 import { HOUR_MS } from '../../../src/domain/dates';
+import type { RankingRow } from '../../../src/domain/rankings/ranking';
 import { getCollection, getUsersCollection, type Collection } from '../firestore/collections';
 import { getGroupsCollection } from '../groups/groupDocuments';
 import { getTargetPagesQuery } from '../rankings/rankingDocuments';
@@ -20,23 +21,28 @@ export function getNameRemovalsCollection(firestore: Firestore): Collection<Name
 }
 
 /** Removes the name of `targetId` from every stored page, and also the id of a deleted user. */
-export function redactRankingRows(
+export async function redactRankingRows(
   firestore: Firestore,
   targetId: string,
   { isUserDeleted } = { isUserDeleted: false },
 ): Promise<void> {
   const redaction = { label: null, targetId: isUserDeleted ? null : targetId };
-  return firestore.runTransaction(async (transaction) => {
-    const pages = await transaction.get(getTargetPagesQuery(firestore, targetId));
-    for (const page of pages.docs) {
-      const storedRows = page.data().rows;
-      const targetRow = storedRows.find((row) => row.targetId === targetId);
-      if (targetRow?.label === null && !isUserDeleted) continue;
+  const needsRedaction = (row: RankingRow): boolean =>
+    row.targetId === targetId && (isUserDeleted || row.label !== null);
 
-      const rows = storedRows.map((row) => (row === targetRow ? { ...row, ...redaction } : row));
-      transaction.update(page.ref, { rows, targetIds: rows.flatMap((row) => row.targetId ?? []) });
-    }
-  });
+  const { docs: pages } = await getTargetPagesQuery(firestore, targetId).get();
+  const affectedPages = pages.filter((page) => page.data().rows.some(needsRedaction));
+  await Promise.all(
+    affectedPages.map(({ ref }) =>
+      // Reads the page again, because another redaction or a run's clean-up may have changed it.
+      firestore.runTransaction(async (transaction) => {
+        const page = (await transaction.get(ref)).data();
+        if (page === undefined) return;
+        const rows = page.rows.map((row) => (needsRedaction(row) ? { ...row, ...redaction } : row));
+        transaction.update(ref, { rows, targetIds: rows.flatMap((row) => row.targetId ?? []) });
+      }),
+    ),
+  );
 }
 
 async function applyRecordedRemovals({ firestore, now }: ServerContext): Promise<void> {

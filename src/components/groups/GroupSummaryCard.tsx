@@ -8,6 +8,7 @@ import { getPeriod } from '../../domain/periods';
 import { useAccount, useUser } from '../../hooks/useAccount';
 import { useToday } from '../../hooks/useDeviceStatus';
 import { useFormatter } from '../../hooks/useFormatter';
+import { GROUP_STALE_TIME_MS } from '../../services/groups/groupQueries';
 import { getOwnRankQuery } from '../../services/rankings/rankingQueries';
 import { SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
@@ -21,7 +22,10 @@ function GroupRank({ groupId }: { groupId: string }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const period = getPeriod('week', useToday());
-  const { data } = useQuery(getOwnRankQuery(useAccount(), { scope: 'group', period }, groupId));
+  const { data } = useQuery({
+    ...getOwnRankQuery(useAccount(), { scope: 'group', period }, groupId),
+    staleTime: GROUP_STALE_TIME_MS,
+  });
   if (data === null) return <AppText color="onSurfaceVariant">{t('groups.awaitingRank')}</AppText>;
 
   return (

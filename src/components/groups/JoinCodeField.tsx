@@ -2,10 +2,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { normalizeCode } from '../../domain/input';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { Banner } from '../Banner';
+import { CODE_INPUT_PROPS } from '../form/codeInputProps';
 import { TextField } from '../form/TextField';
 
 interface JoinCodeFieldProps {
@@ -42,11 +42,7 @@ export function JoinCodeField({
           onChangeText?.(text);
         }}
         onSubmitEditing={onSubmit}
-        // Each of these opens a Latin keyboard instead of the kana one.
-        keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'visible-password'}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
+        {...CODE_INPUT_PROPS}
         autoFocus={autoFocus}
       />
       <Banner

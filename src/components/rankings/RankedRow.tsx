@@ -13,6 +13,9 @@ import { Icon } from '../Icon';
 import { RowContainer } from './RowContainer';
 
 const AVATAR_COLORS: ColorToken[] = ['weight', 'checkup', 'diet', 'bloodPressure', 'points'];
+/** A longer rank needs the avatar's width, and a limit on its own, to leave room for the name. */
+const MAX_RANK_WITH_AVATAR = 9999;
+const RANK_MAX_TEXT_SCALE = 1.3;
 /** Keeps the pinned row, which does not scroll, from covering the list on a small phone. */
 export const PINNED_MAX_TEXT_SCALE = 1.3;
 
@@ -42,6 +45,7 @@ export function RankedRow({
   const { colors, isLargeText } = useTheme();
   const maxScale = isPinned ? PINNED_MAX_TEXT_SCALE : undefined;
   const isStacked = isLargeText && !isPinned;
+  const hasAvatar = !isLargeText && !isPinned && row.rank <= MAX_RANK_WITH_AVATAR;
   const ownFill = { backgroundColor: applyOpacity(colors.primary, OPACITY.tintFill) };
 
   return (
@@ -56,14 +60,12 @@ export function RankedRow({
         variant="bodyStrong"
         color={isOwn ? 'primary' : 'onSurfaceVariant'}
         align="center"
-        maxScale={maxScale}
+        maxScale={RANK_MAX_TEXT_SCALE}
         style={styles.rank}
       >
         {formatter.formatNumber(row.rank)}
       </AppText>
-      {!isLargeText && !isPinned && (
-        <Avatar name={name} color={isOwn ? 'primary' : getAvatarColor(name)} />
-      )}
+      {hasAvatar && <Avatar name={name} color={isOwn ? 'primary' : getAvatarColor(name)} />}
       <View style={styles.details}>
         <View style={!isStacked && styles.nameAndSteps}>
           <AppText variant="bodyStrong" maxScale={maxScale} numberOfLines={isPinned ? 2 : 0}>

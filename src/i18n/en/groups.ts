@@ -16,7 +16,7 @@ export const groups = {
   privacyMessage: 'Only your nickname and average steps. Never your health records.',
   createTitle: 'Create a group',
   create: 'Create',
-  created: 'Group created. Share its join code to invite people.',
+  created: 'Group created',
   name: 'Group name',
   nameHint: '{{min}} to {{max}} characters. Everyone can see it in the ranking.',
   memberCount_one: '{{count, number}} member',

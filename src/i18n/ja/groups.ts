@@ -2,7 +2,7 @@ export const groups = {
   title: 'グループ',
   menuPrompt: '参加する・作る',
   menuMember: '参加中',
-  introductionTitle: '仲間といっしょに歩きましょう',
+  introductionTitle: '仲間と歩きましょう',
   introduction:
     '職場やサークル、ご家族でグループを作れます。3人以上になると、グループランキングに参加できます。',
   joinWithCode: '参加コードで参加する',
@@ -16,7 +16,7 @@ export const groups = {
   privacyMessage: 'ニックネームと平均歩数だけです。血圧や体重などの記録は見えません。',
   createTitle: 'グループを作る',
   create: '作成する',
-  created: 'グループを作りました。参加コードを仲間に伝えましょう。',
+  created: 'グループを作りました',
   name: 'グループ名',
   nameHint: '{{min}}〜{{max}}文字。ランキングで全員に表示されます。',
   memberCount_one: 'メンバー{{count, number}}人',

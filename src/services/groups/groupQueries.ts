@@ -12,7 +12,7 @@ import { getFailureReason } from '../failure';
 export const GROUP_QUERY_KEY = 'group';
 
 /** Short, because an organiser who has shared the code comes back to see who has joined. */
-const STALE_TIME_MS = 5 * MINUTE_MS;
+export const GROUP_STALE_TIME_MS = MINUTE_MS;
 
 export async function fetchGroup(backend: Backend, id: string): Promise<Group> {
   const snapshot = await backend.awaitReply(getDoc(doc(backend.firestore, 'groups', id)));
@@ -38,7 +38,7 @@ export function getGroupQuery(account: Account, groupId: string | null): UseQuer
       groupId === null
         ? skipToken
         : () => awaitMemberRead(account, fetchGroup(account.backend, groupId)),
-    staleTime: STALE_TIME_MS,
+    staleTime: GROUP_STALE_TIME_MS,
   };
 }
 
@@ -49,7 +49,7 @@ export function getGroupMembersQuery(
   return {
     queryKey: [GROUP_QUERY_KEY, groupId, 'members'],
     queryFn: () => awaitMemberRead(account, account.backend.callFunction('listGroupMembers', {})),
-    staleTime: STALE_TIME_MS,
+    staleTime: GROUP_STALE_TIME_MS,
   };
 }
 

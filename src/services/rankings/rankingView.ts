@@ -1,5 +1,5 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
-import type { EpochMs } from '../../domain/dates';
+import { SECOND_MS, type EpochMs } from '../../domain/dates';
 import { findOwnRank, type OwnRank } from '../../domain/rankings/ownRank';
 import {
   getRankingId,
@@ -19,6 +19,8 @@ import {
 } from './rankingReads';
 
 const MAX_RELOAD_COUNT = 2;
+/** Each visit shows the latest run, while switching a selector back and forth costs no read. */
+const STALE_TIME_MS = 30 * SECOND_MS;
 
 /** What the Ranking screen shows before any scrolling, all from one run. */
 export interface RankingView extends RunReference {
@@ -68,6 +70,7 @@ export function getRankingViewQuery(
       }
       return view;
     },
+    staleTime: STALE_TIME_MS,
     retry: (retryCount, error) =>
       error instanceof MissingPageError && retryCount < MAX_RELOAD_COUNT,
   };
