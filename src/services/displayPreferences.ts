@@ -1,7 +1,7 @@
 import type { Language } from '../domain/language';
 
 export const THEME_PREFERENCES = ['dark', 'light', 'system'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
 export interface DisplayPreferences {
   theme: ThemePreference;

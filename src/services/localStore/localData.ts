@@ -4,7 +4,7 @@ import type { HealthRecord } from '../../domain/records/healthRecord';
 import type { DailySteps } from '../../domain/steps/dailySteps';
 import type { FailureReason } from '../failure';
 
-export type SyncState = 'pending' | 'uploaded' | 'failed';
+type SyncState = 'pending' | 'uploaded' | 'failed';
 
 export interface SyncStatus {
   syncState: SyncState;
