@@ -28,7 +28,7 @@ describe('with the resident at rank 201 of 250', () => {
   it('Home shows the rank and opens the ranking', async () => {
     await launchApp(phone);
     await press('Rank this week, 201, of 250');
-    expect(await screen.findByLabelText('Rank 1, Walker 1, daily average 20,000')).toBeVisible();
+    expect(await screen.findByLabelText('Rank 1, Walker 1, 20,000')).toBeVisible();
   });
 
   it('pins the own row with the gap to the next rank', async () => {
@@ -116,7 +116,7 @@ it('switches to the previous month of municipalities, with translated names', as
   await press('Month', 'radio');
   await press('Last month');
 
-  const label = 'Rank 1, Hagi City, daily average 6,500, In the lead';
+  const label = 'Rank 1, Hagi City, 6,500, In the lead';
   expect(await screen.findByLabelText(label)).toBeVisible();
 });
 

@@ -2,7 +2,7 @@ import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
 import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
 
-const MEMBER_ROW_LABEL = /^([12]位、|Rank [12],)/;
+const MEMBER_ROW_LABEL = /^([12]位,|Rank [12],)/;
 
 async function openGroupScreen(phone: PreviewPhone): Promise<void> {
   await phone.press(phone.t('tabs.Menu'), 'tab');

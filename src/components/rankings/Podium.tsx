@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { applyOpacity, OPACITY } from '../../theme/colors';
-import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/dimensions';
+import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/dimensions';
 import { MEDAL_COLORS, type Medal } from '../../theme/medalColors';
 import { useTheme } from '../../theme/Theme';
 import { AppText } from '../AppText';
 import type { RankedRowProps } from './RankedRow';
-import { RowContainer } from './RowContainer';
+import { RowText } from './RowText';
 
 export const PODIUM_ROW_COUNT = 3;
 
@@ -26,10 +26,12 @@ function PodiumColumn({ row, name, isOwn, onPress }: RankedRowProps): ReactNode 
   const color = MEDAL_COLORS[useTheme().colorScheme][medal];
   const fill = applyOpacity(color, OPACITY.track);
   const { diameter, baseHeight } = SIZES[medal];
+  const stepsText = formatter.formatNumber(row.avgSteps);
 
   return (
-    <RowContainer row={row} name={name} onPress={onPress} style={styles.column}>
+    <View style={styles.column}>
       <View
+        aria-hidden
         style={[
           styles.medal,
           { width: diameter, height: diameter, borderColor: color, backgroundColor: fill },
@@ -39,18 +41,27 @@ function PodiumColumn({ row, name, isOwn, onPress }: RankedRowProps): ReactNode 
           {Array.from(name)[0]?.toUpperCase()}
         </AppText>
       </View>
-      <AppText
-        variant="captionStrong"
-        color={isOwn ? 'primary' : 'onSurface'}
-        align="center"
-        numberOfLines={3}
+      <RowText
+        rank={row.rank}
+        texts={[name, stepsText]}
+        onPress={onPress}
+        hitSlop={{ top: diameter, bottom: baseHeight }}
+        style={styles.text}
       >
-        {name}
-      </AppText>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {formatter.formatNumber(row.avgSteps)}
-      </AppText>
+        <AppText
+          variant="captionStrong"
+          color={isOwn ? 'primary' : 'onSurface'}
+          align="center"
+          numberOfLines={3}
+        >
+          {name}
+        </AppText>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {stepsText}
+        </AppText>
+      </RowText>
       <LinearGradient
+        aria-hidden
         colors={[fill, applyOpacity(color, 0)]}
         style={[styles.base, { minHeight: baseHeight }]}
       >
@@ -58,7 +69,7 @@ function PodiumColumn({ row, name, isOwn, onPress }: RankedRowProps): ReactNode 
           {row.rank}
         </AppText>
       </LinearGradient>
-    </RowContainer>
+    </View>
   );
 }
 
@@ -83,9 +94,15 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
     borderWidth: 2 * BORDER_WIDTH,
   },
-  base: {
+  text: {
     alignSelf: 'stretch',
-    marginTop: SPACING.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  base: {
+    pointerEvents: 'none',
+    alignSelf: 'stretch',
     paddingTop: SPACING.xs,
     borderTopLeftRadius: RADIUS.control,
     borderTopRightRadius: RADIUS.control,

@@ -10,12 +10,13 @@ import { useTheme } from '../../theme/Theme';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';
-import { RowContainer } from './RowContainer';
+import { RowText } from './RowText';
 
 const AVATAR_COLORS: ColorToken[] = ['weight', 'checkup', 'diet', 'bloodPressure', 'points'];
 /** A longer rank needs the avatar's width, and a limit on its own, to leave room for the name. */
 const MAX_RANK_WITH_AVATAR = 9999;
 const RANK_MAX_TEXT_SCALE = 1.3;
+const LEADING_HIT_SLOP = { left: 120 };
 /** Keeps the pinned row, which does not scroll, from covering the list on a small phone. */
 export const PINNED_MAX_TEXT_SCALE = 1.3;
 
@@ -47,67 +48,67 @@ export function RankedRow({
   const isStacked = isLargeText && !isPinned;
   const hasAvatar = !isLargeText && !isPinned && row.rank <= MAX_RANK_WITH_AVATAR;
   const ownFill = { backgroundColor: applyOpacity(colors.primary, OPACITY.tintFill) };
+  const stepsText = isStacked
+    ? t('units.stepCount', { count: row.avgSteps })
+    : formatter.formatNumber(row.avgSteps);
 
   return (
-    <RowContainer
-      row={row}
-      name={name}
-      caption={caption}
-      onPress={onPress}
-      style={[styles.row, isOwn && ownFill]}
-    >
-      <AppText
-        variant="bodyStrong"
-        color={isOwn ? 'primary' : 'onSurfaceVariant'}
-        align="center"
-        maxScale={RANK_MAX_TEXT_SCALE}
-        style={styles.rank}
-      >
-        {formatter.formatNumber(row.rank)}
-      </AppText>
-      {hasAvatar && <Avatar name={name} color={isOwn ? 'primary' : getAvatarColor(name)} />}
-      <View style={styles.details}>
-        <View style={!isStacked && styles.nameAndSteps}>
-          <AppText variant="bodyStrong" maxScale={maxScale} numberOfLines={isPinned ? 2 : 0}>
-            {name}
-          </AppText>
-          <AppText
-            variant={isStacked ? 'body' : 'bodyStrong'}
-            maxScale={maxScale}
-            style={styles.steps}
-          >
-            {isStacked
-              ? t('units.stepCount', { count: row.avgSteps })
-              : formatter.formatNumber(row.avgSteps)}
-          </AppText>
-        </View>
-        {caption !== undefined && (
-          <AppText variant="caption" color="onSurfaceVariant" maxScale={maxScale}>
-            {caption}
-          </AppText>
-        )}
+    <View style={[styles.line, isOwn && ownFill]}>
+      <View aria-hidden style={[styles.line, styles.leading]}>
+        <AppText
+          variant="bodyStrong"
+          color={isOwn ? 'primary' : 'onSurfaceVariant'}
+          align="center"
+          maxScale={RANK_MAX_TEXT_SCALE}
+          style={[styles.number, styles.rank]}
+        >
+          {formatter.formatNumber(row.rank)}
+        </AppText>
+        {hasAvatar && <Avatar name={name} color={isOwn ? 'primary' : getAvatarColor(name)} />}
       </View>
-      {isPinned && <Icon icon={ChevronRight} color="onSurfaceVariant" size="sm" />}
-    </RowContainer>
+      <RowText
+        rank={row.rank}
+        texts={[name, stepsText, caption]}
+        onPress={onPress}
+        hitSlop={LEADING_HIT_SLOP}
+        style={[styles.line, styles.content]}
+      >
+        <View style={styles.details}>
+          <View style={!isStacked && [styles.line, styles.nameAndSteps]}>
+            <AppText variant="bodyStrong" maxScale={maxScale} numberOfLines={isPinned ? 2 : 0}>
+              {name}
+            </AppText>
+            <AppText
+              variant={isStacked ? 'body' : 'bodyStrong'}
+              maxScale={maxScale}
+              style={styles.number}
+            >
+              {stepsText}
+            </AppText>
+          </View>
+          {caption !== undefined && (
+            <AppText variant="caption" color="onSurfaceVariant" maxScale={maxScale}>
+              {caption}
+            </AppText>
+          )}
+        </View>
+        {isPinned && <Icon icon={ChevronRight} color="onSurfaceVariant" size="sm" />}
+      </RowText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  leading: { paddingLeft: SPACING.md },
+  content: {
+    flex: 1,
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: SPACING.md,
+    paddingRight: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  rank: { flexShrink: 0, minWidth: SPACING.xxl, fontVariant: ['tabular-nums'] },
   details: { flex: 1 },
-  nameAndSteps: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
-  steps: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  nameAndSteps: { justifyContent: 'space-between' },
+  number: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+  rank: { minWidth: SPACING.xxl },
 });

@@ -16,7 +16,7 @@ export const rankings = {
   noRank: 'Not ranked yet',
   openRanking: 'See the ranking',
   ownName: '{{name}} (you)',
-  rowLabel: 'Rank {{rank, number}}, {{name}}, daily average {{avgSteps, number}}',
+  spokenRank: 'Rank {{rank, number}}',
   gap_one: '{{count, number}} step a day behind no.\u00a0{{rank, number}}',
   gap_other: '{{count, number}} steps a day behind no.\u00a0{{rank, number}}',
   leader: 'In the lead',

@@ -16,7 +16,7 @@ export const rankings = {
   noRank: 'まだありません',
   openRanking: 'ランキングを見る',
   ownName: '{{name}}（あなた）',
-  rowLabel: '{{rank, number}}位、{{name}}、1日平均{{avgSteps, number}}歩',
+  spokenRank: '{{rank, number}}位',
   gap_one: '{{rank, number}}位まで1日あと{{count, number}}歩',
   gap_other: '{{rank, number}}位まで1日あと{{count, number}}歩',
   leader: 'トップです',
