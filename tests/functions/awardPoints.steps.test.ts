@@ -123,3 +123,12 @@ describe('stepTotals', () => {
     expect(await readStepTotals()).toEqual({ 'week_2027-01-18': 0, 'month_2027-01-01': 4000 });
   });
 });
+
+it('drops a day before the previous month from rankedStepsByDate', async () => {
+  await resident.syncSteps(4000);
+  resident.advanceDays(52);
+
+  await resident.syncSteps(6000);
+
+  expect((await readUser(resident.context)).rankedStepsByDate).toEqual({ '2027-03-01': 6000 });
+});

@@ -17,6 +17,8 @@ export interface UserDocument extends Omit<User, 'createdAt'> {
   redemptionHash: string | null;
   groupJoinedAt: Timestamp | null;
   stepTotals: StepTotals;
+  /** The daily counts behind `stepTotals`, copied here so that summing them costs no read. */
+  rankedStepsByDate: Record<DateKey, number>;
   /** The date of the last sync, or null before the first. */
   lastActiveDate: DateKey | null;
   /** Incremented by each `awardPoints` call that changes a point entry. */
@@ -55,6 +57,7 @@ export function createUserDocument(
     redemptionHash: null,
     recoveryCodeStatus: 'none',
     stepTotals: {},
+    rankedStepsByDate: {},
     lastActiveDate: null,
     pointsRevision: 0,
     unconfirmedPointDates: [],

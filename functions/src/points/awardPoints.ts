@@ -10,7 +10,7 @@ import { toAccountStatus, type UserDocument } from '../firestore/userDocument';
 import { readCurrentUser } from '../runtime/currentUser';
 import type { CallerContext } from '../runtime/serverContext';
 import { readSettlementInput } from './readSettlementInput';
-import { readStepTotals } from './stepTotals';
+import { calculateRankedSteps } from './stepTotals';
 
 /** Returns the dates that changed in calls whose replies the client did not store. */
 function listMissedDates(user: UserDocument, { confirmedRevision }: AwardPointsInput): DateKey[] {
@@ -49,10 +49,12 @@ export function handleAwardPoints(
     const user = await readCurrentUser(context, transaction);
     const missedDates = listMissedDates(user, input);
     const dates = [...input.dates, ...missedDates, today].filter((date) => date <= today);
-    const [stepTotals, { days, claims: assignedClaims }] = await Promise.all([
-      readStepTotals(context, transaction, user.stepTotals, dates),
-      readSettlementInput(context, transaction, user, dates),
-    ]);
+    const { days, claims: assignedClaims } = await readSettlementInput(
+      context,
+      transaction,
+      user,
+      dates,
+    );
 
     const storedEntries = days.flatMap((day) => day.entries);
     const { entries, claims } = settleDays(days, assignedClaims, { userId, today });
@@ -62,7 +64,7 @@ export function handleAwardPoints(
       pointsBalance: user.pointsBalance + sumPoints(entries) - sumPoints(storedEntries),
       deferredPoints: sumDeferredPoints(claims),
       checkupClaims: claims,
-      stepTotals,
+      ...calculateRankedSteps(user, days, today),
       lastActiveDate: today,
       ...(changedDates.length > 0 && {
         pointsRevision: user.pointsRevision + 1,

@@ -1,5 +1,4 @@
-import { AggregateField, type Transaction } from 'firebase-admin/firestore';
-import { isInRange, toDateKey, type DateKey, type DateRange } from '../../../src/domain/dates';
+import { isInRange, type DateKey } from '../../../src/domain/dates';
 import {
   getPeriod,
   getPeriodKey,
@@ -7,46 +6,40 @@ import {
   PERIOD_TYPES,
   type StepTotals,
 } from '../../../src/domain/periods';
-import { getDailyStepsCollection } from '../firestore/collections';
-import type { CallerContext } from '../runtime/serverContext';
+import type { StoredDay } from '../../../src/domain/points/settlement';
+import { DAILY_STEP_LIMIT } from '../../../src/domain/steps/dailySteps';
+import type { UserDocument } from '../firestore/userDocument';
 
-/** One aggregation costs one read for any range of up to 1,000 days. */
-async function sumRankedSteps(
-  { firestore, userId }: CallerContext,
-  transaction: Transaction,
-  { startDate, endDate }: DateRange,
-): Promise<number> {
-  const aggregateQuery = getDailyStepsCollection(firestore, userId)
-    .where('exceedsStepLimit', '==', false)
-    .where('source', '==', 'health')
-    .where('date', '>=', startDate)
-    .where('date', '<=', endDate)
-    .aggregate({ steps: AggregateField.sum('steps') });
-  return (await transaction.get(aggregateQuery)).data().steps;
+type RankedSteps = Pick<UserDocument, 'rankedStepsByDate' | 'stepTotals'>;
+
+function getRankedStepCount({ steps: reading }: StoredDay): number {
+  return reading?.source === 'health' && reading.steps <= DAILY_STEP_LIMIT ? reading.steps : 0;
 }
 
 /**
- * Returns the totals of the current and previous week and month. A period that contains one of
- * `dates` is summed again from the stored days; older periods are dropped.
+ * Applies `days` to the user's copy of the daily counts, and sums each period that contains one of
+ * them again. Keeps only the current and previous week and month.
  */
-export async function readStepTotals(
-  context: CallerContext,
-  transaction: Transaction,
-  storedTotals: StepTotals,
-  dates: DateKey[],
-): Promise<StepTotals> {
-  const today = toDateKey(context.now);
+export function calculateRankedSteps(
+  stored: RankedSteps,
+  days: StoredDay[],
+  today: DateKey,
+): RankedSteps {
   const currentPeriods = PERIOD_TYPES.map((type) => getPeriod(type, today));
-  const totals: StepTotals = {};
+  const periods = [...currentPeriods, ...currentPeriods.map(getPreviousPeriod)];
+  const rankedDays = Object.entries({
+    ...stored.rankedStepsByDate,
+    ...Object.fromEntries(days.map((day) => [day.date, getRankedStepCount(day)])),
+  }).filter(([date, steps]) => steps > 0 && periods.some((period) => isInRange(date, period)));
 
-  for (const period of [...currentPeriods, ...currentPeriods.map(getPreviousPeriod)]) {
+  const stepTotals: StepTotals = {};
+  for (const period of periods) {
     const key = getPeriodKey(period);
-    const isCurrent = isInRange(today, period);
-    const elapsedRange = { ...period, endDate: isCurrent ? today : period.endDate };
-    const total = dates.some((date) => isInRange(date, elapsedRange))
-      ? await sumRankedSteps(context, transaction, elapsedRange)
-      : (storedTotals[key] ?? 0);
-    if (isCurrent || total > 0 || key in storedTotals) totals[key] = total;
+    const periodDays = rankedDays.filter(([date]) => isInRange(date, period));
+    const total = days.some(({ date }) => isInRange(date, period))
+      ? periodDays.reduce((sum, [, steps]) => sum + steps, 0)
+      : (stored.stepTotals[key] ?? 0);
+    if (isInRange(today, period) || total > 0 || key in stored.stepTotals) stepTotals[key] = total;
   }
-  return totals;
+  return { rankedStepsByDate: Object.fromEntries(rankedDays), stepTotals };
 }
