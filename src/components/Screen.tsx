@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { SCREEN_GUTTER, SPACING } from '../theme/dimensions';
 import { useTheme } from '../theme/Theme';
+import { ScrollArea } from './ScrollArea';
 
 interface ScreenProps {
   /** Fixed above the content: a `StackHeader` or a `TabHeader`. */
@@ -45,14 +46,12 @@ export function Screen({
         {hasList ? (
           <View style={[styles.fill, styles.content]}>{children}</View>
         ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+          <ScrollArea
+            contentStyle={[styles.content, styles.scrollContent]}
             refreshControl={refreshControl}
-            contentContainerStyle={[styles.content, styles.scrollContent]}
           >
             {children}
-          </ScrollView>
+          </ScrollArea>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
@@ -63,6 +62,6 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_GUTTER },
-  scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
+  scrollContent: { paddingBottom: SPACING.lg },
   footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.md },
 });

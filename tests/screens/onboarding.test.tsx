@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { readUser } from '../support/backend';
 import { dropReplies, isCallTo, network, waitForIdleNetwork } from '../support/network';
 import {
@@ -64,6 +65,15 @@ it.each([
   await fillProfile(profile);
   await press('Continue');
   await expectText(expectedMessage);
+});
+
+it('closes the keyboard to show a missing birth year', async () => {
+  await acceptTerms();
+  await fillField('Nickname', 'Haru');
+  await fillField('Height', '170');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await press('Continue');
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it('requires a municipality', async () => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/dimensions';
 import { AppText } from '../AppText';
@@ -15,10 +15,11 @@ export function Field({
   label,
   hint,
   error,
+  ref,
   children,
-}: FieldProps & { children: ReactNode }): ReactNode {
+}: FieldProps & { ref?: Ref<View>; children: ReactNode }): ReactNode {
   return (
-    <View style={styles.field}>
+    <View ref={ref} style={styles.field}>
       <AppText variant="bodyStrong">{label}</AppText>
       {children}
       <FieldError message={error} />

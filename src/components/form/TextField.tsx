@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useScrollIntoView } from '../../hooks/useScrollIntoView';
 import { useTypography } from '../../hooks/useTypography';
 import { SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
@@ -32,11 +33,12 @@ export function TextField({
   const { colors, colorScheme } = useTheme();
   const { textStyle, maxFontSizeMultiplier } = useTypography(variant);
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useScrollIntoView(isFocused, error);
   // A line height shifts the text of a single-line input off centre on iOS.
   const { lineHeight, ...inputTextStyle } = textStyle;
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field ref={fieldRef} label={label} hint={hint} error={error}>
       <View style={getInputBoxStyle(colors, { isInvalid, isFocused })}>
         <TextInput
           aria-label={label}

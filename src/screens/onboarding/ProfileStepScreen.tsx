@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
 import { ProfileFields } from '../../components/profile/ProfileFields';
@@ -24,12 +25,18 @@ export function ProfileStepScreen({ navigation }: ScreenProps<'ProfileStep'>): R
     [subscribe, updateDraft],
   );
 
+  function submitStep(): void {
+    // The errors of the birth year and sex can be out of view while the keyboard is open.
+    Keyboard.dismiss();
+    void submitForm();
+  }
+
   return (
     <OnboardingStep
       name="ProfileStep"
       title={t('onboarding.profile.title')}
       description={t('onboarding.profile.description')}
-      footer={<Button label={t('common.continue')} onPress={() => void submitForm()} />}
+      footer={<Button label={t('common.continue')} onPress={submitStep} />}
     >
       <FormProvider {...form}>
         <ProfileFields />
