@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { HealthAccess } from '../platform/health/HealthStore';
 import { useServices } from './useServices';
 
-interface HealthAccessControls {
+export interface HealthAccessControls {
   /** False when the phone has no usable health store. */
   canRequestAccess: boolean;
   /** Never rejects: a failed prompt must not block the resident, and Home offers it again. */

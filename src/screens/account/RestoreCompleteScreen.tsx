@@ -1,16 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { HealthAccessExplanation } from '../../components/onboarding/HealthAccessExplanation';
+import { HealthAccessFooter } from '../../components/onboarding/HealthAccessFooter';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useAccount, useUser } from '../../hooks/useAccount';
 import { useHealthAccess } from '../../hooks/useHealthAccess';
-import { useToast } from '../../hooks/useToast';
 import { ACKNOWLEDGED_TOKEN_VERSION } from '../../services/transfer/transferSettings';
 
 /** Asks for health access, which does not move between phones, while the history downloads. */
@@ -18,36 +16,16 @@ export function RestoreCompleteScreen(): ReactNode {
   const { t } = useTranslation();
   const { sync, settings, platform } = useAccount();
   const { nickname, pointsBalance, tokenVersion } = useUser();
-  const { canRequestAccess, requestAccess } = useHealthAccess();
-  const { showError } = useToast();
-  const finish = useMutation({
-    mutationFn: async ({ shouldRequestAccess }: { shouldRequestAccess: boolean }) => {
-      if (shouldRequestAccess) await requestAccess();
-      await settings.set(ACKNOWLEDGED_TOKEN_VERSION, tokenVersion);
-    },
-    onError: showError,
-  });
+  const healthAccess = useHealthAccess();
   const provider = t(`health.providers.${platform.healthStore.provider}`);
 
   useEffect(() => void sync.syncAllEntries(), [sync]);
 
-  const footer = canRequestAccess ? (
-    <>
-      <Button
-        label={t('onboarding.health.allow')}
-        isBusy={finish.isPending}
-        onPress={() => finish.mutate({ shouldRequestAccess: true })}
-      />
-      <Button
-        variant="text"
-        label={t('onboarding.health.skip')}
-        onPress={() => finish.mutate({ shouldRequestAccess: false })}
-      />
-    </>
-  ) : (
-    <Button
-      label={t('common.continue')}
-      onPress={() => finish.mutate({ shouldRequestAccess: false })}
+  const footer = (
+    <HealthAccessFooter
+      healthAccess={healthAccess}
+      finishLabel={t('common.continue')}
+      onFinish={() => settings.set(ACKNOWLEDGED_TOKEN_VERSION, tokenVersion)}
     />
   );
 
@@ -60,7 +38,7 @@ export function RestoreCompleteScreen(): ReactNode {
         message={t('restore.completeMessage', { nickname, points: pointsBalance })}
       />
       <AppText>
-        {canRequestAccess
+        {healthAccess.canRequestAccess
           ? t('restore.healthAccess', { provider })
           : t('onboarding.health.unavailable')}
       </AppText>
