@@ -37,7 +37,7 @@ interface MonthCalendarProps {
   minMonth?: MonthKey;
   maxMonth?: MonthKey;
   onMonthChange: (month: MonthKey) => void;
-  /** Returns the cell of `date`, normally a `Touchable` that stretches across its column. */
+  /** Returns the `CalendarCell` of `date`. */
   renderDay: DayRenderer;
 }
 

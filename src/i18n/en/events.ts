@@ -1,7 +1,7 @@
 export const events = {
   detailTitle: 'Event',
-  dayLabel_one: '{{date}}, {{count}} event',
-  dayLabel_other: '{{date}}, {{count}} events',
+  eventCount_one: '{{count}} event',
+  eventCount_other: '{{count}} events',
   range: '{{start}}–{{end}}',
   rangeEnd: 'to {{end}}',
   from: 'From {{date}}, {{time}}',
@@ -33,7 +33,7 @@ export const checkIn = {
   method: 'How to check in',
   methods: { keyboard: 'Type code', camera: 'Scan QR code' },
   code: 'Event code',
-  codeHint: 'It is displayed at the venue. Small letters work too.',
+  codeHint: 'It is displayed at the venue. Lower case is fine.',
   submit: 'Send code',
   scanHint: 'Hold the venue’s QR code inside the frame.',
   scanAgain: 'Scan again',

@@ -1,7 +1,7 @@
 export const events = {
   detailTitle: 'イベント',
-  dayLabel_one: '{{date}}、イベント{{count}}件',
-  dayLabel_other: '{{date}}、イベント{{count}}件',
+  eventCount_one: 'イベント{{count}}件',
+  eventCount_other: 'イベント{{count}}件',
   range: '{{start}}〜{{end}}',
   rangeEnd: '〜{{end}}',
   from: '{{date}}{{time}} から',
@@ -36,7 +36,7 @@ export const checkIn = {
     offline: 'チェックインには通信が必要です',
   },
   method: 'チェックインの方法',
-  methods: { keyboard: 'コードを入力', camera: 'QRを読み取る' },
+  methods: { keyboard: '手で入力', camera: 'QRコード' },
   code: 'イベントのコード',
   codeHint: '会場に掲示されています。小文字でも入力できます。',
   submit: 'コードを送信する',

@@ -58,7 +58,7 @@ export function EventsScreen(): ReactNode {
             date={date}
             eventCount={filterEventsByDate(events, date).length}
             isSelected={date === selectedDate}
-            onPress={() => selectDate(date)}
+            onSelect={selectDate}
           />
         )}
       />
