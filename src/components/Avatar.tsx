@@ -5,18 +5,18 @@ import { RADIUS } from '../theme/dimensions';
 import { useTheme } from '../theme/Theme';
 import { AppText } from './AppText';
 
-const DIAMETERS = { small: 36, large: 52 };
+export const AVATAR_DIAMETERS = { small: 36, large: 52 };
 
 interface AvatarProps {
   name: string;
   color?: ColorToken;
-  size?: keyof typeof DIAMETERS;
+  size?: keyof typeof AVATAR_DIAMETERS;
 }
 
 /** A circle with the first character of `name`. */
 export function Avatar({ name, color = 'primary', size = 'small' }: AvatarProps): ReactNode {
   const backgroundColor = applyOpacity(useTheme().colors[color], OPACITY.tintFill);
-  const diameter = DIAMETERS[size];
+  const diameter = AVATAR_DIAMETERS[size];
   return (
     <View
       aria-hidden
