@@ -1,21 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getUserCodesQuery } from '../../functions/src/transfer/transferCodes';
-import { createTestRecord, readRecords } from '../support/backend';
+import { readRecords } from '../support/backend';
+import { openMenuRow } from '../support/menu';
 import { expectText, press } from '../support/screens';
 import { createSignedInPhone } from '../support/TestPhone';
 import { issueTestCode, WRONG_PIN } from '../support/transfer';
 import {
-  openMenuRow,
+  issueCodeOnScreen,
   openRestoreScreen,
-  readIssuedCode,
+  savePendingWeight,
   submitCredentials,
-  submitNewPin,
 } from '../support/transferScreens';
 
 async function createPhoneWithWeight() {
   const phone = await createSignedInPhone();
-  const value = createTestRecord(phone.clock.getTime(), { type: 'weight', weightKg: 64.2 });
-  await phone.account.localStore.saveEntries([{ kind: 'record', value }]);
+  await savePendingWeight(phone);
   await phone.account.sync.syncAllEntries();
   return phone;
 }
@@ -24,8 +23,7 @@ it('acceptance check 9: phone B shows the same points and records, and phone A r
   const phoneA = await createPhoneWithWeight();
   phoneA.healthStore.stepsByDate = { [phoneA.getDate()]: 8200 };
   const appA = await openMenuRow(phoneA, /^Transfer/);
-  await submitNewPin();
-  const code = await readIssuedCode();
+  const code = await issueCodeOnScreen();
 
   await openRestoreScreen();
   await submitCredentials({ code });

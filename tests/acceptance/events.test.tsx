@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { readPointEntries } from '../support/backend';
 import { openRunningEvent, sendCheckInCode } from '../support/eventPhone';
+import { openMenuRow } from '../support/menu';
 import { network } from '../support/network';
-import { expectText, launchApp, press } from '../support/screens';
+import { expectText, press } from '../support/screens';
 import { createSignedInPhone } from '../support/TestPhone';
 
 /** Requests the web view's URL and reports the result to the app, as the native view does. */
@@ -14,9 +15,7 @@ async function loadWebView() {
 }
 
 async function openBloodPressurePage() {
-  await launchApp(await createSignedInPhone());
-  await press('Menu', 'tab');
-  await press(/^Blood pressure page/);
+  await openMenuRow(await createSignedInPhone(), /^Blood pressure page/);
 }
 
 it('acceptance check 8: the correct code earns the points once, then shows "Already checked in"', async () => {

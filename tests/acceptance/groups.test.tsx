@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { handleJoinGroup } from '../../functions/src/groups/joinGroup';
 import { handleComputeRankings } from '../../functions/src/rankings/computeRankings';
 import { createTestGroup, createTestUsers } from '../support/community';
-import { openMenuRow, pullToRefreshList } from '../support/rankingScreens';
+import { openMenuRow } from '../support/menu';
+import { pullToRefreshList } from '../support/rankingScreens';
 import { expectText, fillField, press } from '../support/screens';
 import { createSignedInPhone } from '../support/TestPhone';
 
@@ -11,7 +12,7 @@ it('acceptance check 7: a group is ranked only after a third member joins', asyn
   const [owner, thirdMember] = await createTestUsers(phone.server, 2);
   const groupName = `Club ${owner.userId.slice(0, 8)}`;
   const group = await createTestGroup(owner, [], groupName);
-  await openMenuRow(phone, 'Group');
+  await openMenuRow(phone, /^Group,/);
   await press('Join with a code');
   await fillField('Join code', group.joinCode);
   await press('Join');

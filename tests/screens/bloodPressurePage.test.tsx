@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { expectText, launchApp, press } from '../support/screens';
+import { openMenuRow } from '../support/menu';
+import { expectText, press } from '../support/screens';
 import { createSignedInPhone } from '../support/TestPhone';
 
 let phone;
@@ -7,9 +8,7 @@ let webView;
 
 beforeEach(async () => {
   phone = await createSignedInPhone();
-  await launchApp(phone);
-  await press('Menu', 'tab');
-  await press(/^Blood pressure page/);
+  await openMenuRow(phone, /^Blood pressure page/);
   webView = await screen.findByTestId('WebPageView');
 });
 

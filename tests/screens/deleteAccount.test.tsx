@@ -1,10 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
-import { createTestRecord, readUser } from '../support/backend';
+import { readUser } from '../support/backend';
+import { openMenuRow } from '../support/menu';
 import { dropReplies, isCallTo, network } from '../support/network';
 import { completeOnboarding } from '../support/onboarding';
 import { expectText, launchApp, press, waitForSync } from '../support/screens';
 import { createSignedInPhone, type TestPhone } from '../support/TestPhone';
-import { openMenuRow } from '../support/transferScreens';
+import { savePendingWeight } from '../support/transferScreens';
 
 const PERSONAL_DATA = /Kikuno|64\.2\b/;
 
@@ -12,8 +13,7 @@ let phone: TestPhone;
 
 beforeEach(async () => {
   phone = await createSignedInPhone({ nickname: 'Kikuno' });
-  const value = createTestRecord(phone.clock.getTime(), { type: 'weight', weightKg: 64.2 });
-  await phone.account.localStore.saveEntries([{ kind: 'record', value }]);
+  await savePendingWeight(phone);
   await openMenuRow(phone, 'Delete account');
 });
 

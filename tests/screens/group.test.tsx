@@ -3,10 +3,10 @@ import { handleRemoveGroupMember } from '../../functions/src/groups/manageGroup'
 import { formatCode } from '../../src/domain/input';
 import { createTestUser } from '../support/backend';
 import { createTestGroup, readGroup } from '../support/community';
+import { openMenuRow } from '../support/menu';
 import { dropReplies, isCallTo, network } from '../support/network';
 import {
   createPhoneInUnusedWeek,
-  openMenuRow,
   publishEntries,
   pullToRefreshList,
 } from '../support/rankingScreens';
@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 describe('without a group', () => {
-  beforeEach(() => openMenuRow(phone, 'Group'));
+  beforeEach(() => openMenuRow(phone, /^Group,/));
 
   async function submitGroupName(name) {
     await press('Create a group');
@@ -67,7 +67,7 @@ describe('as the owner', () => {
     group = await createTestGroup(phone.server, members);
     const entries = [{ targetId: group.groupId, label: 'Morning Walkers', avgSteps: 7912 }];
     await publishEntries(phone, entries, { scope: 'group' });
-    await openMenuRow(phone, 'Group');
+    await openMenuRow(phone, /^Group,/);
   });
 
   it('shows the published average of the group', async () => {
@@ -119,7 +119,7 @@ describe('as the owner', () => {
 describe('as a member', () => {
   beforeEach(async () => {
     await createTestGroup(otherResident, [phone.server]);
-    await openMenuRow(phone, 'Group');
+    await openMenuRow(phone, /^Group,/);
     await expectText('Mika');
   });
 

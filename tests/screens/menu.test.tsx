@@ -1,9 +1,9 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { readDailySteps, readUser } from '../support/backend';
+import { openMenuRow } from '../support/menu';
 import { network } from '../support/network';
 import { expectText, fillField, press } from '../support/screens';
 import { createSignedInPhone, type TestPhone } from '../support/TestPhone';
-import { openMenuRow } from '../support/transferScreens';
 
 let phone: TestPhone;
 
@@ -20,6 +20,12 @@ describe('Profile', () => {
     await press('Ube City', 'radio');
     await press('Save');
     await expectText('Profile · Ube City');
+  });
+
+  it('shows the initial of the saved nickname on the Menu', async () => {
+    await fillField('Nickname', 'kikuno');
+    await press('Save');
+    expect(await screen.findByText('K', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it('stores the changes on the server', async () => {

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { getUserRef } from '../../functions/src/firestore/collections';
 import { getNameReportsCollection } from '../../functions/src/publicNames/reportName';
 import { createTestUser } from '../support/backend';
+import { openMenuRow } from '../support/menu';
 import { network } from '../support/network';
 import {
   createEntries,
   createPhoneInUnusedWeek,
-  openMenuRow,
   openRankingTab,
   publishEntries,
 } from '../support/rankingScreens';
@@ -43,7 +43,7 @@ it('shows the own row without the nickname after choosing anonymity', async () =
 });
 
 it('keeps the nickname selected when anonymity cannot be saved', async () => {
-  await openMenuRow(phone, 'Public name');
+  await openMenuRow(phone, /^Public name,/);
   network.setConnected(false);
   await press('Appear anonymously', 'radio');
   await expectText(/^Could not connect/);
@@ -54,7 +54,7 @@ it('keeps the nickname selected when anonymity cannot be saved', async () => {
 
 it('tells a resident that staff have hidden their nickname', async () => {
   await getUserRef(phone.server.firestore, phone.server.userId).update({ isNameHidden: true });
-  await openMenuRow(phone, 'Public name');
+  await openMenuRow(phone, /^Public name,/);
   await expectText(/^Staff have hidden it/);
 });
 

@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../src/domain/dates';
+import { openMenuRow } from '../support/menu';
 import { expectText, launchApp, press, waitForSync } from '../support/screens';
 import { createSignedInPhone, type TestPhone } from '../support/TestPhone';
 import { enterWrongPins, issueTestCode } from '../support/transfer';
 import {
-  openMenuRow,
+  issueCodeOnScreen,
   openRestoreScreen,
-  readIssuedCode,
   submitCredentials,
-  submitNewPin,
 } from '../support/transferScreens';
 
 let phone: TestPhone;
@@ -23,15 +22,33 @@ async function launchWithAccountAge(dayCount: number) {
   await waitForSync();
 }
 
-describe('Recovery code', () => {
-  it('shares the code', async () => {
+describe('a new recovery code', () => {
+  let code: string;
+
+  beforeEach(async () => {
     await openMenuRow(phone, /^Recovery code/);
-    await submitNewPin();
-    const code = await readIssuedCode();
+    code = await issueCodeOnScreen();
+  });
+
+  it('can be shared', async () => {
     await press(/^Share$/);
     expect(phone.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining(code));
   });
 
+  it('stays on screen when the prompt after Back is declined', async () => {
+    await press(/^Back$/);
+    await press('Back to the code');
+    await expectText(code);
+  });
+
+  it('closes when the prompt after Back is confirmed', async () => {
+    await press(/^Back$/);
+    await press('Leave this screen');
+    expect(await screen.findByRole('tab', { name: 'Menu' })).toBeVisible();
+  });
+});
+
+describe('the Recovery code screen', () => {
   it('warns that a new code cancels the existing one', async () => {
     await issueTestCode(phone.server, 'recovery');
     await openMenuRow(phone, /^Recovery code/);
@@ -60,7 +77,7 @@ describe('the suggestion on Home', () => {
   it('disappears once a code is issued', async () => {
     await launchWithAccountAge(7);
     await press('Get a code');
-    await submitNewPin();
+    await issueCodeOnScreen();
     await press('I have saved the code');
     await screen.findByRole('tab', { name: 'Home' });
     expect(screen.queryByText('Get a code')).toBeNull();

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { parseJapanTime } from '../support/backend';
 import { createPhoneWithIsolatedEvents, getTwoHourWindow } from '../support/eventPhone';
 import { storeEvent } from '../support/events';
+import { openMenuRow } from '../support/menu';
 import { expectText, launchApp, press, waitForSync } from '../support/screens';
 
 const EVENT_TARGET = { type: 'event', eventId: 'walk', month: '2027-02' };
@@ -9,10 +10,8 @@ const EVENT_TARGET = { type: 'event', eventId: 'walk', month: '2027-02' };
 let phone;
 let staff;
 
-async function openNotifications() {
-  await launchApp(phone);
-  await press('Menu', 'tab');
-  await press(/^Notifications/);
+function openNotifications() {
+  return openMenuRow(phone, /^Notifications/);
 }
 
 async function enableSwitch(name) {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createTestRecord, readRecords, readUser } from '../support/backend';
+import { readRecords, readUser } from '../support/backend';
+import { openMenuRow } from '../support/menu';
 import {
   dropRequests,
   isCallTo,
@@ -11,9 +12,9 @@ import { expectText, launchApp, press } from '../support/screens';
 import { createSignedInPhone, type TestPhone } from '../support/TestPhone';
 import { issueTestCode, PIN, transferAccount, WRONG_PIN } from '../support/transfer';
 import {
-  openMenuRow,
+  issueCodeOnScreen,
   openRestoreScreen,
-  readIssuedCode,
+  savePendingWeight,
   submitCredentials,
   submitNewPin,
 } from '../support/transferScreens';
@@ -23,11 +24,6 @@ let phone: TestPhone;
 beforeEach(async () => {
   phone = await createSignedInPhone();
 });
-
-function savePendingWeight(weightKg = 64.2) {
-  const value = createTestRecord(phone.clock.getTime(), { type: 'weight', weightKg });
-  return phone.account.localStore.saveEntries([{ kind: 'record', value }]);
-}
 
 describe('Issue code', () => {
   beforeEach(() => openMenuRow(phone, /^Transfer/));
@@ -41,29 +37,27 @@ describe('Issue code', () => {
   });
 
   it('uploads pending entries first', async () => {
-    await savePendingWeight();
-    await submitNewPin();
-    await readIssuedCode();
+    await savePendingWeight(phone);
+    await issueCodeOnScreen();
     expect(await readRecords(phone.server)).toMatchObject([{ weightKg: 64.2 }]);
   });
 
   it('issues no code when an upload fails', async () => {
     dropRequests(isFirestoreWrite);
-    await savePendingWeight();
+    await savePendingWeight(phone);
     await submitNewPin();
     await expectText(/^Could not connect/);
     expect(network.requests.filter(isCallTo('issueTransfer'))).toEqual([]);
   });
 
   it('is not blocked by an entry that the server refuses', async () => {
-    await savePendingWeight(1);
+    await savePendingWeight(phone, 1);
     await submitNewPin();
     await expectText('Your transfer code');
   });
 
   it('copies the code', async () => {
-    await submitNewPin();
-    const code = await readIssuedCode();
+    const code = await issueCodeOnScreen();
     await press('Copy code');
     expect(phone.sharing.copyText).toHaveBeenCalledWith(code);
   });
@@ -119,8 +113,7 @@ describe('Enter code on a phone that has an account', () => {
 
   async function keepAccount() {
     await press(/^Keep this account/);
-    await submitNewPin();
-    const code = await readIssuedCode();
+    const code = await issueCodeOnScreen();
     await press('I have saved the code');
     return code;
   }
@@ -163,14 +156,14 @@ describe('the old phone', () => {
   });
 
   it('lists an entry that was never uploaded', async () => {
-    await savePendingWeight();
+    await savePendingWeight(phone);
     phone.lifecycle.enterForeground();
     await expectText(/^These entries were never uploaded/);
     await expectText('64.2 kg');
   });
 
   it('erases the listed entries on confirmation', async () => {
-    await savePendingWeight();
+    await savePendingWeight(phone);
     phone.lifecycle.enterForeground();
     await press('Erase and continue');
     await expectText('Get started');

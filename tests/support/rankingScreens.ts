@@ -37,12 +37,6 @@ export async function openRankingTab(phone) {
   await press('Ranking', 'tab');
 }
 
-export async function openMenuRow(phone, title: string) {
-  await launchApp(phone);
-  await press('Menu', 'tab');
-  await press(new RegExp(`^${title},`));
-}
-
 function getScrollView() {
   return screen
     .UNSAFE_getAllByType(ScrollView)

@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, launchApp, press, waitForSync } from './screens';
+import { createTestRecord } from './backend';
+import { fillField, launchApp, press } from './screens';
 import { TestPhone } from './TestPhone';
 import { PIN } from './transfer';
 
-export async function openMenuRow(phone: TestPhone, name: string | RegExp) {
-  const app = await launchApp(phone);
-  await waitForSync();
-  await press('Menu', 'tab');
-  await press(name);
-  return app;
+/** Stores a weight on the phone without uploading it. */
+export function savePendingWeight(phone: TestPhone, weightKg = 64.2) {
+  const value = createTestRecord(phone.clock.getTime(), { type: 'weight', weightKg });
+  return phone.account.localStore.saveEntries([{ kind: 'record', value }]);
 }
 
 export async function submitNewPin(pin = PIN, pinConfirmation = pin) {
@@ -17,7 +16,9 @@ export async function submitNewPin(pin = PIN, pinConfirmation = pin) {
   await press(/^Issue (transfer|recovery) code$/);
 }
 
-export async function readIssuedCode(): Promise<string> {
+/** Submits a valid PIN, and returns the code that the screen then shows. */
+export async function issueCodeOnScreen(): Promise<string> {
+  await submitNewPin();
   return (await screen.findByText(/^[0-9A-Z]{4}( [0-9A-Z]{4}){2}$/)).props.children;
 }
 

@@ -8,10 +8,16 @@ import { Dialog } from '../Dialog';
 interface FormExitProps {
   isDirty: boolean;
   isSaved: boolean;
+  /** The translations of the question. */
+  promptKey?: 'discardPrompt' | 'recoveryCode.exitPrompt';
 }
 
 /** Closes a form's screen once it is saved, and asks before any navigation discards its input. */
-export function FormExit({ isDirty, isSaved }: FormExitProps): ReactNode {
+export function FormExit({
+  isDirty,
+  isSaved,
+  promptKey = 'discardPrompt',
+}: FormExitProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -27,14 +33,14 @@ export function FormExit({ isDirty, isSaved }: FormExitProps): ReactNode {
   const closeDialog = (): void => setBlockedAction(null);
   return (
     <Dialog
-      title={t('discardPrompt.title')}
-      message={t('discardPrompt.message')}
+      title={t(`${promptKey}.title`)}
+      message={t(`${promptKey}.message`)}
       onClose={closeDialog}
     >
-      <Button label={t('discardPrompt.keepEditing')} onPress={closeDialog} />
+      <Button label={t(`${promptKey}.keepEditing`)} onPress={closeDialog} />
       <Button
         variant="secondary"
-        label={t('discardPrompt.discard')}
+        label={t(`${promptKey}.discard`)}
         onPress={() => {
           closeDialog();
           navigation.dispatch(blockedAction);

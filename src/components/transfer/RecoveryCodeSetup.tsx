@@ -2,28 +2,34 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IssuedCode } from '../../domain/api/account';
 import { Button } from '../Button';
+import { FormExit } from '../form/FormExit';
 import { IssueCodeForm } from './IssueCodeForm';
 import { IssuedCodeView } from './IssuedCodeView';
 import { TransferLayout, type TransferHeader } from './TransferLayout';
 
 interface RecoveryCodeSetupProps {
   header: TransferHeader;
-  onComplete: () => void;
+  /** Defaults to closing the screen. */
+  onComplete?: () => void;
 }
 
 /** A whole screen, which issues a recovery code and shows it until the resident has saved it. */
 export function RecoveryCodeSetup({ header, onComplete }: RecoveryCodeSetupProps): ReactNode {
   const { t } = useTranslation();
   const [issuedCode, setIssuedCode] = useState<IssuedCode | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
   if (issuedCode === null) {
     return <IssueCodeForm kind="recovery" header={header} onIssued={setIssuedCode} />;
   }
+
+  const confirmSaved = onComplete ?? (() => setIsSaved(true));
   return (
     <TransferLayout
       header={header}
-      footer={<Button label={t('recoveryCode.confirmSaved')} onPress={onComplete} />}
+      footer={<Button label={t('recoveryCode.confirmSaved')} onPress={confirmSaved} />}
     >
       <IssuedCodeView {...issuedCode} />
+      <FormExit isDirty isSaved={isSaved} promptKey="recoveryCode.exitPrompt" />
     </TransferLayout>
   );
 }

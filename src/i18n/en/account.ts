@@ -77,13 +77,19 @@ export const recoveryCode = {
   shareText:
     'Sanpoint recovery code: {{code}}\nOn a new phone, tap “Restore from old phone”, then enter this code and your PIN.',
   confirmSaved: 'I have saved the code',
+  exitPrompt: {
+    title: 'Have you saved the code?',
+    message: 'It cannot be shown again after you leave this screen.',
+    discard: 'Leave this screen',
+    keepEditing: 'Back to the code',
+  },
 };
 
 export const restore = {
   link: 'Restore from old phone',
   description: 'Enter the code from Menu → Transfer on your old phone, or your recovery code.',
   code: 'Transfer or recovery code',
-  codeHint: '{{codeLength}} letters and numbers. Small letters are fine.',
+  codeHint: '{{codeLength}} letters and numbers. Lower case is fine.',
   pinHint: 'The PIN you chose for this code. {{attemptCount}} wrong PINs lock the code.',
   submit: 'Restore my account',
   help: 'No code?',

@@ -41,7 +41,7 @@ export const transfer = {
     pinMismatch: '暗証番号が一致しません',
   },
   validity: '{{time}}まで・1回限り有効',
-  copy: 'コピー',
+  copy: 'コピーする',
   copied: 'コードをコピーしました',
   reissue: 'コードを発行し直す',
   warningTitle: '暗証番号は誰にも教えないでください',
@@ -73,10 +73,16 @@ export const recoveryCode = {
   setUp: '発行する',
   dismiss: '今はしない',
   validity: '期限なし・1回限り有効',
-  share: '共有',
+  share: '共有する',
   shareText:
     'さんポイントの復旧コード：{{code}}\n新しいスマホで「前のスマホから引き継ぐ」を押し、このコードと暗証番号を入力してください。',
   confirmSaved: 'コードを控えました',
+  exitPrompt: {
+    title: 'コードは控えましたか？',
+    message: 'この画面を閉じると、同じコードはもう表示できません。',
+    discard: '画面を閉じる',
+    keepEditing: 'コードに戻る',
+  },
 };
 
 export const restore = {

@@ -1,14 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecoveryCodeSetup } from '../../components/transfer/RecoveryCodeSetup';
-import type { ScreenProps } from '../../navigation/routes';
 
-export function RecoveryCodeScreen({ navigation }: ScreenProps<'RecoveryCode'>): ReactNode {
+export function RecoveryCodeScreen(): ReactNode {
   const { t } = useTranslation();
-  return (
-    <RecoveryCodeSetup
-      header={{ title: t('menu.recoveryCode') }}
-      onComplete={() => navigation.goBack()}
-    />
-  );
+  return <RecoveryCodeSetup header={{ title: t('menu.recoveryCode') }} />;
 }
