@@ -21,7 +21,7 @@ export const onboarding = {
     privateTitle: 'Your health records are private',
     privateDetail: 'Other residents and shops never see your blood pressure or weight.',
     accountTitle: 'No name or email needed',
-    accountDetail: 'Issue a transfer code before you change phones or remove the app.',
+    accountDetail: 'A recovery code from the Menu protects your records if you lose your phone.',
     accept: 'Agree and continue',
   },
   profile: {

@@ -1,10 +1,10 @@
 export const reminders = {
   title: '通知',
-  channelName: '血圧とイベントのお知らせ',
+  channelName: '血圧とイベントの通知',
   bloodPressure: '血圧',
   slots: {
-    first: { title: '毎日のお知らせ', hint: '朝食の前がおすすめです', time: 'お知らせの時刻' },
-    evening: { title: '夜のお知らせ', hint: '寝る前にも測りましょう', time: '夜の時刻' },
+    first: { title: '毎日の通知', hint: '朝食の前がおすすめです', time: '通知する時刻' },
+    evening: { title: '夜の通知', hint: '寝る前にも測りましょう', time: '夜に通知する時刻' },
   },
   delayHint: 'スマホの状態により、通知が少し遅れることがあります。',
   municipalityEvents: '地元のイベント',
@@ -14,7 +14,7 @@ export const reminders = {
   approximateTime: '{{time}} ごろ',
   remindedEvents: '通知するイベント',
   deniedTitle: '通知が許可されていません',
-  deniedMessage: 'お知らせを受け取るには、スマホの設定で通知を許可してください。',
+  deniedMessage: 'スマホの設定で、さんポイントの通知を許可してください。',
   summary: {
     off: 'オフ',
     denied: 'スマホの設定でオフになっています',
