@@ -16,9 +16,12 @@ export async function purgeAccount(context: ServerContext & Caller): Promise<voi
   await removeUserFromRankings(context, userId);
   await removeUserFromGroup(context, userId);
   await deleteQueryResults(getUserCodesQuery(firestore, userId));
+  // At the default 500 deletes a second, years of history would exceed the app's request timeout.
+  const bulkWriter = firestore.bulkWriter({ throttling: false });
   for (const collection of await userRef.listCollections()) {
-    await firestore.recursiveDelete(collection);
+    await firestore.recursiveDelete(collection, bulkWriter);
   }
+  await bulkWriter.close();
 
   // The tombstone keeps an unexpired ID token from creating the account again.
   const tombstone = { deleted: true, deletedAt: Timestamp.fromMillis(now), tokenVersion };
