@@ -12,7 +12,6 @@ import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePreferences } from '../../hooks/usePreferences';
 import { SPACING } from '../../theme/dimensions';
-import { useTheme } from '../../theme/Theme';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
@@ -75,7 +74,6 @@ export function MilestoneDialog({
 }: MilestoneDialogProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isLargeText } = useTheme();
   const { language } = usePreferences();
   const { title, message } = describeMilestone(milestone, t, language);
   useAnnouncement(title);
@@ -90,7 +88,7 @@ export function MilestoneDialog({
       title={title}
       message={message}
       tint="primary"
-      illustration={!isLargeText && <MilestoneRing kind={milestone.kind} />}
+      illustration={<MilestoneRing kind={milestone.kind} />}
       onClose={onClose}
     >
       {otherMilestones.map((otherMilestone) => (
