@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import Papa from 'papaparse';
 import { createTestRecord, storeDailySteps } from '../support/backend';
+import { openMenuRow } from '../support/menu';
 import { network } from '../support/network';
 import { createEstablishedPhone } from '../support/progress';
 import { expectText, launchApp, press, waitForSync } from '../support/screens';
@@ -40,9 +41,7 @@ it('exports steps, points and a record that is not uploaded, while offline', asy
 it('is offered before the account is deleted', async () => {
   const phone = await createSignedInPhone();
   await phone.account.steps.saveManualSteps(phone.getDate(), 3000);
-  await launchApp(phone);
-  await press('Menu', 'tab');
-  await press(/^Delete account/);
+  await openMenuRow(phone, /^Delete account/);
   await press(/^Export my data/);
 
   await press('Export everything');

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { getYear, toDateKey } from '../../src/domain/dates';
 import { readUser } from '../support/backend';
 import { network } from '../support/network';
 import { createEstablishedPhone } from '../support/progress';
@@ -15,7 +16,9 @@ it.each([
   [30, '8,000'],
   [70, '6,000'],
 ])('suggests at age %i a goal of %s steps', async (age, expected) => {
-  await launchApp(await createSignedInPhone({ birthYear: new Date().getFullYear() - age }));
+  const birthYear = getYear(toDateKey(Date.now())) - age;
+
+  await launchApp(await createSignedInPhone({ birthYear }));
 
   await expectText(`of ${expected} steps`);
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createEmulatorContext } from '../../dev/emulators/adminContext';
 import { handleComputeRankings } from '../../functions/src/rankings/computeRankings';
-import { addMonths, toMonthKey } from '../../src/domain/dates';
+import { addMonths, getYear, toDateKey, toMonthKey } from '../../src/domain/dates';
 import { countElapsedDays, getPeriod, getPeriodKey } from '../../src/domain/periods';
 import { createTestUser, storeDailySteps } from '../support/backend';
 import { network } from '../support/network';
@@ -83,7 +83,7 @@ describe('a month that the phone has evicted', () => {
 
 it('compares the month with residents of the same age band and sex', async () => {
   // No other test or seed creates residents of this cohort.
-  const cohort = { birthYear: new Date().getFullYear() - 5, sex: 'other' };
+  const cohort = { birthYear: getYear(toDateKey(Date.now())) - 5, sex: 'other' };
   const phone = await createSignedInPhone(cohort);
   const today = phone.getDate();
   const month = getPeriod('month', today);
