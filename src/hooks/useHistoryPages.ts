@@ -5,6 +5,7 @@ import { getFirstRetainedMonth } from '../services/localStore/LocalStore';
 import { useUser } from './useAccount';
 import { useToday } from './useDeviceStatus';
 import { useHistoryRange, type HistoryRangeState } from './useHistoryRange';
+import { useLocalData } from './useLocalData';
 
 const MONTHS_PER_PAGE = 3;
 
@@ -21,8 +22,12 @@ export function useHistoryPages(): HistoryPages {
   const today = useToday();
   const { createdAt } = useUser();
   const [firstMonth, setFirstMonth] = useState(() => getFirstRetainedMonth(today));
-  // The server's date is a day ahead around midnight when the phone's clock is slow.
-  const range = { startDate: getMonthRange(firstMonth).startDate, endDate: addDays(today, 1) };
+  // The server's date is a day ahead around midnight when the phone's clock is slow. A queued
+  // entry can be later still, if it was saved while the clock was fast.
+  const endDate = useLocalData()
+    .outbox.flatMap(({ affectedDates }) => affectedDates)
+    .reduce((latestDate, date) => (date > latestDate ? date : latestDate), addDays(today, 1));
+  const range = { startDate: getMonthRange(firstMonth).startDate, endDate };
   return {
     range,
     firstMonth,

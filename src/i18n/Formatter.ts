@@ -9,6 +9,7 @@ import {
   getYear,
   toDateKey,
   type DateKey,
+  type DateRange,
   type EpochMs,
   type MonthKey,
   type TimeOfDay,
@@ -47,6 +48,12 @@ export class Formatter {
   formatDate(date: DateKey | MonthKey, style: DateStyle): string {
     const pattern = this.t(`datePatterns.${style}`);
     return format(parseISO(date), pattern, { locale: DATE_LOCALES[this.language] });
+  }
+
+  formatDateRange({ startDate, endDate }: DateRange, style: DateStyle): string {
+    const start = this.formatDate(startDate, style);
+    const end = this.formatDate(endDate, style);
+    return this.t('common.dateRange', { start, end });
   }
 
   /** Returns "Today", "Yesterday", or the date, with its year if that is not the current one. */

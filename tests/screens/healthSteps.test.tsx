@@ -65,6 +65,13 @@ describe('manual entry', () => {
     expect(await readDailySteps(phone.server)).toMatchObject([{ steps: 8200, source: 'manual' }]);
   });
 
+  it('states the total that a second entry replaces', async () => {
+    await submitSteps('4200');
+    await screen.findByText('Typed in, so no points');
+    await press('Enter steps');
+    await expectText('Enter the day’s total. It replaces the 4,200 you entered.');
+  });
+
   it('earns no points', async () => {
     await submitSteps('9000');
     await screen.findByText('Typed in, so no points');

@@ -39,6 +39,19 @@ it.each([
   await waitFor(() => expect(focusedInputs.at(-1)?.props['aria-label']).toBe(expected));
 });
 
+it('keeps the focus in a corrected value when the next field is filled', async () => {
+  const focusedInputs = jest.mocked(TextInput.prototype.focus).mockClear().mock.contexts;
+  await press(/^Log: Blood pressure/);
+  await fillField('Diastolic (lower)', '8');
+
+  await fillField('Systolic (upper)', '128');
+  await fillField('Diastolic (lower)', '82');
+
+  await waitFor(() =>
+    expect(focusedInputs.map(({ props }) => props['aria-label'])).toEqual(['Pulse (optional)']),
+  );
+});
+
 it('reports the points in a toast', async () => {
   await submitBloodPressure('128', '82');
   await expectText('Saved. +3 pt');
@@ -128,6 +141,17 @@ it('shows the reason on a record that the server refused', async () => {
   replyWithError(isFirestoreWrite, 403, 'PERMISSION_DENIED');
   await submitWeight('64.2');
   await expectButton(/^64\.2 kg, Weight, .*Failed, The server did not accept this/);
+});
+
+it('uploads a failed record again on request', async () => {
+  replyWithError(isFirestoreWrite, 403, 'PERMISSION_DENIED');
+  await submitWeight('64.2');
+  await expectButton(/^64\.2 kg, Weight, .*Failed/);
+  network.interceptor = null;
+
+  await press('Upload again');
+
+  await expectButton(/^64\.2 kg, Weight, .*Uploaded, \+2 pt$/);
 });
 
 it('keeps the input when storage fails', async () => {

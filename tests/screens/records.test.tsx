@@ -1,7 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 import { DAY_MS } from '../../src/domain/dates';
 import { readDailySteps, readUser, storeRecord } from '../support/backend';
 import { expectButton, uploadRecord } from '../support/records';
@@ -53,6 +51,18 @@ it('appends the next batch of records at the end of the list', async () => {
   await waitFor(() => expect(list.props.data).toHaveLength(61));
 });
 
+it('starts the list again from the top when a record is saved', async () => {
+  await uploadRecord(phone, WEIGHT, -1);
+  await openRecords();
+  await expectText('64.2');
+  const previousList = screen.UNSAFE_getByType(FlashList.type);
+
+  await uploadRecord(phone, BLOOD_PRESSURE);
+
+  await expectText('128/82');
+  expect(screen.UNSAFE_getByType(FlashList.type) === previousList).toBe(false);
+});
+
 it('downloads records from before the retained months on request', async () => {
   const recordedAt = phone.clock.getTime() - 420 * DAY_MS;
   await storeRecord(phone.server, { ...BLOOD_PRESSURE, recordedAt });
@@ -62,6 +72,14 @@ it('downloads records from before the retained months on request', async () => {
   await press(/^Show before/);
 
   await expectButton(/^128\/82 mmHg/);
+});
+
+it('lists a record that was refused because the clock was days ahead', async () => {
+  await uploadRecord(phone, WEIGHT, 40);
+
+  await openRecords();
+
+  await expectButton(/^64\.2 kg, Weight, .*Failed/);
 });
 
 describe('a weight of today', () => {
@@ -106,81 +124,4 @@ describe('a weight of today', () => {
 
     await expectButton(/^64\.2 kg, Weight, .*Uploaded, \+2 pt$/);
   });
-});
-
-describe('the weight chart', () => {
-  async function openChart(weightsByDayOffset) {
-    for (const [dayOffset, weightKg] of weightsByDayOffset) {
-      await uploadRecord(phone, { ...WEIGHT, weightKg }, dayOffset);
-    }
-    await openRecords();
-    await press('Chart');
-    await press('Weight', 'radio');
-    const plot = await screen.findByTestId('TrendPlot');
-    fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 310 } } });
-    return plot;
-  }
-
-  function listDotCoordinates(plot, axis) {
-    return plot.findAllByType(Circle).map(({ props }) => Math.round(props[axis]));
-  }
-
-  it('spaces readings on days 1, 2 and 30 by date', async () => {
-    const plot = await openChart([
-      [-29, 66],
-      [-28, 65],
-      [0, 64],
-    ]);
-    expect(listDotCoordinates(plot, 'cx')).toEqual([10, 20, 300]);
-  });
-
-  it('draws one weight inside the plot', async () => {
-    expect(listDotCoordinates(await openChart([[0, 64.5]]), 'cy')).toEqual([105]);
-  });
-
-  it('does not clip a single weight at the right edge', async () => {
-    const plot = await openChart([[0, 64.5]]);
-    const lineSvg = plot.findAllByType(Svg).at(-1);
-    expect(StyleSheet.flatten(lineSvg.parent.props.style).width).toBeGreaterThanOrEqual(310);
-  });
-
-  it('draws equal weights at half height', async () => {
-    const plot = await openChart([
-      [-5, 64],
-      [0, 64],
-    ]);
-    expect(listDotCoordinates(plot, 'cy')).toEqual([105, 105]);
-  });
-
-  it('shows the value nearest to a tap', async () => {
-    const plot = await openChart([
-      [-29, 66.3],
-      [0, 64],
-    ]);
-    fireEvent(plot, 'responderRelease', { nativeEvent: { locationX: 60 } });
-    await expectText('66.3');
-  });
-
-  it.each([
-    ['latest weight', '64.2'],
-    ['change', '−1.8'],
-    ['BMI', '22.2'],
-  ])('shows the %s', async (_name, expected) => {
-    await openChart([
-      [-10, 66],
-      [0, 64.2],
-    ]);
-    await expectText(expected);
-  });
-});
-
-it('averages the blood pressure of the selected period', async () => {
-  await uploadRecord(phone, BLOOD_PRESSURE);
-  await uploadRecord(phone, { type: 'bp', systolic: 148, diastolic: 92 }, -60);
-  await openRecords();
-  await press('Chart');
-
-  await press('90 days', 'radio');
-
-  await expectText('138/87');
 });

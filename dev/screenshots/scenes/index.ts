@@ -2,6 +2,7 @@ import type { Scene } from '../Scene';
 import * as account from './account';
 import * as events from './events';
 import * as groups from './groups';
+import * as history from './history';
 import * as home from './home';
 import * as menu from './menu';
 import * as onboarding from './onboarding';
@@ -16,6 +17,7 @@ export const SCENES: Record<string, Scene> = {
   ...home,
   ...records,
   ...points,
+  ...history,
   ...rankings,
   ...groups,
   ...events,

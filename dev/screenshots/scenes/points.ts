@@ -1,11 +1,6 @@
 import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
-import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
-
-function openPoints(phone: PreviewPhone): Promise<void> {
-  const labelPattern = phone.t('home.balanceLabel', { points: 0 }).replace('0', '.+');
-  return phone.press(new RegExp(labelPattern));
-}
+import { openPoints } from './openScreens';
 
 export const showPointsAndBenefitCard: Scene = async (phone, capture) => {
   const { t } = phone;

@@ -2,6 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { DAY_MS } from '../../../src/domain/dates';
 import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
 import type { Scene } from '../Scene';
+import { openChart } from './openScreens';
 
 export const showStepHistoryAndGoal: Scene = async (phone, capture) => {
   const { t } = phone;
@@ -32,22 +33,23 @@ export const showMilestones: Scene = async (phone, capture) => {
   await phone.press(t('milestones.later'));
   await capture('home-goal-met');
 
-  await phone.signInAsNewResident({ seenMilestoneIds: [] });
-  await phone.waitForText(t('milestones.firstGoalDay.title'));
-  await capture('milestone-first-goal');
+  await phone.signInAsNewResident({
+    historyDayCount: 14,
+    seenMilestoneIds: ['firstGoalDay', 'tier_bronze'],
+  });
+  await phone.waitForText(t('milestones.bloodPressureDays.title', { days: 7 }));
+  await capture('milestone-blood-pressure');
 };
 
 export const showDoctorReport: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signIn(DEMO_RESIDENT_ID);
-  await phone.press(t('tabs.Records'), 'tab');
-  await phone.press(t('recordChart.title'));
+  await openChart(phone);
   await phone.press(t('doctorReport.open'));
   await capture('doctor-report');
 
   await phone.signInAsNewResident();
-  await phone.press(t('tabs.Records'), 'tab');
-  await phone.press(t('recordChart.title'));
+  await openChart(phone);
   await phone.press(t('doctorReport.open'));
   await capture('doctor-report-empty');
 };

@@ -61,7 +61,15 @@ export const showFirstWeight: Scene = async (phone, capture) => {
   await capture('records-pending');
 
   await phone.press(t('recordChart.title'));
-  await capture('chart-empty');
-  await phone.press(t('recordTypes.weight'), 'radio');
   await capture('chart-one-weight');
+  await phone.press(t('recordTypes.bp'), 'radio');
+  await capture('chart-empty');
+
+  await phone.press(t('common.back'));
+  await phone.page.route(/documents:commit/, (route) =>
+    route.fulfill({ status: 403, json: { error: { status: 'PERMISSION_DENIED' } } }),
+  );
+  await phone.updateSimulator({ network: 'online' });
+  await phone.waitForText(t('records.syncStates.failed'));
+  await capture('records-failed');
 };

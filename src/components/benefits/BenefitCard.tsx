@@ -27,20 +27,22 @@ export function BenefitCard({ tiers }: { tiers: Tier[] }): ReactNode {
       </>
     );
   }
+
+  const message = expiredTier
+    ? t('benefitCard.expiredMessage', {
+        name: getLocalizedName(expiredTier, formatter.language),
+        date: formatter.formatDate(expiredTier.validUntil, 'yearMonthDay'),
+      })
+    : t('benefitCard.notReachedMessage');
   return (
     <Card>
       <IconHalo icon={expiredTier ? CalendarX : Lock} color="points" />
       <AppText role="heading" variant="heading" align="center">
         {t(expiredTier ? 'benefitCard.expiredTitle' : 'benefitCard.notReachedTitle')}
       </AppText>
-      {expiredTier && (
-        <AppText color="onSurfaceVariant" align="center">
-          {t('benefitCard.expiredMessage', {
-            name: getLocalizedName(expiredTier, formatter.language),
-            date: formatter.formatDate(expiredTier.validUntil, 'yearMonthDay'),
-          })}
-        </AppText>
-      )}
+      <AppText color="onSurfaceVariant" align="center">
+        {message}
+      </AppText>
       {progress ? (
         <TierProgressBar progress={progress} />
       ) : (

@@ -17,19 +17,18 @@ import { HeaderRow } from '../HeaderRow';
 
 const MIN_CARD_HEIGHT = 220;
 const WATERMARK_SIZE = 180;
-const MAX_CARD_NUMBER_SCALE = 1.6;
+/** Keeps the card and the clock below it on one small screen, because staff check both. */
+const MAX_TEXT_SCALE = 1.25;
 
-function CardText(props: { variant: TextVariant; maxScale?: number; children: string }): ReactNode {
-  return <AppText style={styles.text} {...props} />;
+function CardText(props: { variant: TextVariant; children: string }): ReactNode {
+  return <AppText maxScale={MAX_TEXT_SCALE} style={styles.text} {...props} />;
 }
 
 function CardDetail({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View accessible style={styles.detail}>
       <CardText variant="caption">{label}</CardText>
-      <CardText variant="heading" maxScale={MAX_CARD_NUMBER_SCALE}>
-        {value}
-      </CardText>
+      <CardText variant="heading">{value}</CardText>
     </View>
   );
 }

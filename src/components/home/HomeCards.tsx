@@ -25,8 +25,8 @@ export function HomeCards(): ReactNode {
       <HealthBanner />
       <TodayCard goal={goal} />
       <SyncStatusLine />
-      <WeeklySummary goal={goal} />
       <TodayPoints />
+      <WeeklySummary goal={goal} />
       <RecoveryCodeSuggestion />
       <WeekChartCard goal={goal} onOpenHistory={() => navigation.navigate('StepHistory')} />
       <Columns>

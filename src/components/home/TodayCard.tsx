@@ -57,6 +57,6 @@ export function TodayCard({ goal }: { goal: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  center: { alignItems: 'center', gap: SPACING.lg, paddingTop: SPACING.xs },
+  center: { alignItems: 'center', gap: SPACING.lg, paddingVertical: SPACING.xs },
   historyButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 });

@@ -37,13 +37,13 @@ export function WeekChartCard({ goal, onOpenHistory }: WeekChartCardProps): Reac
         `${formatter.formatRelativeDate(date)} ${t('units.stepCount', { count: steps })}`,
     )
     .join('; ');
-  const label = `${t('home.lastWeek')}; ${goalDaysText}; ${summary}; ${t('stepHistory.title')}`;
+  const label = `${t('home.lastSevenDays')}; ${goalDaysText}; ${summary}; ${t('stepHistory.title')}`;
 
   return (
     <Card action={onOpenHistory && { label, onPress: onOpenHistory }}>
       <HeaderRow>
         <AppText role="heading" variant="heading">
-          {t('home.lastWeek')}
+          {t('home.lastSevenDays')}
         </AppText>
         {goalDayCount > 0 && <Badge icon={Flame} color="primary" label={goalDaysText} />}
       </HeaderRow>

@@ -71,10 +71,7 @@ export function WeeklySummaryCard({
             {t('weeklySummary.title')}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant">
-            {t('report.dateRange', {
-              startDate: formatter.formatDate(week.startDate, 'monthDay'),
-              endDate: formatter.formatDate(week.endDate, 'monthDay'),
-            })}
+            {formatter.formatDateRange(week, 'monthDay')}
           </AppText>
         </View>
         <View style={styles.dismissButton}>

@@ -4,14 +4,11 @@ import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getDayRange } from '../../domain/dates';
-import { sumPoints } from '../../domain/points/pointEntry';
 import { DEFERRED_DAILY_LIMIT } from '../../domain/points/pointValues';
 import { useUser } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useDeviceStatus';
 import { useFormatter } from '../../hooks/useFormatter';
-import { usePointEntries } from '../../hooks/useLocalData';
 import { useTiers } from '../../hooks/useTiers';
+import { useTodayPoints } from '../../hooks/useTodayPoints';
 import { SPACING } from '../../theme/dimensions';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
@@ -29,7 +26,7 @@ export function BalanceSummary(): ReactNode {
   const formatter = useFormatter();
   const { pointsBalance, deferredPoints } = useUser();
   const { data: tiers = [] } = useTiers();
-  const todayPoints = sumPoints(usePointEntries(getDayRange(useToday())));
+  const todayPoints = useTodayPoints();
 
   return (
     <View style={styles.container}>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getLocalizedName } from '../../domain/language';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMunicipalities } from '../../hooks/useMunicipalities';
@@ -14,48 +14,58 @@ import { Card } from '../Card';
 import { ProgressBar } from '../ProgressBar';
 import { Quantity } from '../Quantity';
 
-/** Also downloads everything that the benefit card screen needs offline. */
-export function NextTierCard(): ReactNode {
-  const { t } = useTranslation();
+interface TierCardProps {
+  caption: string;
+  value: string;
+  unit?: string;
+  /** From 0 to 1. */
+  progress: number;
+}
+
+function TierCard({ caption, value, unit, progress }: TierCardProps): ReactNode {
   const navigation = useNavigation();
-  const formatter = useFormatter();
-  const { currentTier, progress } = useTierStatus(useTiers().data ?? []);
-  useShopsPrefetch();
-  useMunicipalities();
-  const openCard = (): void => navigation.navigate('BenefitCard');
-
-  if (progress === null) {
-    const title = currentTier
-      ? t('tiers.cardName', { name: getLocalizedName(currentTier, formatter.language) })
-      : t('benefitCard.shops');
-    const label = `${t('benefitCard.title')}, ${title}`;
-    return (
-      <Card style={styles.card} action={{ label, onPress: openCard }}>
-        <AppText variant="caption" color="onSurfaceVariant">
-          {t('benefitCard.title')}
-        </AppText>
-        <AppText variant="heading" color="points">
-          {title}
-        </AppText>
-        {currentTier && <ProgressBar progress={1} color="points" />}
-      </Card>
-    );
-  }
-
-  const name = getLocalizedName(progress.nextTier, formatter.language);
-  const caption = t('tiers.next', { name });
-  const points = formatter.formatNumber(progress.remainingPoints);
-  const unit = t('tiers.remainingUnit');
-  const label = `${caption}, ${points} ${unit}`;
+  const label = unit === undefined ? `${caption}, ${value}` : `${caption}, ${value} ${unit}`;
   return (
-    <Card style={styles.card} action={{ label, onPress: openCard }}>
+    <Card style={styles.card} action={{ label, onPress: () => navigation.navigate('BenefitCard') }}>
       <AppText variant="caption" color="onSurfaceVariant">
         {caption}
       </AppText>
-      <Quantity value={points} unit={unit} />
-      <ProgressBar progress={progress.fraction} color="points" />
+      <Quantity value={value} unit={unit} />
+      <View style={styles.bar}>
+        <ProgressBar progress={progress} color="points" />
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, gap: SPACING.xs } });
+/** Also downloads everything that the benefit card screen needs offline. */
+export function NextTierCard(): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { currentTier, progress } = useTierStatus(useTiers().data ?? []);
+  useShopsPrefetch();
+  useMunicipalities();
+
+  if (progress === null) {
+    return (
+      <TierCard
+        caption={t('benefitCard.title')}
+        value={currentTier ? getLocalizedName(currentTier, formatter.language) : '–'}
+        progress={currentTier ? 1 : 0}
+      />
+    );
+  }
+  return (
+    <TierCard
+      caption={t('tiers.next', { name: getLocalizedName(progress.nextTier, formatter.language) })}
+      value={formatter.formatNumber(progress.remainingPoints)}
+      unit={t('tiers.remainingUnit')}
+      progress={progress.fraction}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: SPACING.xs },
+  bar: { paddingVertical: SPACING.xs },
+});

@@ -5,11 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getDayRange } from '../../domain/dates';
-import { sumPoints } from '../../domain/points/pointEntry';
 import { RECORD_POINTS } from '../../domain/points/pointValues';
 import type { RecordType } from '../../domain/records/healthRecord';
 import { useToday } from '../../hooks/useDeviceStatus';
-import { usePointEntries, useRecords } from '../../hooks/useLocalData';
+import { useRecords } from '../../hooks/useLocalData';
+import { useTodayPoints } from '../../hooks/useTodayPoints';
 import { describeRecord } from '../../i18n/describeRecord';
 import { SPACING } from '../../theme/dimensions';
 import { AppText } from '../AppText';
@@ -22,9 +22,8 @@ import { RECORD_TYPE_STYLES } from '../records/recordTypeStyles';
 export function RecordTile({ type }: { type: RecordType }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const todayRange = getDayRange(useToday());
-  const latestRecord = useRecords(todayRange).find((record) => record.type === type);
-  const points = sumPoints(usePointEntries(todayRange).filter(({ reason }) => reason === type));
+  const latestRecord = useRecords(getDayRange(useToday())).find((record) => record.type === type);
+  const points = useTodayPoints(type);
   const { icon, color } = RECORD_TYPE_STYLES[type];
 
   const title = t(`recordTypes.${type}`);

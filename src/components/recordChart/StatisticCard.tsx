@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/dimensions';
 import { AppText } from '../AppText';
@@ -17,25 +16,23 @@ interface StatisticCardProps {
 }
 
 export function StatisticCard({ label, value, unit, iconStyle }: StatisticCardProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      <View style={styles.label}>
-        {iconStyle && <Icon {...iconStyle} size="sm" />}
-        <AppText variant="caption" color="onSurfaceVariant">
-          {label}
-        </AppText>
+      <View accessible style={styles.content}>
+        <View style={styles.label}>
+          {iconStyle && <Icon {...iconStyle} size="sm" />}
+          <AppText variant="caption" color="onSurfaceVariant">
+            {label}
+          </AppText>
+        </View>
+        {value === null ? <Quantity value="–" /> : <Quantity value={value} unit={unit} />}
       </View>
-      {value === null ? (
-        <AppText color="onSurfaceVariant">{t('recordChart.noValue')}</AppText>
-      ) : (
-        <Quantity value={value} unit={unit} />
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: SPACING.xs },
+  card: { flexGrow: 1 },
+  content: { gap: SPACING.xs },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

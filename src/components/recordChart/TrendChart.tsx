@@ -62,9 +62,9 @@ export function TrendChart<Reading extends HealthRecord>({
   }
 
   function formatDates({ firstDate, lastDate }: ChartBucket<Reading>): string {
-    const first = formatter.formatRelativeDate(firstDate, 'monthDay');
-    const last = formatter.formatRelativeDate(lastDate, 'monthDay');
-    return first === last ? first : t('recordChart.dateSpan', { first, last });
+    const start = formatter.formatRelativeDate(firstDate, 'monthDay');
+    if (firstDate === lastDate) return start;
+    return t('common.dateRange', { start, end: formatter.formatDate(lastDate, 'monthDay') });
   }
 
   function formatLabel(bucket: ChartBucket<Reading>): string {

@@ -9,46 +9,52 @@ import {
   type RecordInput,
 } from '../../domain/records/recordSchema';
 import { useRecordFieldError } from '../../hooks/useRecordFieldError';
+import { useScaledWindowWidth } from '../../hooks/useScaledWindowWidth';
 import { Columns } from '../Columns';
-import { FieldError } from '../form/FieldError';
 import { FormTextField } from '../form/FormTextField';
 import { TextField } from '../form/TextField';
 import { HighPressureAdvice } from '../records/HighPressureAdvice';
+import { RowError } from './RowError';
 
 const NEXT_FIELD_NAMES = { systolic: 'diastolic', diastolic: 'pulse' } as const;
+/** In a narrower window, the unit would clip a value of three digits. */
+const MIN_WINDOW_WIDTH_FOR_UNIT = 350;
 
 interface PressureFieldProps {
   name: keyof BloodPressure;
   autoFocus?: boolean;
 }
 
-/** Moves the focus to the next field once the value cannot take another digit. */
+/** Moves the focus to the next field, if that is empty, once the value cannot take another digit. */
 function PressureField({ name, autoFocus }: PressureFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { setFocus } = useFormContext<RecordInput>();
+  const { getValues, setFocus } = useFormContext<RecordInput>();
+  const showsUnit = useScaledWindowWidth() >= MIN_WINDOW_WIDTH_FOR_UNIT;
   // The error for a wrong order is on systolic, and a change to either field can resolve it.
   const { field, fieldState } = useController<RecordInput, typeof name>({
     name,
     rules: { deps: 'systolic' },
   });
   const { ref, value, onChange } = field;
+
+  function changeText(text: string): void {
+    onChange(text);
+    const nextName = NEXT_FIELD_NAMES[name];
+    const isComplete = text.length > value.length && isCompleteInteger(text, RECORD_BOUNDS[name]);
+    if (isComplete && getValues(nextName) === '') setFocus(nextName);
+  }
+
   return (
     <TextField
       ref={ref}
       label={t(`recordForm.${name}`)}
-      suffix={t('units.mmHg')}
+      suffix={showsUnit ? t('units.mmHg') : undefined}
       variant="title"
       keyboardType="number-pad"
       autoFocus={autoFocus}
-      selectTextOnFocus
       isInvalid={fieldState.invalid}
       value={value}
-      onChangeText={(text) => {
-        onChange(text);
-        if (text.length > value.length && isCompleteInteger(text, RECORD_BOUNDS[name])) {
-          setFocus(NEXT_FIELD_NAMES[name]);
-        }
-      }}
+      onChangeText={changeText}
     />
   );
 }
@@ -57,11 +63,12 @@ function PressureField({ name, autoFocus }: PressureFieldProps): ReactNode {
 function PressureError({ name }: { name: keyof BloodPressure }): ReactNode {
   const { t } = useTranslation();
   const message = useRecordFieldError(name, RECORD_BOUNDS[name]);
-  if (message === undefined || message === t('recordValidation.systolicNotAboveDiastolic')) {
-    return <FieldError message={message} />;
+  if (message === undefined) return null;
+  if (message === t('recordValidation.systolicNotAboveDiastolic')) {
+    return <RowError message={message} />;
   }
   const field = t(`recordForm.${name}`);
-  return <FieldError message={t('recordForm.fieldError', { field, message })} />;
+  return <RowError message={t('recordForm.fieldError', { field, message })} />;
 }
 
 export function BloodPressureFields({ autoFocus }: { autoFocus: boolean }): ReactNode {
@@ -82,7 +89,6 @@ export function BloodPressureFields({ autoFocus }: { autoFocus: boolean }): Reac
         bounds={RECORD_BOUNDS.pulse}
         suffix={t('recordForm.pulseUnit')}
         keyboardType="number-pad"
-        selectTextOnFocus
       />
       {reading && isVeryHighBloodPressure(reading) && <HighPressureAdvice reading={reading} />}
     </>

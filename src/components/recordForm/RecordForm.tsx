@@ -1,10 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { Fragment, useEffect, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { type HealthRecord, type RecordType } from '../../domain/records/healthRecord';
+import type { HealthRecord, RecordType } from '../../domain/records/healthRecord';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useSaveRecord } from '../../hooks/useRecordMutations';
+import { useTheme } from '../../theme/Theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { FormExit } from '../form/FormExit';
@@ -44,6 +45,8 @@ export function RecordForm({
     if (isFinished) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Records' }));
   }, [isFinished, navigation]);
 
+  // Large text needs the width that a card's padding takes.
+  const FieldContainer = useTheme().isLargeText ? Fragment : Card;
   return (
     <Screen
       header={header}
@@ -57,11 +60,11 @@ export function RecordForm({
     >
       {children}
       <FormProvider {...form}>
-        <Card>
+        <FieldContainer>
           <ValueFields type={type} autoFocus={isNew} />
-          <RecordTimeFields hasTime={type !== 'checkup'} />
+          <RecordTimeFields type={type} />
           {isNew && <LastRecordHint type={type} />}
-        </Card>
+        </FieldContainer>
       </FormProvider>
       <FormExit isDirty={form.formState.isDirty && !isFinished} isSaved={false} />
     </Screen>

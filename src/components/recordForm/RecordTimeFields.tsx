@@ -1,45 +1,65 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { getDayStart, getNextDayStart } from '../../domain/dates';
 import { getEntryDateRange } from '../../domain/entryDates';
+import type { RecordType } from '../../domain/records/healthRecord';
 import type { RecordInput } from '../../domain/records/recordSchema';
 import { useToday } from '../../hooks/useDeviceStatus';
 import { useRecordFieldError } from '../../hooks/useRecordFieldError';
 import { useServices } from '../../hooks/useServices';
-import { Columns } from '../Columns';
+import { SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
 import { DateTimeField } from '../form/DateTimeField';
-import { FieldError } from '../form/FieldError';
+import { RowError } from './RowError';
 
-export function RecordTimeFields({ hasTime }: { hasTime: boolean }): ReactNode {
+/** Wide enough for "12月28日" and "23:59" beside their icons. */
+const MIN_DATE_FIELD_WIDTH = 136;
+const MIN_TIME_FIELD_WIDTH = 104;
+
+export function RecordTimeFields({ type }: { type: RecordType }): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const { clock } = useServices().platform;
   const { startDate, endDate } = getEntryDateRange(useToday());
   const { field } = useController<RecordInput, 'recordedAt'>({ name: 'recordedAt' });
   const { value, onChange } = field;
+  const isCheckup = type === 'checkup';
   const error = useRecordFieldError('recordedAt');
   return (
     <>
-      <Columns>
-        <DateTimeField
-          mode="date"
-          label={t('recordForm.date')}
-          value={value}
-          minimum={getDayStart(startDate)}
-          maximum={getNextDayStart(endDate) - 1}
-          // The picker keeps the time of day, which may not have come yet today.
-          onChange={(time) => onChange(Math.min(time, clock.getTime()))}
-        />
-        {hasTime && (
+      <View style={[styles.fields, !isLargeText && styles.row]}>
+        <View style={!isLargeText && styles.date}>
           <DateTimeField
-            mode="time"
-            label={t('recordForm.time')}
+            mode="date"
+            label={t(isCheckup ? 'recordForm.checkupDate' : 'recordForm.date')}
             value={value}
-            onChange={onChange}
+            minimum={getDayStart(startDate)}
+            maximum={getNextDayStart(endDate) - 1}
+            // The picker keeps the time of day, which may not have come yet today.
+            onChange={(time) => onChange(Math.min(time, clock.getTime()))}
           />
+        </View>
+        {!isCheckup && (
+          <View style={!isLargeText && styles.time}>
+            <DateTimeField
+              mode="time"
+              label={t('recordForm.time')}
+              value={value}
+              onChange={onChange}
+            />
+          </View>
         )}
-      </Columns>
-      <FieldError message={error} />
+      </View>
+      {error !== undefined && <RowError message={error} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
+  date: { flexGrow: 3, flexBasis: MIN_DATE_FIELD_WIDTH },
+  time: { flexGrow: 1, flexBasis: MIN_TIME_FIELD_WIDTH },
+});

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listReadings, listWeights } from '../../domain/report/notebook';
 import type { Report } from '../../services/report/Report';
-import { formatReportPeriod } from '../../services/report/reportHtml';
 import { IconTile } from '../IconTile';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
@@ -15,8 +14,8 @@ export function ReportContents({ report }: { report: Report }): ReactNode {
     <ListGroup>
       <ListRow
         leading={<IconTile icon={CalendarDays} color="primary" />}
-        title={t('doctorReport.period')}
-        subtitle={formatReportPeriod(report)}
+        title={t('recordChart.period')}
+        subtitle={report.formatter.formatDateRange(report.range, 'yearMonthDay')}
       />
       <ListRow
         leading={<IconTile {...RECORD_TYPE_STYLES.bp} />}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useScaledWindowWidth } from '../../hooks/useScaledWindowWidth';
 import type { ColorToken } from '../../theme/colors';
 import { BORDER_WIDTH, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
@@ -7,7 +8,7 @@ import { AppText } from '../AppText';
 import { Quantity } from '../Quantity';
 
 /** The window width that each character of a value needs in the `value` text variant. */
-const WINDOW_WIDTH_PER_CHARACTER = 24;
+const WINDOW_WIDTH_PER_CHARACTER = 30;
 
 export interface Metric {
   label: string;
@@ -19,10 +20,10 @@ export interface Metric {
 
 /** Up to three labelled figures across a card. Long figures use smaller text instead of wrapping. */
 export function MetricRow({ metrics }: { metrics: Metric[] }): ReactNode {
-  const { colors, isLargeText, textScale } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { colors, isLargeText } = useTheme();
+  const width = useScaledWindowWidth();
   const characterCount = metrics.map(({ value }) => value).join('').length;
-  const requiredWidth = characterCount * WINDOW_WIDTH_PER_CHARACTER * fontScale * textScale;
+  const requiredWidth = characterCount * WINDOW_WIDTH_PER_CHARACTER;
   const variant = isLargeText || requiredWidth <= width ? 'value' : 'heading';
   const dividerColor = { borderColor: colors.outlineVariant };
 

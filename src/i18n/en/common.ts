@@ -13,6 +13,7 @@ export const common = {
   openSettings: 'Open settings',
   today: 'Today',
   yesterday: 'Yesterday',
+  dateRange: '{{start}} – {{end}}',
   allAreas: 'All areas',
   area: 'Area',
   previousMonth: 'Previous month',

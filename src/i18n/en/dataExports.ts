@@ -3,7 +3,6 @@ export const doctorReport = {
   title: 'Report for your doctor',
   introduction:
     'An A4 PDF like a blood pressure notebook: morning and evening readings, averages and weight.',
-  period: 'Period',
   readingCount_one: '{{count, number}} reading',
   readingCount_other: '{{count, number}} readings',
   weightDayCount_one: 'Recorded on {{count}} day',
@@ -17,7 +16,6 @@ export const doctorReport = {
 /** The text of the PDF. It is inserted as HTML. */
 export const report = {
   title: 'Home blood pressure and weight',
-  dateRange: '{{startDate}} – {{endDate}}',
   name: 'Name (please write in)',
   sourceNote: 'Measured at home and entered in Sanpoint by the patient.',
   timeSlot: 'Time of day',

@@ -13,7 +13,7 @@ export const home = {
   saving: 'Est. saving',
   todayPoints: 'Today’s points',
   todayPointsLabel: 'Today’s points: {{points}} pt',
-  lastWeek: 'Last 7 days',
+  lastSevenDays: 'Last 7 days',
   goalDays_one: 'Goal met on {{count}} of 7 days',
   goalDays_other: 'Goal met on {{count}} of 7 days',
 };

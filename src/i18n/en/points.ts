@@ -46,7 +46,6 @@ export const recordTiles = {
 };
 
 export const tiers = {
-  cardName: '{{name}} card',
   next: 'Next: {{name}} card',
   remainingUnit: 'pt to go',
   remaining: '{{points, number}} pt to the {{name}} card',
@@ -62,6 +61,7 @@ export const benefitCard = {
   validUntil: 'Valid until',
   showToStaff: 'Show this to shop staff',
   notReachedTitle: 'No card yet',
+  notReachedMessage: 'Earn points to get a card for benefits at partner shops.',
   expiredTitle: 'Your card has expired',
   expiredMessage: 'The {{name}} card was valid until {{date}}. You keep all your points.',
   noTiersMessage: 'New cards will appear here when they are issued.',

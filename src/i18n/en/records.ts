@@ -26,6 +26,7 @@ export const records = {
   pulse: 'Pulse {{pulse}}',
   deferredPoints: '{{points}} pt to come',
   syncStates: { pending: 'Pending', uploaded: 'Uploaded', failed: 'Failed' },
+  retryUpload: 'Upload again',
   emptyTitle: 'No records yet',
   emptyMessage: 'Log your blood pressure, weight and diet to earn up to {{points}} points a day.',
   addFirst: 'Add your first record',
@@ -36,7 +37,7 @@ export const records = {
 
 export const recordForm = {
   addTitle: 'Add record',
-  editTitle: 'Edit: {{type}}',
+  editTitle: 'Edit record',
   shortTypes: { bp: 'Pressure', weight: 'Weight', diet: 'Diet', checkup: 'Check-up' },
   systolic: 'Systolic (upper)',
   diastolic: 'Diastolic (lower)',
@@ -51,6 +52,7 @@ export const recordForm = {
   },
   checkupQuestion: 'Which check-up did you have?',
   date: 'Date',
+  checkupDate: 'Date of the check-up',
   time: 'Time',
   lastRecord: 'Last: {{value}} ({{time}})',
   fieldError: '{{field}}: {{message}}',
@@ -108,8 +110,6 @@ export const recordChart = {
   latest: 'Latest ({{date}})',
   change: '{{days}}-day change',
   bmi: 'BMI',
-  noValue: 'No data',
-  dateSpan: '{{first}} – {{last}}',
   pointAverage: '{{date}} (average of {{recordCount}})',
   tapHint: 'Tap the chart to see a value',
   summary: '{{type}} chart, from {{firstValue}} ({{firstDate}}) to {{lastValue}} ({{lastDate}}).',

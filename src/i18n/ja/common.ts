@@ -13,6 +13,7 @@ export const common = {
   openSettings: '設定を開く',
   today: '今日',
   yesterday: '昨日',
+  dateRange: '{{start}}〜{{end}}',
   allAreas: 'すべての地域',
   area: '地域',
   previousMonth: '前の月',

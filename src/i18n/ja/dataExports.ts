@@ -1,8 +1,7 @@
 export const doctorReport = {
-  open: '医師に見せるレポートを作る',
+  open: '受診用レポートを作る',
   title: '受診用レポート',
   introduction: '血圧手帳と同じように、朝晩の血圧、平均、体重をA4のPDFにまとめます。',
-  period: '期間',
   readingCount_one: '{{count, number}}回の測定',
   readingCount_other: '{{count, number}}回の測定',
   weightDayCount_one: '{{count}}日分の記録',
@@ -16,7 +15,6 @@ export const doctorReport = {
 /** The text of the PDF. It is inserted as HTML. */
 export const report = {
   title: '家庭血圧・体重の記録',
-  dateRange: '{{startDate}}〜{{endDate}}',
   name: '氏名（ご記入ください）',
   sourceNote: 'ご本人が家庭で測り、さんポイントに入力した値です。',
   timeSlot: '時間帯',
@@ -31,8 +29,8 @@ export const report = {
   guideNote: '下線は、上か下の血圧が家庭血圧の目安（{{guide}} mmHg）以上の値です。',
   guideLine: '点線は目安 {{guide}}',
   bloodPressureChart: {
-    day: '収縮期・拡張期血圧の推移（日ごとの平均、mmHg）',
-    week: '収縮期・拡張期血圧の推移（週ごとの平均、mmHg）',
+    day: '最高・最低血圧の推移（日ごとの平均、mmHg）',
+    week: '最高・最低血圧の推移（週ごとの平均、mmHg）',
   },
   weightChart: { day: '体重の推移（kg）', week: '体重の推移（週ごとの平均、kg）' },
   weight: '体重（kg）',
@@ -73,8 +71,8 @@ export const dataExport = {
     kcal: '消費カロリー（kcal）',
     yenSaved: '医療費削減の目安（円）',
     weightKg: '体重（kg）',
-    systolic: '収縮期血圧（mmHg）',
-    diastolic: '拡張期血圧（mmHg）',
+    systolic: '最高血圧（mmHg）',
+    diastolic: '最低血圧（mmHg）',
     pulse: '脈拍（回/分）',
     points: 'ポイント',
     nickname: 'ニックネーム',

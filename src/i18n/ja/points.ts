@@ -6,14 +6,14 @@ export const points = {
   title: 'ポイント',
   balance: '現在のポイント',
   earnedToday: '今日 +{{points}}',
-  deferredTitle: 'あと {{points}} pt 加算されます',
+  deferredTitle: 'あと{{points}}ポイント加算されます',
   deferredMessage:
-    '健診のポイントの残りです。アプリを開いた日に、1日最大 {{limit}} pt ずつ加算されます。',
+    '健診のポイントの残りです。アプリを開いた日に、1日最大{{limit}}ポイントずつ加算されます。',
   emptyTitle: 'まだ履歴がありません',
-  emptyMessage: '歩いたり、記録をつけたりすると、ポイントがたまります。',
+  emptyMessage: '歩いたり、記録をつけたりすると、\nポイントがたまります。',
   entryDetails: {
     steps: '{{steps, number}}歩以上',
-    bp: 'その日最初の測定',
+    bp: 'その日最初の記録',
     weight: 'その日最初の記録',
     checkup: '{{points}} pt のうち、この日の分',
     event: '会場でチェックイン',
@@ -29,9 +29,9 @@ export const earningGuide = {
     diet: '1項目 1 pt、1日最大 {{points}} pt',
     checkup: '種類ごとに年度1回 {{points}} pt',
   },
-  eventRule: '会場でチェックインすると、イベントごとのポイントがつきます',
+  eventRule: '会場でチェックインすると、イベントごとのポイントがたまります',
   capNote:
-    'イベント以外は1日 {{cap}} pt までです。上限を超えた健診のポイントは、翌日以降に加算されます。',
+    'イベント以外は1日{{cap}}ポイントまでです。上限を超えた健診のポイントは、翌日以降に加算されます。',
   cardNote: '特典カードを使っても、ポイントは減りません。',
 };
 
@@ -46,8 +46,7 @@ export const recordTiles = {
 };
 
 export const tiers = {
-  cardName: '{{name}}カード',
-  next: '{{name}}カードまで',
+  next: '{{name}}まで',
   remainingUnit: 'pt',
   remaining: '{{name}}カードまで あと {{points, number}} pt',
   allReached: 'すべてのカードを獲得しました',
@@ -62,11 +61,12 @@ export const benefitCard = {
   validUntil: '有効期限',
   showToStaff: 'お店の方にお見せください',
   notReachedTitle: 'カードはまだありません',
+  notReachedMessage: 'ポイントをためてカードを獲得すると、協力店で特典を受けられます。',
   expiredTitle: 'カードの有効期限が切れました',
-  expiredMessage: '{{name}}カードは{{date}}まででした。ポイントはそのまま残っています。',
-  noTiersMessage: '新しいカードが用意されると、ここに表示されます。',
+  expiredMessage: '{{name}}カードの有効期限は{{date}}でした。ポイントはそのまま残っています。',
+  noTiersMessage: '新しいカードが用意されると、\nここに表示されます。',
   shops: '協力店',
   noShopsTitle: '協力店はまだありません',
-  noShopsMessage: 'お店が加わると、ここに表示されます。',
+  noShopsMessage: 'お店が加わると、\nここに表示されます。',
   showAllShops: 'すべての地域を見る',
 };

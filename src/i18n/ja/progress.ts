@@ -66,7 +66,7 @@ export const milestones = {
   bloodPressureDays: {
     title: '血圧の記録 {{days}}日達成',
     message:
-      '記録が増えるほど、ふだんの血圧がよくわかります。グラフの画面から、医師に見せるレポートも作れます。',
+      '記録が増えるほど、ふだんの血圧がよくわかります。グラフの画面から、受診用レポートも作れます。',
   },
   firstGoalDay: {
     title: 'はじめての目標達成',

@@ -17,17 +17,18 @@ export const records = {
   pulse: '脈拍 {{pulse}}',
   deferredPoints: 'あと {{points}} pt 加算予定',
   syncStates: { pending: '送信待ち', uploaded: '送信済み', failed: '送信できません' },
+  retryUpload: 'もう一度送信する',
   emptyTitle: 'まだ記録がありません',
-  emptyMessage: '血圧・体重・食事を記録すると、1日最大{{points}}ポイントたまります。',
+  emptyMessage: '血圧・体重・食事を記録すると、\n1日最大{{points}}ポイントたまります。',
   addFirst: '最初の記録をつける',
   emptyTypeTitle: '{{type}}の記録はありません',
-  emptyTypeMessage: '記録をつけると、ここに表示されます。',
+  emptyTypeMessage: '記録をつけると、\nここに表示されます。',
   showEarlier: '{{month}}より前を見る',
 };
 
 export const recordForm = {
   addTitle: '記録をつける',
-  editTitle: '{{type}}の記録を直す',
+  editTitle: '記録を直す',
   shortTypes: { bp: '血圧', weight: '体重', diet: '食事', checkup: '健診' },
   systolic: '最高血圧（上）',
   diastolic: '最低血圧（下）',
@@ -38,6 +39,7 @@ export const recordForm = {
   dietChoices: { vegetables: '野菜を食べた', breakfast: '朝食を食べた', lessSalt: '塩分を控えた' },
   checkupQuestion: '受けた健診を選んでください',
   date: '日付',
+  checkupDate: '受けた日',
   time: '時刻',
   lastRecord: '前回：{{value}}（{{time}}）',
   fieldError: '{{field}}：{{message}}',
@@ -46,36 +48,36 @@ export const recordForm = {
 export const recordValidation = {
   systolicNotAboveDiastolic: '最高血圧は最低血圧より大きい値にしてください',
   noDietItem: '1つ以上選んでください',
-  futureDate: 'これから先の日時は選べません',
+  futureDate: '未来の日時は選べません',
   dateTooOld: '{{days}}日前までの日付を選んでください',
 };
 
 export const highPressureAdvice = {
   title: '{{value}} はかなり高い値です',
   message:
-    '5分ほど安静にして、もう一度測ってください。高い値が続くときや体調が悪いときは、すぐに医師に相談してください。',
+    '5分ほど安静にして、もう一度測ってください。高い値が続くときや体調が悪いときは、すぐ医師にご相談ください。',
 };
 
 export const saveOutcome = {
   saved: '保存しました',
-  pending: 'この端末に保存しました。ポイントは送信後に反映されます。',
-  failed: 'この端末に保存しましたが、送信できませんでした。{{reason}}',
+  pending: 'このスマホに保存しました。ポイントは送信後に加算されます。',
+  failed: 'このスマホに保存しましたが、送信できませんでした。{{reason}}',
   earned: '保存しました。+{{points}} pt',
   earnedInPart:
-    '保存しました。いま {{points}} pt、残り {{deferredPoints}} pt は明日以降に加算されます。',
+    '保存しました。{{points}}ポイント獲得です。残りの{{deferredPoints}}ポイントは明日以降に加算されます。',
   deferred:
-    '保存しました。今日は上限に達したため、{{deferredPoints}} pt は明日以降に加算されます。',
-  reduced: '保存しました。この変更で {{points}} pt 減りました。',
-  checkupClaimed: '保存しました。この健診のポイントは、同じ年度にすでに獲得しています。',
+    '保存しました。今日は上限に達したため、{{deferredPoints}}ポイントは明日以降に加算されます。',
+  reduced: '保存しました。この変更で{{points}}ポイント減りました。',
+  checkupClaimed: '保存しました。この健診のポイントは、同じ年度に獲得済みです。',
   alreadyEarned: '保存しました。この日の分のポイントは獲得済みです。',
-  capReached: '保存しました。1日の上限（{{cap}} pt）に達しているため、ポイントはつきません。',
-  dateOutOfRange: '保存しました。ポイントがつくのは、{{days}}日前から今日までの記録です。',
+  capReached: '保存しました。1日の上限（{{cap}}ポイント）に達しているため、加算はありません。',
+  dateOutOfRange: '保存しました。ポイントがたまるのは、{{days}}日前から今日までの記録です。',
 };
 
 export const recordDeletion = {
   open: 'この記録を削除',
-  title: 'この記録を削除しますか？',
-  removesPoints: 'この記録で獲得した {{points}} pt も取り消されます。',
+  title: '記録を削除しますか？',
+  removesPoints: '削除すると、この記録で獲得した{{points}}ポイントも取り消されます。',
   keepsPoints: '獲得済みのポイントは減りません。',
   confirm: '削除する',
   deleted: '記録を削除しました',
@@ -89,18 +91,16 @@ export const recordChart = {
   average: '{{days}}日間の平均',
   dayPartAverages: { morning: '朝の平均', evening: '晩の平均' },
   dayPartNote:
-    '朝は3:00〜11:59、晩は18:00〜2:59の測定です。点線は家庭血圧の目安で、診断ではありません。',
+    '朝は3:00〜11:59、晩は18:00〜翌2:59の測定です。点線は家庭血圧の目安で、診断ではありません。',
   systolic: '最高血圧',
   diastolic: '最低血圧',
   guide: '目安 {{value}}',
   latest: '最新（{{date}}）',
   change: '{{days}}日間の変化',
   bmi: 'BMI',
-  noValue: '記録なし',
-  dateSpan: '{{first}}〜{{last}}',
   pointAverage: '{{date}}（{{recordCount}}回の平均）',
   tapHint: 'グラフを押すと値を表示します',
   summary: '{{type}}のグラフ。{{firstDate}} {{firstValue}} から、{{lastDate}} {{lastValue}} まで。',
-  emptyTitle: '{{days}}日間の記録がありません',
-  emptyMessage: '記録をつけると、変化をグラフで見られます。',
+  emptyTitle: '最近{{days}}日間の\n記録がありません',
+  emptyMessage: '記録をつけると、\n変化をグラフで見られます。',
 };

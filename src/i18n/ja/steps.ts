@@ -4,11 +4,11 @@ export const health = {
   install: 'ストアを開く',
   notRequested: {
     title: '歩数を自動で記録しましょう',
-    message: '「{{provider}}」の歩数の読み取りを許可すると、1日最大{{points}} ptがたまります。',
+    message: '「{{provider}}」の歩数の読み取りを許可すると、1日最大{{points}}ポイントたまります。',
   },
   denied: {
     title: '歩数を読み取れません',
-    message: '許可すると1日最大{{points}} ptがたまります。手入力の歩数はポイントの対象外です。',
+    message: '許可すると1日最大{{points}}ポイントたまります。手入力の歩数はポイントの対象外です。',
   },
   needsInstall: {
     title: 'ヘルスコネクトが必要です',
@@ -35,7 +35,9 @@ export const manualSteps = {
   title: '歩数を入力',
   date: '日付',
   steps: '歩数',
-  notice: '手入力の歩数は、ポイントとランキングの対象になりません。',
+  totalHint: 'その日の合計を入力してください。',
+  replacesStored: 'その日の合計を入力してください。入力済みの{{steps, number}}歩と置き換わります。',
+  notice: '手入力の歩数は、ポイントとランキングの対象外です',
   replacementHint: 'あとでスマホから歩数を読み取れた日は、その歩数に置き換わります。',
   saved: '歩数を保存しました',
   alreadyMeasured: 'この日はスマホで測った歩数があります。別の日を選んでください。',

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { ChartDayCount } from '../../domain/records/chartSeries';
 import { DataExportScreen } from '../../screens/progress/DataExportScreen';
 import { DoctorReportScreen } from '../../screens/progress/DoctorReportScreen';
 import { StepGoalScreen } from '../../screens/progress/StepGoalScreen';
@@ -8,7 +9,7 @@ import { FORM_OPTIONS, Stack } from '../Stack';
 export type ProgressParams = {
   StepGoal: undefined;
   StepHistory: undefined;
-  DoctorReport: { dayCount: number };
+  DoctorReport: { dayCount: ChartDayCount };
   DataExport: undefined;
 };
 

@@ -7,18 +7,20 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { SegmentedControl } from '../../components/form/SegmentedControl';
+import { HistoryView } from '../../components/history/HistoryView';
 import { IconHalo } from '../../components/IconHalo';
+import { DayCountControl } from '../../components/recordChart/DayCountControl';
 import { HealthDataNotice } from '../../components/report/HealthDataNotice';
 import { ReportContents } from '../../components/report/ReportContents';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
 import { getTrailingRange } from '../../domain/dates';
-import { CHART_DAY_COUNTS } from '../../domain/records/chartSeries';
 import { listNotebookDays } from '../../domain/report/notebook';
 import { useUser } from '../../hooks/useAccount';
 import { useToday } from '../../hooks/useDeviceStatus';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useHistoryRange } from '../../hooks/useHistoryRange';
 import { useRecords } from '../../hooks/useLocalData';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
@@ -33,6 +35,7 @@ export function DoctorReportScreen({ route, navigation }: ScreenProps<'DoctorRep
   const profile = useUser();
   const [dayCount, setDayCount] = useState(route.params.dayCount);
   const range = getTrailingRange(useToday(), dayCount);
+  const history = useHistoryRange(range);
   const records = useRecords(range);
   const days = useMemo(() => listNotebookDays(records), [records]);
 
@@ -47,6 +50,7 @@ export function DoctorReportScreen({ route, navigation }: ScreenProps<'DoctorRep
     <Screen
       header={<StackHeader title={t('doctorReport.title')} />}
       footer={
+        history.status === 'loaded' &&
         days.length > 0 && (
           <Button
             icon={Share}
@@ -57,35 +61,29 @@ export function DoctorReportScreen({ route, navigation }: ScreenProps<'DoctorRep
         )
       }
     >
-      <SegmentedControl<number>
-        label={t('doctorReport.period')}
-        options={CHART_DAY_COUNTS.map((value) => ({
-          value,
-          label: t('recordChart.dayCount', { days: value }),
-        }))}
-        value={dayCount}
-        onChange={setDayCount}
-      />
-      {days.length === 0 ? (
-        <EmptyState
-          icon={FileHeart}
-          color="bloodPressure"
-          title={t('doctorReport.emptyTitle')}
-          message={t('doctorReport.emptyMessage')}
-          action={{
-            icon: Plus,
-            label: t('doctorReport.addReading'),
-            onPress: () => navigation.navigate('AddRecord', { type: 'bp' }),
-          }}
-        />
-      ) : (
-        <>
-          <IconHalo icon={FileHeart} color="bloodPressure" />
-          <AppText align="center">{t('doctorReport.introduction')}</AppText>
-          <ReportContents report={report} />
-          <HealthDataNotice />
-        </>
-      )}
+      <DayCountControl value={dayCount} onChange={setDayCount} />
+      <HistoryView state={history} skeleton={<Skeleton blocks={['card', 'card']} />}>
+        {days.length === 0 ? (
+          <EmptyState
+            icon={FileHeart}
+            color="bloodPressure"
+            title={t('doctorReport.emptyTitle')}
+            message={t('doctorReport.emptyMessage')}
+            action={{
+              icon: Plus,
+              label: t('doctorReport.addReading'),
+              onPress: () => navigation.navigate('AddRecord', { type: 'bp' }),
+            }}
+          />
+        ) : (
+          <>
+            <IconHalo icon={FileHeart} color="bloodPressure" />
+            <AppText align="center">{t('doctorReport.introduction')}</AppText>
+            <ReportContents report={report} />
+            <HealthDataNotice />
+          </>
+        )}
+      </HistoryView>
     </Screen>
   );
 }

@@ -67,7 +67,6 @@ export function StepGoalScreen(): ReactNode {
           suffix={t('units.steps')}
           variant="title"
           keyboardType="number-pad"
-          selectTextOnFocus
         />
       </FormProvider>
       <Columns>

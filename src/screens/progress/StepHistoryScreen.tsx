@@ -2,8 +2,8 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { GoalMenuRow } from '../../components/goal/GoalMenuRow';
+import { HistoryView } from '../../components/history/HistoryView';
 import { ListGroup } from '../../components/ListGroup';
 import { MonthCalendar } from '../../components/MonthCalendar';
 import { Screen } from '../../components/Screen';
@@ -22,20 +22,11 @@ import { useToday } from '../../hooks/useDeviceStatus';
 import { useHistoryRange } from '../../hooks/useHistoryRange';
 import { useSteps } from '../../hooks/useLocalData';
 import { useStepGoal } from '../../hooks/useStepGoal';
-import { getFailureReason } from '../../services/failure';
 
 function MonthDetails({ selectedDate, goal }: { selectedDate: DateKey; goal: number }): ReactNode {
   const { t } = useTranslation();
   const month = toMonthKey(selectedDate);
-  const range = getMonthRange(month);
-  const history = useHistoryRange(range);
-  const daysByDate = useSteps(range);
-
-  if (history.status === 'loading') return <Skeleton blocks={['card', 'card']} />;
-  if (history.status === 'failed') {
-    return <ErrorState reason={getFailureReason(history.error)} onRetry={history.retry} />;
-  }
-
+  const daysByDate = useSteps(getMonthRange(month));
   const days = [...daysByDate.values()];
   const summary = summarizeSteps(days);
   if (summary === null) {
@@ -64,7 +55,9 @@ export function StepHistoryScreen(): ReactNode {
   const goal = useStepGoal();
   const [selectedDate, setSelectedDate] = useState(today);
   const month = toMonthKey(selectedDate);
-  const daysByDate = useSteps(getMonthRange(month));
+  const range = getMonthRange(month);
+  const history = useHistoryRange(range);
+  const daysByDate = useSteps(range);
 
   function selectDate(date: DateKey): void {
     account.platform.playHaptic('selection');
@@ -92,7 +85,9 @@ export function StepHistoryScreen(): ReactNode {
           />
         )}
       />
-      <MonthDetails selectedDate={selectedDate} goal={goal} />
+      <HistoryView state={history} skeleton={<Skeleton blocks={['card', 'card']} />}>
+        <MonthDetails selectedDate={selectedDate} goal={goal} />
+      </HistoryView>
       <ListGroup>
         <GoalMenuRow />
       </ListGroup>

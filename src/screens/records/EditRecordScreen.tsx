@@ -17,7 +17,7 @@ export function EditRecordScreen({ route }: ScreenProps<'EditRecord'>): ReactNod
       isDeleted={deletion.isSuccess}
       header={
         <StackHeader
-          title={t('recordForm.editTitle', { type: t(`recordTypes.${record.type}`) })}
+          title={t('recordForm.editTitle')}
           dismissAction="close"
           action={<DeleteRecordButton record={record} onConfirm={() => deletion.mutate(record)} />}
         />

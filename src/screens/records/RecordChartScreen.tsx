@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/ErrorState';
 import { SegmentedControl } from '../../components/form/SegmentedControl';
+import { HistoryView } from '../../components/history/HistoryView';
 import { BloodPressureTrend } from '../../components/recordChart/BloodPressureTrend';
+import { DayCountControl } from '../../components/recordChart/DayCountControl';
 import { WeightTrend } from '../../components/recordChart/WeightTrend';
 import { ShareReportButton } from '../../components/report/ShareReportButton';
 import { Screen } from '../../components/Screen';
@@ -18,7 +19,7 @@ import { useToday } from '../../hooks/useDeviceStatus';
 import { useHistoryRange } from '../../hooks/useHistoryRange';
 import { useRecords } from '../../hooks/useLocalData';
 import type { ScreenProps } from '../../navigation/routes';
-import { getFailureReason } from '../../services/failure';
+import { useTheme } from '../../theme/Theme';
 
 export function RecordChartScreen({ route }: ScreenProps<'RecordChart'>): ReactNode {
   const { t } = useTranslation();
@@ -28,11 +29,14 @@ export function RecordChartScreen({ route }: ScreenProps<'RecordChart'>): ReactN
   const history = useHistoryRange(range);
   const records = useRecords(range);
   const Trend = type === 'bp' ? BloodPressureTrend : WeightTrend;
+  // With large text, a fixed footer would leave less height than the chart needs.
+  const { isLargeText } = useTheme();
+  const reportButton = <ShareReportButton dayCount={dayCount} />;
 
   return (
     <Screen
       header={<StackHeader title={t('recordChart.title')} />}
-      footer={<ShareReportButton dayCount={dayCount} />}
+      footer={!isLargeText && reportButton}
     >
       <SegmentedControl
         label={t('records.type')}
@@ -40,22 +44,11 @@ export function RecordChartScreen({ route }: ScreenProps<'RecordChart'>): ReactN
         value={type}
         onChange={setType}
       />
-      <SegmentedControl
-        label={t('recordChart.period')}
-        options={CHART_DAY_COUNTS.map((days) => ({
-          value: days,
-          label: t('recordChart.dayCount', { days }),
-        }))}
-        value={dayCount}
-        onChange={setDayCount}
-      />
-      {history.status === 'loading' && <Skeleton blocks={['hero', 'row']} />}
-      {history.status === 'failed' && (
-        <ErrorState reason={getFailureReason(history.error)} onRetry={history.retry} />
-      )}
-      {history.status === 'loaded' && (
+      <DayCountControl value={dayCount} onChange={setDayCount} />
+      <HistoryView state={history} skeleton={<Skeleton blocks={['hero', 'row']} />}>
         <Trend key={dayCount} records={records} dayCount={dayCount} />
-      )}
+      </HistoryView>
+      {isLargeText && reportButton}
     </Screen>
   );
 }

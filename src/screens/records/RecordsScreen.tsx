@@ -4,17 +4,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
+import { HistoryList } from '../../components/history/HistoryList';
 import { IconButton } from '../../components/IconButton';
 import { HighPressureAdvice } from '../../components/records/HighPressureAdvice';
-import { HistoryList } from '../../components/records/HistoryList';
 import { RecordRow } from '../../components/records/RecordRow';
 import { RecordsEmptyState } from '../../components/records/RecordsEmptyState';
 import { RecordTypeFilter } from '../../components/records/RecordTypeFilter';
+import { RetryUploadButton } from '../../components/records/RetryUploadButton';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { getDayRange } from '../../domain/dates';
 import { isBloodPressureRecord, isVeryHighBloodPressure } from '../../domain/records/bloodPressure';
 import { getRecordDate } from '../../domain/records/healthRecord';
+import { isWeightRecord } from '../../domain/records/weight';
 import { useAccount } from '../../hooks/useAccount';
 import { useToday } from '../../hooks/useDeviceStatus';
 import { useHistoryPages } from '../../hooks/useHistoryPages';
@@ -28,12 +30,18 @@ export function RecordsScreen(): ReactNode {
   const [typeFilter, setTypeFilter] = useRecordTypeFilter();
   const pages = useHistoryPages();
   const records = useRecords(pages.range);
+  const visibleRecords = records.filter(({ type }) => typeFilter === null || type === typeFilter);
   const latestReading = useRecords(getDayRange(useToday())).find(isBloodPressureRecord);
   const needsAdvice = latestReading !== undefined && isVeryHighBloodPressure(latestReading);
+  const hasFailedRecord = records.some(({ syncState }) => syncState === 'failed');
 
   const openForm = (): void => navigation.navigate('AddRecord', { type: typeFilter ?? 'bp' });
-  const openChart = (): void =>
-    navigation.navigate('RecordChart', { type: typeFilter === 'weight' ? 'weight' : 'bp' });
+
+  function openChart(): void {
+    const hasOnlyWeights =
+      visibleRecords.some(isWeightRecord) && !visibleRecords.some(isBloodPressureRecord);
+    navigation.navigate('RecordChart', { type: hasOnlyWeights ? 'weight' : 'bp' });
+  }
 
   return (
     <Screen
@@ -50,14 +58,16 @@ export function RecordsScreen(): ReactNode {
           />
         </TabHeader>
       }
+      footer={hasFailedRecord && <RetryUploadButton />}
     >
       {(records.length > 0 || typeFilter !== null) && (
         <RecordTypeFilter value={typeFilter} onChange={setTypeFilter} />
       )}
       <HistoryList
-        key={typeFilter}
+        // A new key returns to the top, where a record that was just saved and its advice appear.
+        key={`${typeFilter}_${records[0]?.id}`}
         pages={pages}
-        items={records.filter(({ type }) => typeFilter === null || type === typeFilter)}
+        items={visibleRecords}
         getDate={getRecordDate}
         renderRow={(record) => (
           <RecordRow

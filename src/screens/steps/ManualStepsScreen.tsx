@@ -28,7 +28,8 @@ export function ManualStepsScreen(): ReactNode {
   const today = useToday();
   const [date, setDate] = useState(today);
   const dateRange = getEntryDateRange(today);
-  const isMeasured = useSteps(dateRange).get(date)?.source === 'health';
+  const storedDay = useSteps(dateRange).get(date);
+  const isMeasured = storedDay?.source === 'health';
   const dateOptions = listDates(dateRange)
     .reverse()
     .map((value) => ({ value, label: formatter.formatRelativeDate(value) }));
@@ -60,6 +61,11 @@ export function ManualStepsScreen(): ReactNode {
         <FormTextField
           name="steps"
           label={t('manualSteps.steps')}
+          hint={
+            storedDay?.source === 'manual'
+              ? t('manualSteps.replacesStored', { steps: storedDay.steps })
+              : t('manualSteps.totalHint')
+          }
           bounds={MANUAL_STEP_BOUNDS}
           suffix={t('units.steps')}
           variant="title"

@@ -32,16 +32,10 @@ function renderProfile({ profile, t }: Report): string {
     </table>`;
 }
 
-export function formatReportPeriod({ range, formatter, t }: Report): string {
-  return t('report.dateRange', {
-    startDate: formatter.formatDate(range.startDate, 'yearMonthDay'),
-    endDate: formatter.formatDate(range.endDate, 'yearMonthDay'),
-  });
-}
-
 /** Returns a self-contained document: it loads nothing, so it prints offline. */
 export function renderReportHtml(report: Report): string {
-  const { formatter, t } = report;
+  const { range, formatter, t } = report;
+  const period = formatter.formatDateRange(range, 'yearMonthDay');
   return `<!DOCTYPE html>
     <html lang="${formatter.language}">
       <head>
@@ -51,7 +45,7 @@ export function renderReportHtml(report: Report): string {
         <style>${REPORT_STYLES}</style>
       </head>
       <body>
-        <header><h1>${t('report.title')}</h1><strong>${formatReportPeriod(report)}</strong></header>
+        <header><h1>${t('report.title')}</h1><strong>${period}</strong></header>
         ${renderProfile(report)}
         <p class="note">${t('report.sourceNote')}</p>
         ${renderBloodPressureSummary(report)}

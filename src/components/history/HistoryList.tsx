@@ -6,27 +6,26 @@ import type { DateKey } from '../../domain/dates';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { HistoryPages } from '../../hooks/useHistoryPages';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { getFailureReason } from '../../services/failure';
 import { SPACING } from '../../theme/dimensions';
 import { Button } from '../Button';
-import { ErrorState } from '../ErrorState';
 import { ListGroupItem } from '../ListGroup';
 import { SectionLabel } from '../SectionLabel';
 import { Skeleton } from '../Skeleton';
+import { HistoryView } from './HistoryView';
 
 const ITEMS_PER_BATCH = 60;
 
 function HistoryFooter({ pages }: { pages: HistoryPages }): ReactNode {
   const { t } = useTranslation();
   const month = useFormatter().formatDate(pages.firstMonth, 'yearMonth');
-  const { state } = pages;
-  if (state.status === 'loading') return <Skeleton blocks={['row', 'row', 'row']} />;
-  if (state.status === 'failed') {
-    return <ErrorState reason={getFailureReason(state.error)} onRetry={state.retry} />;
-  }
-  if (!pages.hasEarlierPage) return null;
   const label = t('records.showEarlier', { month });
-  return <Button variant="secondary" label={label} onPress={pages.loadEarlierPage} />;
+  return (
+    <HistoryView state={pages.state} skeleton={<Skeleton blocks={['row', 'row', 'row']} />}>
+      {pages.hasEarlierPage && (
+        <Button variant="secondary" label={label} onPress={pages.loadEarlierPage} />
+      )}
+    </HistoryView>
+  );
 }
 
 interface HistoryListProps<Item> {

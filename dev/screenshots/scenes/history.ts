@@ -1,0 +1,23 @@
+import { getUserPrefix, USER_KEYS } from '../../../src/services/storage/storageKeys';
+import type { Scene } from '../Scene';
+import { openChart, openPoints } from './openScreens';
+
+export const showHistoryDownload: Scene = async (phone, capture) => {
+  const { t, page } = phone;
+  const manifestKey = getUserPrefix(await phone.signInAsNewResident()) + USER_KEYS.manifest;
+
+  for (const network of ['unresponsive', 'offline'] as const) {
+    const stateName = network === 'offline' ? 'load-error' : 'loading';
+    await phone.updateSimulator({ network });
+    await page.evaluate((key) => localStorage.removeItem(key), manifestKey);
+    await page.reload();
+    await openPoints(phone);
+    await capture(`points-${stateName}`);
+    await phone.press(t('common.back'));
+    await capture(`home-${stateName}`);
+    await openChart(phone);
+    await capture(`chart-${stateName}`);
+    await phone.press(t('common.back'));
+    await capture(`records-${stateName}`);
+  }
+};

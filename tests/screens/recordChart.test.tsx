@@ -1,0 +1,117 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { parseJapanTime } from '../support/backend';
+import { uploadRecord } from '../support/records';
+import { expectText, launchApp, press } from '../support/screens';
+import { createSignedInPhone } from '../support/TestPhone';
+import { BLOOD_PRESSURE, WEIGHT } from '../support/TestResident';
+
+let phone;
+
+beforeEach(async () => {
+  phone = await createSignedInPhone();
+});
+
+async function openRecords() {
+  await launchApp(phone);
+  await press('Records', 'tab');
+}
+
+describe('the weight chart', () => {
+  async function openChart(weightsByDayOffset) {
+    for (const [dayOffset, weightKg] of weightsByDayOffset) {
+      await uploadRecord(phone, { ...WEIGHT, weightKg }, dayOffset);
+    }
+    await openRecords();
+    await press('Chart');
+    await press('Weight', 'radio');
+    const plot = await screen.findByTestId('TrendPlot');
+    fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 310 } } });
+    return plot;
+  }
+
+  function listDotCoordinates(plot, axis) {
+    return plot.findAllByType(Circle).map(({ props }) => Math.round(props[axis]));
+  }
+
+  it('spaces readings on days 1, 2 and 30 by date', async () => {
+    const plot = await openChart([
+      [-29, 66],
+      [-28, 65],
+      [0, 64],
+    ]);
+    expect(listDotCoordinates(plot, 'cx')).toEqual([10, 20, 300]);
+  });
+
+  it('draws one weight inside the plot', async () => {
+    expect(listDotCoordinates(await openChart([[0, 64.5]]), 'cy')).toEqual([105]);
+  });
+
+  it('does not clip a single weight at the right edge', async () => {
+    const plot = await openChart([[0, 64.5]]);
+    const lineSvg = plot.findAllByType(Svg).at(-1);
+    expect(StyleSheet.flatten(lineSvg.parent.props.style).width).toBeGreaterThanOrEqual(310);
+  });
+
+  it('draws equal weights at half height', async () => {
+    const plot = await openChart([
+      [-5, 64],
+      [0, 64],
+    ]);
+    expect(listDotCoordinates(plot, 'cy')).toEqual([105, 105]);
+  });
+
+  it('shows the value nearest to a tap', async () => {
+    const plot = await openChart([
+      [-29, 66.3],
+      [0, 64],
+    ]);
+    fireEvent(plot, 'responderRelease', { nativeEvent: { locationX: 60 } });
+    await expectText('66.3');
+  });
+
+  it.each([
+    ['latest weight', '64.2'],
+    ['change', '−1.8'],
+    ['BMI', '22.2'],
+  ])('shows the %s', async (_name, expected) => {
+    await openChart([
+      [-10, 66],
+      [0, 64.2],
+    ]);
+    await expectText(expected);
+  });
+});
+
+it('opens on weight when there is no blood pressure reading', async () => {
+  await uploadRecord(phone, WEIGHT);
+  await openRecords();
+
+  await press('Chart');
+
+  await expectText('Latest (Today)');
+});
+
+it('averages the blood pressure of the selected period', async () => {
+  await uploadRecord(phone, BLOOD_PRESSURE);
+  await uploadRecord(phone, { type: 'bp', systolic: 148, diastolic: 92 }, -60);
+  await openRecords();
+  await press('Chart');
+
+  await press('90 days', 'radio');
+
+  await expectText('138/87');
+});
+
+it('averages morning and evening readings separately', async () => {
+  const getTime = (time) => parseJapanTime(`${phone.getDate(-1)}T${time}`);
+  await uploadRecord(phone, { ...BLOOD_PRESSURE, systolic: 140, recordedAt: getTime('07:00') });
+  await uploadRecord(phone, { ...BLOOD_PRESSURE, systolic: 120, recordedAt: getTime('21:00') });
+  await openRecords();
+
+  await press('Chart');
+
+  await expectText('Morning average');
+  expect(screen.root).toHaveTextContent(/Morning average140\/82Evening average120\/82/);
+});
