@@ -6,15 +6,18 @@ declare module 'firebase/auth' {
   export function getReactNativePersistence(storage: SecureStorage): Persistence;
 }
 
-/** Firebase keys contain `:` and brackets, which secure storage rejects. */
-function encodeKey(key: string): string {
+/** Auth's keys have the form `firebase:<name>:<apiKey>:<appName>`. */
+function toStorageKey(authKey: string): string {
+  // Without the API key, a release that replaces it still finds the anonymous user.
+  const key = authKey.replace(/^(firebase:[^:]+):[^:]+/, '$1');
+  // Secure storage rejects `:` and brackets.
   return key.replace(/[^A-Za-z0-9.-]/g, (character) => `_${character.charCodeAt(0).toString(16)}`);
 }
 
 export function createAuthPersistence(secureStorage: SecureStorage): Persistence {
   return getReactNativePersistence({
-    getItem: (key) => secureStorage.getItem(encodeKey(key)),
-    setItem: (key, value) => secureStorage.setItem(encodeKey(key), value),
-    removeItem: (key) => secureStorage.removeItem(encodeKey(key)),
+    getItem: (key) => secureStorage.getItem(toStorageKey(key)),
+    setItem: (key, value) => secureStorage.setItem(toStorageKey(key), value),
+    removeItem: (key) => secureStorage.removeItem(toStorageKey(key)),
   });
 }

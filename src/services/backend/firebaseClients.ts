@@ -1,5 +1,5 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
-import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
+import { beforeAuthStateChanged, initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '../../domain/api/callables';
@@ -8,6 +8,15 @@ export interface FirebaseClients {
   auth: Auth;
   firestore: Firestore;
   functions: Functions;
+}
+
+/** A sign-in that timed out can still succeed, and must not replace the user of a later attempt. */
+function blockLateAnonymousSignIn(auth: Auth): void {
+  beforeAuthStateChanged(auth, (nextUser) => {
+    if (nextUser?.isAnonymous && auth.currentUser && auth.currentUser.uid !== nextUser.uid) {
+      throw new Error('auth.currentUser is another user');
+    }
+  });
 }
 
 /** `appName` is part of the key under which Auth stores the user: it must never change on a phone. */
@@ -19,8 +28,10 @@ export function createFirebaseClients(
   // Firestore logs a failed request with its body, which holds health values.
   setLogLevel('silent');
   const app = initializeApp(options, appName);
+  const auth = initializeAuth(app, { persistence });
+  blockLateAnonymousSignIn(auth);
   return {
-    auth: initializeAuth(app, { persistence }),
+    auth,
     firestore: getFirestore(app),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
