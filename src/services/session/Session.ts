@@ -11,7 +11,7 @@ import type { JsonStorage } from '../storage/JsonStorage';
 import type { PersistedState } from '../storage/PersistedState';
 import { DEVICE_KEYS, QUERY_CACHE_KEY } from '../storage/storageKeys';
 import { redeemCode, resumeRedemption } from './redemption';
-import { DELETION_REQUESTED_AT, getSessionEndCause, type SessionEndCause } from './sessionEnd';
+import { getSessionEndCause, requestDeletion, type SessionEndCause } from './sessionEnd';
 
 export type SessionState =
   | { status: 'loading' }
@@ -82,9 +82,7 @@ export class Session {
 
   /** Deletes the account on the server, then on this phone. */
   async deleteAccount(account: Account): Promise<void> {
-    const { backend, platform } = this.services;
-    await account.settings.set(DELETION_REQUESTED_AT, platform.clock.getTime());
-    await backend.callFunction('deleteAccount', {});
+    await requestDeletion(account);
     await this.eraseAccount(account, 'deletion');
   }
 
