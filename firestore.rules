@@ -112,8 +112,8 @@ service cloud.firestore {
         && record.userId == userId
         && record.type in ['weight', 'bp', 'diet', 'checkup']
         && record.recordedAt is timestamp
-        // The margin accepts a phone whose clock runs ahead of the server's.
-        && record.recordedAt <= request.time + duration.value(1, 'd')
+        // The margin accepts a phone whose clock runs ahead. A record beyond it can still be deleted.
+        && (record.deleted == true || record.recordedAt <= request.time + duration.value(1, 'd'))
         && record.updatedAt is timestamp
         && record.deleted is bool
         && (record.deleted

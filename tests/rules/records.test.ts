@@ -83,6 +83,11 @@ it.each([
   expect(await isWriteAllowed({ ...WEIGHT, recordedAt: Date.now() + offsetMs })).toBe(expected);
 });
 
+it('allows the deletion of a record that is dated too far ahead', async () => {
+  const recordedAt = Date.now() + 365 * DAY_MS;
+  expect(await isWriteAllowed({ type: 'weight', deleted: true, recordedAt })).toBe(true);
+});
+
 it.each([
   { id: 'another-id' },
   { userId: 'otherUser' },
