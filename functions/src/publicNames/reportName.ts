@@ -1,4 +1,4 @@
-import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import type { ReportNameInput } from '../../../src/domain/api/community';
 import type { EmptyPayload } from '../../../src/domain/api/emptyPayload';
 import { HOUR_MS } from '../../../src/domain/dates';
@@ -21,12 +21,16 @@ export function getNameReportsCollection(firestore: Firestore): Collection<NameR
   return getCollection(firestore, 'nameReports');
 }
 
+/** Reads in the transaction, so that no report is stored after the deletion of its target. */
 async function findTargetName(
   firestore: Firestore,
+  transaction: Transaction,
   { scope, targetId }: ReportNameInput,
 ): Promise<string | undefined> {
-  if (scope === 'group') return (await getGroupRef(firestore, targetId).get()).data()?.name;
-  const user = (await getUserRef(firestore, targetId).get()).data();
+  if (scope === 'group') {
+    return (await transaction.get(getGroupRef(firestore, targetId))).data()?.name;
+  }
+  const user = (await transaction.get(getUserRef(firestore, targetId))).data();
   return user?.deleted ? undefined : user?.nickname;
 }
 
@@ -48,7 +52,7 @@ export function handleReportName(
       throw createRefusal('rate_limited', `${count} name reports in the last hour`);
     }
 
-    const name = await findTargetName(firestore, input);
+    const name = await findTargetName(firestore, transaction, input);
     if (name !== undefined) {
       const report = { ...input, name, reporterId: userId, reportedAt: Timestamp.fromMillis(now) };
       transaction.set(reports.doc(`${input.targetId}_${userId}`), report);
