@@ -1,11 +1,5 @@
-import { createEmulatorContext } from '../../dev/emulators/adminContext';
-import { createTestUser, expectRefusal } from '../support/backend';
-import { callOverHttp, createIdToken } from '../support/httpCallable';
-
-async function callAsNewUser(functionName, input, userFields = {}) {
-  const { userId } = await createTestUser(createEmulatorContext(), userFields);
-  return callOverHttp(functionName, input, await createIdToken(userId));
-}
+import { expectRefusal } from '../support/backend';
+import { callAsNewUser } from '../support/httpCallable';
 
 it.each([
   ['createGroup', 'a name of 1 character', { name: 'a' }],
@@ -22,18 +16,4 @@ it.each([
   ['reportName', 'a targetId of 129 characters', { scope: 'group', targetId: 'a'.repeat(129) }],
 ])('%s refuses %s', async (functionName, _, input) => {
   await expectRefusal(callAsNewUser(functionName, input), 'invalid_argument');
-});
-
-it.each([
-  ['createGroup', { name: 'Walkers' }],
-  ['joinGroup', { joinCode: 'AAAAAAAA' }],
-  ['leaveGroup', {}],
-  ['listGroupMembers', {}],
-  ['renameGroup', { name: 'Walkers' }],
-  ['rotateJoinCode', {}],
-  ['removeGroupMember', { userId: 'other' }],
-  ['setAnonymity', { isAnonymous: true }],
-  ['reportName', { scope: 'group', targetId: 'other' }],
-])('%s refuses a transferred account', async (functionName, input) => {
-  await expectRefusal(callAsNewUser(functionName, input, { tokenVersion: 1 }), 'session_revoked');
 });

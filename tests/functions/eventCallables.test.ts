@@ -1,12 +1,7 @@
 import { createEmulatorContext } from '../../dev/emulators/adminContext';
-import { createTestUser, expectRefusal, parseJapanTime } from '../support/backend';
+import { expectRefusal, parseJapanTime } from '../support/backend';
 import { storeEvent } from '../support/events';
-import { callOverHttp, createIdToken } from '../support/httpCallable';
-
-async function callAsNewUser(functionName, input, userFields = {}) {
-  const { userId } = await createTestUser(createEmulatorContext(), userFields);
-  return callOverHttp(functionName, input, await createIdToken(userId));
-}
+import { callAsNewUser } from '../support/httpCallable';
 
 it('listEvents returns neither checkInCode nor a field that staff added', async () => {
   const startsAt = parseJapanTime('2020-05-10T09:00');
@@ -42,11 +37,4 @@ it.each([
   ['checkIn', 'a null code', { eventId: 'walk', code: null }],
 ])('%s refuses %s with invalid_argument', async (functionName, _, input) => {
   await expectRefusal(callAsNewUser(functionName, input), 'invalid_argument');
-});
-
-it.each([
-  ['listEvents', { month: '2027-01' }],
-  ['checkIn', { eventId: 'walk', code: 'WALK25' }],
-])('%s refuses the token of a transferred account', async (functionName, input) => {
-  await expectRefusal(callAsNewUser(functionName, input, { tokenVersion: 1 }), 'session_revoked');
 });

@@ -1,5 +1,6 @@
 import { AUTH_PORT, EMULATOR_HOST, getFunctionUrl } from '../../dev/emulators/addresses';
 import { createEmulatorContext } from '../../dev/emulators/adminContext';
+import { createTestUser } from './backend';
 
 const SIGN_IN_URL = `http://${EMULATOR_HOST}:${AUTH_PORT}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=demo`;
 
@@ -26,4 +27,9 @@ export async function callOverHttp(functionName, data, idToken?) {
   const reply = await postJson(getFunctionUrl(functionName), { data }, headers);
   if (reply.error) throw reply.error;
   return reply.result;
+}
+
+export async function callAsNewUser(functionName, data) {
+  const { userId } = await createTestUser(createEmulatorContext());
+  return callOverHttp(functionName, data, await createIdToken(userId));
 }
