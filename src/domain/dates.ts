@@ -29,6 +29,9 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Contains every real date, and is within the range of a Firestore timestamp. */
+export const SUPPORTED_DATE_RANGE: DateRange = { startDate: '1900-01-01', endDate: '2999-12-31' };
+
 // Japan has no daylight saving time, and Hermes cannot resolve a named zone without polyfills.
 const JAPAN_UTC_OFFSET_MS = 9 * HOUR_MS;
 const FISCAL_YEAR_FIRST_MONTH = 4;

@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS, getDayRange, getDayStart, toMonthKey } from '../../src/domain/dates';
 import { selectLatestWeightKg, selectSteps } from '../../src/services/localStore/selectors';
+import { saveRecord } from '../../src/services/records/recordService';
 import { readDailySteps, storeDailySteps, storeRecord } from '../support/backend';
 import { createSignedInPhone } from '../support/TestPhone';
+import { BLOOD_PRESSURE } from '../support/TestResident';
+import { reinstallApp } from './reinstallApp';
 
 const EVICTED_AGE_DAYS = 430;
 
@@ -15,32 +19,32 @@ function getLocalSteps(date) {
   return selectSteps(phone.account.localStore.getData(), getDayRange(date)).get(date)?.steps;
 }
 
-/** iOS keeps the keychain when an app is removed. */
-async function reinstallApp() {
-  await phone.killApp();
-  phone.plainStorage.items.clear();
-  await phone.startApp();
-  await phone.account.refresh();
-}
-
 describe('after a reinstall that keeps the sign-in', () => {
   it('downloads the history', async () => {
     await storeDailySteps(phone.server, phone.getDate(-100), 8200);
-    await reinstallApp();
+    await reinstallApp(phone);
     expect(getLocalSteps(phone.getDate(-100))).toBe(8200);
   });
 
   it('does not overwrite a stored day with a lower value', async () => {
     await storeDailySteps(phone.server, phone.getDate(), 8200);
     phone.healthStore.stepsByDate = { [phone.getDate()]: 300 };
-    await reinstallApp();
+    await reinstallApp(phone);
     expect(await readDailySteps(phone.server)).toMatchObject([{ steps: 8200 }]);
+  });
+
+  it('downloads the days after the date of a clock that is behind', async () => {
+    const date = phone.getDate();
+    await storeDailySteps(phone.server, date, 8200);
+    phone.clock.setTime(phone.clock.getTime() - 10 * DAY_MS);
+    await reinstallApp(phone);
+    expect(getLocalSteps(date)).toBe(8200);
   });
 
   it('uses a weight from before the retained months', async () => {
     const recordedAt = getDayStart(phone.getDate(-EVICTED_AGE_DAYS));
     await storeRecord(phone.server, { type: 'weight', weightKg: 72, recordedAt });
-    await reinstallApp();
+    await reinstallApp(phone);
     expect(selectLatestWeightKg(phone.account.localStore.getData(), phone.getDate())).toBe(72);
   });
 });
@@ -65,6 +69,16 @@ describe('a month older than 13 months', () => {
 
   it('loads on demand', async () => {
     await phone.account.history.loadRange(getDayRange(oldDate));
+    expect(getLocalSteps(oldDate)).toBe(4200);
+  });
+
+  it('loads completely after one of its records was uploaded', async () => {
+    const recordedAt = getDayStart(oldDate);
+    await saveRecord(phone.account, { id: randomUUID(), recordedAt, ...BLOOD_PRESSURE });
+    await phone.account.sync.syncAllEntries();
+
+    await phone.account.history.loadRange(getDayRange(oldDate));
+
     expect(getLocalSteps(oldDate)).toBe(4200);
   });
 

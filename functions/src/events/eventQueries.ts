@@ -3,13 +3,12 @@ import {
   getDayStart,
   getMonthRange,
   getNextDayStart,
+  SUPPORTED_DATE_RANGE,
   type DateRange,
   type MonthKey,
 } from '../../../src/domain/dates';
 import type { HealthEvent } from '../../../src/domain/events/healthEvent';
 import { getEventsCollection, parseEventDocuments, toHealthEvent } from './eventDocuments';
-
-const ALL_DATES: DateRange = { startDate: '1900-01-01', endDate: '2999-12-31' };
 
 function getOverlapQuery(firestore: Firestore, { startDate, endDate }: DateRange): Query {
   // With endsAt first in the index, the scan skips every event that ended before the range.
@@ -40,7 +39,7 @@ export async function readMonthEvents(
  * can log it. The scan runs only if fewer than `documentCount` documents have both timestamps.
  */
 export async function logUndatedEvents(firestore: Firestore, documentCount: number): Promise<void> {
-  const datedCount = await countDocuments(getOverlapQuery(firestore, ALL_DATES));
+  const datedCount = await countDocuments(getOverlapQuery(firestore, SUPPORTED_DATE_RANGE));
   if (datedCount >= documentCount) return;
   parseEventDocuments((await getEventsCollection(firestore).get()).docs);
 }

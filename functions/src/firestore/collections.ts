@@ -6,7 +6,7 @@ import type {
   Timestamp,
 } from 'firebase-admin/firestore';
 import type { PointEntry } from '../../../src/domain/points/pointEntry';
-import type { HealthRecord } from '../../../src/domain/records/healthRecord';
+import type { RecordDocument as SharedRecordDocument } from '../../../src/domain/records/recordDocument';
 import type { DailySteps } from '../../../src/domain/steps/dailySteps';
 import type { UserDocument } from './userDocument';
 
@@ -15,11 +15,7 @@ export interface DailyStepsDocument extends DailySteps {
   uploadedAt: Timestamp;
 }
 
-export interface RecordDocument extends Omit<HealthRecord, 'recordedAt' | 'updatedAt'> {
-  userId: string;
-  recordedAt: Timestamp;
-  updatedAt: Timestamp;
-}
+export type RecordDocument = SharedRecordDocument<Timestamp>;
 
 export type Collection<Document extends DocumentData> = CollectionReference<Document, Document>;
 

@@ -21,7 +21,7 @@ export interface UserDocument extends Omit<User, 'createdAt'> {
   rankedStepsByDate: Record<DateKey, number>;
   /** The date of the last sync, or null before the first. */
   lastActiveDate: DateKey | null;
-  /** Incremented by each `awardPoints` call that changes a point entry. */
+  /** Incremented by each `awardPoints` or `checkIn` call that changes a point entry. */
   pointsRevision: number;
   /** The dates whose point entries changed after the last revision that the phone confirmed. */
   unconfirmedPointDates: DateKey[];

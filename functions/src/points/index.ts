@@ -1,15 +1,12 @@
 import { array, number, object, string } from 'yup';
 import { MAX_AWARD_DATE_COUNT } from '../../../src/domain/api/points';
-import { isDateKey } from '../../../src/domain/dates';
+import { isDateKey, SUPPORTED_DATE_RANGE } from '../../../src/domain/dates';
 import { defineSignedInCallable } from '../runtime/callable';
 import { handleAwardPoints } from './awardPoints';
 
-// Keeps the start of the day within the range of a Firestore timestamp.
-const MIN_DATE = '1900-01-01';
-
 const dateKeySchema = string()
   .required()
-  .test('dateKey', (text) => isDateKey(text) && text >= MIN_DATE);
+  .test('dateKey', (text) => isDateKey(text) && text >= SUPPORTED_DATE_RANGE.startDate);
 
 export const awardPoints = defineSignedInCallable(
   object({

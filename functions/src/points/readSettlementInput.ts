@@ -9,6 +9,7 @@ import {
 import type { CheckupClaims } from '../../../src/domain/points/pointEntry';
 import type { StoredDay } from '../../../src/domain/points/settlement';
 import type { HealthRecord } from '../../../src/domain/records/healthRecord';
+import { toHealthRecord } from '../../../src/domain/records/recordDocument';
 import {
   getDailyStepsCollection,
   getPointsCollection,
@@ -28,10 +29,7 @@ async function readRecords(
   transaction: Transaction,
   query: Query<RecordDocument, RecordDocument>,
 ): Promise<HealthRecord[]> {
-  return (await transaction.get(query)).docs.map((snapshot) => {
-    const { userId, recordedAt, updatedAt, ...fields } = snapshot.data();
-    return { ...fields, recordedAt: recordedAt.toMillis(), updatedAt: updatedAt.toMillis() };
-  });
+  return (await transaction.get(query)).docs.map((snapshot) => toHealthRecord(snapshot.data()));
 }
 
 function readDays(

@@ -22,7 +22,9 @@ export interface Account extends AccountStores {
 }
 
 function createUserStorage({ platform }: CoreServices, userId: string): JsonStorage {
-  return new JsonStorage(platform.plainStorage, getUserPrefix(userId));
+  return new JsonStorage(platform.plainStorage, getUserPrefix(userId), (key) =>
+    platform.crashReporter.reportFailure('malformed_stored_value', { key }),
+  );
 }
 
 async function refreshAccount(account: Account): Promise<void> {

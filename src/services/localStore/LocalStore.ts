@@ -4,18 +4,16 @@ import { addDays, addMonths, toMonthKey, type DateKey, type MonthKey } from '../
 import type { PointEntry } from '../../domain/points/pointEntry';
 import type { JsonStorage } from '../storage/JsonStorage';
 import { USER_KEYS } from '../storage/storageKeys';
-import {
-  EMPTY_HISTORY,
-  type Entry,
-  type History,
-  type HistoryByMonth,
-  type LocalData,
-  type Manifest,
-  type OutboxEntry,
-} from './localData';
-import { applyEntry, applyPointEntries } from './monthlyHistory';
-import { enqueueEntry, isSameRevision, isSuperseded } from './outbox';
+import type { Entry, HistoryByMonth, LocalData, Manifest, OutboxEntry } from './localData';
+import { applyEntry, applyPointEntries, omitMissingMonths } from './monthlyHistory';
+import { enqueueEntry, isSameRevision, isSuperseded, requeueEntry } from './outbox';
 import { selectLatestWeightKg } from './selectors';
+import {
+  getMonthStorageKey,
+  listStoredMonths,
+  readStoredMonths,
+  removeStoredMonths,
+} from './storedMonths';
 
 const RETAINED_MONTH_COUNT = 13;
 
@@ -40,6 +38,7 @@ export class LocalStore {
     return this.store.getState();
   }
 
+  /** Leaves `manifest` null when the months are outdated or unreadable: a sync then downloads them. */
   async load(tokenVersion: number, today: DateKey): Promise<void> {
     const outbox = (await this.storage.read<OutboxEntry[]>(USER_KEYS.outbox)) ?? [];
     const manifest = await this.storage.read<Manifest>(USER_KEYS.manifest);
@@ -47,11 +46,8 @@ export class LocalStore {
     const isCurrent =
       manifest?.tokenVersion === tokenVersion &&
       manifest.firstMonth <= getFirstRetainedMonth(today);
-    this.store.setState(
-      isCurrent
-        ? { outbox, manifest, months: await this.readMonths(manifest.firstMonth) }
-        : { outbox },
-    );
+    const months = isCurrent ? await readStoredMonths(this.storage, manifest.firstMonth) : null;
+    this.store.setState(months === null ? { outbox } : { outbox, manifest, months });
   }
 
   /** Stores `entries` as pending. Rejects, and changes nothing, when the write fails. */
@@ -66,10 +62,17 @@ export class LocalStore {
 
   /** An entry that was saved again during its upload stays in the outbox. */
   markUploaded(sentEntries: OutboxEntry[]): Promise<void> {
-    return this.commit(({ months, outbox }) => ({
-      months: sentEntries.reduce(applyEntry, months),
-      outbox: outbox.filter((entry) => !sentEntries.some((sent) => isSameRevision(sent, entry))),
+    return this.commit((data) => ({
+      months: omitMissingMonths(data, sentEntries.reduce(applyEntry, data.months)),
+      outbox: data.outbox.filter(
+        (entry) => !sentEntries.some((sent) => isSameRevision(sent, entry)),
+      ),
     }));
+  }
+
+  /** Makes `sentEntry` pending again, or the later revision that has replaced it. */
+  requeueEntry(sentEntry: OutboxEntry): Promise<void> {
+    return this.commit(({ outbox }) => ({ outbox: requeueEntry(outbox, sentEntry) }));
   }
 
   /** Stores the retry state of each entry that has not been saved again since it was sent. */
@@ -82,14 +85,16 @@ export class LocalStore {
   }
 
   replacePointEntries(dates: DateKey[], pointEntries: PointEntry[]): Promise<void> {
-    return this.commit(({ months }) => ({
-      months: applyPointEntries(months, dates, pointEntries),
+    return this.commit((data) => ({
+      months: omitMissingMonths(data, applyPointEntries(data.months, dates, pointEntries)),
     }));
   }
 
   /** Replaces all stored months with a download. */
   async replaceHistory(manifest: Manifest, months: HistoryByMonth): Promise<void> {
-    await this.removeStoredMonths(await this.listStoredMonths());
+    // Removed first, so that an interrupted replacement is not taken for a complete history.
+    await this.storage.remove(USER_KEYS.manifest);
+    await removeStoredMonths(this.storage, await listStoredMonths(this.storage));
     await this.commit(({ outbox }) => ({
       outbox: outbox.filter((entry) => !isSuperseded(entry, months, manifest.restoredOn)),
     }));
@@ -108,8 +113,8 @@ export class LocalStore {
 
     const priorWeightKg = selectLatestWeightKg(this.getData(), addDays(`${firstMonth}-01`, -1));
     await this.commit(() => ({ manifest: { ...manifest, firstMonth, priorWeightKg } }));
-    const storedMonths = await this.listStoredMonths();
-    await this.removeStoredMonths(storedMonths.filter((month) => month < firstMonth));
+    const oldMonths = (await listStoredMonths(this.storage)).filter((month) => month < firstMonth);
+    await removeStoredMonths(this.storage, oldMonths);
   }
 
   /**
@@ -124,7 +129,7 @@ export class LocalStore {
       for (const [month, history] of Object.entries(next.months)) {
         const isRetained = next.manifest !== null && month >= next.manifest.firstMonth;
         if (isRetained && history !== previous.months[month]) {
-          await this.storage.write(USER_KEYS.monthPrefix + month, history);
+          await this.storage.write(getMonthStorageKey(month), history);
         }
       }
       if (next.manifest !== previous.manifest) {
@@ -133,24 +138,5 @@ export class LocalStore {
       if (next.outbox !== previous.outbox) await this.storage.write(USER_KEYS.outbox, next.outbox);
       this.store.setState(next);
     });
-  }
-
-  private async listStoredMonths(): Promise<MonthKey[]> {
-    return (await this.storage.listKeys())
-      .filter((key) => key.startsWith(USER_KEYS.monthPrefix))
-      .map((key) => key.slice(USER_KEYS.monthPrefix.length));
-  }
-
-  private async readMonths(firstMonth: MonthKey): Promise<HistoryByMonth> {
-    const retainedMonths = (await this.listStoredMonths()).filter((month) => month >= firstMonth);
-    const reads = retainedMonths.map(async (month) => {
-      const history = await this.storage.read<History>(USER_KEYS.monthPrefix + month);
-      return [month, history ?? EMPTY_HISTORY] as const;
-    });
-    return Object.fromEntries(await Promise.all(reads));
-  }
-
-  private async removeStoredMonths(months: MonthKey[]): Promise<void> {
-    await Promise.all(months.map((month) => this.storage.remove(USER_KEYS.monthPrefix + month)));
   }
 }

@@ -2,7 +2,14 @@ import { toMonthKey, type DateKey } from '../../domain/dates';
 import type { PointEntry } from '../../domain/points/pointEntry';
 import { getRecordDate, type HealthRecord } from '../../domain/records/healthRecord';
 import type { DailySteps } from '../../domain/steps/dailySteps';
-import { EMPTY_HISTORY, type Entry, type History, type HistoryByMonth } from './localData';
+import {
+  EMPTY_HISTORY,
+  type Entry,
+  type History,
+  type HistoryByMonth,
+  type LocalData,
+} from './localData';
+import { isMonthMissing } from './selectors';
 
 export function groupByMonth({ steps, records, pointEntries }: History): HistoryByMonth {
   const months: HistoryByMonth = {};
@@ -70,4 +77,11 @@ export function applyPointEntries(
     }));
   }
   return updatedMonths;
+}
+
+/** A change to a month that is not loaded must not create it, because it would count as complete. */
+export function omitMissingMonths(data: LocalData, updatedMonths: HistoryByMonth): HistoryByMonth {
+  return Object.fromEntries(
+    Object.entries(updatedMonths).filter(([month]) => !isMonthMissing(data, month)),
+  );
 }

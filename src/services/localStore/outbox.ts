@@ -1,7 +1,14 @@
 import { toMonthKey, type DateKey } from '../../domain/dates';
 import { getRecordDate } from '../../domain/records/healthRecord';
 import { shouldReplaceSteps } from '../../domain/steps/stepImport';
-import type { Entry, HistoryByMonth, LocalData, OutboxEntry } from './localData';
+import type { Entry, HistoryByMonth, LocalData, OutboxEntry, RetryState } from './localData';
+
+const INITIAL_RETRY_STATE: RetryState = {
+  syncState: 'pending',
+  failureReason: null,
+  failedAttemptCount: 0,
+  nextAttemptAt: 0,
+};
 
 /** For a record, includes the date that the server has for it and the dates on which it earned. */
 function listAffectedDates(months: HistoryByMonth, entry: Entry): DateKey[] {
@@ -25,12 +32,16 @@ export function enqueueEntry({ months, outbox }: LocalData, entry: Entry): Outbo
     id,
     revision: (previousEntry?.revision ?? 0) + 1,
     affectedDates: [...new Set([...previousDates, ...listAffectedDates(months, entry)])],
-    syncState: 'pending',
-    failureReason: null,
-    failedAttemptCount: 0,
-    nextAttemptAt: 0,
+    ...INITIAL_RETRY_STATE,
   };
   return [...outbox.filter((queuedEntry) => queuedEntry !== previousEntry), pendingEntry];
+}
+
+/** The new revision keeps a sync in progress from acknowledging the entry. */
+export function requeueEntry(outbox: OutboxEntry[], sentEntry: OutboxEntry): OutboxEntry[] {
+  const entry = outbox.find(({ id }) => id === sentEntry.id) ?? sentEntry;
+  const pendingEntry = { ...entry, ...INITIAL_RETRY_STATE, revision: entry.revision + 1 };
+  return [...outbox.filter((queuedEntry) => queuedEntry !== entry), pendingEntry];
 }
 
 export function isSameRevision(first: OutboxEntry, second: OutboxEntry): boolean {

@@ -91,9 +91,11 @@ export function selectLatestWeightKg(data: LocalData, date: DateKey): number | n
   return latestRecord?.weightKg ?? manifest.priorWeightKg;
 }
 
+export function isMonthMissing({ manifest, months }: LocalData, month: MonthKey): boolean {
+  return manifest === null || (month < manifest.firstMonth && !(month in months));
+}
+
 /** Returns the months of `range` that must be downloaded before the range is complete. */
-export function selectMissingMonths({ manifest, months }: LocalData, range: DateRange): MonthKey[] {
-  return listMonths(range).filter(
-    (month) => manifest === null || (month < manifest.firstMonth && !(month in months)),
-  );
+export function selectMissingMonths(data: LocalData, range: DateRange): MonthKey[] {
+  return listMonths(range).filter((month) => isMonthMissing(data, month));
 }

@@ -14,19 +14,23 @@ interface Envelope<Value> {
 export class JsonStorage {
   private readonly storage: PlainStorage;
   private readonly prefix: string;
+  private readonly onMalformedValue?: (key: string) => void;
   private readonly writeMutex = new Mutex();
   private isClosed = false;
 
-  constructor(storage: PlainStorage, prefix: string) {
+  constructor(storage: PlainStorage, prefix: string, onMalformedValue?: (key: string) => void) {
     this.storage = storage;
     this.prefix = prefix;
+    this.onMalformedValue = onMalformedValue;
   }
 
+  /** Malformed JSON counts as missing: no retry can read it, so it must not block the launch. */
   async read<Value>(key: string): Promise<Value | null> {
     const json = await this.storage.getItem(this.prefix + key);
-    if (json === null) return null;
+    const envelope = json === null ? null : this.parseEnvelope<Value>(key, json);
+    if (envelope === null) return null;
 
-    const { formatVersion, value } = JSON.parse(json) as Envelope<Value>;
+    const { formatVersion, value } = envelope;
     if (formatVersion !== FORMAT_VERSION) {
       throw new Error(`${key} has formatVersion ${formatVersion}, expected ${FORMAT_VERSION}`);
     }
@@ -62,5 +66,15 @@ export class JsonStorage {
 
   async removeAll(): Promise<void> {
     await Promise.all((await this.listKeys()).map((key) => this.remove(key)));
+  }
+
+  private parseEnvelope<Value>(key: string, json: string): Envelope<Value> | null {
+    try {
+      return JSON.parse(json) as Envelope<Value>;
+    } catch {
+      // The parser's error is not passed on, because its message can quote health values.
+      this.onMalformedValue?.(key);
+      return null;
+    }
   }
 }

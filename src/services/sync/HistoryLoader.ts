@@ -1,10 +1,12 @@
 import { Mutex } from 'async-mutex';
-import { addDays, getMonthRange, toDateKey, type DateRange } from '../../domain/dates';
+import { getMonthRange, SUPPORTED_DATE_RANGE, toDateKey, type DateRange } from '../../domain/dates';
+import { listUnsettledDates } from '../../domain/points/unsettledDates';
 import type { AccountStores } from '../account/AccountStores';
 import { EMPTY_HISTORY } from '../localStore/localData';
 import { getFirstRetainedMonth } from '../localStore/LocalStore';
 import { groupByMonth } from '../localStore/monthlyHistory';
 import { selectMissingMonths } from '../localStore/selectors';
+import { UNSETTLED_DATES } from './settleDates';
 
 /** Downloads the history that the local store lacks. */
 export class HistoryLoader {
@@ -18,17 +20,19 @@ export class HistoryLoader {
   /** Fills an empty local store with the retained months. Sends no request once it is filled. */
   loadRecentMonths(): Promise<void> {
     return this.recentMonthsMutex.runExclusive(async () => {
-      const { localStore, remoteStore, platform, user } = this.stores;
+      const { localStore, remoteStore, platform, user, settings } = this.stores;
       if (localStore.getData().manifest !== null) return;
 
       const today = toDateKey(platform.clock.getTime());
       const firstMonth = getFirstRetainedMonth(today);
       const { startDate } = getMonthRange(firstMonth);
       const [history, priorWeightKg] = await Promise.all([
-        // The rules accept a record dated up to one day ahead.
-        remoteStore.fetchHistory({ startDate, endDate: addDays(today, 1) }),
+        // Not bounded by `today`: the download happens once, and the phone's clock may be behind.
+        remoteStore.fetchHistory({ ...SUPPORTED_DATE_RANGE, startDate }),
         remoteStore.fetchLatestWeightKgBefore(startDate),
       ]);
+      // Stored before the manifest, after which the download is not repeated.
+      await settings.set(UNSETTLED_DATES, listUnsettledDates(history, user.get(), today));
       const restoredOn = history.steps.length > 0 ? today : null;
       await localStore.replaceHistory(
         { tokenVersion: user.get().tokenVersion, firstMonth, restoredOn, priorWeightKg },

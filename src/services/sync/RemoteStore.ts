@@ -14,7 +14,7 @@ import {
 } from 'firebase/firestore/lite';
 import { getDayStart, getNextDayStart, type DateKey, type DateRange } from '../../domain/dates';
 import type { PointEntry } from '../../domain/points/pointEntry';
-import type { HealthRecord } from '../../domain/records/healthRecord';
+import { toHealthRecord, type RecordDocument } from '../../domain/records/recordDocument';
 import type { DailySteps } from '../../domain/steps/dailySteps';
 import type { Backend } from '../backend/Backend';
 import type { Entry, History } from '../localStore/localData';
@@ -26,23 +26,8 @@ interface StepsDocument extends DailySteps {
   uploadedAt: Timestamp;
 }
 
-interface RecordDocument extends Omit<HealthRecord, 'recordedAt' | 'updatedAt'> {
-  userId: string;
-  recordedAt: Timestamp;
-  updatedAt: Timestamp;
-}
-
 function toDailySteps({ userId, uploadedAt, ...day }: StepsDocument): DailySteps {
   return day;
-}
-
-function toHealthRecord({
-  userId,
-  recordedAt,
-  updatedAt,
-  ...fields
-}: RecordDocument): HealthRecord {
-  return { ...fields, recordedAt: recordedAt.toMillis(), updatedAt: updatedAt.toMillis() };
 }
 
 /** One account's steps, records and points in Firestore. */
@@ -55,6 +40,7 @@ export class RemoteStore {
     this.userId = userId;
   }
 
+  /** Has no timeout, so that the caller can also observe a write that ends after its own timeout. */
   uploadEntry({ kind, value }: Entry): Promise<void> {
     if (kind === 'steps') {
       return this.writeDocument('dailySteps', value.date, {
@@ -73,7 +59,7 @@ export class RemoteStore {
     const dateConstraints = [where('date', '>=', startDate), where('date', '<=', endDate)];
     const [steps, records, pointEntries] = await Promise.all([
       this.fetchDocuments<StepsDocument>('dailySteps', dateConstraints),
-      this.fetchDocuments<RecordDocument>('records', [
+      this.fetchDocuments<RecordDocument<Timestamp>>('records', [
         where('recordedAt', '>=', Timestamp.fromMillis(getDayStart(startDate))),
         where('recordedAt', '<', Timestamp.fromMillis(getNextDayStart(endDate))),
       ]),
@@ -87,7 +73,7 @@ export class RemoteStore {
   }
 
   async fetchLatestWeightKgBefore(date: DateKey): Promise<number | null> {
-    const [record] = await this.fetchDocuments<RecordDocument>('records', [
+    const [record] = await this.fetchDocuments<RecordDocument<Timestamp>>('records', [
       where('deleted', '==', false),
       where('type', '==', 'weight'),
       where('recordedAt', '<', Timestamp.fromMillis(getDayStart(date))),
@@ -103,7 +89,7 @@ export class RemoteStore {
 
   private async writeDocument(name: CollectionName, id: string, fields: object): Promise<void> {
     const document = doc(this.getCollection(name), id);
-    await this.backend.awaitReply(setDoc(document, { ...fields, userId: this.userId }));
+    await setDoc(document, { ...fields, userId: this.userId });
   }
 
   private async fetchDocuments<Document>(

@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { MAX_AWARD_DATE_COUNT } from '../../domain/api/points';
-import type { DateKey, EpochMs } from '../../domain/dates';
+import type { EpochMs } from '../../domain/dates';
 import type { Unsubscribe } from '../../platform/PlatformServices';
 import type { Setting } from '../account/AccountSettings';
 import type { AccountStores } from '../account/AccountStores';
@@ -9,9 +8,9 @@ import { getFailureReason, type FailureReason } from '../failure';
 import type { OutboxEntry } from '../localStore/localData';
 import type { HistoryLoader } from './HistoryLoader';
 import { applyFailedAttempt, getRetryDelayMs, isDue } from './retryPolicy';
+import { settleDates } from './settleDates';
 
 export const LAST_SYNCED_AT: Setting<EpochMs | null> = { key: 'lastSyncedAt', defaultValue: null };
-const POINTS_REVISION: Setting<number> = { key: 'pointsRevision', defaultValue: 0 };
 
 export interface SyncActivity {
   isSyncing: boolean;
@@ -25,6 +24,7 @@ export class SyncEngine {
   private readonly stores: AccountStores;
   private readonly history: HistoryLoader;
   private readonly mutex = new Mutex();
+  private readonly lastSentEntries = new Map<string, OutboxEntry>();
   private cancelRetryTimer: Unsubscribe | null = null;
   private isStopped = false;
 
@@ -85,8 +85,9 @@ export class SyncEngine {
     const writeResults = await Promise.all(entries.map((entry) => this.writeEntry(entry)));
     const writtenEntries = entries.filter((_, index) => writeResults[index]);
 
+    const dates = writtenEntries.flatMap(({ affectedDates }) => affectedDates);
     try {
-      await this.awardPoints(writtenEntries.flatMap(({ affectedDates }) => affectedDates));
+      await settleDates(this.stores, dates);
     } catch (error) {
       await this.recordFailedAttempt(writtenEntries, getFailureReason(error));
       throw error;
@@ -97,8 +98,11 @@ export class SyncEngine {
 
   /** Returns whether the write succeeded, so that one refused entry blocks no other. */
   private async writeEntry(entry: OutboxEntry): Promise<boolean> {
+    const { backend, remoteStore } = this.stores;
+    this.lastSentEntries.set(entry.id, entry);
     try {
-      await this.stores.remoteStore.uploadEntry(entry);
+      const write = remoteStore.uploadEntry(entry).finally(() => this.resendIfOverwritten(entry));
+      await backend.awaitReply(write);
       return true;
     } catch (error) {
       const failureReason = getFailureReason(error);
@@ -108,22 +112,12 @@ export class SyncEngine {
     }
   }
 
-  /** Makes one call even without dates: it pays deferred points and detects a revoked session. */
-  private async awardPoints(dates: DateKey[]): Promise<void> {
-    const { backend, localStore, user, settings } = this.stores;
-    const remainingDates = [...new Set(dates)].sort();
-    do {
-      const batch = remainingDates.splice(0, MAX_AWARD_DATE_COUNT);
-      const result = await backend.callFunction('awardPoints', {
-        dates: batch,
-        confirmedRevision: settings.get(POINTS_REVISION),
-      });
-      const { settledDates, pointEntries, pointsRevision, ...accountStatus } = result;
-      await localStore.replacePointEntries(settledDates, pointEntries);
-      await user.update(accountStatus);
-      // Stored last: until then, the server repeats the dates that this call changed.
-      await settings.set(POINTS_REVISION, pointsRevision);
-    } while (remainingDates.length > 0);
+  /** A write that timed out is not aborted, so it can overwrite a later edit or deletion. */
+  private async resendIfOverwritten(writtenEntry: OutboxEntry): Promise<void> {
+    const lastSentEntry = this.lastSentEntries.get(writtenEntry.id);
+    if (lastSentEntry === undefined || lastSentEntry.value === writtenEntry.value) return;
+    await this.stores.localStore.requeueEntry(lastSentEntry);
+    void this.syncDueEntries();
   }
 
   private recordFailedAttempt(entries: OutboxEntry[], failureReason: FailureReason): Promise<void> {

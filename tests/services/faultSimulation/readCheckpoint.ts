@@ -1,3 +1,4 @@
+import { toHealthRecord } from '../../../src/domain/records/recordDocument';
 import {
   selectPointEntries,
   selectRecords,
@@ -32,13 +33,7 @@ async function readPhoneState({ account }: TestPhone, range) {
 
 async function readServerState({ server }: TestPhone) {
   const { pointsBalance, checkupClaims } = await readUser(server);
-  const records = (await readRecords(server))
-    .filter(({ deleted }) => !deleted)
-    .map(({ userId, recordedAt, updatedAt, ...fields }) => ({
-      ...fields,
-      recordedAt: recordedAt.toMillis(),
-      updatedAt: updatedAt.toMillis(),
-    }));
+  const records = (await readRecords(server)).filter(({ deleted }) => !deleted).map(toHealthRecord);
   return {
     records: indexById(records),
     steps: indexStepsByDate(await readDailySteps(server)),
