@@ -9,7 +9,7 @@ const FAULT_PROBABILITIES = {
   droppedRequest: 0.1,
   droppedReply: 0.1,
   storageWrite: 0.04,
-  crash: 0.01,
+  crash: 0.03,
 };
 
 /** A phone whose network, storage and process fail at random, and a model of what it has saved. */
