@@ -26,6 +26,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={maxFontSizeMultiplier}
+      // Avoids a last line with a single word or character.
+      lineBreakStrategyIOS="standard"
       style={[styles.text, textStyle, { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import type { ColorToken } from '../theme/colors';
-import { CONTROL_HEIGHT, RADIUS, SPACING } from '../theme/dimensions';
+import { applyOpacity, OPACITY, type ColorToken } from '../theme/colors';
+import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACING } from '../theme/dimensions';
 import { useTheme } from '../theme/Theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -37,13 +37,18 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { fill, content } = VARIANT_COLORS[variant];
+  // The secondary fill alone is invisible on a tinted card.
+  const borderColor = applyOpacity(
+    colors.outline,
+    variant === 'secondary' ? OPACITY.tintBorder : 0,
+  );
   return (
     <Touchable
       label={label}
       onPress={() => onPress()}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      style={[styles.button, fill && { backgroundColor: colors[fill] }]}
+      style={[styles.button, { borderColor }, fill && { backgroundColor: colors[fill] }]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
       {!isBusy && icon && <Icon icon={icon} color={content} />}
@@ -61,8 +66,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     minHeight: CONTROL_HEIGHT,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.md - BORDER_WIDTH,
+    paddingVertical: SPACING.sm - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.control,
   },
 });

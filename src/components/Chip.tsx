@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { ColorToken } from '../theme/colors';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../theme/dimensions';
 import { useTheme } from '../theme/Theme';
+import { FIXED_TEXT_MAX_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -43,7 +44,7 @@ export function Chip({
       style={[styles.chip, surfaceStyle]}
     >
       {icon && <Icon icon={icon} color={iconColor ?? contentColor} />}
-      <AppText variant="bodyStrong" color={contentColor}>
+      <AppText variant="bodyStrong" color={contentColor} maxScale={FIXED_TEXT_MAX_SCALE}>
         {label}
       </AppText>
       {trailingIcon && <Icon icon={trailingIcon} color="onSurfaceVariant" size="sm" />}

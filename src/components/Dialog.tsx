@@ -28,11 +28,15 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const { isLargeText } = useTheme();
-  const marginBottom = useSafeAreaInsets().bottom + SPACING.xl;
+  const spacing = isLargeText ? SPACING.md : SPACING.xl;
+  const marginBottom = useSafeAreaInsets().bottom + spacing;
   return (
     <Overlay label={title} justifyContent="center" onClose={onClose}>
-      <Card tint={tint} hasGradient style={[styles.dialog, { marginBottom }]}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <Card tint={tint} hasGradient style={[styles.dialog, { margin: spacing, marginBottom }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { padding: spacing }]}
+        >
           {illustration && !isLargeText && <View style={styles.illustration}>{illustration}</View>}
           <AppText role="heading" variant="value" align="center">
             {title}
@@ -48,8 +52,8 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { flexShrink: 1, margin: SPACING.xl, padding: 0 },
-  content: { gap: SPACING.md, padding: SPACING.xl },
+  dialog: { flexShrink: 1, padding: 0 },
+  content: { gap: SPACING.md },
   illustration: { alignItems: 'center' },
   actions: { gap: SPACING.sm, paddingTop: SPACING.sm },
 });

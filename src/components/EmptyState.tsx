@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorToken } from '../theme/colors';
 import { SPACING } from '../theme/dimensions';
+import { useTheme } from '../theme/Theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { IconHalo } from './IconHalo';
@@ -23,8 +24,9 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactNode {
+  const paddingHorizontal = useTheme().isLargeText ? 0 : SPACING.lg;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { paddingHorizontal }]}>
       <IconHalo icon={icon} color={color} />
       <AppText role="heading" variant="value" align="center">
         {title}
@@ -46,7 +48,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xl,
   },
   action: { alignSelf: 'center', minWidth: '70%', maxWidth: '100%', paddingTop: SPACING.sm },

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/dimensions';
+import { FIXED_TEXT_MAX_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -29,7 +30,13 @@ export function StackHeader({
         label={t(`common.${dismissAction}`)}
         onPress={() => navigation.goBack()}
       />
-      <AppText role="heading" variant="heading" align="center" maxScale={1.4} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="heading"
+        align="center"
+        maxScale={FIXED_TEXT_MAX_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <View style={styles.action}>{action}</View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_GUTTER, SPACING } from '../theme/dimensions';
+import { FIXED_TEXT_MAX_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { HeaderRow } from './HeaderRow';
 
@@ -18,7 +19,7 @@ export function TabHeader({ title, overline, children }: TabHeaderProps): ReactN
       <HeaderRow>
         <View>
           {overline !== undefined && (
-            <AppText variant="caption" color="onSurfaceVariant" maxScale={1.4}>
+            <AppText variant="caption" color="onSurfaceVariant" maxScale={FIXED_TEXT_MAX_SCALE}>
               {overline}
             </AppText>
           )}

@@ -22,4 +22,7 @@ export const TYPOGRAPHY = {
   tabLabel: { fontSize: 12, lineHeight: 17, fontWeight: '700', maxScale: 1 },
 } as const satisfies Record<string, TypeStyle>;
 
+/** The limit for text that does not scroll, so that it leaves room for the content. */
+export const FIXED_TEXT_MAX_SCALE = 1.4;
+
 export type TextVariant = keyof typeof TYPOGRAPHY;

@@ -12,6 +12,7 @@ import type { Toast } from '../../hooks/useToast';
 import type { ColorToken } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -35,32 +36,37 @@ export function ToastView({
   onDismiss,
 }: ToastViewProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const top = useSafeAreaInsets().top + SPACING.xs;
   const { color, icon } = TONE_STYLES[tone];
+  const actionButton = action && (
+    <Button
+      variant="text"
+      label={action.label}
+      onPress={() => {
+        onDismiss();
+        action.onPress();
+      }}
+    />
+  );
+
   return (
     <View role="alert" style={[styles.container, { top, backgroundColor: colors.surface }]}>
       <Card tint={color} style={styles.card}>
-        <Icon icon={icon} color={color} size="lg" />
-        <AppText variant="bodyStrong" style={styles.message}>
-          {message}
-        </AppText>
-        {action && (
-          <Button
-            variant="text"
-            label={action.label}
-            onPress={() => {
-              onDismiss();
-              action.onPress();
-            }}
+        <View style={styles.row}>
+          <Icon icon={icon} color={color} size="lg" />
+          <AppText variant="bodyStrong" maxScale={FIXED_TEXT_MAX_SCALE} style={styles.message}>
+            {message}
+          </AppText>
+          {!isLargeText && actionButton}
+          <IconButton
+            icon={X}
+            color="onSurfaceVariant"
+            label={t('common.close')}
+            onPress={onDismiss}
           />
-        )}
-        <IconButton
-          icon={X}
-          color="onSurfaceVariant"
-          label={t('common.close')}
-          onPress={onDismiss}
-        />
+        </View>
+        {isLargeText && actionButton}
       </Card>
     </View>
   );
@@ -73,12 +79,7 @@ const styles = StyleSheet.create({
     right: SPACING.md,
     borderRadius: RADIUS.card,
   },
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 0,
-    padding: SPACING.xs,
-    paddingLeft: SPACING.lg,
-  },
+  card: { gap: 0, padding: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md },
   message: { flex: 1, paddingVertical: SPACING.sm, paddingLeft: SPACING.md },
 });

@@ -22,6 +22,7 @@ import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../navigation/routes';
 import { SCREEN_GUTTER, SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
 
 const LANDSCAPE_HEIGHT = 210;
 
@@ -29,6 +30,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   const { t } = useTranslation();
   const { preferences, config } = useServices();
   const { language } = usePreferences();
+  const { isLargeText } = useTheme();
   const { showError } = useToast();
   const otherLanguage = language === 'ja' ? 'en' : 'ja';
 
@@ -59,8 +61,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         </HeaderRow>
       </View>
       <SessionEndBanner />
-      <Landscape height={LANDSCAPE_HEIGHT} />
-      <View>
+      {!isLargeText && <Landscape height={LANDSCAPE_HEIGHT} />}
+      <View style={styles.headline}>
         <AppText variant="captionStrong" color="primary">
           {t('welcome.operator', { prefecture: getLocalizedName(config.prefecture, language) })}
         </AppText>
@@ -92,5 +94,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
 const styles = StyleSheet.create({
   header: { paddingTop: SPACING.sm },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  headline: { gap: SPACING.xs, paddingTop: SPACING.xs },
   features: { marginHorizontal: -SCREEN_GUTTER },
 });
