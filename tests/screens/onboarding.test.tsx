@@ -85,6 +85,15 @@ it('requires a municipality', async () => {
   await expectText('Choose your municipality');
 });
 
+it('has no Continue button while the municipalities cannot load', async () => {
+  await acceptTerms();
+  await fillProfile();
+  network.setConnected(false);
+  await press('Continue');
+  await screen.findByText('Could not load this');
+  expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
+});
+
 it('keeps the input after going back', async () => {
   await acceptTerms();
   await fillField('Nickname', 'Haru');

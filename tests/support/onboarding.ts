@@ -1,7 +1,8 @@
+import { getYear, toDateKey } from '../../src/domain/dates';
 import { fillField, press } from './screens';
 
 /** The year at which the birth year picker opens. */
-export const PICKER_BIRTH_YEAR = new Date().getFullYear() - 65;
+export const PICKER_BIRTH_YEAR = getYear(toDateKey(Date.now())) - 65;
 
 export async function acceptTerms() {
   await press('Get started');

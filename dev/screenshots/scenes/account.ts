@@ -83,6 +83,8 @@ export const showRestore: Scene = async (phone, capture) => {
   await submitNewPin(phone, 'recovery');
   await phone.waitForText(t('recoveryCode.validity'));
   await capture('recovery-code');
+  await phone.press(t('common.back'));
+  await capture('recovery-code-exit');
 };
 
 export const showAccountDeletion: Scene = async (phone, capture) => {

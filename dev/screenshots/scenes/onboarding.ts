@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getYear, toDateKey } from '../../../src/domain/dates';
 import { seedGroup } from '../../seed/seedGroup';
 import type { Scene } from '../Scene';
 
@@ -21,7 +22,8 @@ export const showOnboarding: Scene = async (phone, capture) => {
   await phone.press(t('profile.sexes.f'), 'radio');
   await phone.press(t('profile.birthYear'));
   await capture('onboarding-birth-year');
-  await phone.press(String(new Date().getFullYear() - 64), 'radio');
+  // From age 65 the preview's steps meet the default goal, and a milestone dialog covers Home.
+  await phone.press(String(getYear(toDateKey(Date.now())) - 64), 'radio');
   await capture('onboarding-profile');
 
   await phone.updateSimulator({ network: 'offline' });

@@ -26,17 +26,19 @@ export function MunicipalityStepScreen({ navigation }: ScreenProps<'Municipality
   }
 
   const isMissing = hasSubmitted && municipalityId === null;
+  const footer = (
+    <>
+      <FieldError message={isMissing ? t('onboarding.municipality.missing') : undefined} />
+      <Button label={t('common.continue')} onPress={submitStep} />
+    </>
+  );
+
   return (
     <OnboardingStep
       name="MunicipalityStep"
       title={t('onboarding.municipality.title')}
       description={t('onboarding.municipality.description')}
-      footer={
-        <>
-          <FieldError message={isMissing ? t('onboarding.municipality.missing') : undefined} />
-          <Button label={t('common.continue')} onPress={submitStep} />
-        </>
-      }
+      footer={options.length > 0 && footer}
     >
       <QueryView query={query} skeleton={<Skeleton blocks={['row', 'row', 'row', 'row', 'row']} />}>
         {(municipalities) =>
