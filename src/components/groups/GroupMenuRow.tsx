@@ -15,7 +15,7 @@ export function GroupMenuRow(): ReactNode {
   const groupName = useGroup({ staleTime: DAY_MS }).data?.name ?? t('groups.menuMember');
   return (
     <ListRow
-      leading={<IconTile icon={Users} color="primary" />}
+      leading={<IconTile icon={Users} color="diet" />}
       title={t('groups.title')}
       subtitle={groupId === null ? t('groups.menuPrompt') : groupName}
       onPress={() => navigation.navigate('Group')}

@@ -2,6 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { JOIN_CODE_LENGTH } from '../../domain/groups';
 import { normalizeCode } from '../../domain/input';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { Banner } from '../Banner';
@@ -28,13 +29,14 @@ export function JoinCodeField({
   const { ref, value, onChange } = field;
   const isAttemptedCode = normalizeCode(value) === attempt.variables;
   const failureMessage = useFailureMessage(isAttemptedCode ? attempt.error : null);
+  const lengthMessage = t('groups.joinCodeLength', { codeLength: JOIN_CODE_LENGTH });
   return (
     <>
       <TextField
         ref={ref}
         label={t('groups.joinCode')}
-        hint={t('groups.joinCodeHint')}
-        error={fieldState.invalid ? t('groups.joinCodeLength') : failureMessage}
+        hint={t('groups.joinCodeHint', { codeLength: JOIN_CODE_LENGTH })}
+        error={fieldState.invalid ? lengthMessage : failureMessage}
         variant="title"
         value={value}
         onChangeText={(text) => {

@@ -14,7 +14,7 @@ export function PublicNameMenuRow(): ReactNode {
   const isPublic = getPublicNickname(useUser()) !== null;
   return (
     <ListRow
-      leading={<IconTile icon={isPublic ? Eye : EyeOff} color="diet" />}
+      leading={<IconTile icon={isPublic ? Eye : EyeOff} color="weight" />}
       title={t('publicNames.title')}
       subtitle={t(isPublic ? 'profile.nickname' : 'publicNames.anonymous')}
       onPress={() => navigation.navigate('PublicName')}

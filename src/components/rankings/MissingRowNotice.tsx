@@ -4,7 +4,9 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups';
 import type { RankingKey } from '../../domain/rankings/ranking';
+import { DAILY_STEP_LIMIT } from '../../domain/steps/dailySteps';
 import { useMissingRowReason } from '../../hooks/useMissingRowReason';
 import { SPACING } from '../../theme/dimensions';
 import { AppText } from '../AppText';
@@ -19,7 +21,10 @@ export function MissingRowNotice({ rankingKey }: { rankingKey: RankingKey }): Re
   const reason = useMissingRowReason(rankingKey);
   if (reason === null) return null;
 
-  const message = t(`rankings.missingRow.${reason}`);
+  const message = t(`rankings.missingRow.${reason}`, {
+    minMemberCount: MIN_RANKED_MEMBER_COUNT,
+    stepLimit: DAILY_STEP_LIMIT,
+  });
   const action =
     rankingKey.scope === 'group'
       ? { label: message, onPress: () => navigation.navigate('Group') }

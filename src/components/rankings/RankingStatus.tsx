@@ -3,6 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups';
 import type { RankingScope } from '../../domain/rankings/ranking';
 import type { RankingView } from '../../services/rankings/rankingView';
 import { EmptyState } from '../EmptyState';
@@ -33,7 +34,7 @@ export function RankingStatus({ scope, query }: RankingStatusProps): ReactNode {
       <EmptyState
         icon={Trophy}
         title={t('rankings.emptyTitle')}
-        message={t(`rankings.emptyMessages.${scope}`)}
+        message={t(`rankings.emptyMessages.${scope}`, { minMemberCount: MIN_RANKED_MEMBER_COUNT })}
       />
     );
   }

@@ -28,15 +28,15 @@ export const rankings = {
   emptyTitle: 'No ranks yet',
   emptyMessages: {
     individual: 'Residents appear here once their phones upload steps.',
-    group: 'Groups appear here once they have 3 members.',
+    group: 'Groups appear here once they have {{minMemberCount}} members.',
     municipality: 'Municipalities appear here once a resident takes part in this period.',
   },
   missingRow: {
     noSteps: 'You have no steps in this period, so you have no rank.',
     manualSteps: 'Steps entered by hand are not ranked.',
-    overStepLimit: 'Days above 100,000 steps are not ranked.',
+    overStepLimit: 'Days above {{stepLimit, number}} steps are not ranked.',
     noGroup: 'Join a group to compete together.',
-    tooFewMembers: 'Your group will appear once it has 3 members.',
+    tooFewMembers: 'Your group will appear once it has {{minMemberCount}} members.',
     awaitingUpdate: 'Your rank will appear at the next hourly update.',
     notCounted: 'You were not included when this period was counted.',
   },

@@ -99,7 +99,7 @@ export const restore = {
   unavailable: 'アカウントを確認できません',
   welcomeBack: 'おかえりなさい',
   completeTitle: '引き継ぎが完了しました',
-  completeMessage: '{{nickname}}さんの記録と{{points, number}} ptを、このスマホで使えます。',
+  completeMessage: '{{nickname}}さんの記録と{{points, number}}ポイントを、このスマホで使えます。',
   healthAccess:
     'このスマホでも歩数を記録できるよう、「{{provider}}」の歩数の読み取りを許可してください。',
 };
@@ -147,7 +147,7 @@ export const deleteAccount = {
     },
     profile: {
       title: 'プロフィールと通知の設定',
-      detail: 'グループから退会し、ランキングから名前が消えます',
+      detail: 'グループを抜け、ランキングから名前が消えます',
     },
   },
   alternativesTitle: '削除する前に',
@@ -156,7 +156,7 @@ export const deleteAccount = {
   submit: 'アカウントを削除する',
   confirmTitle: '本当に削除しますか？',
   confirmMessage:
-    '「{{nickname}}」のすべての記録と{{points, number}} ptを削除します。元には戻せません。',
+    '「{{nickname}}」のすべての記録と{{points, number}}ポイントを削除します。元には戻せません。',
   confirm: '完全に削除する',
   keep: '削除しない',
 };

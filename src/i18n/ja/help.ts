@@ -5,12 +5,12 @@ export const help = {
       summary: 'ため方、1日の上限、特典',
       sections: [
         {
-          heading: '1日の上限は{{dailyCap}} ptです',
+          heading: '1日の上限は{{dailyCap}}ポイントです',
           body: '歩数のポイントが優先されます。上限に達したあとの記録は、保存されますがポイントは付きません。イベントのポイントは上限に含みません。日付は日本時間で切り替わります。',
         },
         {
           heading: '健診のポイントは数日に分けて届きます',
-          body: '{{checkupPoints}} ptのうち、その日の上限までの分がすぐに付きます。残りは翌日以降、アプリを開いた日に最大{{deferredLimit}} ptずつ付きます。',
+          body: '{{checkupPoints}}ポイントのうち、その日の上限までの分がすぐに付きます。残りは翌日以降、アプリを開いた日に最大{{deferredLimit}}ポイントずつ付きます。',
         },
         {
           heading: 'あとから記録する、直す、消す',
@@ -101,12 +101,12 @@ export const help = {
       ],
     },
     estimates: {
-      title: '医療費の推計について',
+      title: '医療費削減の目安',
       summary: '円、距離、カロリーの意味',
       sections: [
         {
           heading: '円の表示は目安です',
-          body: '歩くことで期待できる医療費の抑制額を、1歩あたり{{yenPerStep}}円として計算しています。{{exampleSteps, number}}歩なら{{exampleYen, number}}円です。受け取れるお金ではなく、ご自身の医療費が減ることを約束するものでもありません。',
+          body: '歩くことで期待できる医療費の削減額を、1歩あたり{{yenPerStep}}円として計算しています。{{exampleSteps, number}}歩なら{{exampleYen, number}}円です。受け取れるお金ではなく、ご自身の医療費が減ることを約束するものでもありません。',
         },
         {
           heading: '距離とカロリー',

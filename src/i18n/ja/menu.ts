@@ -15,7 +15,7 @@ export const menu = {
 };
 
 export const display = {
-  title: '表示',
+  title: '画面と文字',
   theme: '画面の色',
   themes: { dark: 'ダーク', light: 'ライト', system: '自動' },
   themeHint: '「自動」は、スマホの設定に合わせます。',
@@ -23,7 +23,7 @@ export const display = {
   languages: { ja: '日本語', en: 'English' },
   textSize: '文字の大きさ',
   textSizes: { standard: '標準', large: '大', extraLarge: '特大' },
-  textSizeHint: 'スマホで設定した文字の大きさから、さらに大きくできます。',
+  textSizeHint: 'スマホの設定より、さらに大きくできます。',
 };
 
 export const legal = {

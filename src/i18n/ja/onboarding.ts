@@ -24,7 +24,7 @@ export const onboarding = {
     accept: '同意して次へ',
   },
   profile: {
-    title: 'あなたについて',
+    title: 'プロフィール',
     description: 'ほかの人に見えるのは、ニックネームと歩数だけです。',
   },
   municipality: {

@@ -10,6 +10,7 @@ import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { StackHeader } from '../../components/StackHeader';
+import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups';
 import { useUser } from '../../hooks/useAccount';
 import { useGroup } from '../../hooks/useGroup';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,7 +26,7 @@ export function GroupScreen({ navigation }: ScreenProps<'Group'>): ReactNode {
         <EmptyState
           icon={Users}
           title={t('groups.introductionTitle')}
-          message={t('groups.introduction')}
+          message={t('groups.introduction', { minMemberCount: MIN_RANKED_MEMBER_COUNT })}
         />
         <Button label={t('groups.joinWithCode')} onPress={() => navigation.navigate('JoinGroup')} />
         <Button

@@ -20,8 +20,9 @@ import { RANKING_SCOPES, type RankingRow, type RankingScope } from '../../domain
 import { useToday } from '../../hooks/useDeviceStatus';
 import { useRankingPages } from '../../hooks/useRankingPages';
 import { useRankingView } from '../../hooks/useRankingView';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
+
+const PERIOD_CONTROL_MIN_WIDTH = 136;
 
 export function RankingScreen(): ReactNode {
   const { t } = useTranslation();
@@ -100,5 +101,5 @@ export function RankingScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  headerControl: { minWidth: 2 * (MIN_TOUCH_SIZE + SPACING.lg) },
+  headerControl: { minWidth: PERIOD_CONTROL_MIN_WIDTH },
 });
