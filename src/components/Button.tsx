@@ -36,11 +36,13 @@ export function Button({
   isBusy = false,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
-  const { fill, content } = VARIANT_COLORS[variant];
+  // In the dark theme, a dimmed primary fill still looks enabled.
+  const appearance = isDisabled && variant === 'primary' ? 'secondary' : variant;
+  const { fill, content } = VARIANT_COLORS[appearance];
   // The secondary fill alone is invisible on a tinted card.
   const borderColor = applyOpacity(
     colors.outline,
-    variant === 'secondary' ? OPACITY.tintBorder : 0,
+    appearance === 'secondary' ? OPACITY.tintBorder : 0,
   );
   return (
     <Touchable

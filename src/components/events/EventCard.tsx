@@ -16,7 +16,7 @@ import { Icon } from '../Icon';
 import { EventBadges } from './EventBadges';
 import { formatEventBounds } from './eventSchedule';
 
-const TIME_COLUMN_MIN_WIDTH = 64;
+const TIME_COLUMN_MIN_WIDTH = 72;
 const DIVIDER_WIDTH = 3;
 
 export function EventCard({ event, month }: { event: HealthEvent; month: MonthKey }): ReactNode {

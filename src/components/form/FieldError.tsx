@@ -6,14 +6,19 @@ import { SPACING } from '../../theme/dimensions';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
+interface FieldErrorProps {
+  message: string | undefined;
+  maxScale?: number;
+}
+
 /** Renders nothing without a `message`. */
-export function FieldError({ message }: { message: string | undefined }): ReactNode {
+export function FieldError({ message, maxScale }: FieldErrorProps): ReactNode {
   useAnnouncement(message);
   if (message === undefined) return null;
   return (
     <View role="alert" style={styles.row}>
       <Icon icon={CircleAlert} color="error" />
-      <AppText variant="bodyStrong" color="error">
+      <AppText variant="bodyStrong" color="error" maxScale={maxScale}>
         {message}
       </AppText>
     </View>

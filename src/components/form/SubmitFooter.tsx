@@ -2,6 +2,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 import { Button, type ButtonProps } from '../Button';
 import { FieldError } from './FieldError';
 
@@ -23,7 +24,7 @@ export function SubmitFooter({ mutation, onPress, ...buttonProps }: SubmitFooter
 
   return (
     <>
-      <FieldError message={failureMessage} />
+      <FieldError message={failureMessage} maxScale={FIXED_TEXT_MAX_SCALE} />
       <Button
         {...buttonProps}
         isBusy={isPending}

@@ -41,7 +41,7 @@ export const transfer = {
     pinMismatch: '暗証番号が一致しません',
   },
   validity: '{{time}}まで・1回限り有効',
-  copy: 'コピーする',
+  copy: 'コピー',
   copied: 'コードをコピーしました',
   reissue: 'コードを発行し直す',
   warningTitle: '暗証番号は誰にも教えないでください',
@@ -73,7 +73,7 @@ export const recoveryCode = {
   setUp: '発行する',
   dismiss: '今はしない',
   validity: '期限なし・1回限り有効',
-  share: '共有する',
+  share: '共有',
   shareText:
     'さんポイントの復旧コード：{{code}}\n新しいスマホで「前のスマホから引き継ぐ」を押し、このコードと暗証番号を入力してください。',
   confirmSaved: 'コードを控えました',

@@ -14,7 +14,7 @@ export const common = {
   today: '今日',
   yesterday: '昨日',
   dateRange: '{{start}}〜{{end}}',
-  allAreas: 'すべての地域',
+  allAreas: '全地域',
   area: '地域',
   previousMonth: '前の月',
   nextMonth: '次の月',

@@ -15,8 +15,8 @@ export const events = {
     checkedIn: 'チェックイン済み',
     ended: '終了',
   },
-  emptyDay: { title: 'この日のイベントはありません', message: '印のついた日を選んでください。' },
-  emptyMonth: { title: 'この月のイベントはありません', message: 'ほかの月や地域をご覧ください。' },
+  emptyDay: { title: 'この日の開催はありません', message: '印のついた日を選んでください。' },
+  emptyMonth: { title: 'この月の開催はありません', message: 'ほかの月や地域をご覧ください。' },
   showNext: '次の開催日：{{date}}',
   notFound: {
     title: 'イベントが見つかりません',
