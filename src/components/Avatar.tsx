@@ -13,6 +13,10 @@ interface AvatarProps {
   size?: keyof typeof AVATAR_DIAMETERS;
 }
 
+export function getInitial(name: string): string | undefined {
+  return Array.from(name)[0]?.toUpperCase();
+}
+
 /** A circle with the first character of `name`. */
 export function Avatar({ name, color = 'primary', size = 'small' }: AvatarProps): ReactNode {
   const backgroundColor = applyOpacity(useTheme().colors[color], OPACITY.tintFill);
@@ -23,7 +27,7 @@ export function Avatar({ name, color = 'primary', size = 'small' }: AvatarProps)
       style={[styles.circle, { width: diameter, height: diameter, backgroundColor }]}
     >
       <AppText variant={size === 'large' ? 'value' : 'bodyStrong'} color={color} maxScale={1}>
-        {Array.from(name)[0]?.toUpperCase()}
+        {getInitial(name)}
       </AppText>
     </View>
   );

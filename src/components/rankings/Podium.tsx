@@ -7,6 +7,7 @@ import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/dimen
 import { MEDAL_COLORS, type Medal } from '../../theme/medalColors';
 import { useTheme } from '../../theme/Theme';
 import { AppText } from '../AppText';
+import { getInitial } from '../Avatar';
 import type { RankedRowProps } from './RankedRow';
 import { RowText } from './RowText';
 
@@ -38,7 +39,7 @@ function PodiumColumn({ row, name, isOwn, onPress }: RankedRowProps): ReactNode 
         ]}
       >
         <AppText variant="value" maxScale={1} style={{ color }}>
-          {Array.from(name)[0]?.toUpperCase()}
+          {getInitial(name)}
         </AppText>
       </View>
       <RowText

@@ -75,7 +75,7 @@ export function RankedRow({
       >
         <View style={styles.details}>
           <View style={!isStacked && [styles.line, styles.nameAndSteps]}>
-            <AppText variant="bodyStrong" maxScale={maxScale} numberOfLines={isPinned ? 2 : 0}>
+            <AppText variant="bodyStrong" maxScale={maxScale} numberOfLines={isPinned ? 3 : 0}>
               {name}
             </AppText>
             <AppText
