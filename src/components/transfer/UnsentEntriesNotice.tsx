@@ -52,7 +52,10 @@ export function UnsentEntriesNotice({ entries, onErase }: UnsentEntriesNoticePro
   }
 
   return (
-    <Screen hasList footer={<Button label={t('sessionEnd.erase')} onPress={onErase} />}>
+    <Screen
+      hasList
+      footer={<Button variant="destructive" label={t('sessionEnd.erase')} onPress={onErase} />}
+    >
       <FlashList
         data={rows}
         ListHeaderComponent={
