@@ -14,7 +14,7 @@ interface DialogProps {
   onClose: () => void;
   illustration?: ReactNode;
   tint?: ColorToken;
-  /** The buttons, most expected first. */
+  /** The buttons, most expected first. They stay in view while the text scrolls. */
   children: ReactNode;
 }
 
@@ -32,11 +32,12 @@ export function Dialog({
   const marginBottom = useSafeAreaInsets().bottom + spacing;
   return (
     <Overlay label={title} justifyContent="center" onClose={onClose}>
-      <Card tint={tint} hasGradient style={[styles.dialog, { margin: spacing, marginBottom }]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { padding: spacing }]}
-        >
+      <Card
+        tint={tint}
+        hasGradient
+        style={[styles.dialog, { margin: spacing, marginBottom, padding: spacing }]}
+      >
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           {illustration && !isLargeText && <View style={styles.illustration}>{illustration}</View>}
           <AppText role="heading" variant="value" align="center">
             {title}
@@ -44,15 +45,15 @@ export function Dialog({
           <AppText color="onSurfaceVariant" align="center">
             {message}
           </AppText>
-          <View style={styles.actions}>{children}</View>
         </ScrollView>
+        <View style={styles.actions}>{children}</View>
       </Card>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { flexShrink: 1, padding: 0 },
+  dialog: { flexShrink: 1 },
   content: { gap: SPACING.md },
   illustration: { alignItems: 'center' },
   actions: { gap: SPACING.sm, paddingTop: SPACING.sm },

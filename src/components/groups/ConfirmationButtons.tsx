@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { useToast } from '../../hooks/useToast';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 import { Button } from '../Button';
 import { FieldError } from '../form/FieldError';
 
@@ -34,7 +35,7 @@ export function ConfirmationButtons({
   });
   return (
     <>
-      <FieldError message={useFailureMessage(action.error)} />
+      <FieldError message={useFailureMessage(action.error)} maxScale={FIXED_TEXT_MAX_SCALE} />
       <Button
         variant="destructive"
         label={confirmation.confirmLabel}

@@ -5,7 +5,9 @@ import { STEP_POINT_THRESHOLDS } from '../../domain/points/stepPoints';
 import { RECORD_TYPES } from '../../domain/records/healthRecord';
 import { Badge } from '../Badge';
 import { ListGroup } from '../ListGroup';
+import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
+import { POINT_REASON_STYLES } from '../points/pointReasonStyles';
 
 function PointBadge({ points }: { points: number }): ReactNode {
   const { t } = useTranslation();
@@ -19,6 +21,7 @@ export function PointValueList(): ReactNode {
       {STEP_POINT_THRESHOLDS.map(({ minSteps, points }) => (
         <ListRow
           key={minSteps}
+          leading={<IconTile {...POINT_REASON_STYLES.steps} />}
           title={t('help.pointValues.steps', { minSteps })}
           trailing={<PointBadge points={points} />}
         />
@@ -26,12 +29,17 @@ export function PointValueList(): ReactNode {
       {RECORD_TYPES.map((type) => (
         <ListRow
           key={type}
+          leading={<IconTile {...POINT_REASON_STYLES[type]} />}
           title={t(`recordTypes.${type}`)}
           subtitle={t(`help.pointValues.${type}`, { itemPoints: POINTS_PER_DIET_ITEM })}
           trailing={<PointBadge points={RECORD_POINTS[type]} />}
         />
       ))}
-      <ListRow title={t('help.pointValues.event')} subtitle={t('help.pointValues.eventDetail')} />
+      <ListRow
+        leading={<IconTile {...POINT_REASON_STYLES.event} />}
+        title={t('help.pointValues.event')}
+        subtitle={t('help.pointValues.eventDetail')}
+      />
     </ListGroup>
   );
 }

@@ -13,11 +13,9 @@ interface RankingCaptionProps {
 export function RankingCaption({ period, computedAt }: RankingCaptionProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const startDate = formatter.formatDate(period.startDate, 'monthDay');
-  const endDate = formatter.formatDate(period.endDate, 'monthDay');
   return (
     <>
-      <AppText variant="bodyStrong">{t('rankings.dateRange', { startDate, endDate })}</AppText>
+      <AppText variant="bodyStrong">{formatter.formatDateRange(period, 'monthDay')}</AppText>
       <AppText variant="caption" color="onSurfaceVariant">
         {computedAt === undefined
           ? t('rankings.metric')

@@ -5,7 +5,6 @@ export const rankings = {
   periodTypes: { week: 'Week', month: 'Month' },
   currentPeriods: { week: 'This week', month: 'This month' },
   previousPeriods: { week: 'Last week', month: 'Last month' },
-  dateRange: '{{startDate}} – {{endDate}}',
   metric: 'Average daily steps',
   metricWithTime: 'Average daily steps as of {{time}}',
   rank: '{{rank, number}}',

@@ -5,7 +5,6 @@ export const rankings = {
   periodTypes: { week: '週間', month: '月間' },
   currentPeriods: { week: '今週', month: '今月' },
   previousPeriods: { week: '先週', month: '先月' },
-  dateRange: '{{startDate}}〜{{endDate}}',
   metric: '1日の平均歩数',
   metricWithTime: '1日の平均歩数 · {{time}}時点',
   rank: '{{rank, number}}位',

@@ -21,18 +21,23 @@ export function GroupScreen({ navigation }: ScreenProps<'Group'>): ReactNode {
   const query = useGroup();
 
   if (groupId === null) {
-    return (
-      <Screen header={<StackHeader title={t('groups.title')} />}>
-        <EmptyState
-          icon={Users}
-          title={t('groups.introductionTitle')}
-          message={t('groups.introduction', { minMemberCount: MIN_RANKED_MEMBER_COUNT })}
-        />
+    const footer = (
+      <>
+        {' '}
         <Button label={t('groups.joinWithCode')} onPress={() => navigation.navigate('JoinGroup')} />
         <Button
           variant="secondary"
           label={t('groups.createTitle')}
           onPress={() => navigation.navigate('GroupName', {})}
+        />
+      </>
+    );
+    return (
+      <Screen header={<StackHeader title={t('groups.title')} />} footer={footer}>
+        <EmptyState
+          icon={Users}
+          title={t('groups.introductionTitle')}
+          message={t('groups.introduction', { minMemberCount: MIN_RANKED_MEMBER_COUNT })}
         />
       </Screen>
     );
