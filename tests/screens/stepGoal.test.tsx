@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { getYear, toDateKey } from '../../src/domain/dates';
 import { readUser } from '../support/backend';
 import { network } from '../support/network';
@@ -61,6 +62,24 @@ it.each([
   await press(button);
 
   expect(await screen.findByDisplayValue(expected)).toBeVisible();
+});
+
+it('announces a raised goal to screen readers', async () => {
+  await launchApp(await createSignedInPhone({ birthYear: 2000 }));
+  await press(/^Daily goal/);
+
+  await press('Raise');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('8,500 steps');
+});
+
+it('does not offer the suggested goal when it is already entered', async () => {
+  await launchApp(await createSignedInPhone({ birthYear: 2000 }));
+
+  await press(/^Daily goal/);
+
+  await expectText('We suggest 8,000 steps');
+  expect(screen.queryByText('Use 8,000 steps')).toBeNull();
 });
 
 it('states the range when the goal is outside it', async () => {

@@ -34,7 +34,7 @@ export const showMilestones: Scene = async (phone, capture) => {
   await capture('home-goal-met');
 
   await phone.signInAsNewResident({
-    historyDayCount: 14,
+    historyDayCount: 28,
     seenMilestoneIds: ['firstGoalDay', 'tier_bronze'],
   });
   await phone.waitForText(t('milestones.bloodPressureDays.title', { days: 7 }));

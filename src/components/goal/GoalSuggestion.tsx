@@ -7,7 +7,12 @@ import { useToday } from '../../hooks/useDeviceStatus';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 
-export function GoalSuggestion({ onSelect }: { onSelect: (goal: number) => void }): ReactNode {
+interface GoalSuggestionProps {
+  draftGoal: number;
+  onSelect: (goal: number) => void;
+}
+
+export function GoalSuggestion({ draftGoal, onSelect }: GoalSuggestionProps): ReactNode {
   const { t } = useTranslation();
   const goal = getSuggestedGoal(useUser().birthYear, useToday());
   return (
@@ -17,11 +22,13 @@ export function GoalSuggestion({ onSelect }: { onSelect: (goal: number) => void 
       title={t('stepGoal.suggestion', { goal })}
       message={t('stepGoal.guideline', STEP_GUIDELINE)}
     >
-      <Button
-        variant="text"
-        label={t('stepGoal.useSuggestion', { goal })}
-        onPress={() => onSelect(goal)}
-      />
+      {draftGoal !== goal && (
+        <Button
+          variant="secondary"
+          label={t('stepGoal.useSuggestion', { goal })}
+          onPress={() => onSelect(goal)}
+        />
+      )}
     </Banner>
   );
 }

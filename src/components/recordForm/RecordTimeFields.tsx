@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getDayStart, getNextDayStart } from '../../domain/dates';
+import { getDayStart, getNextDayStart, getYear, toDateKey } from '../../domain/dates';
 import { getEntryDateRange } from '../../domain/entryDates';
 import type { RecordType } from '../../domain/records/healthRecord';
 import type { RecordInput } from '../../domain/records/recordSchema';
@@ -14,9 +14,8 @@ import { useTheme } from '../../theme/Theme';
 import { DateTimeField } from '../form/DateTimeField';
 import { RowError } from './RowError';
 
-/** Wide enough for "12月28日" and "23:59" beside their icons. */
-const MIN_DATE_FIELD_WIDTH = 136;
-const MIN_TIME_FIELD_WIDTH = 104;
+/** Wide enough for the longest Japanese value beside the field's icon. */
+const MIN_FIELD_WIDTHS = { date: 136, dateWithYear: 196, time: 104 };
 
 export function RecordTimeFields({ type }: { type: RecordType }): ReactNode {
   const { t } = useTranslation();
@@ -25,12 +24,13 @@ export function RecordTimeFields({ type }: { type: RecordType }): ReactNode {
   const { startDate, endDate } = getEntryDateRange(useToday());
   const { field } = useController<RecordInput, 'recordedAt'>({ name: 'recordedAt' });
   const { value, onChange } = field;
+  const showsYear = getYear(toDateKey(value)) !== getYear(endDate);
   const isCheckup = type === 'checkup';
   const error = useRecordFieldError('recordedAt');
   return (
     <>
       <View style={[styles.fields, !isLargeText && styles.row]}>
-        <View style={!isLargeText && styles.date}>
+        <View style={!isLargeText && (showsYear ? styles.dateWithYear : styles.date)}>
           <DateTimeField
             mode="date"
             label={t(isCheckup ? 'recordForm.checkupDate' : 'recordForm.date')}
@@ -59,7 +59,8 @@ export function RecordTimeFields({ type }: { type: RecordType }): ReactNode {
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.md },
-  row: { flexDirection: 'row' },
-  date: { flexGrow: 3, flexBasis: MIN_DATE_FIELD_WIDTH },
-  time: { flexGrow: 1, flexBasis: MIN_TIME_FIELD_WIDTH },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  date: { flexGrow: 3, flexBasis: MIN_FIELD_WIDTHS.date },
+  dateWithYear: { flexGrow: 3, flexBasis: MIN_FIELD_WIDTHS.dateWithYear },
+  time: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTHS.time },
 });

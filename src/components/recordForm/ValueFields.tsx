@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { RECORD_POINTS } from '../../domain/points/pointValues';
+import { POINTS_PER_DIET_ITEM, RECORD_POINTS } from '../../domain/points/pointValues';
 import {
   CHECKUP_KINDS,
   DIET_ITEMS,
@@ -29,7 +29,7 @@ function DietField(): ReactNode {
   return (
     <Field
       label={t('recordForm.dietQuestion')}
-      hint={t('earningGuide.recordRules.diet', { points: RECORD_POINTS.diet })}
+      hint={t('recordForm.dietHint', { itemPoints: POINTS_PER_DIET_ITEM })}
       error={useRecordFieldError('dietItems')}
     >
       <ListGroup>
@@ -53,7 +53,7 @@ function CheckupField(): ReactNode {
   return (
     <Field
       label={t('recordForm.checkupQuestion')}
-      hint={t('earningGuide.recordRules.checkup', { points: RECORD_POINTS.checkup })}
+      hint={t('recordForm.checkupHint', { points: RECORD_POINTS.checkup })}
       error={useRecordFieldError('checkupKind')}
     >
       <ListGroup>

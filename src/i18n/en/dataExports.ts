@@ -10,7 +10,6 @@ export const doctorReport = {
   share: 'Share or print the PDF',
   emptyTitle: 'Nothing to report in this period',
   emptyMessage: 'Log your blood pressure or weight to make a report.',
-  addReading: 'Log blood pressure',
 };
 
 /** The text of the PDF. It is inserted as HTML. */

@@ -22,14 +22,6 @@ export const points = {
 
 export const earningGuide = {
   title: 'How to earn points',
-  stepThreshold: '{{points}} pt for {{minSteps, number}}',
-  recordRules: {
-    bp: '{{points}} pt, once a day',
-    weight: '{{points}} pt, once a day',
-    diet: '1 pt an item, up to {{points}} pt a day',
-    checkup: '{{points}} pt for each kind, once a fiscal year',
-  },
-  eventRule: 'Check in at the venue for that event’s points',
   capNote:
     'A day earns at most {{cap}} pt, not counting events. Check-up points over that limit follow on later days.',
   cardNote: 'Using your benefit card does not use up points.',

@@ -69,8 +69,7 @@ export const milestones = {
   },
   bloodPressureDays: {
     title: '{{days}} days of blood pressure',
-    message:
-      'Each reading shows your usual level more clearly. You can make a report for your doctor from the chart.',
+    message: 'Well done. You can make a report for your doctor from the chart.',
   },
   firstGoalDay: {
     title: 'Your first goal day',

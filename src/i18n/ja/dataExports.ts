@@ -1,15 +1,14 @@
 export const doctorReport = {
   open: '受診用レポートを作る',
   title: '受診用レポート',
-  introduction: '血圧手帳と同じように、朝晩の血圧、平均、体重をA4のPDFにまとめます。',
+  introduction: '朝晩の血圧と体重を、血圧手帳の形で\nA4のPDFにまとめます。',
   readingCount_one: '{{count, number}}回の測定',
   readingCount_other: '{{count, number}}回の測定',
   weightDayCount_one: '{{count}}日分の記録',
   weightDayCount_other: '{{count}}日分の記録',
   share: 'PDFを共有・印刷する',
   emptyTitle: '記録がありません',
-  emptyMessage: 'この期間に血圧か体重の記録があると、レポートを作れます。',
-  addReading: '血圧を記録する',
+  emptyMessage: '血圧か体重を記録すると、\nレポートを作れます。',
 };
 
 /** The text of the PDF. It is inserted as HTML. */
@@ -47,7 +46,7 @@ export const report = {
 };
 
 export const dataExport = {
-  introduction: 'これまでのデータを、Excelで開ける1つのCSVファイルにまとめます。',
+  introduction: 'これまでのデータを、Excelで開ける\nCSVファイルにまとめます。',
   steps: '歩数',
   records: '健康記録',
   points: 'ポイント',
@@ -58,7 +57,7 @@ export const dataExport = {
   },
   healthDataNotice: '健康情報です。送り先にご注意ください。',
   exportAll: 'すべて書き出す',
-  downloadFailed: '古いデータを取得できませんでした',
+  downloadFailed: '古いデータを読み込めません',
   exportLoaded: '{{month}}以降だけ書き出す',
   stepSources: { health: '自動計測', manual: '手入力' },
   columns: {

@@ -13,8 +13,8 @@ export const points = {
   emptyMessage: '歩いたり、記録をつけたりすると、\nポイントがたまります。',
   entryDetails: {
     steps: '{{steps, number}}歩以上',
-    bp: 'その日最初の記録',
-    weight: 'その日最初の記録',
+    bp: 'その日の最初の記録',
+    weight: 'その日の最初の記録',
     checkup: '{{points}} pt のうち、この日の分',
     event: '会場でチェックイン',
   },
@@ -22,14 +22,6 @@ export const points = {
 
 export const earningGuide = {
   title: 'ポイントのため方',
-  stepThreshold: '{{minSteps, number}}歩で {{points}} pt',
-  recordRules: {
-    bp: '1日1回 {{points}} pt',
-    weight: '1日1回 {{points}} pt',
-    diet: '1項目 1 pt、1日最大 {{points}} pt',
-    checkup: '種類ごとに年度1回 {{points}} pt',
-  },
-  eventRule: '会場でチェックインすると、イベントごとのポイントがたまります',
   capNote:
     'イベント以外は1日{{cap}}ポイントまでです。上限を超えた健診のポイントは、翌日以降に加算されます。',
   cardNote: '特典カードを使っても、ポイントは減りません。',
@@ -61,7 +53,7 @@ export const benefitCard = {
   validUntil: '有効期限',
   showToStaff: 'お店の方にお見せください',
   notReachedTitle: 'カードはまだありません',
-  notReachedMessage: 'ポイントをためてカードを獲得すると、協力店で特典を受けられます。',
+  notReachedMessage: 'カードを獲得すると、\n協力店で特典を受けられます。',
   expiredTitle: 'カードの有効期限が切れました',
   expiredMessage: '{{name}}カードの有効期限は{{date}}でした。ポイントはそのまま残っています。',
   noTiersMessage: '新しいカードが用意されると、\nここに表示されます。',

@@ -19,7 +19,7 @@ export const stepHistory = {
   exceedsLimit: '{{limit, number}}歩を超えた日は、ランキングの対象になりません。',
   emptyDay: 'この日の歩数はありません。',
   emptyMonthTitle: '歩数がありません',
-  emptyMonthMessage: 'スマホを持って歩くと、毎日の歩数がここに並びます。',
+  emptyMonthMessage: 'スマホを持って歩くと、\n毎日の歩数がここに並びます。',
   monthTotal: 'この月の合計',
   goalDays_one: '目標達成 {{count}}日',
   goalDays_other: '目標達成 {{count}}日',
@@ -34,9 +34,9 @@ export const cohortComparison = {
   ageBand: '{{minAge}}〜{{maxAge}}歳',
   oldestBand: '{{minAge}}歳以上',
   results: {
-    up: '平均より1日{{steps, number}}歩多く歩いています。',
+    up: '平均より、1日あたり{{steps, number}}歩多く歩いています。',
     steady: '平均とほぼ同じ歩数です。',
-    down: '平均まで、あと1日{{steps, number}}歩です。ご自分のペースで歩きましょう。',
+    down: '平均まで、1日あたりあと{{steps, number}}歩です。ご自分のペースで歩きましょう。',
   },
   method: 'この月の1日平均です。歩数のない日は0歩として数えます。',
 };
@@ -46,7 +46,7 @@ export const weeklySummary = {
   dismiss: '先週のまとめを非表示にする',
   stepsPerDay: '歩（1日平均）',
   trends: {
-    up: '前の週より1日{{change, number}}歩多く歩きました。その調子です。',
+    up: '前の週より、1日あたり{{change, number}}歩多く歩きました。その調子です。',
     steady: '前の週とほぼ同じ歩数です。よいペースで続いています。',
     down: '前の週は{{previousAverageSteps, number}}歩でした。ゆっくりの週があっても大丈夫です。ご自分のペースで歩きましょう。',
   },
@@ -61,18 +61,17 @@ export const weeklySummary = {
 export const milestones = {
   tier: {
     title: '{{name}}カード獲得',
-    message: '{{points, number}}ポイントに到達しました。カードを使っても、ポイントは減りません。',
+    message: '{{points, number}}ポイント達成です。\nカードを使っても減りません。',
   },
   bloodPressureDays: {
     title: '血圧の記録 {{days}}日達成',
-    message:
-      '記録が増えるほど、ふだんの血圧がよくわかります。グラフの画面から、受診用レポートも作れます。',
+    message: 'よく続けていますね。\nグラフの画面から、\n受診用レポートも作れます。',
   },
   firstGoalDay: {
     title: 'はじめての目標達成',
-    message: 'おめでとうございます。歩けた日を少しずつ増やしましょう。',
+    message: 'おめでとうございます。\nこの調子で歩きましょう。',
   },
   openCard: 'カードを見る',
   later: 'あとで',
-  dismiss: 'これからも続ける',
+  dismiss: '閉じる',
 };

@@ -6,13 +6,12 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { IconHalo } from '../../components/IconHalo';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { ExportIntroduction } from '../../components/report/ExportIntroduction';
 import { HealthDataNotice } from '../../components/report/HealthDataNotice';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
@@ -61,10 +60,11 @@ export function DataExportScreen(): ReactNode {
       }
     >
       {downloadFailure === undefined ? (
-        <>
-          <IconHalo icon={FileSpreadsheet} color="primary" />
-          <AppText align="center">{t('dataExport.introduction')}</AppText>
-        </>
+        <ExportIntroduction
+          icon={FileSpreadsheet}
+          color="primary"
+          text={t('dataExport.introduction')}
+        />
       ) : (
         <Banner title={t('dataExport.downloadFailed')} message={downloadFailure}>
           {hasLocalHistory && (

@@ -4,12 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { HistoryView } from '../../components/history/HistoryView';
-import { IconHalo } from '../../components/IconHalo';
 import { DayCountControl } from '../../components/recordChart/DayCountControl';
+import { ExportIntroduction } from '../../components/report/ExportIntroduction';
 import { HealthDataNotice } from '../../components/report/HealthDataNotice';
 import { ReportContents } from '../../components/report/ReportContents';
 import { Screen } from '../../components/Screen';
@@ -71,14 +70,17 @@ export function DoctorReportScreen({ route, navigation }: ScreenProps<'DoctorRep
             message={t('doctorReport.emptyMessage')}
             action={{
               icon: Plus,
-              label: t('doctorReport.addReading'),
+              label: t('recordForm.addTitle'),
               onPress: () => navigation.navigate('AddRecord', { type: 'bp' }),
             }}
           />
         ) : (
           <>
-            <IconHalo icon={FileHeart} color="bloodPressure" />
-            <AppText align="center">{t('doctorReport.introduction')}</AppText>
+            <ExportIntroduction
+              icon={FileHeart}
+              color="bloodPressure"
+              text={t('doctorReport.introduction')}
+            />
             <ReportContents report={report} />
             <HealthDataNotice />
           </>

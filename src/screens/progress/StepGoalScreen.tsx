@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { FormExit } from '../../components/form/FormExit';
@@ -43,8 +44,9 @@ export function StepGoalScreen(): ReactNode {
 
   function setDraftGoal(goal: number): void {
     account.platform.playHaptic('selection');
-    const text = String(clampGoal(goal));
-    form.setValue('dailyStepGoal', text, { shouldDirty: true, shouldValidate: true });
+    const steps = clampGoal(goal);
+    form.setValue('dailyStepGoal', String(steps), { shouldDirty: true, shouldValidate: true });
+    AccessibilityInfo.announceForAccessibility(t('units.stepCount', { count: steps }));
   }
 
   return (
@@ -84,7 +86,7 @@ export function StepGoalScreen(): ReactNode {
         />
       </Columns>
       <WeekChartCard goal={draftGoal} />
-      <GoalSuggestion onSelect={setDraftGoal} />
+      <GoalSuggestion draftGoal={typedGoal} onSelect={setDraftGoal} />
       <FormExit isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
     </Screen>
   );
