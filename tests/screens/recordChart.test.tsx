@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { parseJapanTime } from '../support/backend';
-import { uploadRecord } from '../support/records';
-import { expectText, launchApp, press } from '../support/screens';
+import { launchOnRecords, uploadRecord } from '../support/records';
+import { expectText, press } from '../support/screens';
 import { createSignedInPhone } from '../support/TestPhone';
 import { BLOOD_PRESSURE, WEIGHT } from '../support/TestResident';
 
@@ -13,17 +13,12 @@ beforeEach(async () => {
   phone = await createSignedInPhone();
 });
 
-async function openRecords() {
-  await launchApp(phone);
-  await press('Records', 'tab');
-}
-
 describe('the weight chart', () => {
   async function openChart(weightsByDayOffset) {
     for (const [dayOffset, weightKg] of weightsByDayOffset) {
       await uploadRecord(phone, { ...WEIGHT, weightKg }, dayOffset);
     }
-    await openRecords();
+    await launchOnRecords(phone);
     await press('Chart');
     await press('Weight', 'radio');
     const plot = await screen.findByTestId('TrendPlot');
@@ -86,7 +81,7 @@ describe('the weight chart', () => {
 
 it('opens on weight when there is no blood pressure reading', async () => {
   await uploadRecord(phone, WEIGHT);
-  await openRecords();
+  await launchOnRecords(phone);
 
   await press('Chart');
 
@@ -96,7 +91,7 @@ it('opens on weight when there is no blood pressure reading', async () => {
 it('averages the blood pressure of the selected period', async () => {
   await uploadRecord(phone, BLOOD_PRESSURE);
   await uploadRecord(phone, { type: 'bp', systolic: 148, diastolic: 92 }, -60);
-  await openRecords();
+  await launchOnRecords(phone);
   await press('Chart');
 
   await press('90 days', 'radio');
@@ -108,7 +103,7 @@ it('averages morning and evening readings separately', async () => {
   const getTime = (time) => parseJapanTime(`${phone.getDate(-1)}T${time}`);
   await uploadRecord(phone, { ...BLOOD_PRESSURE, systolic: 140, recordedAt: getTime('07:00') });
   await uploadRecord(phone, { ...BLOOD_PRESSURE, systolic: 120, recordedAt: getTime('21:00') });
-  await openRecords();
+  await launchOnRecords(phone);
 
   await press('Chart');
 

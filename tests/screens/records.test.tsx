@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DAY_MS } from '../../src/domain/dates';
 import { readDailySteps, readUser, storeRecord } from '../support/backend';
-import { expectButton, uploadRecord } from '../support/records';
-import { expectText, fillField, launchApp, press } from '../support/screens';
+import { expectButton, launchOnRecords, uploadRecord } from '../support/records';
+import { expectText, fillField, press } from '../support/screens';
 import { createSignedInPhone } from '../support/TestPhone';
 import { BLOOD_PRESSURE, WEIGHT } from '../support/TestResident';
 
@@ -13,11 +13,6 @@ beforeEach(async () => {
   phone = await createSignedInPhone();
 });
 
-async function openRecords() {
-  await launchApp(phone);
-  await press('Records', 'tab');
-}
-
 async function expectServerBalance(expected) {
   await waitFor(async () => expect((await readUser(phone.server)).pointsBalance).toBe(expected));
 }
@@ -25,7 +20,7 @@ async function expectServerBalance(expected) {
 describe('the type filter', () => {
   beforeEach(async () => {
     await uploadRecord(phone, WEIGHT);
-    await openRecords();
+    await launchOnRecords(phone);
     await press('Blood pressure', 'radio');
   });
 
@@ -42,7 +37,7 @@ describe('the type filter', () => {
 it('appends the next batch of records at the end of the list', async () => {
   await Promise.all(Array.from({ length: 61 }, () => storeRecord(phone.server, WEIGHT)));
   phone.plainStorage.items.clear();
-  await openRecords();
+  await launchOnRecords(phone);
   await expectText('64.2');
   const list = screen.UNSAFE_getByType(FlashList.type);
 
@@ -53,7 +48,7 @@ it('appends the next batch of records at the end of the list', async () => {
 
 it('starts the list again from the top when a record is saved', async () => {
   await uploadRecord(phone, WEIGHT, -1);
-  await openRecords();
+  await launchOnRecords(phone);
   await expectText('64.2');
   const previousList = screen.UNSAFE_getByType(FlashList.type);
 
@@ -67,7 +62,7 @@ it('downloads records from before the retained months on request', async () => {
   const recordedAt = phone.clock.getTime() - 420 * DAY_MS;
   await storeRecord(phone.server, { ...BLOOD_PRESSURE, recordedAt });
   await phone.account.user.update({ createdAt: recordedAt });
-  await openRecords();
+  await launchOnRecords(phone);
 
   await press(/^Show before/);
 
@@ -77,7 +72,7 @@ it('downloads records from before the retained months on request', async () => {
 it('lists a record that was refused because the clock was days ahead', async () => {
   await uploadRecord(phone, WEIGHT, 40);
 
-  await openRecords();
+  await launchOnRecords(phone);
 
   await expectButton(/^64\.2 kg, Weight, .*Failed/);
 });
@@ -86,7 +81,7 @@ describe('a weight of today', () => {
   beforeEach(async () => {
     await uploadRecord(phone, WEIGHT);
     await phone.account.steps.saveManualSteps(phone.getDate(), 4000);
-    await openRecords();
+    await launchOnRecords(phone);
     await press(/^64\.2 kg, Weight/);
   });
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../src/domain/dates';
 import { saveRecord } from '../../src/services/records/recordService';
-import { fillField, press } from './screens';
+import { fillField, launchApp, press } from './screens';
 import type { TestPhone } from './TestPhone';
 
 /** Saves and uploads a record through the services, without a screen. */
@@ -26,6 +26,11 @@ export async function submitBloodPressure(systolic: string, diastolic: string) {
   await fillField('Systolic (upper)', systolic);
   await fillField('Diastolic (lower)', diastolic);
   await press('Save');
+}
+
+export async function launchOnRecords(phone: TestPhone) {
+  await launchApp(phone);
+  await press('Records', 'tab');
 }
 
 export async function expectButton(name: string | RegExp) {
