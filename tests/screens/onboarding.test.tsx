@@ -146,3 +146,16 @@ it('shows no health prompt when the resident postpones it', async () => {
   await waitForSync();
   expect(phone.healthStore.access).toBe('notRequested');
 });
+
+it('stores the sign-in after secure storage has failed since start-up', async () => {
+  phone.keychain.shouldFailWrite = () => true;
+  await launchApp(phone);
+  await completeOnboarding();
+  await screen.findByText(/^Something went wrong/);
+
+  phone.keychain.shouldFailWrite = () => false;
+  await press('Connect my steps');
+  await waitForSync();
+
+  expect([...phone.keychain.items.values()].join()).toContain('refreshToken');
+});

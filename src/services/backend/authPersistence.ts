@@ -14,10 +14,19 @@ function toStorageKey(authKey: string): string {
   return key.replace(/[^A-Za-z0-9.-]/g, (character) => `_${character.charCodeAt(0).toString(16)}`);
 }
 
+/** If its start-up probe write fails, Auth silently keeps every later sign-in in memory only. */
+function isProbeKey(authKey: string): boolean {
+  return !authKey.startsWith('firebase:');
+}
+
 export function createAuthPersistence(secureStorage: SecureStorage): Persistence {
   return getReactNativePersistence({
     getItem: (key) => secureStorage.getItem(toStorageKey(key)),
-    setItem: (key, value) => secureStorage.setItem(toStorageKey(key), value),
-    removeItem: (key) => secureStorage.removeItem(toStorageKey(key)),
+    async setItem(key, value) {
+      if (!isProbeKey(key)) await secureStorage.setItem(toStorageKey(key), value);
+    },
+    async removeItem(key) {
+      if (!isProbeKey(key)) await secureStorage.removeItem(toStorageKey(key));
+    },
   });
 }

@@ -48,13 +48,17 @@ export function isSameRevision(first: OutboxEntry, second: OutboxEntry): boolean
   return first.id === second.id && first.revision === second.revision;
 }
 
-/** True for steps queued before a transfer, when the other phone has since uploaded more. */
+/** True for an entry queued before a transfer, when the other phone has uploaded a newer value. */
 export function isSuperseded(
   { kind, value }: Entry,
   downloadedMonths: HistoryByMonth,
   restoredOn: DateKey | null,
 ): boolean {
-  if (kind !== 'steps') return false;
+  if (kind === 'record') {
+    return Object.values(downloadedMonths).some(({ records }) =>
+      records.some(({ id, updatedAt }) => id === value.id && updatedAt > value.updatedAt),
+    );
+  }
   const storedDay = downloadedMonths[toMonthKey(value.date)]?.steps.find(
     ({ date }) => date === value.date,
   );

@@ -1,4 +1,4 @@
-import { signInAnonymously, signOut } from 'firebase/auth';
+import { signInAnonymously, signOut, updateCurrentUser } from 'firebase/auth';
 import { createProfileSchema, type Profile } from '../../domain/profile';
 import { TERMS_VERSION, type User } from '../../domain/user';
 import { writeUserFields } from '../account/userDocument';
@@ -20,6 +20,8 @@ export async function registerAccount(
 
   await backend.awaitReply(backend.auth.authStateReady());
   if (backend.auth.currentUser === null) await backend.awaitReply(signInAnonymously(backend.auth));
+  // Stores the sign-in again: after a failed write, Auth still holds the user in memory.
+  await updateCurrentUser(backend.auth, backend.auth.currentUser);
 
   try {
     const input = { ...profile, termsVersion: TERMS_VERSION };
