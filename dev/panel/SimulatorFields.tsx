@@ -36,7 +36,13 @@ export function SimulatorFields({ controls }: { controls: PreviewControls }): Re
       <form action={(formData) => updateSimulator({ todaySteps: Number(formData.get('steps')) })}>
         <label>
           Steps today (press Enter)
-          <input name="steps" type="number" min={0} defaultValue={state.todaySteps} />
+          <input
+            key={state.todaySteps}
+            name="steps"
+            type="number"
+            min={0}
+            defaultValue={state.todaySteps}
+          />
         </label>
       </form>
       {SELECT_FIELDS.map(({ name, label, values }) => (
