@@ -6,7 +6,9 @@ const MAX_CAPTURE_HEIGHT = 1500;
 /** Runs in the browser. */
 function measureScrollOverflow(): number {
   const scrollViews = [...document.querySelectorAll('div')].filter(
-    (element) => getComputedStyle(element).overflowY === 'auto',
+    (element) =>
+      getComputedStyle(element).overflowY === 'auto' &&
+      element.closest('[aria-hidden="true"]') === null,
   );
   const hasModal = document.querySelector('[aria-modal]') !== null;
   const overflows = scrollViews.map(

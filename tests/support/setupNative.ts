@@ -1,7 +1,7 @@
 import { configure } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { checkQueryRequest } from './failOnUnindexedQuery';
-import { network } from './network';
+import { network, waitForIdleNetwork } from './network';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -28,11 +28,11 @@ globalThis.fetch = (input, init) => {
 };
 network.install();
 
-// gifted-charts leaves timers running after it unmounts.
+// gifted-charts and the query persister leave timers running, which must not outlive the file.
 const timeouts = new Set<ReturnType<typeof setTimeout>>();
 const nodeSetTimeout = globalThis.setTimeout;
 globalThis.setTimeout = Object.assign((...timerArguments) => {
-  const timeout = nodeSetTimeout(...timerArguments);
+  const timeout = nodeSetTimeout(...timerArguments).unref();
   timeouts.add(timeout);
   return timeout;
 }, nodeSetTimeout);
@@ -46,4 +46,8 @@ beforeEach(() => {
   network.setConnected(true);
 });
 
-afterAll(() => timeouts.forEach(clearTimeout));
+afterAll(async () => {
+  jest.useRealTimers();
+  await waitForIdleNetwork();
+  timeouts.forEach(clearTimeout);
+});
