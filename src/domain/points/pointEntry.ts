@@ -1,7 +1,7 @@
 import type { DateKey } from '../dates';
 import { RECORD_TYPES, type DietItem } from '../records/healthRecord';
 
-export const POINT_REASONS = ['steps', ...RECORD_TYPES, 'event'] as const;
+const POINT_REASONS = ['steps', ...RECORD_TYPES, 'event'] as const;
 export type PointReason = (typeof POINT_REASONS)[number];
 
 export interface PointEntry {
