@@ -46,7 +46,7 @@ export const showManualSteps: Scene = async (phone, capture) => {
 
   await phone.press(t('common.close'));
   await capture('manual-steps-discard');
-  await phone.press(t('discardPrompt.keepEditing'));
+  await phone.press(t('exitPrompts.unsavedInput.keepEditing'));
   await phone.fillField(t('manualSteps.steps'), '4,200');
   await phone.press(t('common.save'));
   await phone.waitForText(t('manualSteps.saved'));

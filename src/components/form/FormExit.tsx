@@ -8,16 +8,11 @@ import { Dialog } from '../Dialog';
 interface FormExitProps {
   isDirty: boolean;
   isSaved: boolean;
-  /** The translations of the question. */
-  promptKey?: 'discardPrompt' | 'recoveryCode.exitPrompt';
+  prompt?: 'unsavedInput' | 'recoveryCode';
 }
 
 /** Closes a form's screen once it is saved, and asks before any navigation discards its input. */
-export function FormExit({
-  isDirty,
-  isSaved,
-  promptKey = 'discardPrompt',
-}: FormExitProps): ReactNode {
+export function FormExit({ isDirty, isSaved, prompt = 'unsavedInput' }: FormExitProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -33,14 +28,14 @@ export function FormExit({
   const closeDialog = (): void => setBlockedAction(null);
   return (
     <Dialog
-      title={t(`${promptKey}.title`)}
-      message={t(`${promptKey}.message`)}
+      title={t(`exitPrompts.${prompt}.title`)}
+      message={t(`exitPrompts.${prompt}.message`)}
       onClose={closeDialog}
     >
-      <Button label={t(`${promptKey}.keepEditing`)} onPress={closeDialog} />
+      <Button label={t(`exitPrompts.${prompt}.keepEditing`)} onPress={closeDialog} />
       <Button
         variant="secondary"
-        label={t(`${promptKey}.discard`)}
+        label={t(`exitPrompts.${prompt}.discard`)}
         onPress={() => {
           closeDialog();
           navigation.dispatch(blockedAction);

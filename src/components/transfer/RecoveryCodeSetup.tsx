@@ -29,7 +29,7 @@ export function RecoveryCodeSetup({ header, onComplete }: RecoveryCodeSetupProps
       footer={<Button label={t('recoveryCode.confirmSaved')} onPress={confirmSaved} />}
     >
       <IssuedCodeView {...issuedCode} />
-      <FormExit isDirty isSaved={isSaved} promptKey="recoveryCode.exitPrompt" />
+      <FormExit isDirty isSaved={isSaved} prompt="recoveryCode" />
     </TransferLayout>
   );
 }

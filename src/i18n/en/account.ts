@@ -77,12 +77,6 @@ export const recoveryCode = {
   shareText:
     'Sanpoint recovery code: {{code}}\nOn a new phone, tap “Restore from old phone”, then enter this code and your PIN.',
   confirmSaved: 'I have saved the code',
-  exitPrompt: {
-    title: 'Have you saved the code?',
-    message: 'It cannot be shown again after you leave this screen.',
-    discard: 'Leave this screen',
-    keepEditing: 'Back to the code',
-  },
 };
 
 export const restore = {

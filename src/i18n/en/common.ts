@@ -53,11 +53,19 @@ export const tabs = {
   Menu: 'Menu',
 };
 
-export const discardPrompt = {
-  title: 'Discard what you entered?',
-  message: 'It has not been saved.',
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
+export const exitPrompts = {
+  unsavedInput: {
+    title: 'Discard what you entered?',
+    message: 'It has not been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  recoveryCode: {
+    title: 'Have you saved the code?',
+    message: 'It cannot be shown again after you leave this screen.',
+    discard: 'Leave this screen',
+    keepEditing: 'Back to the code',
+  },
 };
 
 export const crash = {

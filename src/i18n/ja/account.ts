@@ -77,12 +77,6 @@ export const recoveryCode = {
   shareText:
     'さんポイントの復旧コード：{{code}}\n新しいスマホで「前のスマホから引き継ぐ」を押し、このコードと暗証番号を入力してください。',
   confirmSaved: 'コードを控えました',
-  exitPrompt: {
-    title: 'コードは控えましたか？',
-    message: 'この画面を閉じると、同じコードはもう表示できません。',
-    discard: '画面を閉じる',
-    keepEditing: 'コードに戻る',
-  },
 };
 
 export const restore = {

@@ -53,11 +53,19 @@ export const tabs = {
   Menu: 'メニュー',
 };
 
-export const discardPrompt = {
-  title: '入力をやめますか？',
-  message: '入力した内容は保存されません。',
-  discard: '入力をやめる',
-  keepEditing: '入力を続ける',
+export const exitPrompts = {
+  unsavedInput: {
+    title: '入力をやめますか？',
+    message: '入力した内容は保存されません。',
+    discard: '入力をやめる',
+    keepEditing: '入力を続ける',
+  },
+  recoveryCode: {
+    title: 'コードは控えましたか？',
+    message: 'この画面を閉じると、同じコードはもう表示できません。',
+    discard: '画面を閉じる',
+    keepEditing: 'コードに戻る',
+  },
 };
 
 export const crash = {
