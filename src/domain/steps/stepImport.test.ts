@@ -9,7 +9,9 @@ function createReading(source, steps) {
 it.each([
   [null, '2027-01-25'],
   ['2027-01-30', '2027-01-25'],
-  ['2027-01-21', '2027-01-21'],
+  ['2027-01-26', '2027-01-25'],
+  ['2027-01-25', '2027-01-24'],
+  ['2027-01-21', '2027-01-20'],
   ['2026-11-01', '2027-01-02'],
 ])('after a last read on %s, reads from %s', (lastReadDate, startDate) => {
   expect(getHealthReadRange(DATE, lastReadDate)).toEqual({ startDate, endDate: DATE });

@@ -1,16 +1,20 @@
-import { getTrailingRange, type DateKey, type DateRange } from '../dates';
+import { addDays, getTrailingRange, type DateKey, type DateRange } from '../dates';
 import type { StepReading } from './dailySteps';
 
 export const HEALTH_READ_DAY_COUNT = 7;
 export const MAX_HEALTH_READ_DAY_COUNT = 30;
 
-/** Returns the last 7 days, extended back to `lastReadDate` up to 30 days. */
+/**
+ * Returns the last 7 days, extended after a gap to at most 30. The extension includes the day before
+ * `lastReadDate`, because a watch can deliver the previous day's steps after a read.
+ */
 export function getHealthReadRange(today: DateKey, lastReadDate: DateKey | null): DateRange {
   const defaultRange = getTrailingRange(today, HEALTH_READ_DAY_COUNT);
-  if (lastReadDate === null || lastReadDate >= defaultRange.startDate) return defaultRange;
+  if (lastReadDate === null || lastReadDate > defaultRange.startDate) return defaultRange;
 
+  const startDate = addDays(lastReadDate, -1);
   const maxRange = getTrailingRange(today, MAX_HEALTH_READ_DAY_COUNT);
-  return lastReadDate < maxRange.startDate ? maxRange : { startDate: lastReadDate, endDate: today };
+  return startDate < maxRange.startDate ? maxRange : { startDate, endDate: today };
 }
 
 /**
