@@ -2,7 +2,7 @@ import seedrandom from 'seedrandom';
 import { handleAwardPoints } from '../../../functions/src/points/awardPoints';
 import type { DateKey } from '../../../src/domain/dates';
 import type { HealthRecord } from '../../../src/domain/records/healthRecord';
-import { isCallTo, network } from '../../support/network';
+import { isCallTo, network, waitForIdleNetwork } from '../../support/network';
 import type { TestPhone } from '../../support/TestPhone';
 
 const FAULT_PROBABILITIES = {
@@ -45,7 +45,12 @@ export class FaultSimulation {
   /** Restarts the app if it crashes before `operation` completes. */
   async runOperation(operation) {
     const crash = new Promise((resolve) => (this.signalCrash = () => resolve('crashed')));
-    if ((await Promise.race([operation(this), crash])) === 'crashed') await this.phone.startApp();
+    if ((await Promise.race([operation(this), crash])) !== 'crashed') return;
+
+    await this.phone.killApp();
+    // A resident's restart takes longer than the requests that the crashed process had in flight.
+    await waitForIdleNetwork();
+    await this.phone.startApp();
   }
 
   private drawFault(fault: keyof typeof FAULT_PROBABILITIES) {
