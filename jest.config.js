@@ -55,7 +55,10 @@ module.exports = {
     createNodeProject(
       'backend',
       ['tests/rules', 'tests/functions'],
-      ['<rootDir>/tests/support/failOnUnindexedQuery.ts'],
+      [
+        '<rootDir>/tests/support/failOnUnindexedQuery.ts',
+        '<rootDir>/tests/support/retryClosedTransactions.ts',
+      ],
     ),
     createNodeProject('browser', ['tests/browser']),
     createNativeProject('ios', [
