@@ -23,7 +23,6 @@ export function GroupScreen({ navigation }: ScreenProps<'Group'>): ReactNode {
   if (groupId === null) {
     const footer = (
       <>
-        {' '}
         <Button label={t('groups.joinWithCode')} onPress={() => navigation.navigate('JoinGroup')} />
         <Button
           variant="secondary"
