@@ -76,6 +76,20 @@ it('closes the keyboard to show a missing birth year', async () => {
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
+it('names a missing birth year beside Continue', async () => {
+  await acceptTerms();
+  await press('Continue');
+  await expectText('Choose your birth year');
+});
+
+it('names a missing sex once the birth year is chosen', async () => {
+  await acceptTerms();
+  await press('Continue');
+  await press(/^Birth year/);
+  await press(new RegExp(`^${PICKER_BIRTH_YEAR}`), 'radio');
+  await expectText('Choose your sex');
+});
+
 it('requires a municipality', async () => {
   await acceptTerms();
   await fillProfile();

@@ -17,7 +17,8 @@ export const onboarding = {
     description:
       'Please agree to the terms of use and the privacy policy. These are the main points.',
     publicTitle: 'Your nickname and steps are public',
-    publicDetail: 'Other residents see them in rankings and in your group.',
+    publicDetail:
+      'Other residents see them in rankings and in your group. You can go anonymous later.',
     privateTitle: 'Your health records are private',
     privateDetail: 'Other residents and shops never see your blood pressure or weight.',
     accountTitle: 'No name or email needed',
@@ -27,6 +28,7 @@ export const onboarding = {
   profile: {
     title: 'About you',
     description: 'Others see only your nickname and steps.',
+    missing: { birthYear: 'Choose your birth year', sex: 'Choose your sex' },
   },
   municipality: {
     title: 'Where you live',

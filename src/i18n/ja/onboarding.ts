@@ -16,7 +16,7 @@ export const onboarding = {
     title: 'ご利用の前に',
     description: '利用規約とプライバシーポリシーへの同意が必要です。大切な点をまとめました。',
     publicTitle: '公開されるのはニックネームと歩数',
-    publicDetail: 'ランキングとグループで、ほかの人に表示されます。',
+    publicDetail: 'ランキングとグループで、ほかの人に表示されます。あとから匿名にもできます。',
     privateTitle: '健康記録は公開されません',
     privateDetail: '血圧や体重が、ほかの人やお店に伝わることはありません。',
     accountTitle: '氏名やメールアドレスは不要',
@@ -26,6 +26,7 @@ export const onboarding = {
   profile: {
     title: 'プロフィール',
     description: 'ほかの人に見えるのは、ニックネームと歩数だけです。',
+    missing: { birthYear: '生まれた年を選んでください', sex: '性別を選んでください' },
   },
   municipality: {
     title: 'お住まいの市町村',

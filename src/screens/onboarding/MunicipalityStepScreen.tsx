@@ -12,6 +12,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { useMunicipalities, useMunicipalityOptions } from '../../hooks/useMunicipalities';
 import { useOnboardingDraft } from '../../hooks/useOnboardingDraft';
 import type { ScreenProps } from '../../navigation/routes';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 
 export function MunicipalityStepScreen({ navigation }: ScreenProps<'MunicipalityStep'>): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +29,10 @@ export function MunicipalityStepScreen({ navigation }: ScreenProps<'Municipality
   const isMissing = hasSubmitted && municipalityId === null;
   const footer = (
     <>
-      <FieldError message={isMissing ? t('onboarding.municipality.missing') : undefined} />
+      <FieldError
+        message={isMissing ? t('onboarding.municipality.missing') : undefined}
+        maxScale={FIXED_TEXT_MAX_SCALE}
+      />
       <Button label={t('common.continue')} onPress={submitStep} />
     </>
   );

@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
+import { FieldError } from '../../components/form/FieldError';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { getDayStart } from '../../domain/dates';
@@ -11,6 +12,10 @@ import { useToday } from '../../hooks/useDeviceStatus';
 import { useOnboardingDraft } from '../../hooks/useOnboardingDraft';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/routes';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
+
+/** These fields take no focus, so the form does not scroll to their errors. The footer names them. */
+const CHOICE_FIELD_NAMES = ['birthYear', 'sex'] as const;
 
 export function ProfileStepScreen({ navigation }: ScreenProps<'ProfileStep'>): ReactNode {
   const { t } = useTranslation();
@@ -31,12 +36,24 @@ export function ProfileStepScreen({ navigation }: ScreenProps<'ProfileStep'>): R
     void submitForm();
   }
 
+  const { errors } = form.formState;
+  const missingChoice = CHOICE_FIELD_NAMES.find((name) => errors[name] !== undefined);
+  const footer = (
+    <>
+      <FieldError
+        message={missingChoice && t(`onboarding.profile.missing.${missingChoice}`)}
+        maxScale={FIXED_TEXT_MAX_SCALE}
+      />
+      <Button label={t('common.continue')} onPress={submitStep} />
+    </>
+  );
+
   return (
     <OnboardingStep
       name="ProfileStep"
       title={t('onboarding.profile.title')}
       description={t('onboarding.profile.description')}
-      footer={<Button label={t('common.continue')} onPress={submitStep} />}
+      footer={footer}
     >
       <FormProvider {...form}>
         <ProfileFields />
