@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { readRecords, readUser } from '../support/backend';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { createTestRecord, readRecords, readUser } from '../support/backend';
 import { openMenuRow } from '../support/menu';
 import {
   dropRequests,
@@ -25,6 +26,12 @@ beforeEach(async () => {
   phone = await createSignedInPhone();
 });
 
+async function expectReturnKeyFocus(label: string, expectedLabel: string) {
+  const focusedInputs = jest.mocked(TextInput.prototype.focus).mockClear().mock.contexts;
+  fireEvent(await screen.findByLabelText(label), 'submitEditing');
+  await waitFor(() => expect(focusedInputs.at(-1)?.props['aria-label']).toBe(expectedLabel));
+}
+
 describe('Issue code', () => {
   beforeEach(() => openMenuRow(phone, /^Transfer/));
 
@@ -34,6 +41,10 @@ describe('Issue code', () => {
   ])('rejects the PINs %s and %s', async (pin, pinConfirmation, expectedMessage) => {
     await submitNewPin(pin, pinConfirmation);
     await expectText(expectedMessage);
+  });
+
+  it('moves the focus from the PIN to its confirmation', async () => {
+    await expectReturnKeyFocus('PIN', 'Confirm PIN');
   });
 
   it('uploads pending entries first', async () => {
@@ -70,6 +81,10 @@ describe('Restore from old phone', () => {
   beforeEach(async () => {
     credentials = await issueTestCode(phone.server);
     newPhone = await openRestoreScreen();
+  });
+
+  it('moves the focus from the code to the PIN', async () => {
+    await expectReturnKeyFocus('Transfer or recovery code', 'PIN');
   });
 
   it('reports a wrong PIN', async () => {
@@ -123,6 +138,12 @@ describe('Enter code on a phone that has an account', () => {
     expect(screen.queryByLabelText('Transfer or recovery code')).toBeNull();
   });
 
+  it('has no mode control beside the new recovery code', async () => {
+    await press(/^Keep this account/);
+    await issueCodeOnScreen();
+    expect(screen.queryByRole('radio', { name: 'Issue code' })).toBeNull();
+  });
+
   it('refuses its own code', async () => {
     await submitCredentials({ code: await keepAccount() });
     await expectText(/^This code is for the account that is already on this phone/);
@@ -160,6 +181,17 @@ describe('the old phone', () => {
     phone.lifecycle.enterForeground();
     await expectText(/^These entries were never uploaded/);
     await expectText('64.2 kg');
+  });
+
+  it('shares an unsent reading with its time and pulse', async () => {
+    const fields = { type: 'bp', systolic: 128, diastolic: 82, pulse: 66 } as const;
+    const value = createTestRecord(Date.parse('2027-01-08T07:05+09:00'), fields);
+    await phone.account.localStore.saveEntries([{ kind: 'record', value }]);
+    phone.lifecycle.enterForeground();
+    await press('Share this list');
+    expect(phone.sharing.shareText).toHaveBeenCalledWith(
+      '8 Jan 2027 · 7:05 · Blood pressure: 128/82 mmHg · Pulse 66',
+    );
   });
 
   it('erases the listed entries on confirmation', async () => {

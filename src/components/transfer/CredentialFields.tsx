@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   PIN_LENGTH,
@@ -9,19 +9,30 @@ import {
 import { CODE_INPUT_PROPS } from '../form/codeInputProps';
 import { TextField, type TextFieldProps } from '../form/TextField';
 
+type CredentialName = 'code' | 'pin' | 'pinConfirmation';
+
 interface CredentialFieldProps extends Omit<
   TextFieldProps,
   'value' | 'onChangeText' | 'ref' | 'error'
 > {
-  name: 'code' | 'pin' | 'pinConfirmation';
+  name: CredentialName;
+  /** The field that the return key focuses, which the keyboard may be covering. */
+  nextName?: CredentialName;
 }
 
-function CredentialField({ name, ...props }: CredentialFieldProps): ReactNode {
+function CredentialField({ name, nextName, ...props }: CredentialFieldProps): ReactNode {
   const { t } = useTranslation();
+  const { setFocus } = useFormContext();
   const { field, fieldState } = useController({ name });
   const { ref, value, onChange } = field;
   const validationCode = fieldState.error?.message as TransferValidationCode | undefined;
   const lengths = { codeLength: TRANSFER_CODE_LENGTH, pinLength: PIN_LENGTH };
+  const returnKeyProps: Partial<TextFieldProps> | undefined = nextName && {
+    returnKeyType: 'next',
+    inputAccessoryViewButtonLabel: t('common.continue'),
+    submitBehavior: 'submit',
+    onSubmitEditing: () => setFocus(nextName),
+  };
   return (
     <TextField
       ref={ref}
@@ -30,6 +41,7 @@ function CredentialField({ name, ...props }: CredentialFieldProps): ReactNode {
       error={validationCode && t(`transfer.validation.${validationCode}`, lengths)}
       autoComplete="off"
       autoCorrect={false}
+      {...returnKeyProps}
       {...props}
     />
   );
@@ -46,6 +58,7 @@ export function TransferCodeField(): ReactNode {
   return (
     <CredentialField
       name="code"
+      nextName="pin"
       label={t('restore.code')}
       hint={t('restore.codeHint', { codeLength: TRANSFER_CODE_LENGTH })}
       {...CODE_INPUT_PROPS}

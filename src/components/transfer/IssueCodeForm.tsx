@@ -62,6 +62,7 @@ export function IssueCodeForm({ kind, header, onIssued }: IssueCodeFormProps): R
       <FormProvider {...form}>
         <PinField
           name="pin"
+          nextName="pinConfirmation"
           label={t('transfer.pin')}
           hint={t('transfer.newPinHint', { pinLength: PIN_LENGTH })}
         />

@@ -22,9 +22,11 @@ export function ReplaceAccountFlow({ header }: { header: TransferHeader }): Reac
   const { nickname, pointsBalance } = useUser();
   const [step, setStep] = useState<'choice' | 'recoveryCode' | 'redemption'>('choice');
 
-  if (step === 'redemption') return <RedeemCodeForm header={header} />;
+  // Omits the mode control, which would discard the new recovery code or the input without a prompt.
+  const stepHeader = { title: header.title };
+  if (step === 'redemption') return <RedeemCodeForm header={stepHeader} />;
   if (step === 'recoveryCode') {
-    return <RecoveryCodeSetup header={header} onComplete={() => setStep('redemption')} />;
+    return <RecoveryCodeSetup header={stepHeader} onComplete={() => setStep('redemption')} />;
   }
   return (
     <TransferLayout header={header}>
