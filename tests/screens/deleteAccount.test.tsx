@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { readUser } from '../support/backend';
 import { openMenuRow } from '../support/menu';
 import { dropReplies, isCallTo, network } from '../support/network';
@@ -32,6 +32,14 @@ describe('Delete account', () => {
     await press('Delete my account');
     await press('Keep my account');
     expect(network.requests.filter(isCallTo('deleteAccount'))).toEqual([]);
+  });
+
+  it('ends the confirmation with the button that keeps the account', async () => {
+    await press('Delete my account');
+    const buttons = screen.getAllByRole('button', {
+      name: /^(Delete permanently|Keep my account)$/,
+    });
+    expect(buttons.at(-1)).toHaveAccessibleName('Keep my account');
   });
 
   it('keeps the account offline', async () => {

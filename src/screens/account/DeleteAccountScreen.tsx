@@ -86,12 +86,13 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           tint="error"
           onClose={closeDialog}
         >
-          <Button variant="secondary" label={t('deleteAccount.keep')} onPress={closeDialog} />
           <Button
             variant="destructive"
             label={t('deleteAccount.confirm')}
             onPress={deletion.mutate}
           />
+          {/* Last, because with large text it covers the footer and receives a double tap. */}
+          <Button variant="secondary" label={t('deleteAccount.keep')} onPress={closeDialog} />
         </Dialog>
       )}
     </Screen>
