@@ -11,7 +11,13 @@ import {
 } from '../support/network';
 import { expectText, launchApp, press } from '../support/screens';
 import { createSignedInPhone, type TestPhone } from '../support/TestPhone';
-import { issueTestCode, PIN, transferAccount, WRONG_PIN } from '../support/transfer';
+import {
+  enterWrongPins,
+  issueTestCode,
+  PIN,
+  transferAccount,
+  WRONG_PIN,
+} from '../support/transfer';
 import {
   issueCodeOnScreen,
   openRestoreScreen,
@@ -67,9 +73,20 @@ describe('Issue code', () => {
     await expectText('Your transfer code');
   });
 
+  it('says that all records are uploaded', async () => {
+    await issueCodeOnScreen();
+    await expectText('All your records are uploaded');
+  });
+
+  it('does not say that all records are uploaded after the server refuses one', async () => {
+    await savePendingWeight(phone, 1);
+    await issueCodeOnScreen();
+    expect(screen.queryByText('All your records are uploaded')).toBeNull();
+  });
+
   it('copies the code', async () => {
     const code = await issueCodeOnScreen();
-    await press('Copy code');
+    await press('Copy');
     expect(phone.sharing.copyText).toHaveBeenCalledWith(code);
   });
 });
@@ -90,6 +107,13 @@ describe('Restore from old phone', () => {
   it('reports a wrong PIN', async () => {
     await submitCredentials({ ...credentials, pin: WRONG_PIN });
     await expectText('Wrong code or PIN');
+  });
+
+  it('leads from a locked code to Help', async () => {
+    await enterWrongPins(phone.server, credentials, 5);
+    await submitCredentials(credentials);
+    await press('Open Help');
+    await expectText('If a code is refused');
   });
 
   it('changes nothing offline', async () => {

@@ -20,6 +20,17 @@ async function submitNewPin(
   await phone.press(t(`transfer.kinds.${kind}.issue`));
 }
 
+async function saveBloodPressure(phone: PreviewPhone, systolic: string): Promise<void> {
+  const { t } = phone;
+  await phone.press(t('tabs.Home'), 'tab');
+  await phone.press(t('recordTiles.label', { type: t('recordTypes.bp') }));
+  await phone.fillField(t('recordForm.pulse'), '66');
+  await phone.fillField(t('recordForm.diastolic'), '82');
+  await phone.fillField(t('recordForm.systolic'), systolic);
+  await phone.press(t('common.save'));
+  await phone.waitForText(`${systolic}/82`);
+}
+
 export const showTransfer: Scene = async (phone, capture) => {
   const { t } = phone;
   const userId = await phone.signInAsNewResident();
@@ -38,6 +49,10 @@ export const showTransfer: Scene = async (phone, capture) => {
 
   await phone.updateSimulator({ network: 'offline', todaySteps: 7420 });
   await phone.waitForText(t('sync.offlineEntries', { count: 1 }));
+  await phone.press(t('common.back'));
+  await saveBloodPressure(phone, '128');
+  await saveBloodPressure(phone, '124');
+  await phone.page.getByRole('alert').waitFor({ state: 'hidden' });
   await getUserRef(phone.server.firestore, userId).update({ tokenVersion: 1 });
   await phone.updateSimulator({ network: 'online' });
   await phone.waitForText(t('sessionEnd.unsentMessage'));

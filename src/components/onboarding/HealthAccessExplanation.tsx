@@ -1,11 +1,9 @@
 import Coins from 'lucide-react-native/icons/coins';
-import Footprints from 'lucide-react-native/icons/footprints';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STEP_POINT_THRESHOLDS } from '../../domain/points/stepPoints';
-import { IconHalo } from '../IconHalo';
 import { IconTile } from '../IconTile';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
@@ -15,25 +13,22 @@ export function HealthAccessExplanation(): ReactNode {
   const { t } = useTranslation();
   const [, { minSteps, points }] = STEP_POINT_THRESHOLDS;
   return (
-    <>
-      <IconHalo icon={Footprints} color="primary" />
-      <ListGroup>
-        <ListRow
-          leading={<IconTile icon={ShieldCheck} color="primary" />}
-          title={t('onboarding.health.readTitle')}
-          subtitle={t('onboarding.health.readDetail')}
-        />
-        <ListRow
-          leading={<IconTile icon={Coins} color="points" />}
-          title={t('onboarding.health.pointsTitle', { steps: minSteps, points })}
-          subtitle={t('onboarding.health.pointsDetail')}
-        />
-        <ListRow
-          leading={<IconTile icon={Settings} color="weight" />}
-          title={t('onboarding.health.controlTitle')}
-          subtitle={t('onboarding.health.controlDetail')}
-        />
-      </ListGroup>
-    </>
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon={ShieldCheck} color="primary" />}
+        title={t('onboarding.health.readTitle')}
+        subtitle={t('onboarding.health.readDetail')}
+      />
+      <ListRow
+        leading={<IconTile icon={Coins} color="points" />}
+        title={t('onboarding.health.pointsTitle', { steps: minSteps, points })}
+        subtitle={t('onboarding.health.pointsDetail')}
+      />
+      <ListRow
+        leading={<IconTile icon={Settings} color="weight" />}
+        title={t('onboarding.health.controlTitle')}
+        subtitle={t('onboarding.health.controlDetail')}
+      />
+    </ListGroup>
   );
 }

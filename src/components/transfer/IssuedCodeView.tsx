@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -8,20 +9,29 @@ import { StyleSheet, View } from 'react-native';
 import type { IssuedCode } from '../../domain/api/account';
 import { formatCode } from '../../domain/input';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLocalData } from '../../hooks/useLocalData';
 import { useRevocationPolling } from '../../hooks/useRevocationPolling';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import { SPACING } from '../../theme/dimensions';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Badge } from '../Badge';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { Columns } from '../Columns';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { SectionLabel } from '../SectionLabel';
+import { StatusLine } from '../StatusLine';
 import { SyncStatusLine } from '../SyncStatusLine';
 import { TransferCard } from './TransferCard';
+
+/** Below a code, the usual "Uploaded at" line would read as if the code had been sent somewhere. */
+function UploadStatusLine(): ReactNode {
+  const { t } = useTranslation();
+  if (useLocalData().outbox.length > 0) return <SyncStatusLine />;
+  return <StatusLine icon={CloudCheck} message={t('transfer.allUploaded')} />;
+}
 
 /** A new transfer or recovery code, and how to use it. */
 export function IssuedCodeView({ code, expiresAt }: IssuedCode): ReactNode {
@@ -66,15 +76,17 @@ export function IssuedCodeView({ code, expiresAt }: IssuedCode): ReactNode {
         </AppText>
         <Badge icon={Clock} color="warning" label={validity} />
         <View style={styles.actions}>
-          <Button variant="secondary" icon={Copy} label={t('transfer.copy')} onPress={copyCode} />
-          {kind === 'recovery' && (
-            <Button
-              variant="secondary"
-              icon={Share}
-              label={t('recoveryCode.share')}
-              onPress={shareCode}
-            />
-          )}
+          <Columns>
+            <Button variant="secondary" icon={Copy} label={t('transfer.copy')} onPress={copyCode} />
+            {kind === 'recovery' && (
+              <Button
+                variant="secondary"
+                icon={Share}
+                label={t('recoveryCode.share')}
+                onPress={shareCode}
+              />
+            )}
+          </Columns>
         </View>
       </TransferCard>
       <SectionLabel>{t(`transfer.kinds.${kind}.stepsTitle`)}</SectionLabel>
@@ -87,7 +99,7 @@ export function IssuedCodeView({ code, expiresAt }: IssuedCode): ReactNode {
           subtitle={t(`transfer.kinds.${kind}.thirdStepDetail`)}
         />
       </ListGroup>
-      <SyncStatusLine />
+      <UploadStatusLine />
       <Banner
         icon={ShieldAlert}
         title={t('transfer.warningTitle')}
@@ -97,6 +109,4 @@ export function IssuedCodeView({ code, expiresAt }: IssuedCode): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
-});
+const styles = StyleSheet.create({ actions: { alignSelf: 'stretch' } });

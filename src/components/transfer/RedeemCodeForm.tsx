@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +14,9 @@ import { getFailureReason } from '../../services/failure';
 import { isConnectionFailure } from '../../services/transfer/isConnectionFailure';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Dialog } from '../Dialog';
 import { FormExit } from '../form/FormExit';
 import { SubmitFooter } from '../form/SubmitFooter';
-import { IconHalo } from '../IconHalo';
+import { CodeLockedDialog } from './CodeLockedDialog';
 import { PinField, TransferCodeField } from './CredentialFields';
 import { TransferCard } from './TransferCard';
 import { TransferLayout, type TransferHeader } from './TransferLayout';
@@ -35,6 +33,11 @@ export function RedeemCodeForm({ header }: { header: TransferHeader }): ReactNod
   });
   const submitForm = form.handleSubmit((credentials) => restore.mutate(credentials));
   const failureReason = restore.error && getFailureReason(restore.error);
+
+  function openHelp(): void {
+    if (restore.isError) restore.reset();
+    navigation.navigate('HelpTopic', { topic: 'transfer' });
+  }
 
   return (
     <TransferLayout
@@ -58,21 +61,9 @@ export function RedeemCodeForm({ header }: { header: TransferHeader }): ReactNod
           hint={t('restore.pinHint', { attemptCount: MAX_PIN_ATTEMPT_COUNT })}
         />
       </FormProvider>
-      <Button
-        variant="text"
-        label={t('restore.help')}
-        onPress={() => navigation.navigate('HelpTopic', { topic: 'transfer' })}
-      />
+      <Button variant="text" label={t('restore.help')} onPress={openHelp} />
       {failureReason === 'code_locked' && (
-        <Dialog
-          title={t('failure.code_locked')}
-          message={t('restore.lockedMessage', { attemptCount: MAX_PIN_ATTEMPT_COUNT })}
-          illustration={<IconHalo icon={LockKeyhole} color="warning" />}
-          tint="warning"
-          onClose={restore.reset}
-        >
-          <Button label={t('common.close')} onPress={restore.reset} />
-        </Dialog>
+        <CodeLockedDialog onClose={restore.reset} onOpenHelp={openHelp} />
       )}
       <FormExit isDirty={form.formState.isDirty} isSaved={false} />
     </TransferLayout>

@@ -3,10 +3,12 @@ import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import type { Entry } from '../../services/localStore/localData';
+import { SPACING } from '../../theme/dimensions';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { ListGroupItem } from '../ListGroup';
@@ -32,25 +34,30 @@ export function UnsentEntriesNotice({ entries, onErase }: UnsentEntriesNoticePro
     sharing.shareText(lines.join('\n')).catch(showError);
   }
 
+  // The buttons scroll with the list, so that no entry is erased before it has been on screen.
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        variant="secondary"
+        icon={Share}
+        label={t('sessionEnd.share')}
+        onPress={shareEntries}
+      />
+      <Button variant="destructive" label={t('sessionEnd.erase')} onPress={onErase} />
+    </View>
+  );
+
   return (
-    <Screen
-      hasList
-      footer={<Button variant="destructive" label={t('sessionEnd.erase')} onPress={onErase} />}
-    >
+    <Screen hasList>
       <FlashList
         data={rows}
+        getItemType={(_, index) => (index === 0 ? 'firstRow' : 'row')}
         ListHeaderComponent={
           <EmptyState
             icon={Smartphone}
             color="warning"
             title={t('sessionEnd.transfer.title')}
             message={t('sessionEnd.unsentMessage')}
-            action={{
-              variant: 'secondary',
-              icon: Share,
-              label: t('sessionEnd.share'),
-              onPress: shareEntries,
-            }}
           />
         }
         renderItem={({ item, index }) => (
@@ -58,7 +65,10 @@ export function UnsentEntriesNotice({ entries, onErase }: UnsentEntriesNoticePro
             <ListRow {...item} />
           </ListGroupItem>
         )}
+        ListFooterComponent={buttons}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { gap: SPACING.md, paddingVertical: SPACING.lg } });

@@ -26,14 +26,15 @@ export const transfer = {
       issue: '復旧コードを発行',
       codeLabel: '復旧コード（表示は今回限りです）',
       stepsTitle: '大切に保管してください',
-      firstStep: 'コードを紙に書き写すか、共有してこのスマホの外に保存',
+      firstStep: 'コードを紙に書き写すか、「共有」で自分あてにメールする',
       secondStep: '暗証番号は別の場所に控える',
       thirdStep: '必要になったら、新しいスマホで入力',
       thirdStepDetail: '最初の画面で「前のスマホから引き継ぐ」を押します',
     },
   },
   pin: '暗証番号',
-  newPinHint: '数字{{pinLength}}けたです。誕生日など、推測されやすい番号は避けてください。',
+  newPinHint:
+    'お好きな数字{{pinLength}}けたを決めてください。誕生日や、キャッシュカードと同じ番号は避けましょう。',
   pinConfirmation: '暗証番号（確認）',
   validation: {
     invalidCode: '英数字{{codeLength}}文字のコードを入力してください',
@@ -43,6 +44,7 @@ export const transfer = {
   validity: '{{time}}まで・1回限り有効',
   copy: 'コピー',
   copied: 'コードをコピーしました',
+  allUploaded: '記録はすべて送信済みです',
   reissue: 'コードを発行し直す',
   warningTitle: '暗証番号は誰にも教えないでください',
   warningMessage:
@@ -89,7 +91,8 @@ export const restore = {
   submit: '引き継ぐ',
   help: 'コードがない場合',
   lockedMessage:
-    '暗証番号を{{attemptCount}}回間違えました。記録は消えていません。前のスマホの「メニュー」→「引き継ぎ」で、新しいコードを発行してください。前のスマホがない場合は、「コードがない場合」をご覧ください。',
+    '暗証番号が{{attemptCount}}回一致しませんでした。記録は消えていません。前のスマホで新しいコードを発行してください。',
+  openHelp: 'ヘルプを見る',
   unavailable: 'アカウントを確認できません',
   welcomeBack: 'おかえりなさい',
   completeTitle: '引き継ぎが完了しました',
@@ -136,12 +139,12 @@ export const deleteAccount = {
   losses: {
     records: { title: 'すべての歩数と健康記録', detail: '血圧、体重、食事、健診の記録' },
     points: {
-      title: '{{points, number}} ptと特典カード',
+      title: '{{points, number}}ポイントと特典カード',
       detail: 'ポイントとイベント参加の履歴も消えます',
     },
     profile: {
       title: 'プロフィールと通知の設定',
-      detail: 'グループを抜け、ランキングから名前が消えます',
+      detail: 'グループとランキングからも外れます',
     },
   },
   alternativesTitle: '削除する前に',

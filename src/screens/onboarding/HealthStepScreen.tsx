@@ -1,5 +1,8 @@
+import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconHalo } from '../../components/IconHalo';
 import { HealthAccessExplanation } from '../../components/onboarding/HealthAccessExplanation';
 import { HealthAccessFooter } from '../../components/onboarding/HealthAccessFooter';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
@@ -35,7 +38,12 @@ export function HealthStepScreen(): ReactNode {
         />
       }
     >
+      <View style={styles.illustration}>
+        <IconHalo icon={Footprints} color="primary" />
+      </View>
       <HealthAccessExplanation />
     </OnboardingStep>
   );
 }
+
+const styles = StyleSheet.create({ illustration: { flexGrow: 1, justifyContent: 'center' } });

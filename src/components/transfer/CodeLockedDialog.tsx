@@ -1,0 +1,28 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_PIN_ATTEMPT_COUNT } from '../../domain/transfer';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { IconHalo } from '../IconHalo';
+
+interface CodeLockedDialogProps {
+  onClose: () => void;
+  onOpenHelp: () => void;
+}
+
+export function CodeLockedDialog({ onClose, onOpenHelp }: CodeLockedDialogProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={t('failure.code_locked')}
+      message={t('restore.lockedMessage', { attemptCount: MAX_PIN_ATTEMPT_COUNT })}
+      illustration={<IconHalo icon={LockKeyhole} color="warning" />}
+      tint="warning"
+      onClose={onClose}
+    >
+      <Button label={t('restore.openHelp')} onPress={onOpenHelp} />
+      <Button variant="secondary" label={t('common.close')} onPress={onClose} />
+    </Dialog>
+  );
+}
