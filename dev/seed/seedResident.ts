@@ -1,30 +1,24 @@
-import { Timestamp } from 'firebase-admin/firestore';
-import {
-  getDailyStepsCollection,
-  getRecordsCollection,
-  getUserRef,
-} from '../../functions/src/firestore/collections';
+import { getUserRef } from '../../functions/src/firestore/collections';
 import { createUserDocument, type UserDocument } from '../../functions/src/firestore/userDocument';
 import { handleAwardPoints } from '../../functions/src/points/awardPoints';
 import type { CallerContext, ServerContext } from '../../functions/src/runtime/serverContext';
 import {
+  addDays,
   DAY_MS,
   getTrailingRange,
+  getYear,
   listDates,
   toDateKey,
   type DateKey,
 } from '../../src/domain/dates';
-import { calculateDailySteps } from '../../src/domain/steps/dailySteps';
 import { TERMS_VERSION } from '../../src/domain/user';
-import { generateRecords } from './generateRecords';
-import { generateSteps } from './generateSteps';
-import { DEMO_RESIDENT_ID } from './testLogins';
-import { toRecordDocument } from './toRecordDocument';
+import { generateHistoryDay, writeHistoryDay } from './historyDay';
 
 const SYNC_INTERVAL_DAYS = 28;
+/** From age 65 the suggested goal is below the preview's default steps. */
+const RESIDENT_AGE = 63;
 const ACCOUNT_INPUT = {
   nickname: 'はる',
-  birthYear: 1964,
   sex: 'f',
   heightCm: 158,
   municipalityId: '35204',
@@ -32,7 +26,7 @@ const ACCOUNT_INPUT = {
 } as const;
 
 /** Keeps milestone dialogs from opening at sign-in. */
-const seenMilestoneIds = [
+const SEEN_MILESTONE_IDS = [
   'firstGoalDay',
   'bloodPressureDays7',
   'bloodPressureDays30',
@@ -49,43 +43,36 @@ export interface ResidentSeed extends Partial<UserDocument> {
 
 /** Stores `dates` as a phone would, and lets the real handler award their points. */
 async function syncDays(context: CallerContext, dates: DateKey[], today: DateKey): Promise<void> {
-  const { firestore, userId, now } = context;
-  const batch = firestore.batch();
+  const batch = context.firestore.batch();
   for (const date of dates) {
-    const day = calculateDailySteps(
-      { date, steps: generateSteps(DEMO_RESIDENT_ID, date), source: 'health' },
-      { heightCm: ACCOUNT_INPUT.heightCm, weightKg: null },
-    );
-    const dayRef = getDailyStepsCollection(firestore, userId).doc(date);
-    batch.set(dayRef, { ...day, userId, uploadedAt: Timestamp.fromMillis(now) });
-  }
-  for (const record of dates.flatMap((date) => generateRecords(date, today))) {
-    const recordRef = getRecordsCollection(firestore, userId).doc(record.id);
-    batch.set(recordRef, toRecordDocument(record, userId));
+    writeHistoryDay(context, batch, generateHistoryDay(date, today, ACCOUNT_INPUT.heightCm));
   }
   await batch.commit();
   await handleAwardPoints(context, { dates });
 }
 
-/** Creates a resident whose past steps equal those in the preview's health store. */
+/** Creates a resident and their Auth user, with steps, records and points up to yesterday. */
 export async function seedResident(
   context: ServerContext,
   { historyDayCount, ...fields }: ResidentSeed,
 ): Promise<void> {
+  const today = toDateKey(context.now);
   const createdAt = context.now - historyDayCount * DAY_MS;
+  const birthYear = getYear(today) - RESIDENT_AGE;
   const user = {
-    ...createUserDocument(fields.id, ACCOUNT_INPUT, createdAt),
-    seenMilestoneIds,
+    ...createUserDocument(fields.id, { ...ACCOUNT_INPUT, birthYear }, createdAt),
+    seenMilestoneIds: SEEN_MILESTONE_IDS,
     ...fields,
   };
   await context.auth.createUser({ uid: user.id });
   await getUserRef(context.firestore, user.id).set(user);
 
-  for (let dayCount = historyDayCount; dayCount > 0; dayCount -= SYNC_INTERVAL_DAYS) {
-    const batchSize = Math.min(dayCount, SYNC_INTERVAL_DAYS);
-    const now = context.now - (dayCount - batchSize + 1) * DAY_MS;
-    const dates = listDates(getTrailingRange(toDateKey(now), batchSize));
+  const remainingDates = listDates(getTrailingRange(addDays(today, -1), historyDayCount));
+  while (remainingDates.length > 0) {
+    const dates = remainingDates.splice(0, SYNC_INTERVAL_DAYS);
+    // Each sync takes place on its last date.
+    const now = context.now - (remainingDates.length + 1) * DAY_MS;
     const caller = { ...context, now, userId: user.id, tokenVersion: user.tokenVersion };
-    await syncDays(caller, dates, toDateKey(context.now));
+    await syncDays(caller, dates, today);
   }
 }

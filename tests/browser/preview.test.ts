@@ -1,4 +1,6 @@
+import { PROJECT_ID } from '../../dev/emulators/addresses';
 import { createEmulatorContext } from '../../dev/emulators/adminContext';
+import { clearProject } from '../../dev/emulators/projects';
 import { PreviewPhone } from '../../dev/screenshots/PreviewPhone';
 import { exportPreview, servePreview } from '../../dev/screenshots/previewServer';
 import { SCENES } from '../../dev/screenshots/scenes';
@@ -7,6 +9,8 @@ import { seedPrefecture } from '../../dev/seed/seedPrefecture';
 import { DEMO_RESIDENT_ID } from '../../dev/seed/testLogins';
 import { getUserRef } from '../../functions/src/firestore/collections';
 import { launchChromium } from '../../scripts/launchChromium';
+import { toDateKey } from '../../src/domain/dates';
+import { avoidMidnight } from '../support/avoidMidnight';
 import { findAccessibilityViolations } from '../support/findAccessibilityViolations';
 
 const SETUP_TIMEOUT_MS = 600_000;
@@ -16,16 +20,24 @@ let browser;
 let server;
 let phone;
 
-async function seedEmptyEmulators() {
+/** The scenes expect events and rankings that are relative to today. */
+async function replaceOutdatedSeed() {
   const context = createEmulatorContext();
-  const demoResident = await getUserRef(context.firestore, DEMO_RESIDENT_ID).get();
-  if (!demoResident.exists) await seedPrefecture(context);
+  const { createTime } = await getUserRef(context.firestore, DEMO_RESIDENT_ID).get();
+  if (createTime && toDateKey(createTime.toMillis()) === toDateKey(context.now)) return;
+  await clearProject(PROJECT_ID);
+  await seedPrefecture(context);
 }
 
 beforeAll(async () => {
-  await Promise.all([exportPreview(), seedEmptyEmulators()]);
+  await exportPreview();
   server = await servePreview();
   browser = await launchChromium();
+}, SETUP_TIMEOUT_MS);
+
+beforeEach(async () => {
+  await avoidMidnight();
+  await replaceOutdatedSeed();
 }, SETUP_TIMEOUT_MS);
 
 afterEach(() => phone.page.close());

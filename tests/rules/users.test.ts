@@ -1,6 +1,7 @@
 import { deleteField, doc, setDoc, updateDoc } from 'firebase/firestore';
 import { getYear, toDateKey } from '../../src/domain/dates';
 import { createProfileSchema } from '../../src/domain/profile';
+import { AVOID_MIDNIGHT_TIMEOUT_MS, avoidMidnight } from '../support/avoidMidnight';
 import { TEST_ACCOUNT_INPUT } from '../support/backend';
 import { createUserData, getDatabase, isAllowed, seedDocument, seedUser } from '../support/rules';
 
@@ -16,10 +17,14 @@ const OWNER_WRITABLE_FIELDS = [
 const SERVER_ONLY_FIELDS = Object.keys(createUserData('owner')).filter(
   (field) => !OWNER_WRITABLE_FIELDS.includes(field),
 );
-const CURRENT_YEAR = getYear(toDateKey(Date.now()));
 
 function isUpdateAllowed(fields, actor = 'owner') {
   return isAllowed(updateDoc(doc(getDatabase(actor), 'users/owner'), fields));
+}
+
+function isProfileValid(fields) {
+  const profile = { ...TEST_ACCOUNT_INPUT, ...fields };
+  return createProfileSchema(Date.now()).isValidSync(profile, { strict: true });
 }
 
 it.each([
@@ -69,8 +74,6 @@ describe.each([
   ['nickname', 12, false],
   ['birthYear', 1899, false],
   ['birthYear', 1900, true],
-  ['birthYear', CURRENT_YEAR, true],
-  ['birthYear', CURRENT_YEAR + 1, false],
   ['birthYear', 1960.5, false],
   ['heightCm', 99.9, false],
   ['heightCm', 100, true],
@@ -85,7 +88,26 @@ describe.each([
   });
 
   it('in the schema', () => {
-    const profile = { ...TEST_ACCOUNT_INPUT, [field]: value };
-    expect(createProfileSchema(Date.now()).isValidSync(profile, { strict: true })).toBe(expected);
+    expect(isProfileValid({ [field]: value })).toBe(expected);
+  });
+});
+
+describe.each([
+  [0, true],
+  [1, false],
+])('birthYear = the current year + %i is valid: %s', (yearOffset, expected) => {
+  let birthYear;
+
+  beforeAll(async () => {
+    await avoidMidnight();
+    birthYear = getYear(toDateKey(Date.now())) + yearOffset;
+  }, AVOID_MIDNIGHT_TIMEOUT_MS);
+
+  it('in the rules', async () => {
+    expect(await isUpdateAllowed({ birthYear })).toBe(expected);
+  });
+
+  it('in the schema', () => {
+    expect(isProfileValid({ birthYear })).toBe(expected);
   });
 });

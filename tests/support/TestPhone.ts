@@ -10,7 +10,7 @@ import { FakeLifecycle } from '../../dev/fakes/FakeLifecycle';
 import { FakeNotifications } from '../../dev/fakes/FakeNotifications';
 import { createFakeSecureStorage, FakeStorage } from '../../dev/fakes/FakeStorage';
 import { seedMunicipalities } from '../../dev/seed/seedMunicipalities';
-import { addDays, toDateKey } from '../../src/domain/dates';
+import { addDays, getYear, toDateKey } from '../../src/domain/dates';
 import { startServices, type AppServices } from '../../src/services/AppServices';
 import { createAuthPersistence } from '../../src/services/backend/authPersistence';
 import type { OnboardingDraft } from '../../src/services/onboarding/onboardingDraft';
@@ -19,6 +19,9 @@ import { AppProcess } from './AppProcess';
 import { TEST_ACCOUNT_INPUT } from './backend';
 import { network } from './network';
 import { testViews } from './testViews';
+
+/** With a fixed birth year, the suggested step goal would change in the year of age 65. */
+const RESIDENT_AGE = 57;
 
 const runningPhones = new Set<TestPhone>();
 
@@ -115,7 +118,9 @@ export async function createSignedInPhone(profile: Partial<OnboardingDraft> = {}
   const phone = new TestPhone();
   phone.healthStore.access = 'granted';
   await phone.startApp();
-  const user = await registerAccount(phone.services, { ...TEST_ACCOUNT_INPUT, ...profile });
+  const birthYear = getYear(phone.getDate()) - RESIDENT_AGE;
+  const draft = { ...TEST_ACCOUNT_INPUT, birthYear, ...profile };
+  const user = await registerAccount(phone.services, draft);
   await phone.services.session.openAccount(user);
   await phone.account.sync.syncAllEntries();
   return phone;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { createEmulatorContext } from '../../dev/emulators/adminContext';
+import { createProjectId } from '../../dev/emulators/projects';
 import { toRecordDocument } from '../../dev/seed/toRecordDocument';
 import {
   getDailyStepsCollection,
@@ -8,8 +9,7 @@ import {
   getRecordsCollection,
   getUserRef,
 } from '../../functions/src/firestore/collections';
-import { createUserDocument } from '../../functions/src/firestore/userDocument';
-import type { UserDocument } from '../../functions/src/firestore/userDocument';
+import { createUserDocument, type UserDocument } from '../../functions/src/firestore/userDocument';
 import type { CallerContext, ServerContext } from '../../functions/src/runtime/serverContext';
 import { EMPTY_RECORD_VALUES, type HealthRecord } from '../../src/domain/records/healthRecord';
 import { calculateDailySteps, type StepSource } from '../../src/domain/steps/dailySteps';
@@ -30,7 +30,7 @@ export function parseJapanTime(dateTime: string) {
 
 /** Returns a context on an empty emulator project, for handlers that run in-process. */
 export function createIsolatedContext(now = parseJapanTime('2027-01-08T12:00')) {
-  return { ...createEmulatorContext(`demo-${randomUUID().slice(0, 13)}`), now };
+  return { ...createEmulatorContext(createProjectId()), now };
 }
 
 /** Stores a user document, and returns the context that a handler receives for that user. */

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setDoc, setLogLevel } from 'firebase/firestore';
 import { EMULATOR_HOST, FIRESTORE_PORT } from '../../dev/emulators/addresses';
+import { createProjectId } from '../../dev/emulators/projects';
 import { createUserDocument } from '../../functions/src/firestore/userDocument';
 import { TEST_ACCOUNT_INPUT } from './backend';
 
@@ -49,7 +49,7 @@ export async function isAllowed(request: Promise<unknown>) {
 beforeAll(async () => {
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
-    projectId: `demo-${randomUUID().slice(0, 13)}`,
+    projectId: createProjectId(),
     firestore: {
       host: EMULATOR_HOST,
       port: FIRESTORE_PORT,

@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { AVOID_MIDNIGHT_TIMEOUT_MS, avoidMidnight } from './avoidMidnight';
 import { checkQueryRequest } from './failOnUnindexedQuery';
 import { network, waitForIdleNetwork } from './network';
 
@@ -36,6 +37,8 @@ globalThis.setTimeout = Object.assign((...timerArguments) => {
   timeouts.add(timeout);
   return timeout;
 }, nodeSetTimeout);
+
+beforeAll(avoidMidnight, AVOID_MIDNIGHT_TIMEOUT_MS);
 
 beforeEach(() => {
   // Replies from the emulators update the screens at any time, which `act` cannot enclose.

@@ -1,4 +1,10 @@
-import { AUTH_PORT, EMULATOR_HOST, FIRESTORE_PORT } from '../../dev/emulators/addresses';
+import { randomUUID } from 'node:crypto';
+import { AUTH_PORT, EMULATOR_HOST, FIRESTORE_PORT } from './addresses';
+
+/** Returns the id of an emulator project that has no data yet. */
+export function createProjectId(): string {
+  return `demo-${randomUUID().slice(0, 13)}`;
+}
 
 /** Deletes the project's documents and Auth users from the emulators. */
 export async function clearProject(projectId: string): Promise<void> {
