@@ -17,8 +17,8 @@ async function loadMunicipalities(): Promise<void> {
   // The decoder drops a byte-order mark, and rejects Shift_JIS instead of garbling the names.
   const json = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(filePath));
   const firestore = getFirestore(initializeApp({ projectId: values.project }));
-  const count = await storeMunicipalities(firestore, JSON.parse(json));
-  console.log(`Loaded ${count} municipalities into ${values.project}`);
+  const municipalityCount = await storeMunicipalities(firestore, JSON.parse(json));
+  console.log(`Loaded ${municipalityCount} municipalities into ${values.project}`);
 }
 
 loadMunicipalities().catch((error: unknown) => {

@@ -1,24 +1,13 @@
-import { randomUUID } from 'node:crypto';
-import seedrandom from 'seedrandom';
-import {
-  combineDateAndTime,
-  getTrailingRange,
-  listDates,
-  type DateKey,
-} from '../../src/domain/dates';
+import { getTrailingRange, listDates } from '../../src/domain/dates';
 import { LANGUAGES, type Language } from '../../src/domain/language';
 import { CHART_DAY_COUNTS } from '../../src/domain/records/chartSeries';
-import {
-  EMPTY_RECORD_VALUES,
-  type HealthRecord,
-  type RecordValues,
-} from '../../src/domain/records/healthRecord';
 import { listNotebookDays } from '../../src/domain/report/notebook';
 import { createI18n } from '../../src/i18n/createI18n';
 import { Formatter } from '../../src/i18n/Formatter';
 import { renderReportHtml } from '../../src/services/report/reportHtml';
 import { launchChromium } from '../../scripts/launchChromium';
 import { runScript } from '../scripts/processes';
+import { generateReportRecords } from './generateReportRecords';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const END_DATE = '2027-01-08';
@@ -31,40 +20,9 @@ const PROFILE = {
   municipalityId: '35204',
 } as const;
 
-function generateRecords(date: DateKey, dayIndex: number): HealthRecord[] {
-  const random = seedrandom(date);
-  const generateInteger = (min: number, span: number): number => Math.round(min + random() * span);
-
-  function createRecord(hour: number, values: Partial<RecordValues>): HealthRecord {
-    const recordedAt = combineDateAndTime(date, { hour, minute: generateInteger(0, 20) });
-    const type = values.weightKg === undefined ? 'bp' : 'weight';
-    return {
-      ...EMPTY_RECORD_VALUES,
-      ...values,
-      id: randomUUID(),
-      type,
-      recordedAt,
-      updatedAt: recordedAt,
-      deleted: false,
-    };
-  }
-
-  const readingHours = [7, 21];
-  if (dayIndex % 6 === 2) readingHours.push(7);
-  if (dayIndex % 50 === 40) readingHours.push(14);
-  const readings = readingHours.map((hour) =>
-    createRecord(hour, {
-      systolic: generateInteger(130 - hour / 2 - dayIndex / 50, 14),
-      diastolic: generateInteger(80 - hour / 4 - dayIndex / 90, 8),
-      pulse: generateInteger(62, 14),
-    }),
-  );
-  return [...readings, createRecord(7, { weightKg: generateInteger(600 - dayIndex / 12, 6) / 10 })];
-}
-
 function renderSampleReport(language: Language, dayCount: number): string {
   const { t } = createI18n(language);
-  const records = listDates(getTrailingRange(END_DATE, dayCount)).flatMap(generateRecords);
+  const records = listDates(getTrailingRange(END_DATE, dayCount)).flatMap(generateReportRecords);
   return renderReportHtml({
     profile: PROFILE,
     range: getTrailingRange(END_DATE, Math.max(dayCount, CHART_DAY_COUNTS[0])),

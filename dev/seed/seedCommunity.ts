@@ -11,8 +11,8 @@ const UNGROUPED_RESIDENT_COUNT = 160;
 const MAX_GROUP_SIZE = 11;
 const DEMO_GROUP = { ownerUserId: DEMO_RESIDENT_ID, joinCode: 'W4RK8N2P' };
 
-export function listResidentIds(prefix: string, count: number): string[] {
-  return Array.from({ length: count }, (_, index) => `${prefix}-${index}`);
+export function listResidentIds(prefix: string, residentCount: number): string[] {
+  return Array.from({ length: residentCount }, (_, index) => `${prefix}-${index}`);
 }
 
 export function seedUngroupedResidents(

@@ -3,8 +3,7 @@ import { handleCheckIn } from '../../functions/src/events/checkIn';
 import { handleAwardPoints } from '../../functions/src/points/awardPoints';
 import { HOUR_MS } from '../../src/domain/dates';
 import {
-  createIsolatedContext,
-  createTestUser,
+  createIsolatedUser,
   expectRefusal,
   parseJapanTime,
   readPointEntries,
@@ -21,7 +20,7 @@ const ENDS_AT = parseJapanTime('2027-01-08T17:00');
 
 let caller;
 
-function storeWalk(fields = {}) {
+function storeWalkEvent(fields = {}) {
   return storeEvent(caller, { id: 'walk', startsAt: STARTS_AT, endsAt: ENDS_AT, ...fields });
 }
 
@@ -29,15 +28,15 @@ function checkIn({ code = 'WALK25', now = caller.now } = {}) {
   return handleCheckIn({ ...caller, now }, { eventId: 'walk', code });
 }
 
-async function sendWrongCodes(count) {
-  for (let index = 0; index < count; index += 1) {
+async function sendWrongCodes(attemptCount) {
+  for (let index = 0; index < attemptCount; index += 1) {
     await expectRefusal(checkIn({ code: 'WRONG' }), 'invalid_code');
   }
 }
 
 beforeEach(async () => {
-  caller = await createTestUser(createIsolatedContext(), { pointsBalance: 100 });
-  await storeWalk();
+  caller = await createIsolatedUser({ pointsBalance: 100 });
+  await storeWalkEvent();
 });
 
 describe('checkIn', () => {
@@ -73,7 +72,7 @@ describe('checkIn', () => {
   });
 
   it('stores no point entry when points is 0', async () => {
-    await storeWalk({ points: 0 });
+    await storeWalkEvent({ points: 0 });
     await checkIn();
     expect(await readPointEntries(caller)).toEqual([]);
   });
@@ -97,7 +96,7 @@ describe('checkIn', () => {
     ['WALK25', ' ＷＡＬＫー２５ '],
     ['walk-25 ', 'WALK25'],
   ])('matches the stored code %j with %j', async (checkInCode, code) => {
-    await storeWalk({ checkInCode });
+    await storeWalkEvent({ checkInCode });
     await expect(checkIn({ code })).resolves.toMatchObject({ points: 20 });
   });
 
@@ -131,7 +130,7 @@ describe('checkIn', () => {
   });
 
   it('does not match a blank code with a blank checkInCode', async () => {
-    await storeWalk({ checkInCode: ' - ' });
+    await storeWalkEvent({ checkInCode: ' - ' });
     await expectRefusal(checkIn({ code: '-' }), 'event_not_found');
   });
 });
@@ -144,7 +143,7 @@ describe('the daily cap', () => {
   });
 
   it('is not consumed by event points', async () => {
-    await storeWalk({ points: 50 });
+    await storeWalkEvent({ points: 50 });
     await checkIn();
     await storeDailySteps(caller, '2027-01-08', 8200);
     expect(await handleAwardPoints(caller, { dates: [] })).toMatchObject({ pointsBalance: 160 });

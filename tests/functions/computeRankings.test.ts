@@ -144,8 +144,8 @@ describe('cohort averages', () => {
   it.each([
     [9, {}],
     [10, { f_50: 5000 }],
-  ])('for %i women in their fifties with steps are %j', async (count, expectedAverages) => {
-    await createTestUsers(context, count, fields);
+  ])('for %i women in their fifties with steps are %j', async (residentCount, expectedAverages) => {
+    await createTestUsers(context, residentCount, fields);
     await createTestUser(context, { ...fields, sex: 'm' });
     await createSyncedUser(context);
 

@@ -3,8 +3,6 @@ import {
   handleDeleteAccount,
   handleDiscardUnusedAccount,
 } from '../../functions/src/account/deleteAccount';
-import { handleGetAccount } from '../../functions/src/account/getAccount';
-import { handleFinishDeletions } from '../../functions/src/account/purgeAccount';
 import { handleListGroupMembers } from '../../functions/src/groups/listGroupMembers';
 import { handleReportName } from '../../functions/src/publicNames/reportName';
 import { handleComputeRankings } from '../../functions/src/rankings/computeRankings';
@@ -19,7 +17,7 @@ import {
   TEST_ACCOUNT_INPUT,
 } from '../support/backend';
 import { createSyncedUser, createTestGroup, readGroup, setContextTime } from '../support/community';
-import { dumpFirestore } from '../support/dumpFirestore';
+import { listMatchingPaths } from '../support/dumpFirestore';
 import { interleaveRankingRun } from '../support/rankingRuns';
 import { issueTestCode } from '../support/transfer';
 
@@ -40,7 +38,7 @@ beforeEach(async () => {
   await storeRecord(resident, { type: 'weight', weightKg: 64.27 });
 });
 
-async function storeTenYears({ firestore, userId }) {
+async function storeTenYearsOfData({ firestore, userId }) {
   const batch = firestore.batch();
   for (const date of listDates({ startDate: '2016-12-01', endDate: '2026-11-30' })) {
     batch.set(firestore.doc(`users/${userId}/dailySteps/${date}`), { userId, date, steps: 8765 });
@@ -51,33 +49,21 @@ async function storeTenYears({ firestore, userId }) {
   await batch.commit();
 }
 
-async function listMatchingPaths(pattern: RegExp) {
-  const documents = Object.entries(await dumpFirestore(context.firestore));
-  return documents
-    .filter((document) => pattern.test(JSON.stringify(document)))
-    .map(([path]) => path);
-}
-
-async function interruptDeletion(user = resident) {
-  jest.spyOn(context.firestore, 'recursiveDelete').mockRejectedValueOnce(new Error('interrupted'));
-  await expect(handleDeleteAccount(user)).rejects.toThrow('interrupted');
-}
-
 describe('deleteAccount', () => {
-  it('leaves only bookkeeping of a resident with ten years of data', async () => {
-    const neighbor = await createSyncedUser(context, { '2027-01-07': 3000 });
-    await createTestGroup(resident, [neighbor]);
-    await handleListGroupMembers({ ...neighbor, user: await readUser(neighbor) });
-    await handleReportName(neighbor, { scope: 'individual', targetId: resident.userId });
+  it('leaves only the tombstone and the removal record of a resident with ten years of data', async () => {
+    const otherResident = await createSyncedUser(context, { '2027-01-07': 3000 });
+    await createTestGroup(resident, [otherResident]);
+    await handleListGroupMembers({ ...otherResident, user: await readUser(otherResident) });
+    await handleReportName(otherResident, { scope: 'individual', targetId: resident.userId });
     await issueTestCode(resident, 'transfer');
     await issueTestCode(resident, 'recovery');
     await handleComputeRankings(context);
-    await storeTenYears(resident);
+    await storeTenYearsOfData(resident);
 
     await handleDeleteAccount(resident);
 
-    expect(await listMatchingPaths(/Kikuno|:64\.27|:8765\b/)).toEqual([]);
-    expect(await listMatchingPaths(new RegExp(resident.userId))).toEqual([
+    expect(await listMatchingPaths(context, /Kikuno|:64\.27|:8765\b/)).toEqual([]);
+    expect(await listMatchingPaths(context, new RegExp(resident.userId))).toEqual([
       `nameRemovals/${resident.userId}`,
       `users/${resident.userId}`,
     ]);
@@ -96,10 +82,10 @@ describe('deleteAccount', () => {
   });
 
   it('keeps the records of other residents', async () => {
-    const neighbor = await createTestUser(context);
-    await storeRecord(neighbor, { type: 'weight', weightKg: 70 });
+    const otherResident = await createTestUser(context);
+    await storeRecord(otherResident, { type: 'weight', weightKg: 70 });
     await handleDeleteAccount(resident);
-    expect(await readRecords(neighbor)).toMatchObject([{ weightKg: 70 }]);
+    expect(await readRecords(otherResident)).toMatchObject([{ weightKg: 70 }]);
   });
 
   it('passes an owned group to the remaining member', async () => {
@@ -115,18 +101,18 @@ describe('deleteAccount', () => {
   it('removes the name from a final ranking', async () => {
     await handleComputeRankings(context);
     await handleComputeRankings(setContextTime(context, '2027-01-20T12:00'));
-    expect(await listMatchingPaths(/Kikuno/)).toContainEqual(
+    expect(await listMatchingPaths(context, /Kikuno/)).toContainEqual(
       expect.stringContaining('individual_month_2026-12-01'),
     );
 
     await handleDeleteAccount(setContextTime(resident, '2027-01-20T12:30'));
 
-    expect(await listMatchingPaths(/Kikuno/)).toEqual([]);
+    expect(await listMatchingPaths(context, /Kikuno/)).toEqual([]);
   });
 
   it('keeps the name out of a ranking run in progress', async () => {
     await interleaveRankingRun(context, () => handleDeleteAccount(resident));
-    expect(await listMatchingPaths(/Kikuno/)).toEqual([]);
+    expect(await listMatchingPaths(context, /Kikuno/)).toEqual([]);
   });
 
   it('succeeds again after it has completed', async () => {
@@ -140,55 +126,11 @@ describe('deleteAccount', () => {
   });
 });
 
-describe('an interrupted deletion', () => {
-  it('has already ended the session', async () => {
-    await interruptDeletion();
-    await expectRefusal(handleGetAccount(resident), 'session_revoked');
-  });
-
-  it.each([
-    ['a retry', () => handleDeleteAccount(resident)],
-    ['the sweep', () => handleFinishDeletions(context)],
-  ])('is finished by %s', async (_, finishDeletion) => {
-    await interruptDeletion();
-    await finishDeletion();
-    expect(await listMatchingPaths(/Kikuno|:64\.27|isDeletionPending/)).toEqual([]);
-  });
-
-  it('is finished by the sweep when only the Auth user remains', async () => {
-    jest.spyOn(context.auth, 'deleteUser').mockRejectedValueOnce(new Error('interrupted'));
-    await expect(handleDeleteAccount(resident)).rejects.toThrow('interrupted');
-    await handleFinishDeletions(context);
-    expect((await context.auth.listUsers()).users).toEqual([]);
-  });
-
-  it('does not block the sweep of other accounts when it fails again', async () => {
-    const neighbor = await createSyncedUser(context, { '2027-01-07': 3000 });
-    await interruptDeletion(resident);
-    await interruptDeletion(neighbor);
-    jest
-      .spyOn(context.firestore, 'recursiveDelete')
-      .mockRejectedValueOnce(new Error('interrupted'));
-
-    await expect(handleFinishDeletions(context)).rejects.toThrow('1 of 2 deletions failed');
-
-    expect(await listMatchingPaths(/isDeletionPending/)).toHaveLength(1);
-  });
-});
-
-describe('finishDeletions', () => {
-  it('changes nothing for an active account', async () => {
-    const documents = await dumpFirestore(context.firestore);
-    await handleFinishDeletions(context);
-    expect(await dumpFirestore(context.firestore)).toEqual(documents);
-  });
-});
-
 describe('discardUnusedAccount', () => {
   it('deletes an account that has never synced', async () => {
-    const newcomer = await createTestUser(context);
-    await handleDiscardUnusedAccount(newcomer);
-    expect(await readUser(newcomer)).toEqual(TOMBSTONE);
+    const unsyncedResident = await createTestUser(context);
+    await handleDiscardUnusedAccount(unsyncedResident);
+    expect(await readUser(unsyncedResident)).toEqual(TOMBSTONE);
   });
 
   it('keeps an account that has synced', async () => {

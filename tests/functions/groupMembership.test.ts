@@ -49,8 +49,8 @@ describe('joinGroup', () => {
     group = await createTestGroup(owner);
   });
 
-  async function submitWrongCodes(count) {
-    for (let index = 0; index < count; index += 1) {
+  async function submitWrongCodes(attemptCount) {
+    for (let index = 0; index < attemptCount; index += 1) {
       await expectRefusal(handleJoinGroup(resident, WRONG_CODE), 'invalid_code');
     }
   }

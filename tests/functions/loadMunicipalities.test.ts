@@ -49,10 +49,16 @@ describe('the load:municipalities command', () => {
 });
 
 describe('storeMunicipalities', () => {
-  it('replaces the listed municipalities and keeps the others', async () => {
-    await storeMunicipalities(firestore, { municipalities: [HAGI, UBE] });
+  it('replaces a listed municipality', async () => {
+    await storeMunicipalities(firestore, { municipalities: [HAGI] });
     await storeMunicipalities(firestore, { municipalities: [{ ...HAGI, population: 42000 }] });
-    expect(await readMunicipalities()).toEqual([UBE, { ...HAGI, population: 42000 }]);
+    expect(await readMunicipalities()).toEqual([{ ...HAGI, population: 42000 }]);
+  });
+
+  it('keeps an unlisted municipality', async () => {
+    await storeMunicipalities(firestore, { municipalities: [UBE] });
+    await storeMunicipalities(firestore, { municipalities: [HAGI] });
+    expect(await readMunicipalities()).toEqual([UBE, HAGI]);
   });
 
   it.each([

@@ -58,12 +58,12 @@ describe('anonymity', () => {
     ]);
   });
 
-  it('holds against a run that had already read the nickname', async () => {
+  it('is not undone by a run that had already read the nickname', async () => {
     await interleaveRankingRun(resident, () => setAnonymity(true));
     expect(await serializeAllPages()).not.toContain('Sakura');
   });
 
-  it('holds after its removal record has expired', async () => {
+  it('persists after its removal record has expired', async () => {
     await setAnonymity(true);
     await handleComputeRankings(setContextTime(resident, '2027-01-08T14:00'));
     await handleComputeRankings(setContextTime(resident, '2027-01-08T15:00'));
@@ -85,14 +85,16 @@ describe('deletion', () => {
     expect(await serializeAllPages()).not.toMatch(/Sakura|removed-user/);
   });
 
-  it('keeps the rank and average in a final ranking, also when repeated', async () => {
-    await deleteResident();
-    await deleteResident();
-    const [row] = await readPublishedRows(resident, FINAL_RANKING_ID);
-    expect(row).toEqual({ targetId: null, label: null, avgSteps: 1000, rank: 1 });
-  });
+  it.each([1, 2])(
+    'keeps the rank and average in a final ranking after call %i',
+    async (callCount) => {
+      for (let index = 0; index < callCount; index += 1) await deleteResident();
+      const [row] = await readPublishedRows(resident, FINAL_RANKING_ID);
+      expect(row).toEqual({ targetId: null, label: null, avgSteps: 1000, rank: 1 });
+    },
+  );
 
-  it('holds against a run that had already read the user', async () => {
+  it('is not undone by a run that had already read the user', async () => {
     await interleaveRankingRun(resident, deleteResident);
     expect(await serializeAllPages()).not.toMatch(/Sakura|removed-user/);
   });

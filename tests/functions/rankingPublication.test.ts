@@ -20,7 +20,7 @@ function getContextAt(time) {
 }
 
 /** Returns the runId that is published afterwards. */
-async function computeAt(time) {
+async function computeRankingsAt(time) {
   await handleComputeRankings(getContextAt(time));
   return (await readRanking(resident, RANKING_ID)).runId;
 }
@@ -32,12 +32,12 @@ async function listStoredRunIds() {
 
 beforeEach(async () => {
   resident = await createSyncedUser(createIsolatedContext(), { '2027-01-08': 5000 });
-  firstRunId = await computeAt('12:00');
+  firstRunId = await computeRankingsAt('12:00');
   await syncSteps(resident, { '2027-01-08': 10_000 });
 });
 
 it('keeps the pages of the published run and the preceding one', async () => {
-  const runIds = [await computeAt('13:00'), await computeAt('14:00')];
+  const runIds = [await computeRankingsAt('13:00'), await computeRankingsAt('14:00')];
   expect(await listStoredRunIds()).toEqual(runIds);
 });
 
@@ -49,7 +49,7 @@ describe('after a run fails midway', () => {
   });
 
   it('the next run deletes its pages', async () => {
-    const runId = await computeAt('14:00');
+    const runId = await computeRankingsAt('14:00');
     expect(await listStoredRunIds()).toEqual([firstRunId, runId]);
   });
 });
@@ -60,7 +60,7 @@ describe('when a later run finishes during an earlier one', () => {
   beforeEach(() =>
     interleaveRankingRun(getContextAt('13:00'), async () => {
       await syncSteps(resident, { '2027-01-08': 15_000 });
-      laterRunId = await computeAt('13:01');
+      laterRunId = await computeRankingsAt('13:01');
     }),
   );
 
@@ -75,11 +75,11 @@ describe('when a later run finishes during an earlier one', () => {
 
 it('keeps the unpublished pages of a run that started later', async () => {
   await failRankingRun(getContextAt('13:01'));
-  await computeAt('13:00');
+  await computeRankingsAt('13:00');
   expect(await listStoredRunIds()).toHaveLength(3);
 });
 
 it('publishes a complete ranking after three concurrent runs', async () => {
-  await Promise.all(['13:01', '13:00', '13:00'].map(computeAt));
+  await Promise.all(['13:01', '13:00', '13:00'].map(computeRankingsAt));
   expect(await readPublishedRows(resident, RANKING_ID)).toMatchObject([{ avgSteps: 2000 }]);
 });

@@ -3,7 +3,7 @@ import {
   handleReportName,
 } from '../../functions/src/publicNames/reportName';
 import { removeUserFromRankings } from '../../functions/src/rankings/removeUserFromRankings';
-import { createIsolatedContext, createTestUser, expectRefusal } from '../support/backend';
+import { createIsolatedUser, createTestUser, expectRefusal } from '../support/backend';
 import { createTestGroup, createTestUsers } from '../support/community';
 
 let reporter;
@@ -19,16 +19,21 @@ async function readReports() {
 }
 
 beforeEach(async () => {
-  reporter = await createTestUser(createIsolatedContext(), { id: 'reporter' });
+  reporter = await createIsolatedUser({ id: 'reporter' });
   target = await createTestUser(reporter, { id: 'target', nickname: 'Reported' });
 });
 
-it('stores one report with the nickname, also when repeated', async () => {
-  await reportUser('target');
+it('stores a report with the nickname', async () => {
   await reportUser('target');
   expect(await readReports()).toMatchObject([
     { scope: 'individual', targetId: 'target', name: 'Reported', reporterId: 'reporter' },
   ]);
+});
+
+it('stores one report when repeated', async () => {
+  await reportUser('target');
+  await reportUser('target');
+  expect(await readReports()).toMatchObject([{ name: 'Reported' }]);
 });
 
 it('stores the name of a reported group', async () => {

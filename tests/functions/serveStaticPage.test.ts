@@ -46,7 +46,8 @@ describe('serveStaticPage', () => {
   });
 
   it('uses only the light colours when theme is light', async () => {
-    expect(await readPage('blood-pressure?theme=light')).not.toContain('color-scheme: dark');
+    const html = await readPage('blood-pressure?theme=light');
+    expect(new Set(html.match(/color-scheme: \w+/g))).toEqual(new Set(['color-scheme: light']));
   });
 
   it('ignores invalid parameters', async () => {
@@ -73,6 +74,7 @@ describe('serveStaticPage', () => {
       { language: 'en', colorScheme: null, textScale: 1 },
       { prefecture: { name: '県', nameEn: '<b>Prefecture' }, contactEmail: '"><b>@pref.example' },
     );
+    expect(html).toContain('&lt;b&gt;Prefecture');
     expect(html).not.toContain('<b>');
   });
 });

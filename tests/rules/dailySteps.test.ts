@@ -1,13 +1,13 @@
-import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore';
 import { calculateDailySteps } from '../../src/domain/steps/dailySteps';
 import { manualStepsSchema } from '../../src/domain/steps/manualSteps';
-import { getDatabase, isAllowed, seedUser } from '../support/rules';
+import { isSetAllowed, seedUser } from '../support/rules';
 
 function isWriteAllowed({ actor = 'owner', date = '2027-01-08', fields = {} }) {
   const reading = { date, steps: 8200, source: 'health', ...fields };
   const day = calculateDailySteps(reading, { heightCm: 170, weightKg: null });
   const data = { ...day, userId: 'owner', uploadedAt: serverTimestamp(), ...fields };
-  return isAllowed(setDoc(doc(getDatabase(actor), `users/owner/dailySteps/${date}`), data));
+  return isSetAllowed(actor, `users/owner/dailySteps/${date}`, data);
 }
 
 it.each([

@@ -1,14 +1,12 @@
 import {
   collection,
-  doc,
   getCountFromServer,
   getDocs,
   query,
   serverTimestamp,
-  setDoc,
   where,
 } from 'firebase/firestore';
-import { getDatabase, isAllowed, seedDocument } from '../support/rules';
+import { getDatabase, isAllowed, isSetAllowed, seedDocument } from '../support/rules';
 
 beforeEach(() => seedDocument('events/walk', { title: 'Morning walk', checkInCode: 'WALK25' }));
 
@@ -24,8 +22,7 @@ it.each([
 
 it('denies the owner a well-formed check-in', async () => {
   const checkIn = { userId: 'owner', eventId: 'walk', checkedInAt: serverTimestamp() };
-  const write = setDoc(doc(getDatabase('owner'), 'users/owner/checkIns/walk'), checkIn);
-  expect(await isAllowed(write)).toBe(false);
+  expect(await isSetAllowed('owner', 'users/owner/checkIns/walk', checkIn)).toBe(false);
 });
 
 it('denies the owner a well-formed event point entry', async () => {
@@ -39,6 +36,5 @@ it('denies the owner a well-formed event point entry', async () => {
     points: 20,
     awardedOn: date,
   };
-  const write = setDoc(doc(getDatabase('owner'), 'users/owner/points/event_walk'), entry);
-  expect(await isAllowed(write)).toBe(false);
+  expect(await isSetAllowed('owner', 'users/owner/points/event_walk', entry)).toBe(false);
 });

@@ -1,10 +1,5 @@
-import { doc, updateDoc } from 'firebase/firestore';
 import { stepGoalSchema } from '../../src/domain/progress/stepGoal';
-import { getDatabase, isAllowed } from '../support/rules';
-
-function updateOwner(fields, actor = 'owner') {
-  return updateDoc(doc(getDatabase(actor), 'users/owner'), fields);
-}
+import { isUserUpdateAllowed } from '../support/rules';
 
 describe.each([{ dailyStepGoal: 6000 }, { seenMilestoneIds: ['firstGoalDay'] }])('%j', (fields) => {
   it.each([
@@ -12,7 +7,7 @@ describe.each([{ dailyStepGoal: 6000 }, { seenMilestoneIds: ['firstGoalDay'] }])
     ['otherUser', false],
     ['signedOut', false],
   ])('an update by %s is allowed: %s', async (actor, expected) => {
-    expect(await isAllowed(updateOwner(fields, actor))).toBe(expected);
+    expect(await isUserUpdateAllowed(fields, actor)).toBe(expected);
   });
 });
 
@@ -24,7 +19,7 @@ describe.each([
   [6000.5, false],
 ])('dailyStepGoal %d is valid: %s', (dailyStepGoal, expected) => {
   it('in the rules', async () => {
-    expect(await isAllowed(updateOwner({ dailyStepGoal }))).toBe(expected);
+    expect(await isUserUpdateAllowed({ dailyStepGoal })).toBe(expected);
   });
 
   it('in the schema', () => {
@@ -39,5 +34,5 @@ it.each([
   ['201 milestone ids', { seenMilestoneIds: Array(201).fill('id') }],
   ['a milestone id of 10,001 characters', { seenMilestoneIds: ['x'.repeat(10_001)] }],
 ])('denies the owner %s', async (_, fields) => {
-  expect(await isAllowed(updateOwner(fields))).toBe(false);
+  expect(await isUserUpdateAllowed(fields)).toBe(false);
 });

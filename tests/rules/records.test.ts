@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { deleteDoc, doc, setDoc } from 'firebase/firestore';
 import { DAY_MS, HOUR_MS } from '../../src/domain/dates';
 import { createRecordSchema } from '../../src/domain/records/recordSchema';
 import { createTestRecord } from '../support/backend';
-import { getDatabase, isAllowed, seedUser } from '../support/rules';
+import { isDeleteAllowed, isSetAllowed, seedUser } from '../support/rules';
 import { createDiet, DENTAL_CHECKUP, WEIGHT } from '../support/TestResident';
 
 const RECORD_ID = randomUUID();
@@ -12,14 +11,14 @@ const RECORD_PATH = `users/owner/records/${RECORD_ID}`;
 function isWriteAllowed(fields, actor = 'owner') {
   const record = createTestRecord(Date.now(), { id: RECORD_ID, userId: 'owner', ...fields });
   const times = { recordedAt: new Date(record.recordedAt), updatedAt: new Date(record.updatedAt) };
-  return isAllowed(setDoc(doc(getDatabase(actor), RECORD_PATH), { ...record, ...times }));
+  return isSetAllowed(actor, RECORD_PATH, { ...record, ...times });
 }
 
 function createWeight(weightKg) {
   return { type: 'weight', weightKg };
 }
 
-function createPressure(systolic, diastolic, pulse = null) {
+function createBloodPressure(systolic, diastolic, pulse = null) {
   return { type: 'bp', systolic, diastolic, pulse };
 }
 
@@ -29,22 +28,22 @@ describe.each([
   [createWeight(300), true],
   [createWeight(300.1), false],
   [createWeight(null), false],
-  [createPressure(59, 40), false],
-  [createPressure(60, 40), true],
-  [createPressure(260, 80), true],
-  [createPressure(261, 80), false],
-  [createPressure(120.5, 80), false],
-  [createPressure(120, 29), false],
-  [createPressure(120, 30), true],
-  [createPressure(200, 160), true],
-  [createPressure(200, 161), false],
-  [createPressure(120, null), false],
-  [createPressure(90, 90), false],
-  [createPressure(91, 90), true],
-  [createPressure(120, 80, 29), false],
-  [createPressure(120, 80, 30), true],
-  [createPressure(120, 80, 220), true],
-  [createPressure(120, 80, 221), false],
+  [createBloodPressure(59, 40), false],
+  [createBloodPressure(60, 40), true],
+  [createBloodPressure(260, 80), true],
+  [createBloodPressure(261, 80), false],
+  [createBloodPressure(120.5, 80), false],
+  [createBloodPressure(120, 29), false],
+  [createBloodPressure(120, 30), true],
+  [createBloodPressure(200, 160), true],
+  [createBloodPressure(200, 161), false],
+  [createBloodPressure(120, null), false],
+  [createBloodPressure(90, 90), false],
+  [createBloodPressure(91, 90), true],
+  [createBloodPressure(120, 80, 29), false],
+  [createBloodPressure(120, 80, 30), true],
+  [createBloodPressure(120, 80, 220), true],
+  [createBloodPressure(120, 80, 221), false],
   [createDiet(), false],
   [createDiet('vegetables'), true],
   [createDiet('vegetables', 'breakfast', 'lessSalt'), true],
@@ -116,6 +115,6 @@ describe('a stored record', () => {
   });
 
   it('cannot be removed', async () => {
-    expect(await isAllowed(deleteDoc(doc(getDatabase('owner'), RECORD_PATH)))).toBe(false);
+    expect(await isDeleteAllowed('owner', RECORD_PATH)).toBe(false);
   });
 });

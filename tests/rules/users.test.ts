@@ -1,9 +1,15 @@
-import { deleteField, doc, setDoc, updateDoc } from 'firebase/firestore';
+import { deleteField } from 'firebase/firestore';
 import { getYear, toDateKey } from '../../src/domain/dates';
 import { createProfileSchema } from '../../src/domain/profile';
 import { AVOID_MIDNIGHT_TIMEOUT_MS, avoidMidnight } from '../support/avoidMidnight';
 import { TEST_ACCOUNT_INPUT } from '../support/backend';
-import { createUserData, getDatabase, isAllowed, seedDocument, seedUser } from '../support/rules';
+import {
+  createUserData,
+  isSetAllowed,
+  isUserUpdateAllowed,
+  seedDocument,
+  seedUser,
+} from '../support/rules';
 
 const OWNER_WRITABLE_FIELDS = [
   'nickname',
@@ -18,10 +24,6 @@ const SERVER_ONLY_FIELDS = Object.keys(createUserData('owner')).filter(
   (field) => !OWNER_WRITABLE_FIELDS.includes(field),
 );
 
-function isUpdateAllowed(fields, actor = 'owner') {
-  return isAllowed(updateDoc(doc(getDatabase(actor), 'users/owner'), fields));
-}
-
 function isProfileValid(fields) {
   const profile = { ...TEST_ACCOUNT_INPUT, ...fields };
   return createProfileSchema(Date.now()).isValidSync(profile, { strict: true });
@@ -32,34 +34,43 @@ it.each([
   ['otherUser', false],
   ['signedOut', false],
 ])('a profile update by %s is allowed: %s', async (actor, expected) => {
-  expect(await isUpdateAllowed({ nickname: 'Aki' }, actor)).toBe(expected);
+  expect(await isUserUpdateAllowed({ nickname: 'Aki' }, actor)).toBe(expected);
 });
 
 it.each(SERVER_ONLY_FIELDS)('denies the owner an update of %s', async (field) => {
-  expect(await isUpdateAllowed({ [field]: 999 })).toBe(false);
+  expect(await isUserUpdateAllowed({ [field]: 999 })).toBe(false);
+});
+
+it.each([
+  { groupId: 'walkers' },
+  { groupJoinedAt: new Date(0) },
+  { isAnonymous: true },
+  { isNameHidden: false },
+])('denies the owner the well-typed update %j', async (fields) => {
+  await seedUser('owner', { isNameHidden: true });
+  expect(await isUserUpdateAllowed(fields)).toBe(false);
 });
 
 it.each(OWNER_WRITABLE_FIELDS)('denies the owner a removal of %s', async (field) => {
-  expect(await isUpdateAllowed({ [field]: deleteField() })).toBe(false);
+  expect(await isUserUpdateAllowed({ [field]: deleteField() })).toBe(false);
 });
 
 it('denies a client the creation of its user document', async () => {
-  const write = setDoc(doc(getDatabase('newUser'), 'users/newUser'), createUserData('newUser'));
-  expect(await isAllowed(write)).toBe(false);
+  expect(await isSetAllowed('newUser', 'users/newUser', createUserData('newUser'))).toBe(false);
 });
 
 it('denies an update with an outdated tokenVersion', async () => {
   await seedUser('owner', { tokenVersion: 1 });
-  expect(await isUpdateAllowed({ nickname: 'Aki' })).toBe(false);
+  expect(await isUserUpdateAllowed({ nickname: 'Aki' })).toBe(false);
 });
 
 it('allows a municipalityId that exists', async () => {
   await seedDocument('municipalities/35201', { name: '下関市' });
-  expect(await isUpdateAllowed({ municipalityId: '35201' })).toBe(true);
+  expect(await isUserUpdateAllowed({ municipalityId: '35201' })).toBe(true);
 });
 
 it('denies a municipalityId that does not exist', async () => {
-  expect(await isUpdateAllowed({ municipalityId: '99999' })).toBe(false);
+  expect(await isUserUpdateAllowed({ municipalityId: '99999' })).toBe(false);
 });
 
 describe.each([
@@ -84,7 +95,7 @@ describe.each([
   ['sex', 'x', false],
 ])('%s = %j is valid: %s', (field, value, expected) => {
   it('in the rules', async () => {
-    expect(await isUpdateAllowed({ [field]: value })).toBe(expected);
+    expect(await isUserUpdateAllowed({ [field]: value })).toBe(expected);
   });
 
   it('in the schema', () => {
@@ -104,7 +115,7 @@ describe.each([
   }, AVOID_MIDNIGHT_TIMEOUT_MS);
 
   it('in the rules', async () => {
-    expect(await isUpdateAllowed({ birthYear })).toBe(expected);
+    expect(await isUserUpdateAllowed({ birthYear })).toBe(expected);
   });
 
   it('in the schema', () => {

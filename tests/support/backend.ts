@@ -41,6 +41,11 @@ export async function createTestUser(context: ServerContext, fields: Partial<Use
   return { ...context, userId, tokenVersion: user.tokenVersion, user };
 }
 
+/** Returns the only user of a new emulator project. */
+export function createIsolatedUser(fields: Partial<UserDocument> = {}) {
+  return createTestUser(createIsolatedContext(), fields);
+}
+
 export async function readUser({ firestore, userId }: CallerContext) {
   return (await getUserRef(firestore, userId).get()).data();
 }

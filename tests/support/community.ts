@@ -36,8 +36,8 @@ export async function createTestGroup(owner, members = [], name = 'Morning Walke
   return group;
 }
 
-export function createTestUsers(context, count: number, fields = {}) {
-  return Promise.all(Array.from({ length: count }, () => createTestUser(context, fields)));
+export function createTestUsers(context, userCount: number, fields = {}) {
+  return Promise.all(Array.from({ length: userCount }, () => createTestUser(context, fields)));
 }
 
 export async function readGroup({ firestore }, groupId: string) {

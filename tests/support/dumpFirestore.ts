@@ -20,3 +20,10 @@ export async function dumpFirestore(firestore: Firestore) {
   }
   return dataByPath;
 }
+
+/** Returns the path of each document whose path or JSON data matches `pattern`. */
+export async function listMatchingPaths({ firestore }, pattern: RegExp) {
+  return Object.entries(await dumpFirestore(firestore))
+    .filter((document) => pattern.test(JSON.stringify(document)))
+    .map(([path]) => path);
+}

@@ -17,8 +17,8 @@ export async function createPhoneInUnusedWeek() {
 }
 
 /** Row N is named `Walker N` and has rank N. `ownRank` gives that row to the phone's user. */
-export function createEntries(phone, count: number, ownRank?: number) {
-  return Array.from({ length: count }, (_, index) => ({
+export function createEntries(phone, rowCount: number, ownRank?: number) {
+  return Array.from({ length: rowCount }, (_, index) => ({
     targetId: index + 1 === ownRank ? phone.server.userId : `walker-${index + 1}`,
     label: index + 1 === ownRank ? 'Haru' : `Walker ${index + 1}`,
     avgSteps: 20_000 - 12 * index,

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, setDoc, setLogLevel } from 'firebase/firestore';
+import { deleteDoc, doc, getDoc, setDoc, setLogLevel, updateDoc } from 'firebase/firestore';
 import { EMULATOR_HOST, FIRESTORE_PORT } from '../../dev/emulators/addresses';
 import { createProjectId } from '../../dev/emulators/projects';
 import { createUserDocument } from '../../functions/src/firestore/userDocument';
@@ -44,6 +44,26 @@ export async function isAllowed(request: Promise<unknown>) {
     if (error.code !== 'permission-denied') throw error;
     return false;
   }
+}
+
+export function isGetAllowed(actor: string, path: string, claims = {}) {
+  return isAllowed(getDoc(doc(getDatabase(actor, claims), path)));
+}
+
+export function isSetAllowed(actor: string, path: string, data: object, options = {}) {
+  return isAllowed(setDoc(doc(getDatabase(actor), path), data, options));
+}
+
+export function isUpdateAllowed(actor: string, path: string, fields: object) {
+  return isAllowed(updateDoc(doc(getDatabase(actor), path), fields));
+}
+
+export function isDeleteAllowed(actor: string, path: string) {
+  return isAllowed(deleteDoc(doc(getDatabase(actor), path)));
+}
+
+export function isUserUpdateAllowed(fields: object, actor = 'owner') {
+  return isUpdateAllowed(actor, 'users/owner', fields);
 }
 
 beforeAll(async () => {

@@ -33,3 +33,7 @@ export async function enterWrongPins(context, request, attemptCount: number) {
   }
   return reasons;
 }
+
+export async function expectCustomToken(redemption: Promise<unknown>) {
+  await expect(redemption).resolves.toHaveProperty('customToken', expect.any(String));
+}
