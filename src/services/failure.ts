@@ -32,6 +32,10 @@ export function getFailureReason(error: unknown): FailureReason {
   if (error instanceof OperationError) return error.reason;
   if (!(error instanceof FirebaseError)) return 'unexpected';
 
+  // Auth wraps an error of its persistence in `auth/internal-error`.
+  const originalError = error.customData?.originalError;
+  if (originalError instanceof OperationError) return originalError.reason;
+
   const { details } = error as { details?: { reason?: unknown } };
   const refusalReason = REFUSAL_REASONS.find((reason) => reason === details?.reason);
   const codeWithoutService = error.code.replace(/^\w+\//, '');

@@ -4,6 +4,7 @@ import { AUTH_PORT, EMULATOR_HOST, PROJECT_ID } from '../../dev/emulators/addres
 import { createFakeSecureStorage, FakeStorage } from '../../dev/fakes/FakeStorage';
 import { createAuthPersistence } from '../../src/services/backend/authPersistence';
 import { createFirebaseClients } from '../../src/services/backend/firebaseClients';
+import { getFailureReason } from '../../src/services/failure';
 import { delayNextRequest } from './delayNextRequest';
 
 let keychain: FakeStorage;
@@ -46,6 +47,13 @@ it('keeps the sign-in when the reply to an earlier attempt arrives late', async 
   await Promise.allSettled([firstAttempt]);
 
   expect(auth.currentUser?.uid).toBe(user.uid);
+});
+
+it('reports storage_failed when the sign-in cannot be stored', async () => {
+  const auth = await startAuth('first-api-key');
+  keychain.shouldFailWrite = () => true;
+
+  expect(await signInAnonymously(auth).catch(getFailureReason)).toBe('storage_failed');
 });
 
 // A release that reads another key, for example after an SDK upgrade, loses every account.

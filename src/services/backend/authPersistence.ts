@@ -1,5 +1,6 @@
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 import type { SecureStorage } from '../../platform/PlatformServices';
+import { writeSecureItem } from '../storage/writeSecureItem';
 
 // The React Native build exports this function, but the package's default typings omit it.
 declare module 'firebase/auth' {
@@ -23,7 +24,7 @@ export function createAuthPersistence(secureStorage: SecureStorage): Persistence
   return getReactNativePersistence({
     getItem: (key) => secureStorage.getItem(toStorageKey(key)),
     async setItem(key, value) {
-      if (!isProbeKey(key)) await secureStorage.setItem(toStorageKey(key), value);
+      if (!isProbeKey(key)) await writeSecureItem(secureStorage, toStorageKey(key), value);
     },
     async removeItem(key) {
       if (!isProbeKey(key)) await secureStorage.removeItem(toStorageKey(key));

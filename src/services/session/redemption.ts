@@ -4,6 +4,7 @@ import type { PlatformServices } from '../../platform/PlatformServices';
 import type { CoreServices } from '../CoreServices';
 import { getFailureReason } from '../failure';
 import { SECURE_KEYS } from '../storage/storageKeys';
+import { writeSecureItem } from '../storage/writeSecureItem';
 
 /** A code that this phone has sent without signing in. The server may have redeemed it. */
 interface PendingRedemption {
@@ -18,7 +19,7 @@ async function getRequestId(platform: PlatformServices): Promise<string> {
   if (storedId !== null) return storedId;
 
   const requestId = platform.createUuid();
-  await platform.secureStorage.setItem(SECURE_KEYS.transferRequestId, requestId);
+  await writeSecureItem(platform.secureStorage, SECURE_KEYS.transferRequestId, requestId);
   return requestId;
 }
 
@@ -46,7 +47,11 @@ export async function redeemCode(
   const { backend, platform } = services;
   const requestId = await getRequestId(platform);
   const redemption: PendingRedemption = { code, openUserId };
-  await platform.secureStorage.setItem(SECURE_KEYS.pendingRedemption, JSON.stringify(redemption));
+  await writeSecureItem(
+    platform.secureStorage,
+    SECURE_KEYS.pendingRedemption,
+    JSON.stringify(redemption),
+  );
 
   const { customToken } = await backend.callFunction('redeemTransfer', { code, pin, requestId });
   await completeRedemption(services, customToken, openUserId);
