@@ -1,5 +1,6 @@
 import { handleAwardPoints } from '../../functions/src/points/awardPoints';
 import { DAY_MS, getDayRange } from '../../src/domain/dates';
+import { toDeletedRecord } from '../../src/domain/records/healthRecord';
 import { selectPointEntries } from '../../src/services/localStore/selectors';
 import { readPointEntries, readUser, storeDailySteps, storeRecord } from '../support/backend';
 import { dropRequests, isCallTo, network } from '../support/network';
@@ -69,6 +70,13 @@ describe('after a reinstall between an upload and its awardPoints call', () => {
     await storeRecord(phone.server, { ...record, recordedAt: record.recordedAt - DAY_MS });
     await reinstallApp(phone);
     expect(await readPointEntries(phone.server)).toMatchObject([{ date: phone.getDate(-3) }]);
+  });
+
+  it.each([WEIGHT, DENTAL_CHECKUP])('removes the points of a deleted %j', async (fields) => {
+    const record = await uploadRecord(phone, fields, -2);
+    await storeRecord(phone.server, toDeletedRecord(record, phone.clock.getTime()));
+    await reinstallApp(phone);
+    expect(phone.account.user.get().pointsBalance).toBe(0);
   });
 
   it('pays when the app restarts between the download and the call', async () => {

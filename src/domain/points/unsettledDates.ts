@@ -4,15 +4,19 @@ import { getRecordDate, type HealthRecord } from '../records/healthRecord';
 import type { StepReading } from '../steps/dailySteps';
 import { HEALTH_READ_DAY_COUNT } from '../steps/stepImport';
 import type { User } from '../user';
-import { hasCurrentClaim } from './checkupClaims';
-import { sumPoints, type PointEntry } from './pointEntry';
+import { hasCurrentClaim, hasOutdatedClaim } from './checkupClaims';
+import { sumPoints, type CheckupClaims, type PointEntry } from './pointEntry';
 import { settleDays } from './settlement';
 
 interface StoredHistory {
   steps: StepReading[];
-  /** Excludes deleted records. */
+  /** Includes deleted records. */
   records: HealthRecord[];
   pointEntries: PointEntry[];
+}
+
+function isCheckupUnsettled(checkup: HealthRecord, claims: CheckupClaims): boolean {
+  return checkup.deleted ? hasOutdatedClaim(claims, [checkup]) : !hasCurrentClaim(claims, checkup);
 }
 
 /**
@@ -37,7 +41,7 @@ export function listUnsettledDates(
   });
   // A check-up earns at any age.
   const checkupDates = records
-    .filter((record) => record.type === 'checkup' && !hasCurrentClaim(checkupClaims, record))
+    .filter((record) => record.type === 'checkup' && isCheckupUnsettled(record, checkupClaims))
     .map(getRecordDate);
   // The last upload may have changed a day's ranked steps without changing its points.
   const lastStepDates = steps

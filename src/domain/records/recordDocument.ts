@@ -8,6 +8,19 @@ export interface RecordDocument<Timestamp> extends Omit<HealthRecord, 'recordedA
   updatedAt: Timestamp;
 }
 
+export function createRecordDocument<Timestamp>(
+  record: HealthRecord,
+  userId: string,
+  timestampClass: { fromMillis(time: EpochMs): Timestamp },
+): RecordDocument<Timestamp> {
+  return {
+    ...record,
+    userId,
+    recordedAt: timestampClass.fromMillis(record.recordedAt),
+    updatedAt: timestampClass.fromMillis(record.updatedAt),
+  };
+}
+
 export function toHealthRecord(document: RecordDocument<{ toMillis(): EpochMs }>): HealthRecord {
   const { userId, recordedAt, updatedAt, ...fields } = document;
   return { ...fields, recordedAt: recordedAt.toMillis(), updatedAt: updatedAt.toMillis() };

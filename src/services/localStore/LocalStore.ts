@@ -4,8 +4,8 @@ import { addDays, addMonths, toMonthKey, type DateKey, type MonthKey } from '../
 import type { PointEntry } from '../../domain/points/pointEntry';
 import type { JsonStorage } from '../storage/JsonStorage';
 import { USER_KEYS } from '../storage/storageKeys';
-import type { Entry, HistoryByMonth, LocalData, Manifest, OutboxEntry } from './localData';
-import { applyEntry, applyPointEntries, omitMissingMonths } from './monthlyHistory';
+import type { Entry, History, HistoryByMonth, LocalData, Manifest, OutboxEntry } from './localData';
+import { applyEntry, applyPointEntries, groupByMonth, omitMissingMonths } from './monthlyHistory';
 import { enqueueEntry, isSameRevision, isSuperseded, requeueEntry } from './outbox';
 import { selectLatestWeightKg } from './selectors';
 import {
@@ -91,14 +91,14 @@ export class LocalStore {
   }
 
   /** Replaces all stored months with a download. */
-  async replaceHistory(manifest: Manifest, months: HistoryByMonth): Promise<void> {
+  async replaceHistory(manifest: Manifest, history: History): Promise<void> {
     // Removed first, so that an interrupted replacement is not taken for a complete history.
     await this.storage.remove(USER_KEYS.manifest);
     await removeStoredMonths(this.storage, await listStoredMonths(this.storage));
     await this.commit(({ outbox }) => ({
-      outbox: outbox.filter((entry) => !isSuperseded(entry, months, manifest.restoredOn)),
+      outbox: outbox.filter((entry) => !isSuperseded(entry, history, manifest.restoredOn)),
     }));
-    await this.commit(() => ({ manifest, months }));
+    await this.commit(() => ({ manifest, months: groupByMonth(history) }));
   }
 
   /** Adds months from before the retained ones. They stay in memory only. */

@@ -30,13 +30,14 @@ export type OutboxEntry = Entry &
     affectedDates: DateKey[];
   };
 
-/** Data that the server has confirmed. It holds no deleted record. */
+/** Data that the server has confirmed. */
 export interface History {
   steps: DailySteps[];
   records: HealthRecord[];
   pointEntries: PointEntry[];
 }
 
+/** Holds no deleted record. */
 export type HistoryByMonth = Record<MonthKey, History>;
 
 export interface Manifest {

@@ -18,7 +18,9 @@ export function groupByMonth({ steps, records, pointEntries }: History): History
   }
 
   for (const day of steps) getHistory(day.date).steps.push(day);
-  for (const record of records) getHistory(getRecordDate(record)).records.push(record);
+  for (const record of records) {
+    if (!record.deleted) getHistory(getRecordDate(record)).records.push(record);
+  }
   for (const entry of pointEntries) getHistory(entry.date).pointEntries.push(entry);
   return months;
 }

@@ -6,7 +6,7 @@ it.each([
   [1000, false],
   [1001, false],
 ])('a record queued at %d is superseded by one uploaded at 1000: %s', (updatedAt, expected) => {
-  const months = { '2027-01': { ...EMPTY_HISTORY, records: [{ id: 'record', updatedAt: 1000 }] } };
+  const history = { ...EMPTY_HISTORY, records: [{ id: 'record', updatedAt: 1000 }] };
   const entry = { kind: 'record', value: { id: 'record', updatedAt } };
-  expect(isSuperseded(entry, months, null)).toBe(expected);
+  expect(isSuperseded(entry, history, null)).toBe(expected);
 });

@@ -1,7 +1,14 @@
-import { toMonthKey, type DateKey } from '../../domain/dates';
+import type { DateKey } from '../../domain/dates';
 import { getRecordDate } from '../../domain/records/healthRecord';
 import { shouldReplaceSteps } from '../../domain/steps/stepImport';
-import type { Entry, HistoryByMonth, LocalData, OutboxEntry, RetryState } from './localData';
+import type {
+  Entry,
+  History,
+  HistoryByMonth,
+  LocalData,
+  OutboxEntry,
+  RetryState,
+} from './localData';
 
 const INITIAL_RETRY_STATE: RetryState = {
   syncState: 'pending',
@@ -48,19 +55,15 @@ export function isSameRevision(first: OutboxEntry, second: OutboxEntry): boolean
   return first.id === second.id && first.revision === second.revision;
 }
 
-/** True for an entry queued before a transfer, when the other phone has uploaded a newer value. */
+/** True for an entry queued before a transfer, when the other phone has since changed or deleted it. */
 export function isSuperseded(
   { kind, value }: Entry,
-  downloadedMonths: HistoryByMonth,
+  { steps, records }: History,
   restoredOn: DateKey | null,
 ): boolean {
   if (kind === 'record') {
-    return Object.values(downloadedMonths).some(({ records }) =>
-      records.some(({ id, updatedAt }) => id === value.id && updatedAt > value.updatedAt),
-    );
+    return records.some(({ id, updatedAt }) => id === value.id && updatedAt > value.updatedAt);
   }
-  const storedDay = downloadedMonths[toMonthKey(value.date)]?.steps.find(
-    ({ date }) => date === value.date,
-  );
+  const storedDay = steps.find(({ date }) => date === value.date);
   return !shouldReplaceSteps(storedDay, value, restoredOn);
 }

@@ -36,7 +36,7 @@ export class HistoryLoader {
       const restoredOn = history.steps.length > 0 ? today : null;
       await localStore.replaceHistory(
         { tokenVersion: user.get().tokenVersion, firstMonth, restoredOn, priorWeightKg },
-        groupByMonth(history),
+        history,
       );
     });
   }

@@ -14,7 +14,11 @@ import {
 } from 'firebase/firestore/lite';
 import { getDayStart, getNextDayStart, type DateKey, type DateRange } from '../../domain/dates';
 import type { PointEntry } from '../../domain/points/pointEntry';
-import { toHealthRecord, type RecordDocument } from '../../domain/records/recordDocument';
+import {
+  createRecordDocument,
+  toHealthRecord,
+  type RecordDocument,
+} from '../../domain/records/recordDocument';
 import type { DailySteps } from '../../domain/steps/dailySteps';
 import type { Backend } from '../backend/Backend';
 import type { Entry, History } from '../localStore/localData';
@@ -42,19 +46,22 @@ export class RemoteStore {
 
   /** Has no timeout, so that the caller can also observe a write that ends after its own timeout. */
   uploadEntry({ kind, value }: Entry): Promise<void> {
-    if (kind === 'steps') {
-      return this.writeDocument('dailySteps', value.date, {
-        ...value,
-        uploadedAt: serverTimestamp(),
-      });
+    const { userId } = this;
+    if (kind === 'record') {
+      return this.writeDocument(
+        'records',
+        value.id,
+        createRecordDocument(value, userId, Timestamp),
+      );
     }
-    return this.writeDocument('records', value.id, {
+    return this.writeDocument('dailySteps', value.date, {
       ...value,
-      recordedAt: Timestamp.fromMillis(value.recordedAt),
-      updatedAt: Timestamp.fromMillis(value.updatedAt),
+      userId,
+      uploadedAt: serverTimestamp(),
     });
   }
 
+  /** Includes deleted records. */
   async fetchHistory({ startDate, endDate }: DateRange): Promise<History> {
     const dateConstraints = [where('date', '>=', startDate), where('date', '<=', endDate)];
     const [steps, records, pointEntries] = await Promise.all([
@@ -65,11 +72,7 @@ export class RemoteStore {
       ]),
       this.fetchDocuments<PointEntry>('points', dateConstraints),
     ]);
-    return {
-      steps: steps.map(toDailySteps),
-      records: records.filter(({ deleted }) => !deleted).map(toHealthRecord),
-      pointEntries,
-    };
+    return { steps: steps.map(toDailySteps), records: records.map(toHealthRecord), pointEntries };
   }
 
   async fetchLatestWeightKgBefore(date: DateKey): Promise<number | null> {
@@ -88,8 +91,7 @@ export class RemoteStore {
   }
 
   private async writeDocument(name: CollectionName, id: string, fields: object): Promise<void> {
-    const document = doc(this.getCollection(name), id);
-    await setDoc(document, { ...fields, userId: this.userId });
+    await setDoc(doc(this.getCollection(name), id), fields);
   }
 
   private async fetchDocuments<Document>(
