@@ -1,5 +1,5 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { shopSchema, type Shop } from '../domain/benefits/shop';
+import type { Shop } from '../domain/benefits/shop';
 import { listValidTiers, tierSchema, type Tier } from '../domain/benefits/tier';
 import { DAY_MS, HOUR_MS } from '../domain/dates';
 import { fetchStaffCollection } from './backend/staffCollections';
@@ -7,7 +7,6 @@ import type { CoreServices } from './CoreServices';
 import { PERMANENT_QUERY_META } from './queryCache';
 
 const TIERS_STALE_TIME_MS = 3 * DAY_MS;
-// A refetch costs one read per shop in the prefecture. Pull to refresh refetches at any time.
 const SHOPS_STALE_TIME_MS = 7 * DAY_MS;
 
 export function getTiersQuery(services: CoreServices): UseQueryOptions<Tier[]> {
@@ -26,7 +25,7 @@ export function getTiersQuery(services: CoreServices): UseQueryOptions<Tier[]> {
 export function getShopsQuery(services: CoreServices): UseQueryOptions<Shop[]> {
   return {
     queryKey: ['shops'],
-    queryFn: () => fetchStaffCollection(services, 'shops', shopSchema),
+    queryFn: async () => (await services.backend.callFunction('listShops', {})).shops,
     staleTime: SHOPS_STALE_TIME_MS,
     meta: PERMANENT_QUERY_META,
   };

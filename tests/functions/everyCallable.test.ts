@@ -20,6 +20,7 @@ const AUTHENTICATED_INPUTS = {
   leaveGroup: {},
   listEvents: { month: '2027-01' },
   listGroupMembers: {},
+  listShops: {},
   removeGroupMember: { userId: 'other' },
   renameGroup: { name: 'Walkers' },
   reportName: { scope: 'group', targetId: 'other' },

@@ -4,14 +4,13 @@ import {
   type DocumentSnapshot,
   type Firestore,
 } from 'firebase-admin/firestore';
-import { warn } from 'firebase-functions/logger';
 import { mixed, number, object, string, type InferType } from 'yup';
 import { checkInCodeSchema } from '../../../src/domain/events/checkInCode';
 import type { HealthEvent } from '../../../src/domain/events/healthEvent';
 import { normalizeCode } from '../../../src/domain/input';
-import { parseStaffDocuments } from '../../../src/domain/staffDocuments';
 import { documentIdSchema } from '../../../src/domain/validation';
 import { getCollection, type Collection } from '../firestore/collections';
+import { parseStaffSnapshots } from '../firestore/parseStaffSnapshots';
 
 const MAX_EVENT_POINTS = 10_000;
 
@@ -55,14 +54,8 @@ export function getCheckInsCollection(
   return getCollection(firestore, `users/${userId}/checkIns`);
 }
 
-/** Skips a malformed document, and logs its id and field but none of its values. */
 export function parseEventDocuments(snapshots: DocumentSnapshot[]): EventDocument[] {
-  const documents = snapshots
-    .filter(({ exists }) => exists)
-    .map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
-  return parseStaffDocuments(documents, eventDocumentSchema, ({ id, field }) => {
-    warn('invalid_staff_document', { collectionName: 'events', id, field });
-  });
+  return parseStaffSnapshots('events', snapshots, eventDocumentSchema);
 }
 
 /** Copies an allowlist, so that neither `checkInCode` nor a field added by staff is published. */

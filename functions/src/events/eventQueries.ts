@@ -8,6 +8,7 @@ import {
   type MonthKey,
 } from '../../../src/domain/dates';
 import type { HealthEvent } from '../../../src/domain/events/healthEvent';
+import { countDocuments } from '../firestore/CollectionCache';
 import { getEventsCollection, parseEventDocuments, toHealthEvent } from './eventDocuments';
 
 function getOverlapQuery(firestore: Firestore, { startDate, endDate }: DateRange): Query {
@@ -17,11 +18,6 @@ function getOverlapQuery(firestore: Firestore, { startDate, endDate }: DateRange
     .where('startsAt', '<', Timestamp.fromMillis(getNextDayStart(endDate)))
     .orderBy('endsAt')
     .orderBy('startsAt');
-}
-
-/** Costs one read for each 1,000 matches. */
-export async function countDocuments(query: Query): Promise<number> {
-  return (await query.count().get()).data().count;
 }
 
 export async function readMonthEvents(

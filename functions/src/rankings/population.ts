@@ -1,11 +1,10 @@
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { warn } from 'firebase-functions/logger';
 import type { DateKey } from '../../../src/domain/dates';
 import { MIN_RANKED_MEMBER_COUNT, type Group } from '../../../src/domain/groups';
 import { municipalitySchema, type Municipality } from '../../../src/domain/municipality';
 import { getPublicNickname } from '../../../src/domain/publicNames';
-import { parseStaffDocuments } from '../../../src/domain/staffDocuments';
 import { getMunicipalitiesCollection, getUsersCollection } from '../firestore/collections';
+import { parseStaffSnapshots } from '../firestore/parseStaffSnapshots';
 import type { UserDocument } from '../firestore/userDocument';
 import { getGroupsCollection } from '../groups/groupDocuments';
 
@@ -50,11 +49,7 @@ async function readRankedGroups(firestore: Firestore): Promise<Group[]> {
 
 async function readMunicipalities(firestore: Firestore): Promise<Municipality[]> {
   const { docs } = await getMunicipalitiesCollection(firestore).get();
-  return parseStaffDocuments(
-    docs.map((document) => ({ ...document.data(), id: document.id })),
-    municipalitySchema,
-    (invalidDocument) => warn('Skipped a malformed municipality document', invalidDocument),
-  );
+  return parseStaffSnapshots('municipalities', docs, municipalitySchema);
 }
 
 export async function readPopulation(

@@ -6,7 +6,7 @@ import type { CoreServices } from '../CoreServices';
 /** Reads a collection that staff edit by hand. A malformed document is skipped and reported. */
 export async function fetchStaffCollection<Document>(
   { backend, platform }: CoreServices,
-  collectionName: 'municipalities' | 'tiers' | 'shops',
+  collectionName: 'municipalities' | 'tiers',
   schema: Schema<Document>,
 ): Promise<Document[]> {
   const snapshot = await backend.awaitReply(getDocs(collection(backend.firestore, collectionName)));
