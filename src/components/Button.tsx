@@ -21,6 +21,7 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Omitted when the text is large, so that the label has the full width. */
   icon?: LucideIcon;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -35,7 +36,7 @@ export function Button({
   isDisabled = false,
   isBusy = false,
 }: ButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   // In the dark theme, a dimmed primary fill still looks enabled.
   const appearance = isDisabled && variant === 'primary' ? 'secondary' : variant;
   const { fill, content } = VARIANT_COLORS[appearance];
@@ -53,7 +54,7 @@ export function Button({
       style={[styles.button, { borderColor }, fill && { backgroundColor: colors[fill] }]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {!isBusy && icon && <Icon icon={icon} color={content} />}
+      {!isBusy && !isLargeText && icon && <Icon icon={icon} color={content} />}
       <AppText variant="bodyStrong" color={content} align="center">
         {label}
       </AppText>

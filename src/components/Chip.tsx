@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorToken } from '../theme/colors';
-import { BORDER_WIDTH, RADIUS, SPACING } from '../theme/dimensions';
+import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACING } from '../theme/dimensions';
 import { useTheme } from '../theme/Theme';
 import { FIXED_TEXT_MAX_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
@@ -31,6 +31,7 @@ export function Chip({
   isSelected,
 }: ChipProps): ReactNode {
   const { colors } = useTheme();
+  const isChoice = isSelected !== undefined;
   const contentColor = isSelected ? 'onPrimary' : 'onSurface';
   const surfaceStyle = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
@@ -38,10 +39,10 @@ export function Chip({
   return (
     <Touchable
       label={accessibilityLabel}
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={isChoice ? 'radio' : 'button'}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, surfaceStyle]}
+      style={[styles.chip, isChoice && styles.choice, surfaceStyle]}
     >
       {icon && <Icon icon={icon} color={iconColor ?? contentColor} />}
       <AppText variant="bodyStrong" color={contentColor} maxScale={FIXED_TEXT_MAX_SCALE}>
@@ -63,4 +64,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
     borderWidth: BORDER_WIDTH,
   },
+  choice: { minWidth: CONTROL_HEIGHT, paddingHorizontal: SPACING.md },
 });

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ColorToken } from '../theme/colors';
 import { SPACING } from '../theme/dimensions';
 import { useTheme } from '../theme/Theme';
-import { AppText } from './AppText';
 import { Card } from './Card';
+import { CenteredMessage } from './CenteredMessage';
 import { Overlay } from './Overlay';
 
 interface DialogProps {
@@ -39,12 +39,7 @@ export function Dialog({
       >
         <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           {illustration && !isLargeText && <View style={styles.illustration}>{illustration}</View>}
-          <AppText role="heading" variant="value" align="center">
-            {title}
-          </AppText>
-          <AppText color="onSurfaceVariant" align="center">
-            {message}
-          </AppText>
+          <CenteredMessage title={title} message={message} />
         </ScrollView>
         <View style={styles.actions}>{children}</View>
       </Card>

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorToken } from '../theme/colors';
 import { SPACING } from '../theme/dimensions';
 import { useTheme } from '../theme/Theme';
-import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { CenteredMessage } from './CenteredMessage';
 import { IconHalo } from './IconHalo';
 
 interface EmptyStateProps {
@@ -28,12 +28,7 @@ export function EmptyState({
   return (
     <View style={[styles.container, { paddingHorizontal }]}>
       <IconHalo icon={icon} color={color} />
-      <AppText role="heading" variant="value" align="center">
-        {title}
-      </AppText>
-      <AppText color="onSurfaceVariant" align="center">
-        {message}
-      </AppText>
+      <CenteredMessage title={title} message={message} />
       {action && (
         <View style={styles.action}>
           <Button {...action} />

@@ -17,7 +17,7 @@ export function ListGroupItem({ isFirst, isLast, children }: ListGroupItemProps)
       style={[
         styles.item,
         { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-        isFirst && styles.firstItem,
+        isFirst ? styles.firstItem : styles.laterItem,
         isLast && styles.lastItem,
       ]}
     >
@@ -41,11 +41,9 @@ export function ListGroup({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  item: { borderWidth: BORDER_WIDTH, borderTopWidth: 0, overflow: 'hidden' },
-  firstItem: {
-    borderTopWidth: BORDER_WIDTH,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
+  item: { borderWidth: BORDER_WIDTH, overflow: 'hidden' },
+  firstItem: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  // The padding keeps the heights equal. FlashList ignores a difference of 1, which leaves gaps.
+  laterItem: { borderTopWidth: 0, paddingTop: BORDER_WIDTH },
   lastItem: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 });

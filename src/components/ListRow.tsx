@@ -12,6 +12,7 @@ interface ListRowProps {
   title: string;
   titleColor?: ColorToken;
   subtitle?: string;
+  subtitleVariant?: 'caption' | 'body';
   /** A decorative tile or avatar. It is omitted when the text is large. */
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`. */
@@ -23,6 +24,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  subtitleVariant = 'caption',
   leading,
   trailing,
   onPress,
@@ -36,7 +38,7 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="onSurfaceVariant">
+          <AppText variant={subtitleVariant} color="onSurfaceVariant">
             {subtitle}
           </AppText>
         )}

@@ -5,7 +5,8 @@ import { SPACING } from '../theme/dimensions';
 import { AppText } from './AppText';
 
 interface QuantityProps {
-  value: string;
+  /** Undefined shows a dash, without `unit`. */
+  value: string | undefined;
   unit?: string;
   variant?: 'display' | 'value' | 'heading';
   color?: ColorToken;
@@ -16,9 +17,9 @@ export function Quantity({ value, unit, variant = 'value', color }: QuantityProp
   return (
     <View style={styles.row}>
       <AppText variant={variant} color={color}>
-        {value}
+        {value ?? '–'}
       </AppText>
-      {unit !== undefined && (
+      {value !== undefined && unit !== undefined && (
         <AppText variant="captionStrong" color="onSurfaceVariant">
           {unit}
         </AppText>

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../theme/dimensions';
 import { useTheme } from '../theme/Theme';
+import { FIXED_TEXT_MAX_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -32,7 +33,7 @@ export function Sheet({ title, onClose, hasList = false, children }: SheetProps)
         ]}
       >
         <View style={styles.header}>
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant="heading" maxScale={FIXED_TEXT_MAX_SCALE}>
             {title}
           </AppText>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../theme/dimensions';
 import { useTheme } from '../theme/Theme';
 
@@ -15,16 +15,23 @@ export function Skeleton({ blocks }: { blocks: (keyof typeof BLOCK_HEIGHTS)[] })
       {blocks.map((block, index) => (
         <View
           key={index}
-          style={{
-            height: BLOCK_HEIGHTS[block],
-            borderRadius: RADIUS.card,
-            backgroundColor: colors.surfaceVariant,
-            opacity: 1 - index / (blocks.length + 1),
-          }}
-        />
+          style={[
+            styles.block,
+            {
+              height: BLOCK_HEIGHTS[block],
+              backgroundColor: colors.surfaceVariant,
+              opacity: 1 - index / (blocks.length + 1),
+            },
+          ]}
+        >
+          {index === 0 && <ActivityIndicator aria-hidden color={colors.onSurfaceVariant} />}
+        </View>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+  container: { gap: SPACING.md },
+  block: { justifyContent: 'center', borderRadius: RADIUS.card },
+});

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_GUTTER, SPACING } from '../theme/dimensions';
+import { useTheme } from '../theme/Theme';
 import { FIXED_TEXT_MAX_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { HeaderRow } from './HeaderRow';
@@ -14,15 +15,19 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, overline, children }: TabHeaderProps): ReactNode {
+  // A large overline inside the row would wrap the controls onto a third line.
+  const { isLargeText } = useTheme();
+  const overlineText = overline !== undefined && (
+    <AppText variant="caption" color="onSurfaceVariant" maxScale={FIXED_TEXT_MAX_SCALE}>
+      {overline}
+    </AppText>
+  );
   return (
     <View style={styles.header}>
+      {isLargeText && overlineText}
       <HeaderRow>
         <View>
-          {overline !== undefined && (
-            <AppText variant="caption" color="onSurfaceVariant" maxScale={FIXED_TEXT_MAX_SCALE}>
-              {overline}
-            </AppText>
-          )}
+          {!isLargeText && overlineText}
           <AppText role="heading" variant="title">
             {title}
           </AppText>

@@ -56,6 +56,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             accessibilityLargeContentTitle={label}
             onPress={() => {
               platform.playHaptic('selection');
+              // `useScrollToTop` listens for this event.
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
               navigation.navigate(name);
             }}
             style={styles.tab}

@@ -48,6 +48,7 @@ export const COLORS: Record<ColorScheme, Colors> = { dark: DARK_COLORS, light: L
 export const OPACITY = {
   tintFill: 0.1,
   track: 0.18,
+  shadow: 0.2,
   tintBorder: 0.36,
   disabled: 0.45,
   pressed: 0.65,

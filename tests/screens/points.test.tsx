@@ -40,6 +40,12 @@ describe('Home', () => {
     await expectButton('Log: Blood pressure, 128/82 mmHg, +3 pt');
   });
 
+  it('explains points that an earlier check-up earned today', async () => {
+    await uploadRecord(phone, DENTAL_CHECKUP, -3);
+    await launchApp(phone);
+    await expectButton('Log: Check-up, From an earlier visit, +30 pt');
+  });
+
   it('shows the points to the next tier', async () => {
     await launchWithBalance(1240);
     await expectButton('Next: Gold card, 760 pt to go');

@@ -1,25 +1,26 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { DAY_MS, toDateKey } from '../../src/domain/dates';
 import { parseJapanTime } from '../support/backend';
 import { launchOnRecords, uploadRecord } from '../support/records';
 import { expectText, press } from '../support/screens';
 import { createSignedInPhone } from '../support/TestPhone';
 import { BLOOD_PRESSURE, WEIGHT } from '../support/TestResident';
 
-let phone;
-
-beforeEach(async () => {
-  phone = await createSignedInPhone();
-});
+/** Each record may have a `dayOffset` from today. */
+async function openChart(records) {
+  const phone = await createSignedInPhone();
+  for (const { dayOffset, ...fields } of records) await uploadRecord(phone, fields, dayOffset);
+  await launchOnRecords(phone);
+  await press('Chart');
+}
 
 describe('the weight chart', () => {
-  async function openChart(weightsByDayOffset) {
-    for (const [dayOffset, weightKg] of weightsByDayOffset) {
-      await uploadRecord(phone, { ...WEIGHT, weightKg }, dayOffset);
-    }
-    await launchOnRecords(phone);
-    await press('Chart');
+  async function openWeightChart(weightsByDayOffset) {
+    await openChart(
+      weightsByDayOffset.map(([dayOffset, weightKg]) => ({ ...WEIGHT, weightKg, dayOffset })),
+    );
     await press('Weight', 'radio');
     const plot = await screen.findByTestId('TrendPlot');
     fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 310 } } });
@@ -31,7 +32,7 @@ describe('the weight chart', () => {
   }
 
   it('spaces readings on days 1, 2 and 30 by date', async () => {
-    const plot = await openChart([
+    const plot = await openWeightChart([
       [-29, 66],
       [-28, 65],
       [0, 64],
@@ -40,17 +41,17 @@ describe('the weight chart', () => {
   });
 
   it('draws one weight inside the plot', async () => {
-    expect(listDotCoordinates(await openChart([[0, 64.5]]), 'cy')).toEqual([105]);
+    expect(listDotCoordinates(await openWeightChart([[0, 64.5]]), 'cy')).toEqual([105]);
   });
 
   it('does not clip a single weight at the right edge', async () => {
-    const plot = await openChart([[0, 64.5]]);
+    const plot = await openWeightChart([[0, 64.5]]);
     const lineSvg = plot.findAllByType(Svg).at(-1);
     expect(StyleSheet.flatten(lineSvg.parent.props.style).width).toBeGreaterThanOrEqual(310);
   });
 
   it('draws equal weights at half height', async () => {
-    const plot = await openChart([
+    const plot = await openWeightChart([
       [-5, 64],
       [0, 64],
     ]);
@@ -58,7 +59,7 @@ describe('the weight chart', () => {
   });
 
   it('shows the value nearest to a tap', async () => {
-    const plot = await openChart([
+    const plot = await openWeightChart([
       [-29, 66.3],
       [0, 64],
     ]);
@@ -70,8 +71,9 @@ describe('the weight chart', () => {
     ['latest weight', '64.2'],
     ['change', '−1.8'],
     ['BMI', '22.2'],
+    ['standard BMI range', /From 18\.5 to under 25/],
   ])('shows the %s', async (_name, expected) => {
-    await openChart([
+    await openWeightChart([
       [-10, 66],
       [0, 64.2],
     ]);
@@ -80,19 +82,12 @@ describe('the weight chart', () => {
 });
 
 it('opens on weight when there is no blood pressure reading', async () => {
-  await uploadRecord(phone, WEIGHT);
-  await launchOnRecords(phone);
-
-  await press('Chart');
-
+  await openChart([WEIGHT]);
   await expectText('Latest (Today)');
 });
 
 it('averages the blood pressure of the selected period', async () => {
-  await uploadRecord(phone, BLOOD_PRESSURE);
-  await uploadRecord(phone, { type: 'bp', systolic: 148, diastolic: 92 }, -60);
-  await launchOnRecords(phone);
-  await press('Chart');
+  await openChart([BLOOD_PRESSURE, { type: 'bp', systolic: 148, diastolic: 92, dayOffset: -60 }]);
 
   await press('90 days', 'radio');
 
@@ -100,12 +95,12 @@ it('averages the blood pressure of the selected period', async () => {
 });
 
 it('averages morning and evening readings separately', async () => {
-  const getTime = (time) => parseJapanTime(`${phone.getDate(-1)}T${time}`);
-  await uploadRecord(phone, { ...BLOOD_PRESSURE, systolic: 140, recordedAt: getTime('07:00') });
-  await uploadRecord(phone, { ...BLOOD_PRESSURE, systolic: 120, recordedAt: getTime('21:00') });
-  await launchOnRecords(phone);
+  const yesterday = toDateKey(Date.now() - DAY_MS);
 
-  await press('Chart');
+  await openChart([
+    { ...BLOOD_PRESSURE, systolic: 140, recordedAt: parseJapanTime(`${yesterday}T07:00`) },
+    { ...BLOOD_PRESSURE, systolic: 120, recordedAt: parseJapanTime(`${yesterday}T21:00`) },
+  ]);
 
   await expectText('Morning average');
   expect(screen.root).toHaveTextContent(/Morning average140\/82Evening average120\/82/);

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DAY_MS } from '../../src/domain/dates';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import { DAY_MS, SECOND_MS } from '../../src/domain/dates';
 import { readDailySteps, readUser, storeRecord } from '../support/backend';
 import { expectButton, launchOnRecords, uploadRecord } from '../support/records';
 import { expectText, fillField, press } from '../support/screens';
@@ -58,6 +59,17 @@ it('starts the list again from the top when a record is saved', async () => {
   expect(screen.UNSAFE_getByType(FlashList.type) === previousList).toBe(false);
 });
 
+it('scrolls to the top when the selected tab is pressed', async () => {
+  await uploadRecord(phone, WEIGHT);
+  await launchOnRecords(phone);
+  await expectText('64.2');
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await press('Records', 'tab');
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 })));
+});
+
 it('downloads records from before the retained months on request', async () => {
   const recordedAt = phone.clock.getTime() - 420 * DAY_MS;
   await storeRecord(phone.server, { ...BLOOD_PRESSURE, recordedAt });
@@ -108,6 +120,19 @@ describe('a weight of today', () => {
     await press('Delete');
     await expectText('No records yet');
     await expectServerBalance(0);
+  });
+
+  it.each([
+    [11, true],
+    [12, false],
+  ])('%i seconds after its deletion, offers Undo: %s', async (elapsedSeconds, expected) => {
+    await press('Delete this record');
+    await press('Delete');
+    await expectServerBalance(0);
+
+    act(() => phone.clock.advanceTime(elapsedSeconds * SECOND_MS));
+
+    expect(screen.queryByText('Undo') !== null).toBe(expected);
   });
 
   it('returns with its points on Undo', async () => {

@@ -1,14 +1,23 @@
 import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
+import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
+
+/** With large text, Home is taller than one capture. */
+function scrollToText({ page }: PreviewPhone, text: string): Promise<void> {
+  return page.getByText(text).evaluate((element) => element.scrollIntoView());
+}
 
 export const showHome: Scene = async (phone, capture) => {
   await phone.signIn(DEMO_RESIDENT_ID);
+  await scrollToText(phone, phone.t('weeklySummary.title'));
   await capture('home-weekly-summary');
   await phone.press(phone.t('weeklySummary.dismiss'));
-  // Resets the scroll position, which the press changes on a small screen.
+  // Resets the scroll position.
   await phone.page.reload();
   await phone.waitForSync();
   await capture('home');
+  await scrollToText(phone, phone.t('home.lastSevenDays'));
+  await capture('home-week-chart');
 };
 
 export const showHomeWithLargeFigures: Scene = async (phone, capture) => {

@@ -47,6 +47,9 @@ export const showRecordForms: Scene = async (phone, capture) => {
   await capture('record-form-edit');
   await phone.press(t('recordDeletion.open'));
   await capture('record-deletion');
+  await phone.press(t('recordDeletion.confirm'));
+  await phone.waitForText(t('recordDeletion.undo'));
+  await capture('record-deletion-undo');
 };
 
 export const showFirstWeight: Scene = async (phone, capture) => {

@@ -8,6 +8,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useTierStatus } from '../../hooks/useTierStatus';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { CenteredMessage } from '../CenteredMessage';
 import { IconHalo } from '../IconHalo';
 import { CardFace } from './CardFace';
 import { LiveClock } from './LiveClock';
@@ -28,6 +29,7 @@ export function BenefitCard({ tiers }: { tiers: Tier[] }): ReactNode {
     );
   }
 
+  const title = t(expiredTier ? 'benefitCard.expiredTitle' : 'benefitCard.notReachedTitle');
   const message = expiredTier
     ? t('benefitCard.expiredMessage', {
         name: getLocalizedName(expiredTier, formatter.language),
@@ -37,12 +39,7 @@ export function BenefitCard({ tiers }: { tiers: Tier[] }): ReactNode {
   return (
     <Card>
       <IconHalo icon={expiredTier ? CalendarX : Lock} color="points" />
-      <AppText role="heading" variant="heading" align="center">
-        {t(expiredTier ? 'benefitCard.expiredTitle' : 'benefitCard.notReachedTitle')}
-      </AppText>
-      <AppText color="onSurfaceVariant" align="center">
-        {message}
-      </AppText>
+      <CenteredMessage title={title} titleVariant="heading" message={message} />
       {progress ? (
         <TierProgressBar progress={progress} />
       ) : (

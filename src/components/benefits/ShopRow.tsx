@@ -25,6 +25,7 @@ export function ShopRow({ shop, hasMunicipalityName }: ShopRowProps): ReactNode 
       <ListRow
         title={getLocalizedName(shop, language)}
         subtitle={municipalityName ? `${municipalityName} · ${benefit}` : benefit}
+        subtitleVariant="body"
         leading={<IconTile icon={Store} color="points" />}
       />
     </View>

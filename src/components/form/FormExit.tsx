@@ -7,12 +7,17 @@ import { Dialog } from '../Dialog';
 
 interface FormExitProps {
   isDirty: boolean;
-  isSaved: boolean;
+  /** Omit it when the screen navigates by itself after a save. */
+  isSaved?: boolean;
   prompt?: 'unsavedInput' | 'recoveryCode';
 }
 
 /** Closes a form's screen once it is saved, and asks before any navigation discards its input. */
-export function FormExit({ isDirty, isSaved, prompt = 'unsavedInput' }: FormExitProps): ReactNode {
+export function FormExit({
+  isDirty,
+  isSaved = false,
+  prompt = 'unsavedInput',
+}: FormExitProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -44,4 +45,4 @@ export function PickerField({ valueText, icon, onPress, ...field }: PickerFieldP
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1 } });
+const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: SPACING.sm } });

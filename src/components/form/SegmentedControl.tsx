@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
+import { applyOpacity, OPACITY } from '../../theme/colors';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 import { AppText } from '../AppText';
@@ -13,6 +14,8 @@ interface SegmentedControlProps<Value> {
   options: Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** `secondary` tints the selection instead of filling it. */
+  variant?: 'primary' | 'secondary';
 }
 
 export function SegmentedControl<Value>({
@@ -20,9 +23,16 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  variant = 'primary',
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   const { platform } = useServices();
+  const isFilled = variant === 'primary';
+  const selectedTextColor = isFilled ? 'onPrimary' : 'primary';
+  const selectedStyle = {
+    backgroundColor: isFilled ? colors.primary : applyOpacity(colors.primary, OPACITY.tintFill),
+    borderColor: colors.primary,
+  };
   return (
     <View
       role="radiogroup"
@@ -44,11 +54,11 @@ export function SegmentedControl<Value>({
               platform.playHaptic('selection');
               onChange(option.value);
             }}
-            style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}
+            style={[styles.segment, isSelected && selectedStyle]}
           >
             <AppText
               variant="bodyStrong"
-              color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
+              color={isSelected ? selectedTextColor : 'onSurfaceVariant'}
               align="center"
             >
               {option.label}
@@ -72,7 +82,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     maxWidth: '100%',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.sm - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: 'transparent',
     borderRadius: RADIUS.control,
   },
 });

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DateKey } from '../../domain/dates';
@@ -54,9 +55,12 @@ export function HistoryList<Item extends { id: string }>({
   const [visibleCount, setVisibleCount] = useState(ITEMS_PER_BATCH);
   const hasMoreItems = visibleCount < items.length;
   const rows = items.slice(0, visibleCount).map((item) => ({ item, date: getDate(item) }));
+  const listRef = useRef<FlashListRef<(typeof rows)[number]>>(null);
+  useScrollToTop(listRef);
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={({ item }) => item.id}
       renderItem={({ item: { item, date }, index }) => {

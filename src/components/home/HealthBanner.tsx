@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_STEP_POINTS } from '../../domain/points/stepPoints';
@@ -7,6 +8,9 @@ import { useHealthStatus } from '../../hooks/useHealthStatus';
 import { useToast } from '../../hooks/useToast';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+
+/** Access that was never requested is not a fault, so its banner is not a warning. */
+const INVITATION_STYLE = { icon: Footprints, color: 'primary' } as const;
 
 /** Explains why the health store gives no steps, and offers the fix and manual entry. */
 export function HealthBanner(): ReactNode {
@@ -42,7 +46,11 @@ export function HealthBanner(): ReactNode {
         });
 
   return (
-    <Banner title={t(`health.${status}.title`)} message={message}>
+    <Banner
+      {...(status === 'notRequested' && INVITATION_STYLE)}
+      title={t(`health.${status}.title`)}
+      message={message}
+    >
       {action && <Button label={action.label} onPress={() => void action.run().catch(showError)} />}
       <Button
         variant="secondary"

@@ -1,34 +1,29 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import type { DateKey } from '../../domain/dates';
-import { useToday } from '../../hooks/useDeviceStatus';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { DailySteps } from '../../domain/steps/dailySteps';
 import { applyOpacity, OPACITY } from '../../theme/colors';
 import { SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
-import { AppText } from '../AppText';
+import { StepBarLabels } from './StepBarLabels';
 
 const CHART_HEIGHT = 112;
 const BAR_TO_COLUMN_RATIO = 0.66;
 const MIN_BAR_HEIGHT = 3;
 
 interface StepBarChartProps {
-  days: { date: DateKey; steps: number }[];
+  days: Pick<DailySteps, 'date' | 'steps'>[];
   goal: number;
 }
 
 /** Hidden from screen readers: the parent supplies a text summary. */
 export function StepBarChart({ days, goal }: StepBarChartProps): ReactNode {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const formatter = useFormatter();
-  const today = useToday();
   const [width, setWidth] = useState(0);
 
   const columnWidth = width / days.length;
   const barWidth = columnWidth * BAR_TO_COLUMN_RATIO;
+  const barGap = columnWidth - barWidth;
   const belowGoalColor = applyOpacity(colors.primary, OPACITY.disabled);
   const bars = days.map(({ steps }) => ({
     value: steps,
@@ -37,7 +32,7 @@ export function StepBarChart({ days, goal }: StepBarChartProps): ReactNode {
 
   return (
     <View aria-hidden onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <View style={[styles.plot, { paddingLeft: (columnWidth - barWidth) / 2 }]}>
+      <View style={[styles.plot, { paddingLeft: barGap / 2 }]}>
         {width > 0 && (
           <BarChart
             data={bars}
@@ -47,7 +42,7 @@ export function StepBarChart({ days, goal }: StepBarChartProps): ReactNode {
             minHeight={MIN_BAR_HEIGHT}
             barWidth={barWidth}
             barBorderRadius={SPACING.sm}
-            spacing={columnWidth - barWidth}
+            spacing={barGap}
             initialSpacing={0}
             endSpacing={0}
             hideRules
@@ -62,34 +57,18 @@ export function StepBarChart({ days, goal }: StepBarChartProps): ReactNode {
             referenceLine1Position={goal}
             referenceLine1Config={{
               color: colors.onSurfaceVariant,
-              width,
+              width: width - barGap,
               dashWidth: 3,
               dashGap: 5,
             }}
           />
         )}
       </View>
-      <View style={styles.labels}>
-        {days.map(({ date }) => (
-          <AppText
-            key={date}
-            variant="captionStrong"
-            color={date === today ? 'onSurface' : 'onSurfaceVariant'}
-            align="center"
-            maxScale={1}
-            style={styles.label}
-          >
-            {date === today ? t('common.today') : formatter.formatDate(date, 'weekday')}
-          </AppText>
-        ))}
-      </View>
+      <StepBarLabels days={days} columnWidth={columnWidth} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT + SPACING.lg, pointerEvents: 'none', overflow: 'hidden' },
-  labels: { flexDirection: 'row' },
-  // The negative margin lets "Today" exceed a narrow column instead of wrapping.
-  label: { flex: 1, marginHorizontal: -SPACING.xs },
 });

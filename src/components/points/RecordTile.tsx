@@ -26,10 +26,14 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
   const points = useTodayPoints(type);
   const { icon, color } = RECORD_TYPE_STYLES[type];
 
+  function getDetailText(): string {
+    if (latestRecord) return describeRecord(latestRecord, t).valueWithUnit;
+    if (type === 'checkup' && points > 0) return t('recordTiles.earlierCheckup');
+    return t(`recordTiles.hints.${type}`, { points: RECORD_POINTS[type] });
+  }
+
   const title = t(`recordTypes.${type}`);
-  const detail = latestRecord
-    ? describeRecord(latestRecord, t).valueWithUnit
-    : t(`recordTiles.hints.${type}`, { points: RECORD_POINTS[type] });
+  const detail = getDetailText();
   const labelParts = [t('recordTiles.label', { type: title }), detail];
   if (points > 0) labelParts.push(t('units.pointGain', { points }));
 

@@ -12,6 +12,7 @@ export function DayCountControl({ value, onChange }: DayCountControlProps): Reac
   const { t } = useTranslation();
   return (
     <SegmentedControl
+      variant="secondary"
       label={t('recordChart.period')}
       options={CHART_DAY_COUNTS.map((days) => ({
         value: days,

@@ -25,7 +25,7 @@ export function StatisticCard({ label, value, unit, iconStyle }: StatisticCardPr
             {label}
           </AppText>
         </View>
-        {value === null ? <Quantity value="–" /> : <Quantity value={value} unit={unit} />}
+        <Quantity value={value ?? undefined} unit={unit} />
       </View>
     </Card>
   );

@@ -6,6 +6,7 @@ import { calculateBmi, isWeightRecord, type WeightRecord } from '../../domain/re
 import { useUser } from '../../hooks/useAccount';
 import { useFormatter } from '../../hooks/useFormatter';
 import { describeRecord } from '../../i18n/describeRecord';
+import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Columns } from '../Columns';
 import { ChartEmptyState } from './ChartEmptyState';
@@ -65,6 +66,9 @@ export function WeightTrend({ records, dayCount }: WeightTrendProps): ReactNode 
           value={formatter.formatNumber(calculateBmi(latest.weightKg, heightCm), 1)}
         />
       </Columns>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {t('recordChart.bmiNote')}
+      </AppText>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isVeryHighBloodPressure, type BloodPressure } from '../../domain/records/bloodPressure';
 import {
@@ -10,6 +10,7 @@ import {
 } from '../../domain/records/recordSchema';
 import { useRecordFieldError } from '../../hooks/useRecordFieldError';
 import { useScaledWindowWidth } from '../../hooks/useScaledWindowWidth';
+import { useTheme } from '../../theme/Theme';
 import { Columns } from '../Columns';
 import { FormTextField } from '../form/FormTextField';
 import { TextField } from '../form/TextField';
@@ -17,7 +18,7 @@ import { HighPressureAdvice } from '../records/HighPressureAdvice';
 import { RowError } from './RowError';
 
 const NEXT_FIELD_NAMES = { systolic: 'diastolic', diastolic: 'pulse' } as const;
-/** In a narrower window, the unit would clip a value of three digits. */
+/** In a narrower window, the unit would clip three digits, unless large text stacks the fields. */
 const MIN_WINDOW_WIDTH_FOR_UNIT = 350;
 
 interface PressureFieldProps {
@@ -29,7 +30,8 @@ interface PressureFieldProps {
 function PressureField({ name, autoFocus }: PressureFieldProps): ReactNode {
   const { t } = useTranslation();
   const { getValues, setFocus } = useFormContext<RecordInput>();
-  const showsUnit = useScaledWindowWidth() >= MIN_WINDOW_WIDTH_FOR_UNIT;
+  const { isLargeText } = useTheme();
+  const showsUnit = useScaledWindowWidth() >= MIN_WINDOW_WIDTH_FOR_UNIT || isLargeText;
   // The error for a wrong order is on systolic, and a change to either field can resolve it.
   const { field, fieldState } = useController<RecordInput, typeof name>({
     name,
@@ -63,10 +65,10 @@ function PressureField({ name, autoFocus }: PressureFieldProps): ReactNode {
 function PressureError({ name }: { name: keyof BloodPressure }): ReactNode {
   const { t } = useTranslation();
   const message = useRecordFieldError(name, RECORD_BOUNDS[name]);
+  const errorCode = useFormState<RecordInput>({ name }).errors[name]?.message;
   if (message === undefined) return null;
-  if (message === t('recordValidation.systolicNotAboveDiastolic')) {
-    return <RowError message={message} />;
-  }
+  if (errorCode === 'systolicNotAboveDiastolic') return <RowError message={message} />;
+
   const field = t(`recordForm.${name}`);
   return <RowError message={t('recordForm.fieldError', { field, message })} />;
 }

@@ -66,7 +66,7 @@ export function RecordForm({
           {isNew && <LastRecordHint type={type} />}
         </FieldContainer>
       </FormProvider>
-      <FormExit isDirty={form.formState.isDirty && !isFinished} isSaved={false} />
+      <FormExit isDirty={form.formState.isDirty && !isFinished} />
     </Screen>
   );
 }

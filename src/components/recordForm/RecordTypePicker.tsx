@@ -49,7 +49,7 @@ export function RecordTypePicker({ value, onChange }: RecordTypePickerProps): Re
               color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
               maxScale={1.5}
             >
-              {t(`recordForm.shortTypes.${type}`)}
+              {t(`records.shortTypes.${type}`)}
             </AppText>
           </Touchable>
         );

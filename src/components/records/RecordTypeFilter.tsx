@@ -22,10 +22,16 @@ export function RecordTypeFilter({ value, onChange }: RecordTypeFilterProps): Re
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
-      {[null, ...RECORD_TYPES].map((type) => (
+      <Chip
+        label={t('records.allTypes')}
+        isSelected={value === null}
+        onPress={() => onChange(null)}
+      />
+      {RECORD_TYPES.map((type) => (
         <Chip
-          key={String(type)}
-          label={type === null ? t('records.allTypes') : t(`recordTypes.${type}`)}
+          key={type}
+          label={t(`records.shortTypes.${type}`)}
+          accessibilityLabel={t(`recordTypes.${type}`)}
           isSelected={type === value}
           onPress={() => onChange(type)}
         />

@@ -39,11 +39,7 @@ export function MetricRow({ metrics }: { metrics: Metric[] }): ReactNode {
               : [styles.column, index > 0 && styles.dividedColumn, dividerColor]
           }
         >
-          {value === undefined ? (
-            <Quantity variant={variant} value="–" />
-          ) : (
-            <Quantity variant={variant} value={value} unit={unit} color={color} />
-          )}
+          <Quantity variant={variant} value={value} unit={unit} color={color} />
           <AppText
             variant="caption"
             color="onSurfaceVariant"

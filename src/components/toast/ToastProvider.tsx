@@ -6,7 +6,13 @@ import { ToastContext, type Toast, type ToastControls } from '../../hooks/useToa
 import { getFailureReason } from '../../services/failure';
 import { ToastView } from './ToastView';
 
-const TOAST_DURATION_MS = 6 * SECOND_MS;
+const SHORT_DURATION_MS = 6 * SECOND_MS;
+const LONG_DURATION_MS = 12 * SECOND_MS;
+
+/** An action and the cause of an error are available nowhere else, so they stay longer. */
+function getDurationMs({ tone, action }: Toast): number {
+  return action !== undefined || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+}
 
 /** Shows one toast at a time above every screen. A new toast replaces the current one. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
@@ -30,7 +36,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   useEffect(() => {
     if (toast === null) return;
-    return platform.clock.setTimer(() => setToast(null), TOAST_DURATION_MS);
+    return platform.clock.setTimer(() => setToast(null), getDurationMs(toast));
   }, [platform, toast]);
 
   return (

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Toast } from '../../hooks/useToast';
-import type { ColorToken } from '../../theme/colors';
+import { applyOpacity, OPACITY, type ColorToken } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
@@ -39,9 +39,10 @@ export function ToastView({
   const { colors, isLargeText } = useTheme();
   const top = useSafeAreaInsets().top + SPACING.xs;
   const { color, icon } = TONE_STYLES[tone];
+  const boxShadow = `0 ${SPACING.sm}px ${SPACING.xl}px ${applyOpacity(colors.scrim, OPACITY.shadow)}`;
   const actionButton = action && (
     <Button
-      variant="text"
+      variant="secondary"
       label={action.label}
       onPress={() => {
         onDismiss();
@@ -51,10 +52,14 @@ export function ToastView({
   );
 
   return (
-    <View role="alert" style={[styles.container, { top, backgroundColor: colors.surface }]}>
+    <View role="alert" style={[styles.container, { top, boxShadow }]}>
       <Card tint={color} style={styles.card}>
         <View style={styles.row}>
-          <Icon icon={icon} color={color} size="lg" />
+          {!isLargeText && (
+            <View style={styles.icon}>
+              <Icon icon={icon} color={color} size="lg" />
+            </View>
+          )}
           <AppText variant="bodyStrong" maxScale={FIXED_TEXT_MAX_SCALE} style={styles.message}>
             {message}
           </AppText>
@@ -80,6 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   card: { gap: 0, padding: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  icon: { paddingLeft: SPACING.md },
   message: { flex: 1, paddingVertical: SPACING.sm, paddingLeft: SPACING.md },
 });

@@ -15,7 +15,7 @@ export const points = {
     steps: '{{steps, number}} steps or more',
     bp: 'First reading of the day',
     weight: 'First entry of the day',
-    checkup: 'This day’s part of {{points}} pt',
+    checkup: 'Part of its {{points}} pt',
     event: 'Checked in at the venue',
   },
 };
@@ -34,6 +34,7 @@ export const recordTiles = {
     diet: 'Up to +{{points}} pt',
     checkup: '{{points}} pt each',
   },
+  earlierCheckup: 'From an earlier visit',
   label: 'Log: {{type}}',
 };
 

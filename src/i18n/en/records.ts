@@ -23,6 +23,7 @@ export const records = {
   deletedValue: 'Deleted record',
   type: 'Record type',
   allTypes: 'All',
+  shortTypes: { bp: 'Pressure', weight: 'Weight', diet: 'Diet', checkup: 'Check-up' },
   pulse: 'Pulse {{pulse}}',
   deferredPoints: '{{points}} pt to come',
   syncStates: { pending: 'Pending', uploaded: 'Uploaded', failed: 'Failed' },
@@ -38,7 +39,6 @@ export const records = {
 export const recordForm = {
   addTitle: 'Add record',
   editTitle: 'Edit record',
-  shortTypes: { bp: 'Pressure', weight: 'Weight', diet: 'Diet', checkup: 'Check-up' },
   systolic: 'Systolic (upper)',
   diastolic: 'Diastolic (lower)',
   pulse: 'Pulse (optional)',
@@ -112,9 +112,11 @@ export const recordChart = {
   latest: 'Latest ({{date}})',
   change: '{{days}}-day change',
   bmi: 'BMI',
+  bmiNote:
+    'BMI uses the height in your profile. From 18.5 to under 25 is the standard range: a guide, not a diagnosis.',
   pointAverage: '{{date}} (average of {{recordCount}})',
   tapHint: 'Tap the chart to see a value',
   summary: '{{type}} chart, from {{firstValue}} ({{firstDate}}) to {{lastValue}} ({{lastDate}}).',
-  emptyTitle: 'No records in {{days}} days',
+  emptyTitle: 'No records in the last {{days}} days',
   emptyMessage: 'Add a record to see your trend here.',
 };

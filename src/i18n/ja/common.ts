@@ -56,7 +56,7 @@ export const tabs = {
 export const exitPrompts = {
   unsavedInput: {
     title: '入力をやめますか？',
-    message: '入力した内容は保存されません。',
+    message: '入力内容は保存されません。',
     discard: '入力をやめる',
     keepEditing: '入力を続ける',
   },

@@ -14,8 +14,8 @@ export const home = {
   todayPoints: '今日のポイント',
   todayPointsLabel: '今日のポイント {{points}} pt',
   lastSevenDays: '最近7日間',
-  goalDays_one: '7日中{{count}}日 目標達成',
-  goalDays_other: '7日中{{count}}日 目標達成',
+  goalDays_one: '目標達成 {{count}}日',
+  goalDays_other: '目標達成 {{count}}日',
 };
 
 export const sync = {

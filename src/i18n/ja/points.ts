@@ -32,8 +32,9 @@ export const recordTiles = {
     bp: '記録で +{{points}} pt',
     weight: '記録で +{{points}} pt',
     diet: '最大 +{{points}} pt',
-    checkup: '各 {{points}} pt',
+    checkup: '受診で +{{points}} pt',
   },
+  earlierCheckup: '先日の受診分',
   label: '記録する：{{type}}',
 };
 
@@ -60,5 +61,5 @@ export const benefitCard = {
   shops: '協力店',
   noShopsTitle: '協力店はまだありません',
   noShopsMessage: 'お店が加わると、\nここに表示されます。',
-  showAllShops: 'すべての地域を見る',
+  showAllShops: '全地域を見る',
 };

@@ -48,7 +48,7 @@ export const weeklySummary = {
   trends: {
     up: '前の週より、1日あたり{{change, number}}歩多く歩きました。その調子です。',
     steady: '前の週とほぼ同じ歩数です。よいペースで続いています。',
-    down: '前の週は{{previousAverageSteps, number}}歩でした。ゆっくりの週があっても大丈夫です。ご自分のペースで歩きましょう。',
+    down: '前の週は{{previousAverageSteps, number}}歩でした。今週も無理のないペースで歩きましょう。',
   },
   noComparison: 'よいスタートです。今週もご自分のペースで歩きましょう。',
   goalDays: '目標達成',

@@ -14,13 +14,14 @@ export const records = {
   deletedValue: '削除した記録',
   type: '記録の種類',
   allTypes: 'すべて',
+  shortTypes: { bp: '血圧', weight: '体重', diet: '食事', checkup: '健診' },
   pulse: '脈拍 {{pulse}}',
   deferredPoints: 'あと {{points}} pt 加算予定',
   syncStates: { pending: '送信待ち', uploaded: '送信済み', failed: '送信失敗' },
-  retryUpload: '再送する',
+  retryUpload: 'もう一度送信する',
   emptyTitle: 'まだ記録がありません',
   emptyMessage: '血圧・体重・食事を記録すると、\n1日最大{{points}}ポイントたまります。',
-  addFirst: '最初の記録をつける',
+  addFirst: '記録をはじめる',
   emptyTypeTitle: '{{type}}の記録はありません',
   emptyTypeMessage: '記録をつけると、\nここに表示されます。',
   showEarlier: '{{month}}より前を見る',
@@ -28,8 +29,7 @@ export const records = {
 
 export const recordForm = {
   addTitle: '記録をつける',
-  editTitle: '記録を直す',
-  shortTypes: { bp: '血圧', weight: '体重', diet: '食事', checkup: '健診' },
+  editTitle: '記録の修正',
   systolic: '最高血圧（上）',
   diastolic: '最低血圧（下）',
   pulse: '脈拍（任意）',
@@ -64,7 +64,7 @@ export const saveOutcome = {
   saved: '保存しました',
   pending: 'このスマホに保存しました。ポイントは送信後に加算されます。',
   failed: 'このスマホに保存しましたが、送信できませんでした。{{reason}}',
-  earned: '保存しました。+{{points}} pt',
+  earned: '保存しました。+{{points}}\u00a0pt',
   earnedInPart:
     '保存しました。{{points}}ポイント獲得です。残りの{{deferredPoints}}ポイントは明日以降に加算されます。',
   deferred:
@@ -82,7 +82,7 @@ export const recordDeletion = {
   removesPoints: 'この記録で獲得した\n{{points}}ポイントも取り消されます。',
   keepsPoints: '獲得済みのポイントは減りません。',
   confirm: '削除する',
-  deleted: '記録を削除しました',
+  deleted: '削除しました',
   undo: '元に戻す',
 };
 
@@ -99,9 +99,10 @@ export const recordChart = {
   guide: '目安 {{value}}',
   latest: '最新（{{date}}）',
   change: '{{days}}日間の変化',
-  bmi: 'BMI',
+  bmi: 'BMI（体格指数）',
+  bmiNote: 'BMIは体重と身長から計算します。18.5以上25未満が普通体重の目安で、診断ではありません。',
   pointAverage: '{{date}}（{{recordCount}}回の平均）',
-  tapHint: 'グラフを押すと値を表示します',
+  tapHint: 'グラフを押すと値が表示されます',
   summary: '{{type}}のグラフ。{{firstDate}} {{firstValue}} から、{{lastDate}} {{lastValue}} まで。',
   emptyTitle: '最近{{days}}日間の\n記録がありません',
   emptyMessage: '記録をつけると、\n変化をグラフで見られます。',

@@ -8,7 +8,8 @@ export const health = {
   },
   denied: {
     title: '歩数を読み取れません',
-    message: '許可すると1日最大{{points}}ポイントたまります。手入力の歩数はポイントの対象外です。',
+    message:
+      '設定で歩数の読み取りを許可すると、1日最大{{points}}ポイントたまります。手入力の歩数はポイントの対象外です。',
   },
   needsInstall: {
     title: 'ヘルスコネクトが必要です',
