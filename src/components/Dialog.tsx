@@ -13,6 +13,8 @@ interface DialogProps {
   message: string;
   onClose: () => void;
   illustration?: ReactNode;
+  /** Scrolls with the text, below `message`. */
+  details?: ReactNode;
   tint?: ColorToken;
   /** The buttons, most expected first. They stay in view while the text scrolls. */
   children: ReactNode;
@@ -24,6 +26,7 @@ export function Dialog({
   message,
   onClose,
   illustration,
+  details,
   tint,
   children,
 }: DialogProps): ReactNode {
@@ -40,6 +43,7 @@ export function Dialog({
         <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           {illustration && !isLargeText && <View style={styles.illustration}>{illustration}</View>}
           <CenteredMessage title={title} message={message} />
+          {details}
         </ScrollView>
         <View style={styles.actions}>{children}</View>
       </Card>
@@ -50,6 +54,7 @@ export function Dialog({
 const styles = StyleSheet.create({
   dialog: { flexShrink: 1 },
   content: { gap: SPACING.md },
-  illustration: { alignItems: 'center' },
+  // The scroll view would clip a glow that reaches above the illustration.
+  illustration: { alignItems: 'center', paddingTop: SPACING.md },
   actions: { gap: SPACING.sm, paddingTop: SPACING.sm },
 });

@@ -39,6 +39,7 @@ interface MonthCalendarProps {
   onMonthChange: (month: MonthKey) => void;
   /** Returns the `CalendarCell` of `date`. */
   renderDay: DayRenderer;
+  legend?: ReactNode;
 }
 
 export function MonthCalendar({
@@ -47,6 +48,7 @@ export function MonthCalendar({
   maxMonth,
   onMonthChange,
   renderDay,
+  legend,
 }: MonthCalendarProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -104,6 +106,7 @@ export function MonthCalendar({
           style={styles.grid}
         />
       </DayRendererContext>
+      {legend}
     </Card>
   );
 }

@@ -49,6 +49,7 @@ export function Screen({
           <ScrollArea
             contentStyle={[styles.content, styles.scrollContent]}
             refreshControl={refreshControl}
+            isInTab={isAboveTabBar}
           >
             {children}
           </ScrollArea>

@@ -1,4 +1,5 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactNode, type RefObject } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -9,9 +10,17 @@ import {
 } from 'react-native';
 import { ScrollIntoViewContext } from '../hooks/useScrollIntoView';
 
+/** A separate component, because `useScrollToTop` throws outside a navigator. */
+function TabPressHandler({ scrollViewRef }: { scrollViewRef: RefObject<ScrollView | null> }): null {
+  useScrollToTop(scrollViewRef);
+  return null;
+}
+
 interface ScrollAreaProps {
   contentStyle?: StyleProp<ViewStyle>;
   refreshControl?: ScrollViewProps['refreshControl'];
+  /** Makes a press on the selected tab scroll to the top. */
+  isInTab?: boolean;
   children: ReactNode;
 }
 
@@ -19,7 +28,12 @@ interface ScrollAreaProps {
  * A scroll view that keeps the whole focused field above the keyboard. The platforms reveal only
  * the input, which leaves the error below it hidden.
  */
-export function ScrollArea({ contentStyle, refreshControl, children }: ScrollAreaProps): ReactNode {
+export function ScrollArea({
+  contentStyle,
+  refreshControl,
+  isInTab = false,
+  children,
+}: ScrollAreaProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffset = useRef(0);
@@ -52,6 +66,7 @@ export function ScrollArea({ contentStyle, refreshControl, children }: ScrollAre
       <View ref={contentRef} style={[styles.content, contentStyle]}>
         <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </View>
+      {isInTab && <TabPressHandler scrollViewRef={scrollViewRef} />}
     </ScrollView>
   );
 }

@@ -45,7 +45,7 @@ it.each([7, 30])('celebrates readings on %i days that are not consecutive', asyn
 
   await launchApp(phone);
 
-  await expectText(`${dayCount} days of blood pressure`);
+  await expectText(`Blood pressure logged on ${dayCount} days`);
 });
 
 it('counts two readings on one date as one day', async () => {
@@ -56,7 +56,7 @@ it('counts two readings on one date as one day', async () => {
   await launchApp(phone);
   await waitForSync();
 
-  expect(screen.queryByText('7 days of blood pressure')).toBeNull();
+  expect(screen.queryByText('Blood pressure logged on 7 days')).toBeNull();
 });
 
 it('opens the benefit card from the dialog of a new tier', async () => {

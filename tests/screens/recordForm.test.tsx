@@ -27,6 +27,17 @@ it('focuses the first field when a tile opens the form', async () => {
   expect(await screen.findByLabelText('Systolic (upper)')).toHaveProp('autoFocus', true);
 });
 
+it('focuses a field when its unit is pressed', async () => {
+  await press(/^Log: Blood pressure/);
+  await expectText('/min');
+  const pulseField = screen.UNSAFE_getByProps({ name: 'pulse' });
+  const focusedInputs = jest.mocked(TextInput.prototype.focus).mockClear().mock.contexts;
+
+  fireEvent.press(pulseField.findByProps({ tabIndex: -1 }));
+
+  expect(focusedInputs.at(-1)?.props['aria-label']).toBe('Pulse (optional)');
+});
+
 it.each([
   ['Systolic (upper)', '128', 'Diastolic (lower)'],
   ['Diastolic (lower)', '82', 'Pulse (optional)'],

@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { getYear, toDateKey } from '../../src/domain/dates';
+import { getYear, SECOND_MS, toDateKey } from '../../src/domain/dates';
 import { readUser } from '../support/backend';
 import { network } from '../support/network';
 import { createEstablishedPhone } from '../support/progress';
@@ -98,6 +98,18 @@ it('keeps the typed goal when the save fails offline', async () => {
 
   await expectText(/^Could not connect/);
   expect(screen.getByDisplayValue('4000')).toBeVisible();
+});
+
+it('still shows the cause of a failed save after 11 seconds', async () => {
+  const phone = await createSignedInPhone();
+  await launchApp(phone);
+  network.setConnected(false);
+  await saveGoal('4000');
+  await expectText(/^Could not connect/);
+
+  act(() => phone.clock.advanceTime(11 * SECOND_MS));
+
+  expect(screen.getByText(/^Could not connect/)).toBeVisible();
 });
 
 async function launchOnLaterGoalDay() {

@@ -44,6 +44,10 @@ describe('the previous month', () => {
     await openMonth(1);
   });
 
+  it('states the goal in the calendar legend', async () => {
+    await expectText('Goal of 8,000 steps met');
+  });
+
   it('shows the steps, distance, calories and saving of the selected day', async () => {
     await press(/ 10 \w+, 4,000 steps$/, 'radio');
 

@@ -1,11 +1,6 @@
 import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
-import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
-
-/** With large text, Home is taller than one capture. */
-function scrollToText({ page }: PreviewPhone, text: string): Promise<void> {
-  return page.getByText(text).evaluate((element) => element.scrollIntoView());
-}
+import { scrollToText } from './scrollToText';
 
 export const showHome: Scene = async (phone, capture) => {
   await phone.signIn(DEMO_RESIDENT_ID);

@@ -3,6 +3,7 @@ import { DAY_MS } from '../../../src/domain/dates';
 import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
 import type { Scene } from '../Scene';
 import { openChart } from './openScreens';
+import { scrollToText } from './scrollToText';
 
 export const showStepHistoryAndGoal: Scene = async (phone, capture) => {
   const { t } = phone;
@@ -11,7 +12,7 @@ export const showStepHistoryAndGoal: Scene = async (phone, capture) => {
   await phone.waitForText(t('cohortComparison.title'));
   await capture('step-history');
   await phone.press(t('common.previousMonth'));
-  await phone.waitForText(t('stepHistory.average'));
+  await scrollToText(phone, t('stepHistory.average'));
   await capture('step-history-previous-month');
 
   await phone.press(t('stepGoal.title'));

@@ -1,6 +1,6 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useScrollIntoView } from '../../hooks/useScrollIntoView';
 import { useTypography } from '../../hooks/useTypography';
 import { SPACING } from '../../theme/dimensions';
@@ -17,7 +17,7 @@ export interface TextFieldProps
   variant?: 'heading' | 'title';
   /** Marks the box when the message is shown elsewhere. Defaults to whether `error` is set. */
   isInvalid?: boolean;
-  ref?: Ref<TextInput>;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
 }
 
 export function TextField({
@@ -27,6 +27,7 @@ export function TextField({
   suffix,
   variant = 'heading',
   isInvalid = error !== undefined,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +35,9 @@ export function TextField({
   const { textStyle, maxFontSizeMultiplier } = useTypography(variant);
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useScrollIntoView(isFocused, error);
+  const inputRef = useRef<TextInput>(null);
+  const focusInput = (): void => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({ focus: focusInput }), []);
   // A line height shifts the text of a single-line input off centre on iOS.
   const { lineHeight, ...inputTextStyle } = textStyle;
 
@@ -41,6 +45,7 @@ export function TextField({
     <Field ref={fieldRef} label={label} hint={hint} error={error}>
       <View style={getInputBoxStyle(colors, { isInvalid, isFocused })}>
         <TextInput
+          ref={inputRef}
           aria-label={label}
           accessibilityHint={error ?? hint}
           // The iOS number pad has no return key. These two props add a Done bar above it.
@@ -56,9 +61,17 @@ export function TextField({
           {...inputProps}
         />
         {suffix !== undefined && (
-          <AppText variant="captionStrong" color="onSurfaceVariant" style={styles.suffix}>
-            {suffix}
-          </AppText>
+          <View style={styles.suffix}>
+            <AppText variant="captionStrong" color="onSurfaceVariant">
+              {suffix}
+            </AppText>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={focusInput}
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
         )}
       </View>
     </Field>
@@ -76,5 +89,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  suffix: { flexShrink: 0 },
+  suffix: { alignSelf: 'stretch', justifyContent: 'center' },
 });

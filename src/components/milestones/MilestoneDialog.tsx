@@ -11,7 +11,6 @@ import type { Milestone } from '../../domain/progress/milestones';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePreferences } from '../../hooks/usePreferences';
-import { SPACING } from '../../theme/dimensions';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
@@ -89,9 +88,7 @@ export function MilestoneDialog({
       message={message}
       tint="primary"
       illustration={<MilestoneRing kind={milestone.kind} />}
-      onClose={onClose}
-    >
-      {otherMilestones.map((otherMilestone) => (
+      details={otherMilestones.map((otherMilestone) => (
         <View key={otherMilestone.id} style={styles.otherMilestone}>
           <Badge
             icon={ICONS[otherMilestone.kind]}
@@ -100,6 +97,8 @@ export function MilestoneDialog({
           />
         </View>
       ))}
+      onClose={onClose}
+    >
       {milestone.kind === 'tier' ? (
         <>
           <Button label={t('milestones.openCard')} onPress={openBenefitCard} />
@@ -113,5 +112,5 @@ export function MilestoneDialog({
 }
 
 const styles = StyleSheet.create({
-  otherMilestone: { alignItems: 'center', paddingBottom: SPACING.xs },
+  otherMilestone: { alignItems: 'center' },
 });

@@ -15,6 +15,7 @@ export const stepGoal = {
 export const stepHistory = {
   title: 'Step history',
   goalMet: 'Goal met',
+  legend: 'Goal of {{goal, number}} steps met',
   goalPercent: '{{percent}}% of goal',
   exceedsLimit: 'A day above {{limit, number}} steps is not ranked.',
   emptyDay: 'No steps on this day.',
@@ -68,7 +69,7 @@ export const milestones = {
     message: 'You reached {{points, number}} points. Your points stay yours when you use the card.',
   },
   bloodPressureDays: {
-    title: '{{days}} days of blood pressure',
+    title: 'Blood pressure logged on {{days}} days',
     message: 'Well done. You can make a report for your doctor from the chart.',
   },
   firstGoalDay: {

@@ -7,7 +7,7 @@ export const doctorReport = {
   weightDayCount_one: '{{count}}日分の記録',
   weightDayCount_other: '{{count}}日分の記録',
   share: 'PDFを共有・印刷する',
-  emptyTitle: '記録がありません',
+  emptyTitle: 'この期間の\n記録がありません',
   emptyMessage: '血圧か体重を記録すると、\nレポートを作れます。',
 };
 

@@ -15,10 +15,11 @@ export const stepGoal = {
 export const stepHistory = {
   title: '歩数の履歴',
   goalMet: '目標達成',
+  legend: '目標の{{goal, number}}歩を達成した日',
   goalPercent: '目標の{{percent}}%',
   exceedsLimit: '{{limit, number}}歩を超えた日は、ランキングの対象になりません。',
   emptyDay: 'この日の歩数はありません。',
-  emptyMonthTitle: '歩数がありません',
+  emptyMonthTitle: 'この月の\n歩数はありません',
   emptyMonthMessage: 'スマホを持って歩くと、\n毎日の歩数がここに並びます。',
   monthTotal: 'この月の合計',
   goalDays_one: '目標達成 {{count}}日',
@@ -34,7 +35,7 @@ export const cohortComparison = {
   ageBand: '{{minAge}}〜{{maxAge}}歳',
   oldestBand: '{{minAge}}歳以上',
   results: {
-    up: '平均より、1日あたり{{steps, number}}歩多く歩いています。',
+    up: '平均より1日{{steps, number}}歩多く歩いています。',
     steady: '平均とほぼ同じ歩数です。',
     down: '平均まで、1日あたりあと{{steps, number}}歩です。ご自分のペースで歩きましょう。',
   },

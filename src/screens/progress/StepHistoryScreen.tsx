@@ -13,6 +13,7 @@ import { MonthSummary } from '../../components/stepHistory/MonthSummary';
 import { CohortComparisonCard } from '../../components/stepHistory/CohortComparisonCard';
 import { SelectedDayCard } from '../../components/stepHistory/SelectedDayCard';
 import { StepCalendarDay } from '../../components/stepHistory/StepCalendarDay';
+import { StepCalendarLegend } from '../../components/stepHistory/StepCalendarLegend';
 import { getMonthRange, toMonthKey, type DateKey, type MonthKey } from '../../domain/dates';
 import { getFirstEntryDate } from '../../domain/entryDates';
 import { countGoalDays } from '../../domain/progress/stepGoal';
@@ -75,6 +76,7 @@ export function StepHistoryScreen(): ReactNode {
         minMonth={toMonthKey(getFirstEntryDate(createdAt))}
         maxMonth={toMonthKey(today)}
         onMonthChange={selectMonth}
+        legend={<StepCalendarLegend goal={goal} />}
         renderDay={(date) => (
           <StepCalendarDay
             date={date}
