@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
 import { listUnlabelledControls } from './listUnlabelledControls';
+import { listUnwrappedStrings } from './listUnwrappedStrings';
 import type { TestPhone } from './TestPhone';
 
 const renderedApps = new WeakMap<TestPhone, ReturnType<typeof render>>();
@@ -20,15 +21,17 @@ export async function launchApp(phone: TestPhone) {
 }
 
 /** Runs on every screen that a test presses or reads. */
-function expectLabelledControls() {
-  expect(listUnlabelledControls(screen.toJSON())).toEqual([]);
+function expectValidTree() {
+  const tree = screen.toJSON();
+  expect(listUnlabelledControls(tree)).toEqual([]);
+  expect(listUnwrappedStrings(tree)).toEqual([]);
 }
 
 /** Waits for an enabled control with this label, and presses it. */
 export async function press(name: string | RegExp, role = 'button') {
   const options = { name, disabled: false };
   await screen.findByRole(role, options);
-  expectLabelledControls();
+  expectValidTree();
   // Queried again, because a list can recycle the element for another row during the await.
   fireEvent.press(screen.getByRole(role, options));
 }
@@ -39,7 +42,7 @@ export async function fillField(label: string, text: string) {
 
 export async function expectText(text: string | RegExp) {
   expect((await screen.findAllByText(text))[0]).toBeVisible();
-  expectLabelledControls();
+  expectValidTree();
 }
 
 export function waitForSync() {
