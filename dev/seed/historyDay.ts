@@ -6,11 +6,11 @@ import {
 import type { CallerContext } from '../../functions/src/runtime/serverContext';
 import type { DateKey } from '../../src/domain/dates';
 import type { HealthRecord } from '../../src/domain/records/healthRecord';
+import { createRecordDocument } from '../../src/domain/records/recordDocument';
 import { calculateDailySteps, type DailySteps } from '../../src/domain/steps/dailySteps';
 import { generateRecords } from './generateRecords';
 import { generateSteps } from './generateSteps';
 import { DEMO_RESIDENT_ID } from './testLogins';
-import { toRecordDocument } from './toRecordDocument';
 
 interface HistoryDay {
   date: DateKey;
@@ -37,6 +37,6 @@ export function writeHistoryDay(
   batch.set(stepsRef, { ...steps, userId, uploadedAt: Timestamp.fromMillis(now) });
   for (const record of records) {
     const recordRef = getRecordsCollection(firestore, userId).doc(record.id);
-    batch.set(recordRef, toRecordDocument(record, userId));
+    batch.set(recordRef, createRecordDocument(record, userId, Timestamp));
   }
 }

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import { createEmulatorContext } from '../../dev/emulators/adminContext';
 import { createProjectId } from '../../dev/emulators/projects';
-import { toRecordDocument } from '../../dev/seed/toRecordDocument';
 import {
   getDailyStepsCollection,
   getPointsCollection,
@@ -12,6 +11,7 @@ import {
 import { createUserDocument, type UserDocument } from '../../functions/src/firestore/userDocument';
 import type { CallerContext, ServerContext } from '../../functions/src/runtime/serverContext';
 import { EMPTY_RECORD_VALUES, type HealthRecord } from '../../src/domain/records/healthRecord';
+import { createRecordDocument } from '../../src/domain/records/recordDocument';
 import { calculateDailySteps, type StepSource } from '../../src/domain/steps/dailySteps';
 
 export const TEST_ACCOUNT_INPUT = {
@@ -85,7 +85,7 @@ export async function storeRecord({ firestore, userId, now }: CallerContext, fie
   const record = createTestRecord(now, fields);
   await getRecordsCollection(firestore, userId)
     .doc(record.id)
-    .set(toRecordDocument(record, userId));
+    .set(createRecordDocument(record, userId, Timestamp));
   return record;
 }
 
