@@ -79,6 +79,20 @@ describe('Help', () => {
     await expectText(expectedText);
   });
 
+  it.each([
+    ['healthKit', 'Check Apple Health'],
+    ['healthConnect', 'Check Health Connect'],
+  ] as const)(
+    'gives only the instructions for %s on a phone that uses it',
+    async (provider, heading) => {
+      phone.healthStore.provider = provider;
+      await press(/^If steps are missing/);
+      expect(await screen.findByText(/^Check (Apple Health|Health Connect)$/)).toHaveTextContent(
+        heading,
+      );
+    },
+  );
+
   it('opens an email to the configured address', async () => {
     await press('Write an email');
     expect(phone.links.openUrl).toHaveBeenCalledWith(

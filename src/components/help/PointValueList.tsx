@@ -31,7 +31,10 @@ export function PointValueList(): ReactNode {
           key={type}
           leading={<IconTile {...POINT_REASON_STYLES[type]} />}
           title={t(`recordTypes.${type}`)}
-          subtitle={t(`help.pointValues.${type}`, { itemPoints: POINTS_PER_DIET_ITEM })}
+          subtitle={t(`help.pointValues.${type}`, {
+            itemPoints: POINTS_PER_DIET_ITEM,
+            maxPoints: RECORD_POINTS[type],
+          })}
           trailing={<PointBadge points={RECORD_POINTS[type]} />}
         />
       ))}

@@ -10,6 +10,7 @@ import {
   DEFERRED_DAILY_LIMIT,
   RECORD_POINTS,
 } from '../../domain/points/pointValues';
+import { MAX_STEP_POINTS } from '../../domain/points/stepPoints';
 import { DAILY_STEP_LIMIT, YEN_SAVED_PER_STEP } from '../../domain/steps/dailySteps';
 import { HEALTH_READ_DAY_COUNT, MAX_HEALTH_READ_DAY_COUNT } from '../../domain/steps/stepImport';
 import { MAX_PIN_ATTEMPT_COUNT, TRANSFER_CODE_LIFETIME_DAYS } from '../../domain/transfer';
@@ -29,6 +30,7 @@ const EXAMPLE_STEP_COUNT = 10_000;
 /** The help text interpolates every figure, so it cannot disagree with the rules. */
 export const HELP_FIGURES = {
   dailyCap: DAILY_POINT_CAP,
+  maxStepPoints: MAX_STEP_POINTS,
   checkupPoints: RECORD_POINTS.checkup,
   deferredLimit: DEFERRED_DAILY_LIMIT,
   entryAgeDays: MAX_ENTRY_AGE_DAYS,

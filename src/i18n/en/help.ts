@@ -6,7 +6,7 @@ export const help = {
       sections: [
         {
           heading: 'Up to {{dailyCap}} pt a day',
-          body: 'Step points count first. A record added after the limit is saved but earns nothing. Event points are on top of the limit. Days follow Japan time.',
+          body: 'Step points, at most {{maxStepPoints}} a day, count first. A record added after the limit is saved but earns nothing. Event points are on top of the limit. Days follow Japan time.',
         },
         {
           heading: 'Check-up points arrive over several days',
@@ -50,19 +50,11 @@ export const help = {
     },
     steps: {
       title: 'If steps are missing',
-      summary: 'Settings to check on iPhone and Android',
+      summary: 'Settings to check on your phone',
       sections: [
         {
-          heading: 'Try this first',
+          heading: 'Refresh your steps',
           body: 'Pull down on Home to read your steps again. Each time you open the app it reads the last {{readDays}} days, or up to {{maxReadDays}} after a longer break. Open it at least once a week.',
-        },
-        {
-          heading: 'On iPhone',
-          body: '1. In the Health app, tap your picture → Apps → Sanpoint, and turn on Steps.\n\n2. In Settings → Privacy & Security → Motion & Fitness, turn on Fitness Tracking.',
-        },
-        {
-          heading: 'On Android',
-          body: '1. Open Health Connect. On Android 9 to 13, install it from the Play Store first. It is not available on Android 8.\n\n2. In App permissions → Sanpoint, allow Steps.\n\n3. Connect your step-counting app to Health Connect and let it write steps. Earlier steps may not appear.',
         },
         {
           heading: 'Phone settings that interfere',
@@ -79,10 +71,6 @@ export const help = {
       summary: 'Transfer, and lost or broken phones',
       sections: [
         {
-          heading: 'If your old phone works',
-          body: '1. On the old phone, open Menu → Transfer, choose a PIN and issue a code.\n\n2. Within {{codeLifetimeDays}} days, tap “Restore from old phone” on the new one, and enter the code and PIN.\n\n3. On the new phone, allow access to your steps and set your reminders again.',
-        },
-        {
           heading: 'If it is lost or broken',
           body: 'Tap “Restore from old phone” on the new phone, and enter your recovery code and its PIN. Issue that code in advance, from Menu → Recovery code.',
         },
@@ -96,7 +84,7 @@ export const help = {
         },
         {
           heading: 'Before you remove the app',
-          body: 'Removing the app or resetting your phone can lose your account. Issue a recovery code first.',
+          body: 'If you remove the app or reset your phone, you may lose your account. Issue a recovery code first.',
         },
       ],
     },
@@ -115,12 +103,37 @@ export const help = {
       ],
     },
   },
+  procedures: {
+    healthKit: {
+      heading: 'Check Apple Health',
+      instructions: [
+        'In the Health app, tap your picture → Apps → Sanpoint, and turn on Steps.',
+        'In Settings → Privacy & Security → Motion & Fitness, turn on Fitness Tracking.',
+      ],
+    },
+    healthConnect: {
+      heading: 'Check Health Connect',
+      instructions: [
+        'Open Health Connect. On Android 9 to 13, install it from the Play Store first. It is not available on Android 8.',
+        'In App permissions → Sanpoint, allow Steps.',
+        'Connect your step-counting app to Health Connect and let it write steps. Earlier steps may not appear.',
+      ],
+    },
+    transfer: {
+      heading: 'If your old phone works',
+      instructions: [
+        'On the old phone, open Menu → Transfer, choose a PIN and issue a code.',
+        'Within {{codeLifetimeDays}} days, tap “Restore from old phone” on the new one, and enter the code and PIN.',
+        'On the new phone, allow access to your steps and set your reminders again.',
+      ],
+    },
+  },
   pointValues: {
     steps: '{{minSteps, number}} steps in a day',
     bp: 'First entry of the day',
     weight: 'First entry of the day',
-    diet: 'For all items, at {{itemPoints}} pt each',
-    checkup: 'Once for each kind, from April to March',
+    diet: '{{itemPoints}} pt for each item, up to {{maxPoints}}',
+    checkup: 'Once a year (April to March) for each kind',
     event: 'Events',
     eventDetail: 'Each event shows its own points',
   },

@@ -3,7 +3,7 @@ export const menu = {
   settings: '設定',
   accountAndHelp: 'アカウントとヘルプ',
   transfer: '引き継ぎ',
-  transferDetail: '新しいスマホに移します',
+  transferDetail: '機種変更のときに使います',
   recoveryCode: '復旧コード',
   recoveryCodeDetail: '紛失や故障に備えます',
   exportData: 'データの書き出し',
