@@ -75,12 +75,12 @@ describe('as the owner', () => {
   });
 
   it('copies the join code', async () => {
-    await press('Copy the join code');
+    await press('Copy');
     expect(phone.sharing.copyText).toHaveBeenCalledWith(group.joinCode);
   });
 
   it('shares an invitation with the join code', async () => {
-    await press('Share the join code');
+    await press('Invite');
     const expectedText = expect.stringContaining(formatCode(group.joinCode));
     expect(phone.sharing.shareText).toHaveBeenCalledWith(expectedText);
   });

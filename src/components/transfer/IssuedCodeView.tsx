@@ -1,7 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import Copy from 'lucide-react-native/icons/copy';
-import Share from 'lucide-react-native/icons/share';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,19 +9,16 @@ import { formatCode } from '../../domain/input';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLocalData } from '../../hooks/useLocalData';
 import { useRevocationPolling } from '../../hooks/useRevocationPolling';
-import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Badge } from '../Badge';
 import { Banner } from '../Banner';
-import { Button } from '../Button';
-import { Columns } from '../Columns';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { SectionLabel } from '../SectionLabel';
 import { StatusLine } from '../StatusLine';
 import { SyncStatusLine } from '../SyncStatusLine';
+import { CodeButtons } from './CodeButtons';
 import { TransferCard } from './TransferCard';
 
 /** Below a code, the usual "Uploaded at" line would read as if the code had been sent somewhere. */
@@ -37,8 +32,6 @@ function UploadStatusLine(): ReactNode {
 export function IssuedCodeView({ code, expiresAt }: IssuedCode): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { sharing } = useServices().platform;
-  const { showToast, showError } = useToast();
   useRevocationPolling();
 
   const kind = expiresAt === null ? 'recovery' : 'transfer';
@@ -47,16 +40,10 @@ export function IssuedCodeView({ code, expiresAt }: IssuedCode): ReactNode {
     expiresAt === null
       ? t('recoveryCode.validity')
       : t('transfer.validity', { time: formatter.formatTimestamp(expiresAt) });
-
-  function copyCode(): void {
-    sharing
-      .copyText(formattedCode)
-      .then(() => showToast({ tone: 'success', message: t('transfer.copied') }), showError);
-  }
-
-  function shareCode(): void {
-    sharing.shareText(t('recoveryCode.shareText', { code: formattedCode })).catch(showError);
-  }
+  const share = {
+    label: t('recoveryCode.share'),
+    text: t('recoveryCode.shareText', { code: formattedCode }),
+  };
 
   return (
     <>
@@ -76,17 +63,7 @@ export function IssuedCodeView({ code, expiresAt }: IssuedCode): ReactNode {
         </AppText>
         <Badge icon={Clock} color="warning" label={validity} />
         <View style={styles.actions}>
-          <Columns>
-            <Button variant="secondary" icon={Copy} label={t('transfer.copy')} onPress={copyCode} />
-            {kind === 'recovery' && (
-              <Button
-                variant="secondary"
-                icon={Share}
-                label={t('recoveryCode.share')}
-                onPress={shareCode}
-              />
-            )}
-          </Columns>
+          <CodeButtons code={formattedCode} share={kind === 'recovery' ? share : undefined} />
         </View>
       </TransferCard>
       <SectionLabel>{t(`transfer.kinds.${kind}.stepsTitle`)}</SectionLabel>

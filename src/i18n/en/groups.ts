@@ -28,9 +28,7 @@ export const groups = {
   missingMembers_other: 'Invite {{count}} more members to enter the ranking.',
   awaitingRank: 'The group’s rank will appear at the next hourly update.',
   nameHiddenTitle: 'The group’s name is not shown in rankings',
-  copyCode: 'Copy the join code',
-  copied: 'Join code copied',
-  shareCode: 'Share the join code',
+  invite: 'Invite',
   invitation:
     'Walk with us in “{{name}}” on Sanpoint. In the app, open Menu, then Group, and enter the join code {{joinCode}}.',
   members: 'Members this week',

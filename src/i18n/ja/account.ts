@@ -91,7 +91,7 @@ export const restore = {
   submit: '引き継ぐ',
   help: 'コードがない場合',
   lockedMessage:
-    '暗証番号が{{attemptCount}}回一致しませんでした。記録は消えていません。前のスマホで新しいコードを発行してください。',
+    '違う暗証番号が{{attemptCount}}回入力されました。記録は消えていません。前のスマホで新しいコードを発行してください。',
   openHelp: 'ヘルプを見る',
   unavailable: 'アカウントを確認できません',
   welcomeBack: 'おかえりなさい',

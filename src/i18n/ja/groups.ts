@@ -10,7 +10,7 @@ export const groups = {
   join: '参加する',
   joined: 'グループに参加しました',
   joinCode: '参加コード',
-  joinCodeHint: 'グループのメンバーから聞いた{{codeLength}}文字の英数字です。',
+  joinCodeHint: 'メンバーから聞いた{{codeLength}}文字の英数字です。',
   joinCodeLength: '{{codeLength}}文字のコードを入力してください',
   privacyTitle: 'メンバーに見えるもの',
   privacyMessage: 'ニックネームと平均歩数だけです。血圧や体重などの記録は見えません。',
@@ -28,9 +28,7 @@ export const groups = {
   missingMembers_other: 'あと{{count}}人参加すると、ランキングに表示されます。',
   awaitingRank: 'グループの順位は、次の更新（1時間ごと）で表示されます。',
   nameHiddenTitle: 'グループ名はランキングに表示されていません',
-  copyCode: '参加コードをコピー',
-  copied: '参加コードをコピーしました',
-  shareCode: '参加コードを共有',
+  invite: '招待する',
   invitation:
     'さんポイントのグループ「{{name}}」でいっしょに歩きませんか？アプリの「メニュー」→「グループ」で、参加コード {{joinCode}} を入力してください。',
   members: '今週のメンバー順位',
@@ -63,7 +61,7 @@ export const groups = {
   onboarding: {
     title: 'グループ（任意）',
     description:
-      '職場やサークルの参加コードをお持ちなら入力してください。あとからメニューでも参加できます。',
+      '職場やサークルの参加コードをお持ちの方は、入力してください。あとからでも参加できます。',
     skip: '参加せずに進む',
     joinedDescription: 'メンバーや順位は、メニューの「グループ」で見られます。',
   },
