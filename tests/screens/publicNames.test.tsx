@@ -52,10 +52,20 @@ it('keeps the nickname selected when anonymity cannot be saved', async () => {
   );
 });
 
-it('tells a resident that staff have hidden their nickname', async () => {
-  await getUserRef(phone.server.firestore, phone.server.userId).update({ isNameHidden: true });
-  await openMenuRow(phone, /^Public name,/);
-  await expectText(/^Staff have hidden it/);
+describe('a nickname that staff have hidden', () => {
+  beforeEach(async () => {
+    await getUserRef(phone.server.firestore, phone.server.userId).update({ isNameHidden: true });
+    await openMenuRow(phone, /^Public name,/);
+  });
+
+  it('is explained to its resident', async () => {
+    await expectText(/^Staff have hidden it/);
+  });
+
+  it('can be changed from the explanation', async () => {
+    await press('Change nickname');
+    expect(await screen.findByLabelText('Nickname')).toBeVisible();
+  });
 });
 
 it('sends a report', async () => {

@@ -36,6 +36,12 @@ describe('with the resident at rank 201 of 250', () => {
     await expectText('12 steps a day behind no. 200');
   });
 
+  it('pins the own row without the nickname when the text is large', async () => {
+    await openRankingTab(phone);
+    await phone.services.preferences.update({ textScale: 1.5 });
+    expect(await screen.findByLabelText(/^Rank 201, You,/)).toBeVisible();
+  });
+
   it('opens with three reads of one document each', async () => {
     await launchApp(phone);
     await expectText('of 250');

@@ -11,7 +11,7 @@ import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
 
 const LONG_NICKNAME = '毎日一万歩をめざす母さん';
-const GAP_TEXT = /位まで|behind no\.|トップです|In the lead/;
+const GAP_TEXT = /位との差|behind no\.|トップです|In the lead/;
 const FIRST_ROW_LABEL = /^(1位,|Rank 1,)/;
 
 async function selectOption(phone: PreviewPhone, label: string): Promise<void> {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { OwnRank } from '../../domain/rankings/ownRank';
 import type { RankingKey } from '../../domain/rankings/ranking';
@@ -15,15 +16,18 @@ interface PinnedRowProps {
 }
 
 export function PinnedRow({ rankingKey, ownRank }: PinnedRowProps): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const getRowName = useRowName(rankingKey.scope);
   const gapMessage = useGapMessage(ownRank);
+  // With large text, a long nickname does not fit between the rank and the steps.
+  const isNicknameOmitted = isLargeText && rankingKey.scope === 'individual';
   return (
     <View style={[styles.frame, { backgroundColor: colors.surface, borderColor: colors.primary }]}>
       <RankedRow
         row={ownRank}
-        name={getRowName(ownRank)}
+        name={isNicknameOmitted ? t('rankings.you') : getRowName(ownRank)}
         caption={gapMessage}
         isOwn
         isPinned

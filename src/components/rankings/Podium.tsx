@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.xs,
   },
   base: {
     pointerEvents: 'none',

@@ -62,7 +62,7 @@ export function RankedRow({
           maxScale={RANK_MAX_TEXT_SCALE}
           style={[styles.number, styles.rank]}
         >
-          {formatter.formatNumber(row.rank)}
+          {isPinned ? t('rankings.rank', { rank: row.rank }) : formatter.formatNumber(row.rank)}
         </AppText>
         {hasAvatar && <Avatar name={name} color={isOwn ? 'primary' : getAvatarColor(name)} />}
       </View>

@@ -14,13 +14,14 @@ import { StackHeader } from '../../components/StackHeader';
 import { isNameAllowed } from '../../domain/publicNames';
 import { useAccount, useSetting, useUser } from '../../hooks/useAccount';
 import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../navigation/routes';
 import {
   HIDDEN_NAME_IDS,
   setAnonymity,
   unhideAllNames,
 } from '../../services/publicNames/publicNames';
 
-export function PublicNameScreen(): ReactNode {
+export function PublicNameScreen({ navigation }: ScreenProps<'PublicName'>): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const user = useUser();
@@ -44,7 +45,12 @@ export function PublicNameScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title={t('publicNames.title')} />}>
       {(user.isNameHidden || !isNameAllowed(user.nickname)) && (
-        <Banner title={t('publicNames.blockedTitle')} message={blockedMessage} />
+        <Banner title={t('publicNames.blockedTitle')} message={blockedMessage}>
+          <Button
+            label={t('publicNames.changeNickname')}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        </Banner>
       )}
       <SectionLabel>{t('publicNames.ownSection')}</SectionLabel>
       <ListGroup>
