@@ -18,11 +18,15 @@ export function useMonthEvents(month: MonthKey): UseQueryResult<MonthEvents> {
   return useQuery({ ...getEventsQuery(useServices(), month), subscribed: useIsFocused() });
 }
 
+export function useEventPhase(event: HealthEvent): EventPhase {
+  return getEventPhase(event, useNow(PHASE_UPDATE_INTERVAL_MS));
+}
+
 export function useEventStatus(event: HealthEvent): EventStatus {
-  const now = useNow(PHASE_UPDATE_INTERVAL_MS);
+  const phase = useEventPhase(event);
   const isCheckInStored = useSetting(CHECKED_IN_EVENT_IDS).includes(event.id);
   const hasPointEntry = Object.values(useLocalData().months).some(({ pointEntries }) =>
     pointEntries.some(({ reason, refId }) => reason === 'event' && refId === event.id),
   );
-  return isCheckInStored || hasPointEntry ? 'checkedIn' : getEventPhase(event, now);
+  return isCheckInStored || hasPointEntry ? 'checkedIn' : phase;
 }

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { HOUR_MS } from '../../src/domain/dates';
 import { openRunningEvent, sendCheckInCode } from '../support/eventPhone';
-import { dropReplies, isCallTo, network } from '../support/network';
+import { dropReplies, isCallTo, network, waitForIdleNetwork } from '../support/network';
 import { expectText, launchApp, press } from '../support/screens';
 
 async function openCheckIn(fields = {}) {
@@ -67,6 +68,18 @@ describe('the checked-in state', () => {
     await sendCheckInCode('WALK25');
     await press('Done');
     await expectText('Checked in');
+  });
+
+  it('stops offering code entry when the event ends', async () => {
+    const { phone } = await openCheckIn();
+    await sendCheckInCode('WALK25');
+    await press('Done');
+    await screen.findByText('Enter the code again');
+    await waitForIdleNetwork();
+
+    phone.clock.advanceTime(2 * HOUR_MS);
+
+    await waitFor(() => expect(screen.queryByText('Enter the code again')).toBeNull());
   });
 
   it('returns from the server after a reinstall', async () => {

@@ -82,6 +82,12 @@ describe('the Notifications screen', () => {
   });
 });
 
+it('states the day and time of the reminder on an event’s page', async () => {
+  phone.notifications.tapNotification(EVENT_TARGET);
+  await launchApp(phone);
+  expect(await screen.findByHintText('31 Jan, at about 18:00')).toBeVisible();
+});
+
 it('schedules a reminder for an event that is marked on its page', async () => {
   phone.notifications.tapNotification(EVENT_TARGET);
   await launchApp(phone);

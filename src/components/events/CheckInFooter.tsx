@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { toDateKey } from '../../domain/dates';
 import { getEventText, type HealthEvent } from '../../domain/events/healthEvent';
 import { useIsConnected } from '../../hooks/useDeviceStatus';
-import { useEventStatus, type EventStatus } from '../../hooks/useEvents';
+import { useEventPhase, useEventStatus, type EventStatus } from '../../hooks/useEvents';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePreferences } from '../../hooks/usePreferences';
 import { AppText } from '../AppText';
@@ -39,6 +39,7 @@ export function CheckInFooter({ event }: { event: HealthEvent }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const status = useEventStatus(event);
+  const isRunning = useEventPhase(event) === 'running';
   const eventTitle = getEventText(event, 'title', usePreferences().language);
 
   function openCheckIn(): void {
@@ -48,13 +49,14 @@ export function CheckInFooter({ event }: { event: HealthEvent }): ReactNode {
   return (
     <>
       <CheckInHint event={event} status={status} />
-      {status === 'checkedIn' ? (
+      {status === 'checkedIn' && isRunning && (
         <Button variant="secondary" label={t('checkIn.enterAgain')} onPress={openCheckIn} />
-      ) : (
+      )}
+      {status !== 'checkedIn' && (
         <Button
           icon={ScanLine}
           label={t('checkIn.title')}
-          isDisabled={status !== 'running'}
+          isDisabled={!isRunning}
           onPress={openCheckIn}
         />
       )}

@@ -8,6 +8,7 @@ import { getEventText, type HealthEvent } from '../../domain/events/healthEvent'
 import { useEventStatus } from '../../hooks/useEvents';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMunicipalityName } from '../../hooks/useMunicipalities';
+import { useScaledWindowWidth } from '../../hooks/useScaledWindowWidth';
 import { RADIUS, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 import { AppText } from '../AppText';
@@ -16,12 +17,15 @@ import { Icon } from '../Icon';
 import { EventBadges } from './EventBadges';
 import { formatEventBounds } from './eventSchedule';
 
+/** In a narrower window, the time goes above the title. */
+const MIN_ROW_LAYOUT_WIDTH = 350;
 const TIME_COLUMN_MIN_WIDTH = 72;
 const DIVIDER_WIDTH = 3;
 
 export function EventCard({ event, month }: { event: HealthEvent; month: MonthKey }): ReactNode {
   const { t } = useTranslation();
-  const { colors, isLargeText } = useTheme();
+  const { colors } = useTheme();
+  const isStacked = useScaledWindowWidth() < MIN_ROW_LAYOUT_WIDTH;
   const formatter = useFormatter();
   const navigation = useNavigation();
   const status = useEventStatus(event);
@@ -33,7 +37,7 @@ export function EventCard({ event, month }: { event: HealthEvent; month: MonthKe
     municipality === undefined ? venue : t('events.location', { venue, municipality });
   const bounds = formatEventBounds(event, formatter);
   const rangeEnd = t('events.rangeEnd', bounds);
-  const range = `${bounds.start} ${rangeEnd}`;
+  const range = isStacked ? t('events.range', bounds) : `${bounds.start} ${rangeEnd}`;
   const pointsLabel = event.points > 0 ? t('units.pointGain', { points: event.points }) : null;
   const action = {
     label: [range, title, location, pointsLabel, t(`events.statuses.${status}`)]
@@ -41,13 +45,11 @@ export function EventCard({ event, month }: { event: HealthEvent; month: MonthKe
       .join(', '),
     onPress: () => navigation.navigate('Event', { eventId: event.id, month }),
   };
-  const dividerColor = status === 'ended' ? colors.outline : colors.primary;
+  const accentColor = status === 'ended' ? 'onSurfaceVariant' : 'primary';
 
   return (
-    <Card action={action} style={!isLargeText && styles.row}>
-      {isLargeText ? (
-        <AppText variant="captionStrong">{range}</AppText>
-      ) : (
+    <Card action={action} style={styles.row}>
+      {!isStacked && (
         <>
           <View style={styles.timeColumn}>
             <AppText variant="bodyStrong">{bounds.start}</AppText>
@@ -55,10 +57,15 @@ export function EventCard({ event, month }: { event: HealthEvent; month: MonthKe
               {rangeEnd}
             </AppText>
           </View>
-          <View style={[styles.divider, { backgroundColor: dividerColor }]} />
+          <View style={[styles.divider, { backgroundColor: colors[accentColor] }]} />
         </>
       )}
       <View style={styles.details}>
+        {isStacked && (
+          <AppText variant="bodyStrong" color={accentColor}>
+            {range}
+          </AppText>
+        )}
         <AppText variant="bodyStrong">{title}</AppText>
         <View style={styles.location}>
           <Icon icon={MapPin} color="onSurfaceVariant" size="sm" />

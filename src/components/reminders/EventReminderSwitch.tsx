@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MINUTE_MS } from '../../domain/dates';
+import { MINUTE_MS, toDateKey } from '../../domain/dates';
 import type { HealthEvent } from '../../domain/events/healthEvent';
 import { applyEventOverride, getEventReminderTime, hasEventReminder } from '../../domain/reminders';
 import { useUser } from '../../hooks/useAccount';
@@ -30,7 +30,8 @@ export function EventReminderSwitch({ event }: { event: HealthEvent }): ReactNod
           leading={<IconTile icon={Bell} color="points" />}
           title={t('reminders.markEvent')}
           subtitle={t('reminders.approximateTime', {
-            time: formatter.formatTimestamp(reminderTime),
+            date: formatter.formatRelativeDate(toDateKey(reminderTime), 'monthDay'),
+            time: formatter.formatTime(reminderTime),
           })}
           isOn={hasEventReminder(preferences, event, municipalityId)}
           onChange={(isOn) =>

@@ -11,7 +11,7 @@ export const reminders = {
   municipalityEventsHint: 'The day before, at about {{time}}',
   markEvent: 'Remind me the day before',
   markEventHint: 'You can also turn any event’s reminder on or off on its own page.',
-  approximateTime: 'Around {{time}}',
+  approximateTime: '{{date}}, at about {{time}}',
   remindedEvents: 'Events with a reminder',
   deniedTitle: 'Notifications are not allowed',
   deniedMessage: 'To get reminders, allow notifications in your phone’s settings.',

@@ -12,7 +12,7 @@ export const events = {
   statuses: {
     upcoming: '開催予定',
     running: '開催中',
-    checkedIn: 'チェックイン済み',
+    checkedIn: '参加済み',
     ended: '終了',
   },
   emptyDay: { title: 'この日の開催はありません', message: '印のついた日を選んでください。' },
