@@ -165,7 +165,7 @@ it('stores the sign-in after secure storage has failed since start-up', async ()
   phone.keychain.shouldFailWrite = () => true;
   await launchApp(phone);
   await completeOnboarding();
-  await screen.findByText(/^Something went wrong/);
+  await screen.findByText(/^Could not save on this phone/);
 
   phone.keychain.shouldFailWrite = () => false;
   await press('Connect my steps');
