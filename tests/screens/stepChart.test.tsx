@@ -29,6 +29,12 @@ it('scales seven days of 0 steps to the goal', async () => {
   });
 });
 
+it('shows a dash below each day without steps', async () => {
+  const chart = await renderChart(300);
+
+  expect(within(chart).getAllByText('–', { includeHiddenElements: true })).toHaveLength(7);
+});
+
 it.each([
   [245, true],
   [244, false],

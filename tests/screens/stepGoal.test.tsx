@@ -55,7 +55,7 @@ it.each([
   ['Lower', '1200', '1000'],
   ['Use 8,000 steps', '5000', '8000'],
 ])('"%s" changes the goal from %s to %s', async (button, text, expected) => {
-  await launchApp(await createSignedInPhone({ birthYear: 2000 }));
+  await launchApp(await createSignedInPhone());
   await press(/^Daily goal/);
   await fillField('Steps a day', text);
 
@@ -65,7 +65,7 @@ it.each([
 });
 
 it('announces a raised goal to screen readers', async () => {
-  await launchApp(await createSignedInPhone({ birthYear: 2000 }));
+  await launchApp(await createSignedInPhone());
   await press(/^Daily goal/);
 
   await press('Raise');
@@ -74,7 +74,7 @@ it('announces a raised goal to screen readers', async () => {
 });
 
 it('does not offer the suggested goal when it is already entered', async () => {
-  await launchApp(await createSignedInPhone({ birthYear: 2000 }));
+  await launchApp(await createSignedInPhone());
 
   await press(/^Daily goal/);
 

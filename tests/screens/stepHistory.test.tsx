@@ -21,19 +21,20 @@ async function launchWithSteps(monthsAgo, stepsByDay) {
 }
 
 async function openMonth(monthsAgo) {
-  await press(/^Last 7 days/);
+  await press('Last 7 days, Step history');
   for (let index = 0; index < monthsAgo; index++) await press('Previous month');
 }
 
 it.each([
-  ['ring', /^4,000 of/],
-  ['chart', /^Last 7 days/],
-])('opens from the %s with today selected', async (_, label) => {
-  const phone = await createSignedInPhone({ birthYear: 2000 });
+  ['ring', /^4,000 of/, 'button'],
+  ['chart', /Today 4,000 steps$/, 'img'],
+  ['link', 'Last 7 days, Step history', 'button'],
+])('opens from the %s with today selected', async (_, label, role) => {
+  const phone = await createSignedInPhone();
   phone.healthStore.stepsByDate = { [phone.getDate()]: 4000 };
   await launchApp(phone);
 
-  await press(label);
+  await press(label, role);
 
   await expectText('50% of goal');
 });
@@ -105,7 +106,7 @@ it('compares the month with residents of the same age band and sex', async () =>
   await phone.account.steps.saveManualSteps(today, 1500 * dayCount);
   await launchApp(phone);
 
-  await press(/^Last 7 days/);
+  await press('Last 7 days, Step history');
 
   await expectText('You are 500 steps a day above the average.');
 });

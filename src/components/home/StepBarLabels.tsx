@@ -35,7 +35,7 @@ export function StepBarLabels({ days, columnWidth }: StepBarLabelsProps): ReactN
             </AppText>
             {showsStepCounts && (
               <AppText variant="caption" color={color} maxScale={1}>
-                {formatter.formatNumber(steps)}
+                {steps > 0 ? formatter.formatNumber(steps) : '–'}
               </AppText>
             )}
           </View>

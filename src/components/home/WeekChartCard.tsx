@@ -8,11 +8,13 @@ import { countGoalDays } from '../../domain/progress/stepGoal';
 import { useToday } from '../../hooks/useDeviceStatus';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSteps } from '../../hooks/useLocalData';
+import { SPACING } from '../../theme/dimensions';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { HeaderRow } from '../HeaderRow';
 import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 import { StepBarChart } from './StepBarChart';
 
 const DAY_COUNT = 7;
@@ -37,10 +39,10 @@ export function WeekChartCard({ goal, onOpenHistory }: WeekChartCardProps): Reac
         `${formatter.formatRelativeDate(date)} ${t('units.stepCount', { count: steps })}`,
     )
     .join('; ');
-  const label = `${t('home.lastSevenDays')}; ${goalDaysText}; ${summary}; ${t('stepHistory.title')}`;
+  const chart = <StepBarChart days={days} goal={goal} />;
 
   return (
-    <Card action={onOpenHistory && { label, onPress: onOpenHistory }}>
+    <Card>
       <HeaderRow>
         <AppText role="heading" variant="heading">
           {t('home.lastSevenDays')}
@@ -48,10 +50,12 @@ export function WeekChartCard({ goal, onOpenHistory }: WeekChartCardProps): Reac
         {goalDayCount > 0 && <Badge icon={Flame} color="primary" label={goalDaysText} />}
       </HeaderRow>
       {onOpenHistory ? (
-        <StepBarChart days={days} goal={goal} />
+        <Touchable role="img" label={summary} onPress={onOpenHistory}>
+          {chart}
+        </Touchable>
       ) : (
         <View accessible role="img" aria-label={summary}>
-          <StepBarChart days={days} goal={goal} />
+          {chart}
         </View>
       )}
       <HeaderRow>
@@ -59,16 +63,23 @@ export function WeekChartCard({ goal, onOpenHistory }: WeekChartCardProps): Reac
           {t('home.goalLine', { goal })}
         </AppText>
         {onOpenHistory && (
-          <View style={styles.link}>
+          <Touchable
+            label={`${t('home.lastSevenDays')}, ${t('stepHistory.title')}`}
+            onPress={onOpenHistory}
+            style={styles.link}
+          >
             <AppText variant="captionStrong" color="primary">
               {t('stepHistory.title')}
             </AppText>
             <Icon icon={ChevronRight} color="primary" size="sm" />
-          </View>
+          </Touchable>
         )}
       </HeaderRow>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ link: { flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  // The negative margin keeps the touch target from adding to the card's height.
+  link: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.md },
+});

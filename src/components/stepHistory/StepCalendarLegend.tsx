@@ -20,6 +20,12 @@ export function StepCalendarLegend({ goal }: { goal: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xs,
+  },
   disc: { width: ICON_SIZE.sm, height: ICON_SIZE.sm, borderRadius: RADIUS.round },
 });

@@ -69,7 +69,7 @@ export const milestones = {
     message: 'よく続けていますね。\nグラフの画面から、\n受診用レポートも作れます。',
   },
   firstGoalDay: {
-    title: 'はじめての目標達成',
+    title: '初めての目標達成',
     message: 'おめでとうございます。\nこの調子で歩きましょう。',
   },
   openCard: 'カードを見る',
