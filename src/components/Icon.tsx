@@ -13,10 +13,11 @@ interface IconProps {
 
 /** Decorative: the control or text beside it carries the label. */
 export function Icon({ icon: Glyph, color = 'onSurface', size = 'md' }: IconProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
+  const sizeDp = isLargeText ? Math.max(ICON_SIZE[size], ICON_SIZE.md) : ICON_SIZE[size];
   return (
     <View aria-hidden>
-      <Glyph color={colors[color]} size={ICON_SIZE[size]} />
+      <Glyph color={colors[color]} size={sizeDp} />
     </View>
   );
 }
