@@ -1,15 +1,29 @@
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 
+const LABEL_RULE_ID = 'label-content-name-mismatch';
+
+/** The rule skips text that a scroll view clips, so it can misjudge a row at the edge of a list. */
+function passesLabelRuleInFullView(page: Page, selector: string): Promise<boolean> {
+  return page.locator(selector).evaluate(async (element, runOnly) => {
+    element.scrollIntoView({ block: 'nearest' });
+    return (await window.axe.run(element, { runOnly })).violations.length === 0;
+  }, LABEL_RULE_ID);
+}
+
 /** Returns the serious and critical axe-core violations on the page, one line per element. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>(
     `axe.run({ iframes: false, resultTypes: ['violations'] })`,
   );
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`),
-    );
+  const lines: string[] = [];
+  for (const { id, impact, nodes } of violations) {
+    if (impact !== 'serious' && impact !== 'critical') continue;
+    for (const { target, html, failureSummary } of nodes) {
+      if (id === LABEL_RULE_ID && (await passesLabelRuleInFullView(page, target.join()))) continue;
+      lines.push(`${id}: ${html} ${failureSummary}`);
+    }
+  }
+  return lines;
 }
