@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { HOUR_MS } from '../../src/domain/dates';
 import { getPeriod, getPreviousPeriod } from '../../src/domain/periods';
 import { QUERY_CACHE_KEY } from '../../src/services/storage/storageKeys';
@@ -40,6 +41,16 @@ describe('with the resident at rank 201 of 250', () => {
     await openRankingTab(phone);
     await phone.services.preferences.update({ textScale: 1.5 });
     expect(await screen.findByLabelText(/^Rank 201, You,/)).toBeVisible();
+  });
+
+  it('scrolls to the top when the tab is pressed again', async () => {
+    await openRankingTab(phone);
+    await expectText('Walker 1');
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await press('Ranking', 'tab');
+
+    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 })));
   });
 
   it('opens with three reads of one document each', async () => {

@@ -35,7 +35,7 @@ function GroupRank({ groupId }: { groupId: string }): ReactNode {
           {t('rankings.weekRank')}
         </AppText>
         <Quantity
-          value={data ? t('rankings.rank', { rank: data.rank }) : '–'}
+          value={data && t('rankings.rank', { rank: data.rank })}
           unit={data && t('rankings.groupTotal', { rowCount: data.rowCount })}
         />
       </View>
@@ -43,10 +43,7 @@ function GroupRank({ groupId }: { groupId: string }): ReactNode {
         <AppText variant="caption" color="onSurfaceVariant">
           {t('groups.dailyAverage')}
         </AppText>
-        <Quantity
-          value={data ? formatter.formatNumber(data.avgSteps) : '–'}
-          unit={data && t('units.steps')}
-        />
+        <Quantity value={data && formatter.formatNumber(data.avgSteps)} unit={t('units.steps')} />
       </View>
     </Columns>
   );

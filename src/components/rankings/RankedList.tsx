@@ -30,8 +30,6 @@ export function RankedList({
       tabIndex={0}
       data={rows}
       keyExtractor={({ targetId }, index) => targetId ?? String(index)}
-      // The first row is one border taller, so it must not set the others' estimated height.
-      getItemType={(_, index) => (index === 0 ? 'firstRow' : 'row')}
       renderItem={({ item, index }) => (
         <ListGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
           <RankedRow {...getRowProps(item)} />

@@ -65,7 +65,7 @@ export function RedeemCodeForm({ header }: { header: TransferHeader }): ReactNod
       {failureReason === 'code_locked' && (
         <CodeLockedDialog onClose={restore.reset} onOpenHelp={openHelp} />
       )}
-      <FormExit isDirty={form.formState.isDirty} isSaved={false} />
+      <FormExit isDirty={form.formState.isDirty} />
     </TransferLayout>
   );
 }

@@ -51,7 +51,6 @@ export function UnsentEntriesNotice({ entries, onErase }: UnsentEntriesNoticePro
     <Screen hasList>
       <FlashList
         data={rows}
-        getItemType={(_, index) => (index === 0 ? 'firstRow' : 'row')}
         ListHeaderComponent={
           <EmptyState
             icon={Smartphone}

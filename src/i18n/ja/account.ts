@@ -93,7 +93,7 @@ export const restore = {
   lockedMessage:
     '違う暗証番号が{{attemptCount}}回入力されました。記録は消えていません。前のスマホで新しいコードを発行してください。',
   openHelp: 'ヘルプを見る',
-  unavailable: 'アカウントを確認できません',
+  unavailable: 'アカウントを\n確認できません',
   welcomeBack: 'おかえりなさい',
   completeTitle: '引き継ぎが完了しました',
   completeMessage: '{{nickname}}さんの記録と{{points, number}}ポイントを、このスマホで使えます。',

@@ -19,8 +19,8 @@ export const events = {
   emptyMonth: { title: 'この月の開催はありません', message: 'ほかの月や地域をご覧ください。' },
   showNext: '次の開催日：{{date}}',
   notFound: {
-    title: 'イベントが見つかりません',
-    message: '中止か、日程変更の可能性があります。',
+    title: 'イベントが\n見つかりません',
+    message: '中止か、日程変更の\n可能性があります。',
     action: 'カレンダーを見る',
   },
 };

@@ -4,7 +4,7 @@ export const groups = {
   menuMember: '参加中',
   introductionTitle: '仲間と歩きましょう',
   introduction:
-    '職場やサークル、ご家族でグループを作れます。{{minMemberCount}}人以上になると、グループランキングに参加できます。',
+    '職場やサークル、ご家族で\nグループを作れます。\n{{minMemberCount}}人以上になると、\nランキングに参加できます。',
   joinWithCode: 'コードで参加する',
   joinTitle: 'グループに参加',
   join: '参加する',
@@ -37,16 +37,16 @@ export const groups = {
   renamed: 'グループ名を変更しました',
   rotateCode: {
     action: '参加コードを作り直す',
-    title: '参加コードを作り直しますか？',
+    title: '参加コードを\n作り直しますか？',
     message: '今のコードは使えなくなります。参加済みのメンバーはそのままです。',
     confirm: '作り直す',
     done: '参加コードを作り直しました',
   },
   leave: {
     action: 'グループを抜ける',
-    title: 'グループを抜けますか？',
+    title: 'グループを\n抜けますか？',
     asMember: '歩数とポイントはそのままです。参加コードがあれば、また参加できます。',
-    asOwner: 'いちばん早く参加したメンバーが、新しい代表者になります。',
+    asOwner: 'いちばん早く参加した方が、\n新しい代表者になります。',
     asLastMember: 'ほかにメンバーがいないため、グループは削除されます。',
     confirm: '抜ける',
     done: 'グループを抜けました',

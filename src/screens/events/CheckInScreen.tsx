@@ -83,7 +83,7 @@ export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): Re
           />
         </FormProvider>
       )}
-      <FormExit isDirty={form.formState.isDirty} isSaved={false} />
+      <FormExit isDirty={form.formState.isDirty} />
     </Screen>
   );
 }

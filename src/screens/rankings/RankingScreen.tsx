@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,7 @@ export function RankingScreen(): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const listRef = useRef<FlashListRef<RankingRow>>(null);
+  useScrollToTop(listRef);
   const [scope, setScope] = useState<RankingScope>('individual');
   const [periodType, setPeriodType] = useState<PeriodType>('week');
   const [isPrevious, setIsPrevious] = useState(false);
