@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { EMULATOR_HOST, FIRESTORE_PORT, PROJECT_ID } from '../../dev/emulators/addresses';
 import { createEmulatorContext } from '../../dev/emulators/adminContext';
-import * as deployedFunctions from '../../functions/src';
 import { createTestUser, expectRefusal, TEST_ACCOUNT_INPUT } from '../support/backend';
+import { CALLABLE_NAMES } from '../support/callableNames';
 import { callOverHttp, createIdToken, exchangeCustomToken } from '../support/httpCallable';
 import { PIN, transferAccount } from '../support/transfer';
 
@@ -72,10 +72,7 @@ beforeAll(async () => {
 });
 
 it('has a valid input for every deployed callable', () => {
-  const callableNames = Object.entries(deployedFunctions)
-    .filter(([, { __endpoint }]) => __endpoint.callableTrigger)
-    .map(([name]) => name);
-  expect(Object.keys(VALID_INPUTS).sort()).toEqual(callableNames.sort());
+  expect(Object.keys(VALID_INPUTS).sort()).toEqual([...CALLABLE_NAMES].sort());
 });
 
 describe('the unexpired ID token of the old phone', () => {
