@@ -60,3 +60,8 @@ it.each([
   const rows = selectNearbyRows([secondPage, firstPage], getTargetId(rowIndex));
   expect(rows.map(({ rank }) => rank)).toEqual(expectedRanks);
 });
+
+it('returns one higher row when precedingRowCount is 1', () => {
+  const rows = selectNearbyRows(createPages(), getTargetId(49), 1);
+  expect(rows.map(({ rank }) => rank)).toEqual([49, 50, 51, 52, 53, 54]);
+});

@@ -58,10 +58,14 @@ export function findAdjacentPageIndex(
 }
 
 /** `pages` are consecutive, in any order, and one of them contains `targetId`. */
-export function selectNearbyRows(pages: RankingPage[], targetId: string): RankingRow[] {
+export function selectNearbyRows(
+  pages: RankingPage[],
+  targetId: string,
+  precedingRowCount: number = NEARBY_ROW_COUNT,
+): RankingRow[] {
   const rows = [...pages]
     .sort((first, second) => first.pageIndex - second.pageIndex)
     .flatMap((page) => page.rows);
   const rowIndex = rows.findIndex((row) => row.targetId === targetId);
-  return rows.slice(Math.max(0, rowIndex - NEARBY_ROW_COUNT), rowIndex + NEARBY_ROW_COUNT + 1);
+  return rows.slice(Math.max(0, rowIndex - precedingRowCount), rowIndex + NEARBY_ROW_COUNT + 1);
 }
