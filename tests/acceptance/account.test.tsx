@@ -27,7 +27,7 @@ it('acceptance check 9: phone B shows the same points and records, and phone A r
 
   await openRestoreScreen();
   await submitCredentials({ code });
-  await press('Connect my steps');
+  await press('Continue');
   phoneA.clock.advanceTime(10_000);
 
   expect(await screen.findByLabelText(/^Points balance 12 pt/)).toBeVisible();

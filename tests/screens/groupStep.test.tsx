@@ -15,7 +15,7 @@ async function submitJoinCode(joinCode) {
 }
 
 async function finishOnboarding() {
-  await press('Connect my steps');
+  await press('Continue');
   await waitForSync();
 }
 

@@ -29,7 +29,7 @@ describe('Home', () => {
     phone.healthStore.access = 'notRequested';
     phone.healthStore.stepsByDate = { [phone.getDate()]: 4200 };
     await launchApp(phone);
-    await press('Allow access');
+    await press('Continue');
     await expectText('4,200');
   });
 

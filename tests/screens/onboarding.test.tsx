@@ -131,11 +131,11 @@ it('reopens the same step with its input after a restart', async () => {
 it('completes with the same input after failing offline', async () => {
   await reachHealthStep();
   network.setConnected(false);
-  await press('Connect my steps');
+  await press('Continue');
   await screen.findByText(/^Could not connect/);
 
   network.setConnected(true);
-  await press('Connect my steps');
+  await press('Continue');
   await waitForSync();
 
   expect(await readUser(phone.server)).toMatchObject({ nickname: 'Haru' });
@@ -144,21 +144,26 @@ it('completes with the same input after failing offline', async () => {
 it('signs up once when the first createAccount reply is lost', async () => {
   await reachHealthStep();
   dropReplies(isCallTo('createAccount'));
-  await press('Connect my steps');
+  await press('Continue');
   await screen.findByText(/^Could not connect/);
 
   network.interceptor = null;
-  await press('Connect my steps');
+  await press('Continue');
   await waitForSync();
 
   expect(network.requests.filter(({ url }) => url.includes('accounts:signUp'))).toHaveLength(1);
 });
 
-it('shows no health prompt when the resident postpones it', async () => {
-  await reachHealthStep();
-  await press('Set up later');
-  await waitForSync();
-  expect(phone.healthStore.access).toBe('notRequested');
+it('opens Home when the resident refuses health access', async () => {
+  phone.healthStore.promptResult = 'denied';
+  await completeOnboarding();
+  await expectText('We can’t read your steps');
+});
+
+it('offers health access again on Home when the prompt fails', async () => {
+  jest.spyOn(phone.healthStore, 'requestAccess').mockRejectedValue(new Error('no activity'));
+  await completeOnboarding();
+  await expectText('Count your steps automatically');
 });
 
 it('stores the sign-in after secure storage has failed since start-up', async () => {
@@ -168,7 +173,7 @@ it('stores the sign-in after secure storage has failed since start-up', async ()
   await screen.findByText(/^Could not save on this phone/);
 
   phone.keychain.shouldFailWrite = () => false;
-  await press('Connect my steps');
+  await press('Continue');
   await waitForSync();
 
   expect([...phone.keychain.items.values()].join()).toContain('refreshToken');

@@ -87,7 +87,7 @@ describe('the suggestion on Home', () => {
     const credentials = await issueTestCode(phone.server, 'recovery');
     await openRestoreScreen();
     await submitCredentials(credentials);
-    await press('Set up later');
+    await press('Continue');
     await expectText('Your recovery code has been used');
   });
 

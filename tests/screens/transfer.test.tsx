@@ -138,7 +138,7 @@ describe('Restore from old phone', () => {
 
   it('asks for health permission', async () => {
     await submitCredentials(credentials);
-    await press('Connect my steps');
+    await press('Continue');
     await screen.findByRole('tab', { name: 'Home' });
     expect(newPhone.healthStore.access).toBe('granted');
   });

@@ -33,5 +33,5 @@ export async function reachHealthStep(profile = {}) {
 
 export async function completeOnboarding(profile = {}) {
   await reachHealthStep(profile);
-  await press('Connect my steps');
+  await press('Continue');
 }

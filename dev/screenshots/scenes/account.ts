@@ -90,7 +90,7 @@ export const showRestore: Scene = async (phone, capture) => {
   await phone.waitForText(t('restore.completeTitle'));
   await capture('restore-complete');
 
-  await phone.press(t('onboarding.health.allow'));
+  await phone.press(t('common.continue'));
   await phone.waitForSync();
   await capture('recovery-suggestion');
   await phone.press(t('recoveryCode.setUp'));

@@ -48,7 +48,7 @@ export const showOnboarding: Scene = async (phone, capture) => {
   await phone.press(t('common.continue'));
 
   await capture('onboarding-health');
-  await phone.press(t('onboarding.health.allow'));
+  await phone.press(t('common.continue'));
   await phone.waitForSync();
   await capture('onboarding-first-home');
 };

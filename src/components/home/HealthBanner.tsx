@@ -30,7 +30,7 @@ export function HealthBanner(): ReactNode {
   }
 
   const action = {
-    notRequested: { label: t('health.allow'), run: requestAccess },
+    notRequested: { label: t('common.continue'), run: requestAccess },
     denied: { label: t('common.openSettings'), run: openSettings },
     noData: { label: t('common.openSettings'), run: openSettings },
     needsInstall: { label: t('health.install'), run: openSettings },

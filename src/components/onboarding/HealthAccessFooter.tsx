@@ -2,17 +2,17 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HealthAccessControls } from '../../hooks/useHealthAccess';
-import { Button } from '../Button';
 import { SubmitFooter } from '../form/SubmitFooter';
 
 interface HealthAccessFooterProps {
   healthAccess: HealthAccessControls;
-  /** The label of the only button on a phone without a usable health store. */
+  /** The button's label on a phone without a usable health store. */
   finishLabel: string;
-  /** Runs after the permission prompt, or without one when the resident postpones it. */
+  /** Runs after the permission prompt, whatever its result. */
   onFinish: () => Promise<void>;
 }
 
+/** App Review (guideline 5.1.1) allows only one button before a prompt, with a neutral label. */
 export function HealthAccessFooter({
   healthAccess: { canRequestAccess, requestAccess },
   finishLabel,
@@ -20,27 +20,17 @@ export function HealthAccessFooter({
 }: HealthAccessFooterProps): ReactNode {
   const { t } = useTranslation();
   const finish = useMutation({
-    mutationFn: async ({ shouldRequestAccess }: { shouldRequestAccess: boolean }) => {
-      if (shouldRequestAccess) await requestAccess();
+    mutationFn: async () => {
+      if (canRequestAccess) await requestAccess();
       await onFinish();
     },
   });
 
   return (
-    <>
-      <SubmitFooter
-        label={canRequestAccess ? t('onboarding.health.allow') : finishLabel}
-        mutation={finish}
-        onPress={() => finish.mutate({ shouldRequestAccess: canRequestAccess })}
-      />
-      {canRequestAccess && (
-        <Button
-          variant="text"
-          label={t('onboarding.health.skip')}
-          isDisabled={finish.isPending}
-          onPress={() => finish.mutate({ shouldRequestAccess: false })}
-        />
-      )}
-    </>
+    <SubmitFooter
+      label={canRequestAccess ? t('common.continue') : finishLabel}
+      mutation={finish}
+      onPress={() => finish.mutate()}
+    />
   );
 }

@@ -95,7 +95,8 @@ export const restore = {
   welcomeBack: 'Welcome back',
   completeTitle: 'Your account is restored',
   completeMessage: '{{nickname}}, your records and {{points, number}} pt are now on this phone.',
-  healthAccess: 'To keep counting, let Sanpoint read your steps from {{provider}} on this phone.',
+  healthAccess:
+    'Step access is set on each phone. The next screen asks whether Sanpoint may read your steps from {{provider}}.',
 };
 
 export const replaceAccount = {

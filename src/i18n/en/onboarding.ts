@@ -39,7 +39,7 @@ export const onboarding = {
   },
   health: {
     title: 'Count your steps',
-    description: 'On the next screen, let Sanpoint read your steps from {{provider}}.',
+    description: 'The next screen asks whether Sanpoint may read your steps from {{provider}}.',
     unavailable: 'This phone can’t share its steps right now. Home will show you what to do.',
     readTitle: 'We read only your steps',
     readDetail: 'Never your location or other health data.',
@@ -47,8 +47,6 @@ export const onboarding = {
     pointsDetail: 'Daily totals are uploaded to work out your points and rank.',
     controlTitle: 'Stop at any time',
     controlDetail: 'You can change this in your phone’s settings.',
-    allow: 'Connect my steps',
-    skip: 'Set up later',
     finish: 'Create my account',
   },
 };

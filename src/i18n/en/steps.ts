@@ -1,6 +1,5 @@
 export const health = {
   providers: { healthKit: 'Apple Health', healthConnect: 'Health Connect' },
-  allow: 'Allow access',
   install: 'Open the store',
   notRequested: {
     title: 'Count your steps automatically',

@@ -98,7 +98,7 @@ export const restore = {
   completeTitle: '引き継ぎが完了しました',
   completeMessage: '{{nickname}}さんの記録と{{points, number}}ポイントを、このスマホで使えます。',
   healthAccess:
-    'このスマホでも歩数を記録できるよう、「{{provider}}」の歩数の読み取りを許可してください。',
+    '歩数の読み取りは、スマホごとの設定です。次の画面で、「{{provider}}」の歩数を読み取ってよいかをお尋ねします。',
 };
 
 export const replaceAccount = {

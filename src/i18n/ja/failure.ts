@@ -18,7 +18,7 @@ export const failure = {
   event_ended: 'イベントは終了しました。',
   already_checked_in: 'すでにチェックイン済みです',
   invalid_credentials: 'コードまたは暗証番号が違います',
-  code_locked: 'コードはロック中です',
+  code_locked: 'コードをロックしました',
   own_code: 'このスマホで使用中のアカウントのコードです。新しいスマホで入力してください。',
 };
 

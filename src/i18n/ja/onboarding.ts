@@ -37,7 +37,7 @@ export const onboarding = {
   },
   health: {
     title: '歩数を自動で記録',
-    description: '次の画面で、「{{provider}}」の歩数の読み取りを許可してください。',
+    description: '次の画面で、「{{provider}}」の歩数を読み取ってよいかをお尋ねします。',
     unavailable: 'このスマホでは、今は歩数を読み取れません。設定の方法はホームでご案内します。',
     readTitle: '読み取るのは歩数だけ',
     readDetail: '位置情報やほかの健康データは読み取りません。',
@@ -45,8 +45,6 @@ export const onboarding = {
     pointsDetail: '毎日の歩数をサーバーに送り、ポイントと順位を計算します。',
     controlTitle: 'いつでも止められます',
     controlDetail: 'スマホの設定から変更できます。',
-    allow: '歩数の設定へ進む',
-    skip: 'あとで設定する',
     finish: '登録してはじめる',
   },
 };

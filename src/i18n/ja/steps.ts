@@ -1,6 +1,5 @@
 export const health = {
   providers: { healthKit: 'ヘルスケア', healthConnect: 'ヘルスコネクト' },
-  allow: '許可する',
   install: 'ストアを開く',
   notRequested: {
     title: '歩数を自動で記録しましょう',
