@@ -36,11 +36,11 @@ export const onboarding = {
     emptyMessage: '時間をおいて、もう一度お試しください。',
   },
   health: {
-    title: '歩数を自動で記録',
+    title: '歩数の自動記録',
     description: '次の画面で、「{{provider}}」の歩数を読み取ってよいかをお尋ねします。',
     unavailable: 'このスマホでは、今は歩数を読み取れません。設定の方法はホームでご案内します。',
     readTitle: '読み取るのは歩数だけ',
-    readDetail: '位置情報やほかの健康データは読み取りません。',
+    readDetail: '位置情報やほかの健康データは使いません。',
     pointsTitle: '{{steps, number}}歩で{{points}}ポイント',
     pointsDetail: '毎日の歩数をサーバーに送り、ポイントと順位を計算します。',
     controlTitle: 'いつでも止められます',
