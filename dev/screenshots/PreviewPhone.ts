@@ -83,6 +83,9 @@ export class PreviewPhone {
   }
 
   waitForText(text: string | RegExp): Promise<void> {
-    return this.page.getByText(text).filter({ visible: true }).first().waitFor();
+    // With large text, a centred message omits its line breaks.
+    const unbrokenText = typeof text === 'string' ? text.replaceAll('\n', '') : text;
+    const matches = this.page.getByText(text).or(this.page.getByText(unbrokenText));
+    return matches.filter({ visible: true }).first().waitFor();
   }
 }
