@@ -52,7 +52,8 @@ it('goes from onboarding to Home and shows the steps of the health store', async
 
   await SCENES.showOnboarding(phone, async () => {});
 
-  expect(await phone.page.getByText('6,840', { exact: true }).isVisible()).toBe(true);
+  const stepRing = phone.page.getByRole('button', { name: '今日の歩数' });
+  expect(await stepRing.getByText('6,840', { exact: true }).isVisible()).toBe(true);
 });
 
 describe.each([JAPANESE_DARK, ENGLISH_LIGHT])('axe-core, $language, $theme theme', (variant) => {
