@@ -40,7 +40,7 @@ export const onboarding = {
     description: '次の画面で、「{{provider}}」の歩数を読み取ってよいかをお尋ねします。',
     unavailable: 'このスマホでは、今は歩数を読み取れません。設定の方法はホームでご案内します。',
     readTitle: '読み取るのは歩数だけ',
-    readDetail: '位置情報やほかの健康データは使いません。',
+    readDetail: '位置情報やほかの健康データは読みません。',
     pointsTitle: '{{steps, number}}歩で{{points}}ポイント',
     pointsDetail: '毎日の歩数をサーバーに送り、ポイントと順位を計算します。',
     controlTitle: 'いつでも止められます',
