@@ -84,8 +84,8 @@ export class PreviewPhone {
 
   waitForText(text: string | RegExp): Promise<void> {
     // With large text, a centred message omits its line breaks.
-    const unbrokenText = typeof text === 'string' ? text.replaceAll('\n', '') : text;
-    const matches = this.page.getByText(text).or(this.page.getByText(unbrokenText));
+    const singleLineText = typeof text === 'string' ? text.replaceAll('\n', '') : text;
+    const matches = this.page.getByText(text).or(this.page.getByText(singleLineText));
     return matches.filter({ visible: true }).first().waitFor();
   }
 }

@@ -10,7 +10,7 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 
 /** Access that was never requested is not a fault, so its banner is not a warning. */
-const INVITATION_STYLE = { icon: Footprints, color: 'primary' } as const;
+const NOT_REQUESTED_STYLE = { icon: Footprints, color: 'primary' } as const;
 
 /** Explains why the health store gives no steps, and offers the fix and manual entry. */
 export function HealthBanner(): ReactNode {
@@ -47,7 +47,7 @@ export function HealthBanner(): ReactNode {
 
   return (
     <Banner
-      {...(status === 'notRequested' && INVITATION_STYLE)}
+      {...(status === 'notRequested' && NOT_REQUESTED_STYLE)}
       title={t(`health.${status}.title`)}
       message={message}
     >
