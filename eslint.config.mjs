@@ -63,18 +63,23 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true } },
     plugins: { 'import-x': importX },
     settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
       'import-x/resolver-next': [createNodeResolver({ extensions: ['.ts', '.tsx', '.json'] })],
     },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-misused-promises': 'error',
+      'import-x/no-cycle': ['error', { includeTypes: true, ignoreExternal: true }],
       'import-x/no-restricted-paths': [
         'error',
         {
           zones: [
             ...layerZones,
-            { target: ['./src', './functions', './index.ts'], from: ['./dev', './tests'] },
+            {
+              target: ['./src', './functions', './index.ts'],
+              from: ['./dev', './staff', './tests'],
+            },
             { target: './src', from: './functions' },
             { target: './functions', from: './src', except: ['./domain', './theme/colors.ts'] },
           ],

@@ -1,10 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { ErrorBoundary } from './components/ErrorBoundary';
-import { ThemeProvider } from './components/ThemeProvider';
-import { ToastProvider } from './components/toast/ToastProvider';
-import { ServicesContext } from './hooks/useServices';
+import { ErrorBoundary } from './components/ui/ErrorBoundary';
+import { ThemeProvider } from './components/ui/ThemeProvider';
+import { ToastProvider } from './components/ui/toast/ToastProvider';
+import { ServicesContext } from './hooks/ui/useServices';
 import { SessionNavigator } from './navigation/SessionNavigator';
 import type { AppServices } from './services/AppServices';
 

@@ -24,8 +24,13 @@ export const EMULATOR_APP_CONFIG: AppConfig = {
   appVersion: version,
 };
 
-export function createEmulatorClients(persistence: Persistence, appName?: string): FirebaseClients {
-  const clients = createFirebaseClients(EMULATOR_APP_CONFIG.firebase, persistence, appName);
+export function createEmulatorClients(
+  persistence: Persistence,
+  projectId: string = PROJECT_ID,
+  appName?: string,
+): FirebaseClients {
+  const options = { ...EMULATOR_APP_CONFIG.firebase, projectId };
+  const clients = createFirebaseClients(options, persistence, appName);
   connectAuthEmulator(clients.auth, `http://${EMULATOR_HOST}:${AUTH_PORT}`, {
     disableWarnings: true,
   });

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../src/platform/PlatformServices';
+import type { Unsubscribe } from '../../src/platform/Unsubscribe';
 
 export class Emitter<Value = void> {
   private readonly listeners = new Set<(value: Value) => void>();

@@ -1,5 +1,6 @@
 import type { EpochMs } from '../../src/domain/dates';
-import type { Clock, Unsubscribe } from '../../src/platform/PlatformServices';
+import type { Clock } from '../../src/platform/PlatformServices';
+import type { Unsubscribe } from '../../src/platform/Unsubscribe';
 
 interface Timer {
   dueAt: EpochMs;

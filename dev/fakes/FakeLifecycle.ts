@@ -1,4 +1,5 @@
-import type { AppLifecycle, Unsubscribe } from '../../src/platform/PlatformServices';
+import type { AppLifecycle } from '../../src/platform/PlatformServices';
+import type { Unsubscribe } from '../../src/platform/Unsubscribe';
 import { Emitter } from './Emitter';
 
 export class FakeLifecycle implements AppLifecycle {

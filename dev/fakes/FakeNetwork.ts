@@ -1,4 +1,5 @@
-import type { NetworkMonitor, Unsubscribe } from '../../src/platform/PlatformServices';
+import type { NetworkMonitor } from '../../src/platform/PlatformServices';
+import type { Unsubscribe } from '../../src/platform/Unsubscribe';
 import { Emitter } from './Emitter';
 
 export interface RecordedRequest {

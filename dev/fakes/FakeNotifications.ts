@@ -4,7 +4,7 @@ import type {
   Notifications,
   NotificationTarget,
 } from '../../src/platform/notifications/Notifications';
-import type { Unsubscribe } from '../../src/platform/PlatformServices';
+import type { Unsubscribe } from '../../src/platform/Unsubscribe';
 import { Emitter } from './Emitter';
 
 export class FakeNotifications implements Notifications {

@@ -4,6 +4,7 @@ import type {
   NotificationPermission,
   NotificationTarget,
 } from '../../src/platform/notifications/Notifications';
+import { PROJECT_ID } from '../emulators/addresses';
 
 /** The query string that loads the app alone, without the panel. */
 export const PHONE_QUERY = '?phone';
@@ -11,6 +12,7 @@ export const SIMULATOR_STORAGE_KEY = 'simulator';
 
 /** The simulated phone's state outside the app. It survives a reload and a new install. */
 export interface SimulatorState {
+  projectId: string;
   todaySteps: number;
   healthProvider: HealthStore['provider'];
   healthAccess: HealthAccess;
@@ -22,6 +24,7 @@ export interface SimulatorState {
 }
 
 export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
+  projectId: PROJECT_ID,
   todaySteps: 6840,
   healthProvider: 'healthConnect',
   healthAccess: 'granted',

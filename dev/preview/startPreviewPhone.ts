@@ -79,8 +79,9 @@ async function reinstallApp(auth: Auth, userId: string | null): Promise<void> {
 
 export function startPreviewPhone(): void {
   network.install();
-  applySimulatorState(readSimulatorState());
-  const firebase = createEmulatorClients(browserLocalPersistence);
+  const initialState = readSimulatorState();
+  applySimulatorState(initialState);
+  const firebase = createEmulatorClients(browserLocalPersistence, initialState.projectId);
 
   window.previewControls = {
     updateSimulator(changes) {

@@ -6,9 +6,15 @@ import { createI18n } from '../../src/i18n/createI18n';
 import { JsonStorage } from '../../src/services/storage/JsonStorage';
 import { DEVICE_KEYS, DEVICE_PREFIX } from '../../src/services/storage/storageKeys';
 import { createEmulatorContext } from '../emulators/adminContext';
+import { isCallableUrl } from '../emulators/inProcessCallables';
 import { FakeStorage } from '../fakes/FakeStorage';
-import { PHONE_QUERY, type SimulatorState } from '../preview/PreviewControls';
+import {
+  PHONE_QUERY,
+  SIMULATOR_STORAGE_KEY,
+  type SimulatorState,
+} from '../preview/PreviewControls';
 import { seedResident, type ResidentSeed } from '../seed/seedResident';
+import { fulfillCallable, SCENE_PROJECT_ID } from './sceneBackend';
 import type { Variant } from './variants';
 
 type ControlRole = 'button' | 'tab' | 'radio' | 'checkbox' | 'switch' | 'link';
@@ -20,7 +26,7 @@ export class PreviewPhone {
   /** Translates into the variant's language. */
   readonly t: TFunction;
   /** Admin access to the emulators, for data that a scene needs. */
-  readonly server: ServerContext = createEmulatorContext();
+  readonly server: ServerContext = createEmulatorContext(SCENE_PROJECT_ID);
 
   private constructor(page: Page, variant: Variant) {
     this.page = page;
@@ -35,6 +41,7 @@ export class PreviewPhone {
       DEVICE_KEYS.displayPreferences,
       preferences,
     );
+    await storage.setItem(SIMULATOR_STORAGE_KEY, JSON.stringify({ projectId: SCENE_PROJECT_ID }));
     const localStorage = [...storage.items].map(([name, value]) => ({ name, value }));
 
     const page = await browser.newPage({
@@ -43,6 +50,7 @@ export class PreviewPhone {
       permissions: ['clipboard-write'],
       storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
     });
+    await page.route(({ href }) => isCallableUrl(href), fulfillCallable);
     await page.goto(url + PHONE_QUERY);
     return new PreviewPhone(page, variant);
   }
@@ -71,7 +79,7 @@ export class PreviewPhone {
   }
 
   /** Presses the last control whose label contains `name`. A dialog's controls come last. */
-  press(name: string | RegExp, role: ControlRole = 'button'): Promise<void> {
+  pressControl(name: string | RegExp, role: ControlRole = 'button'): Promise<void> {
     return this.page.getByRole(role, { name }).last().click();
   }
 

@@ -1,11 +1,11 @@
+import { launchChromium } from '../../scripts/launchChromium';
 import { getTrailingRange, listDates } from '../../src/domain/dates';
 import { LANGUAGES, type Language } from '../../src/domain/language';
 import { CHART_DAY_COUNTS } from '../../src/domain/records/chartSeries';
-import { listNotebookDays } from '../../src/domain/report/notebook';
+import { listReportDays } from '../../src/domain/reports/reportDays';
 import { createI18n } from '../../src/i18n/createI18n';
 import { Formatter } from '../../src/i18n/Formatter';
-import { renderReportHtml } from '../../src/services/report/reportHtml';
-import { launchChromium } from '../../scripts/launchChromium';
+import { renderReportHtml } from '../../src/services/reports/reportHtml';
 import { runScript } from '../scripts/processes';
 import { generateReportRecords } from './generateReportRecords';
 
@@ -26,7 +26,7 @@ function renderSampleReport(language: Language, dayCount: number): string {
   return renderReportHtml({
     profile: PROFILE,
     range: getTrailingRange(END_DATE, Math.max(dayCount, CHART_DAY_COUNTS[0])),
-    days: listNotebookDays(records),
+    days: listReportDays(records),
     t,
     formatter: new Formatter(language, t, END_DATE),
   });

@@ -1,14 +1,15 @@
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 import { launchChromium } from '../../scripts/launchChromium';
+import { startEmulators } from '../emulators/startEmulators';
 import { runScript } from '../scripts/processes';
-import { startBackend } from '../scripts/startBackend';
 import { captureScreen } from './captureScreen';
 import { PreviewPhone } from './PreviewPhone';
 import { exportPreview, servePreview } from './previewServer';
 import type { Scene } from './Scene';
+import { seedSceneProject } from './sceneBackend';
 import { SCENES } from './scenes';
-import { getVariantName, VARIANTS } from './variants';
+import { getVariantName, VARIANTS, type Variant } from './variants';
 import { writeContactSheet } from './writeContactSheet';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -30,10 +31,15 @@ async function captureScene(phone: PreviewPhone, scene: Scene): Promise<Map<stri
   }
 }
 
-async function writeScene(browser: Browser, url: string, scene: Scene): Promise<void> {
+async function writeScene(
+  browser: Browser,
+  url: string,
+  scene: Scene,
+  variants: Variant[],
+): Promise<void> {
   // Serial, because concurrent syncs abort each other's writes in the Firestore emulator.
   const imagesByVariant: Map<string, Buffer>[] = [];
-  for (const variant of VARIANTS) {
+  for (const variant of variants) {
     imagesByVariant.push(await captureScene(await PreviewPhone.open(browser, url, variant), scene));
   }
   for (const name of imagesByVariant[0]?.keys() ?? []) {
@@ -49,16 +55,18 @@ async function writeScene(browser: Browser, url: string, scene: Scene): Promise<
 
 runScript(async () => {
   const { values, positionals } = parseArgs({
-    options: { 'reuse-backend': { type: 'boolean' } },
+    options: { 'reuse-backend': { type: 'boolean' }, variant: { type: 'string', default: '' } },
     allowPositionals: true,
   });
   const sceneNamePattern = new RegExp(positionals.join('|'), 'i');
-  await Promise.all([exportPreview(), values['reuse-backend'] ? null : startBackend()]);
+  const variants = VARIANTS.filter((variant) => getVariantName(variant).match(values.variant));
+  await Promise.all([exportPreview(), values['reuse-backend'] ? null : startEmulators()]);
+  await seedSceneProject();
 
   const { url } = await servePreview();
   const browser = await launchChromium();
   for (const [name, scene] of Object.entries(SCENES)) {
-    if (sceneNamePattern.test(name)) await writeScene(browser, url, scene);
+    if (sceneNamePattern.test(name)) await writeScene(browser, url, scene, variants);
   }
   await browser.close();
 });

@@ -9,6 +9,8 @@ const CHILD_ENVIRONMENT = {
   EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
   BROWSER: 'none',
+  // Rendering and linting allocate fast, and spend a tenth of their time collecting a small heap.
+  NODE_OPTIONS: '--max-semi-space-size=64',
 };
 const INTERRUPTED_EXIT_CODE = 130;
 
@@ -30,7 +32,8 @@ export function startProcess(
 /** Rejects unless the command exits with code 0. */
 export async function runProcess(command: string, commandArguments: string[]): Promise<void> {
   const [exitCode] = await once(startProcess(command, commandArguments), 'exit');
-  if (exitCode !== 0) throw new Error(`${command} exited with ${exitCode}`);
+  if (exitCode !== 0)
+    throw new Error(`${command} ${commandArguments.join(' ')} exited with ${exitCode}`);
 }
 
 async function stopProcess(child: ChildProcess): Promise<void> {

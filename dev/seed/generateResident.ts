@@ -1,5 +1,6 @@
 import seedrandom from 'seedrandom';
 import { createUserDocument, type UserDocument } from '../../functions/src/firestore/userDocument';
+import { TERMS_VERSION } from '../../src/domain/account/user';
 import { DAY_MS, getYear, toDateKey, type DateKey, type EpochMs } from '../../src/domain/dates';
 import {
   countElapsedDays,
@@ -9,7 +10,6 @@ import {
   PERIOD_TYPES,
   type StepTotals,
 } from '../../src/domain/periods';
-import { TERMS_VERSION } from '../../src/domain/user';
 import { givenNames, nicknames, suffixes } from './communityNames.json';
 import { municipalities } from './municipalities.json';
 
@@ -21,7 +21,7 @@ const MUNICIPALITY_IDS = municipalities.flatMap(({ id, population }) =>
   Array<string>(Math.ceil(Math.sqrt(population) / 20)).fill(id),
 );
 
-function pickItem(items: string[], random: () => number): string {
+function getRandomElement(items: string[], random: () => number): string {
   return items[Math.floor(random() * items.length)] ?? '';
 }
 
@@ -45,12 +45,12 @@ export function generateResident(id: string, now: EpochMs): UserDocument {
   const profile = {
     nickname:
       random() < 0.1
-        ? pickItem(nicknames, random)
-        : pickItem(givenNames[sex], random) + pickItem(suffixes[sex], random),
+        ? getRandomElement(nicknames, random)
+        : getRandomElement(givenNames[sex], random) + getRandomElement(suffixes[sex], random),
     birthYear: getYear(today) - Math.round(25 + 32 * (random() + random())),
     sex,
     heightCm: Math.round((sex === 'f' ? 146 : 158) + 22 * random()),
-    municipalityId: pickItem(MUNICIPALITY_IDS, random),
+    municipalityId: getRandomElement(MUNICIPALITY_IDS, random),
     termsVersion: TERMS_VERSION,
   } as const;
 

@@ -4,7 +4,7 @@ import { getUserRef } from '../../functions/src/firestore/collections';
 import { getGroupsCollection } from '../../functions/src/groups/groupDocuments';
 import type { ServerContext } from '../../functions/src/runtime/serverContext';
 import { DAY_MS } from '../../src/domain/dates';
-import { JOIN_CODE_LENGTH, type Group } from '../../src/domain/groups';
+import { JOIN_CODE_LENGTH, type Group } from '../../src/domain/groups/group';
 import { generateResident } from './generateResident';
 
 interface GroupSeed {

@@ -2,6 +2,7 @@ import { getUserRef } from '../../functions/src/firestore/collections';
 import { createUserDocument, type UserDocument } from '../../functions/src/firestore/userDocument';
 import { handleAwardPoints } from '../../functions/src/points/awardPoints';
 import type { CallerContext, ServerContext } from '../../functions/src/runtime/serverContext';
+import { TERMS_VERSION } from '../../src/domain/account/user';
 import {
   addDays,
   DAY_MS,
@@ -11,7 +12,6 @@ import {
   toDateKey,
   type DateKey,
 } from '../../src/domain/dates';
-import { TERMS_VERSION } from '../../src/domain/user';
 import { generateHistoryDay, writeHistoryDay } from './historyDay';
 
 const SYNC_INTERVAL_DAYS = 28;

@@ -4,6 +4,6 @@ export * from './groups';
 export * from './points';
 export * from './publicNames';
 export * from './rankings';
-export * from './shops';
+export * from './benefits';
 export * from './staticPages';
 export * from './transfer';

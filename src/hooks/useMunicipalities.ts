@@ -2,8 +2,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getLocalizedName } from '../domain/language';
 import type { Municipality } from '../domain/municipality';
 import { getMunicipalitiesQuery } from '../services/municipalities';
-import { usePreferences } from './usePreferences';
-import { useServices } from './useServices';
+import { usePreferences } from './ui/usePreferences';
+import { useServices } from './ui/useServices';
 
 export function useMunicipalities(): UseQueryResult<Municipality[]> {
   return useQuery(getMunicipalitiesQuery(useServices()));

@@ -1,6 +1,7 @@
 import type { NavigationState } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useOnboardingDraft } from '../hooks/useOnboardingDraft';
+import { useOnboardingDraft } from '../hooks/onboarding/useOnboardingDraft';
+import { HelpTopicScreen } from '../screens/menu/HelpTopicScreen';
 import { LegalDocumentScreen } from '../screens/menu/LegalDocumentScreen';
 import { GroupStepScreen } from '../screens/onboarding/GroupStepScreen';
 import { HealthStepScreen } from '../screens/onboarding/HealthStepScreen';
@@ -8,7 +9,7 @@ import { MunicipalityStepScreen } from '../screens/onboarding/MunicipalityStepSc
 import { ProfileStepScreen } from '../screens/onboarding/ProfileStepScreen';
 import { TermsStepScreen } from '../screens/onboarding/TermsStepScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
-import { renderRestoreRoutes } from './featureRoutes/accountRoutes';
+import { RestoreScreen } from '../screens/transfer/RestoreScreen';
 import { ONBOARDING_STEPS } from './routes';
 import { Stack, STACK_OPTIONS } from './Stack';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -37,7 +38,8 @@ export function OnboardingNavigator(): ReactNode {
         <Stack.Screen name="GroupStep" component={GroupStepScreen} />
         <Stack.Screen name="HealthStep" component={HealthStepScreen} />
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
-        {renderRestoreRoutes()}
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="HelpTopic" component={HelpTopicScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation, type StackActionType } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useServices } from '../hooks/useServices';
+import { useServices } from '../hooks/ui/useServices';
 import type { NotificationTarget } from '../platform/notifications/Notifications';
 import type { StackParams } from './routes';
 

@@ -1,13 +1,33 @@
 import { useState, type ReactNode } from 'react';
-import { useAccountRefresh } from '../hooks/useAccountRefresh';
+import { useAccountRefresh } from '../hooks/account/useAccountRefresh';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { ProfileScreen } from '../screens/account/ProfileScreen';
+import { BenefitCardScreen } from '../screens/benefits/BenefitCardScreen';
+import { BloodPressurePageScreen } from '../screens/bloodPressurePage/BloodPressurePageScreen';
+import { CheckInScreen } from '../screens/events/CheckInScreen';
+import { EventScreen } from '../screens/events/EventScreen';
+import { GroupNameScreen } from '../screens/groups/GroupNameScreen';
+import { GroupScreen } from '../screens/groups/GroupScreen';
+import { GroupSettingsScreen } from '../screens/groups/GroupSettingsScreen';
+import { JoinGroupScreen } from '../screens/groups/JoinGroupScreen';
 import { DisplayScreen } from '../screens/menu/DisplayScreen';
+import { HelpScreen } from '../screens/menu/HelpScreen';
+import { HelpTopicScreen } from '../screens/menu/HelpTopicScreen';
 import { LegalDocumentScreen } from '../screens/menu/LegalDocumentScreen';
+import { PointsScreen } from '../screens/points/PointsScreen';
+import { PublicNameScreen } from '../screens/publicNames/PublicNameScreen';
+import { NearbyRanksScreen } from '../screens/rankings/NearbyRanksScreen';
+import { AddRecordScreen } from '../screens/records/AddRecordScreen';
+import { EditRecordScreen } from '../screens/records/EditRecordScreen';
+import { RecordChartScreen } from '../screens/records/RecordChartScreen';
+import { NotificationsScreen } from '../screens/reminders/NotificationsScreen';
+import { DataExportScreen } from '../screens/reports/DataExportScreen';
+import { DoctorReportScreen } from '../screens/reports/DoctorReportScreen';
 import { ManualStepsScreen } from '../screens/steps/ManualStepsScreen';
-import { renderAccountRoutes } from './featureRoutes/accountRoutes';
-import { renderCommunityRoutes } from './featureRoutes/communityRoutes';
-import { renderEventRoutes } from './featureRoutes/eventRoutes';
-import { renderProgressRoutes } from './featureRoutes/progressRoutes';
-import { renderRecordRoutes } from './featureRoutes/recordRoutes';
+import { StepGoalScreen } from '../screens/steps/StepGoalScreen';
+import { StepHistoryScreen } from '../screens/steps/StepHistoryScreen';
+import { RecoveryCodeScreen } from '../screens/transfer/RecoveryCodeScreen';
+import { TransferScreen } from '../screens/transfer/TransferScreen';
 import { ReminderTapHandler } from './ReminderTapHandler';
 import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -20,14 +40,34 @@ export function SignedInNavigator(): ReactNode {
     <ThemedNavigationContainer onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="BenefitCard" component={BenefitCardScreen} />
+        <Stack.Screen name="BloodPressurePage" component={BloodPressurePageScreen} />
+        <Stack.Screen name="Event" component={EventScreen} />
+        <Stack.Screen name="CheckIn" component={CheckInScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="Group" component={GroupScreen} />
+        <Stack.Screen name="GroupSettings" component={GroupSettingsScreen} />
+        <Stack.Screen name="GroupName" component={GroupNameScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="JoinGroup" component={JoinGroupScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="Display" component={DisplayScreen} />
+        <Stack.Screen name="Help" component={HelpScreen} />
+        <Stack.Screen name="HelpTopic" component={HelpTopicScreen} />
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
+        <Stack.Screen name="Points" component={PointsScreen} />
+        <Stack.Screen name="PublicName" component={PublicNameScreen} />
+        <Stack.Screen name="NearbyRanks" component={NearbyRanksScreen} />
+        <Stack.Screen name="AddRecord" component={AddRecordScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="EditRecord" component={EditRecordScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="RecordChart" component={RecordChartScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="DoctorReport" component={DoctorReportScreen} />
+        <Stack.Screen name="DataExport" component={DataExportScreen} />
         <Stack.Screen name="ManualSteps" component={ManualStepsScreen} options={FORM_OPTIONS} />
-        {renderRecordRoutes()}
-        {renderCommunityRoutes()}
-        {renderEventRoutes()}
-        {renderAccountRoutes()}
-        {renderProgressRoutes()}
+        <Stack.Screen name="StepGoal" component={StepGoalScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="StepHistory" component={StepHistoryScreen} />
+        <Stack.Screen name="Transfer" component={TransferScreen} />
+        <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
       </Stack.Navigator>
       {isReady && <ReminderTapHandler />}
     </ThemedNavigationContainer>

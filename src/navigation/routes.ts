@@ -1,11 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { HelpTopic } from '../components/menu/helpTopics';
+import type { MonthKey } from '../domain/dates';
 import type { LegalDocumentId } from '../domain/legal/legalDocuments';
-import type { AccountParams } from './featureRoutes/accountRoutes';
-import type { CommunityParams } from './featureRoutes/communityRoutes';
-import type { EventParams } from './featureRoutes/eventRoutes';
-import type { ProgressParams } from './featureRoutes/progressRoutes';
-import type { RecordParams } from './featureRoutes/recordRoutes';
+import type { RankingKey } from '../domain/rankings/ranking';
+import type { ChartDayCount, ChartType } from '../domain/records/chartSeries';
+import type { HealthRecord, RecordType } from '../domain/records/healthRecord';
 
 export const ONBOARDING_STEPS = [
   'TermsStep',
@@ -18,19 +18,56 @@ export type OnboardingStepName = (typeof ONBOARDING_STEPS)[number];
 
 export type TabParams = Record<'Home' | 'Records' | 'Ranking' | 'Events' | 'Menu', undefined>;
 
-type CoreParams = Record<OnboardingStepName, undefined> & {
-  Welcome: undefined;
+/** The parameters of every route, grouped by feature in alphabetical order. */
+export type StackParams = Record<OnboardingStepName, undefined> & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  LegalDocument: { documentId: LegalDocumentId };
-  Display: undefined;
-  ManualSteps: undefined;
-};
 
-export type StackParams = CoreParams &
-  RecordParams &
-  CommunityParams &
-  EventParams &
-  AccountParams &
-  ProgressParams;
+  Profile: undefined;
+  DeleteAccount: undefined;
+
+  BenefitCard: undefined;
+
+  BloodPressurePage: undefined;
+
+  /** `month` is any month that the event overlaps. */
+  Event: { eventId: string; month: MonthKey };
+  CheckIn: { eventId: string; eventTitle: string };
+
+  Group: undefined;
+  GroupSettings: undefined;
+  GroupName: { currentName?: string };
+  JoinGroup: undefined;
+
+  Display: undefined;
+  Help: undefined;
+  HelpTopic: { topic: HelpTopic };
+  LegalDocument: { documentId: LegalDocumentId };
+
+  Welcome: undefined;
+
+  Points: undefined;
+
+  PublicName: undefined;
+
+  NearbyRanks: RankingKey;
+
+  AddRecord: { type: RecordType };
+  /** A snapshot, because the form stays on screen while it closes after a deletion. */
+  EditRecord: { record: HealthRecord };
+  RecordChart: { type: ChartType };
+
+  Notifications: undefined;
+
+  DoctorReport: { dayCount: ChartDayCount };
+  DataExport: undefined;
+
+  ManualSteps: undefined;
+  StepGoal: undefined;
+  StepHistory: undefined;
+
+  Transfer: undefined;
+  Restore: undefined;
+  RecoveryCode: undefined;
+};
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

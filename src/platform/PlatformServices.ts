@@ -1,9 +1,8 @@
 import type { EpochMs } from '../domain/dates';
 import type { HealthStore } from './health/HealthStore';
 import type { Notifications } from './notifications/Notifications';
+import type { Unsubscribe } from './Unsubscribe';
 import type { NativeViews } from './views/NativeViews';
-
-export type Unsubscribe = () => void;
 
 /** Keys may contain only letters, digits, `.`, `-` and `_`. */
 export interface SecureStorage {

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getNextDayStart, toDateKey, type DateKey } from '../domain/dates';
-import type { PlatformServices, Unsubscribe } from '../platform/PlatformServices';
+import type { PlatformServices } from '../platform/PlatformServices';
+import type { Unsubscribe } from '../platform/Unsubscribe';
 
 interface DeviceState {
   today: DateKey;

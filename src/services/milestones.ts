@@ -1,7 +1,7 @@
 import type { Account } from './account/Account';
 import type { Setting } from './account/AccountSettings';
 import { updateUser } from './account/userDocument';
-import { getFailureReason } from './failure';
+import { getFailureReason } from './backend/failure';
 
 /** The milestones dismissed on this phone. `seenMilestoneIds` lacks them until they are uploaded. */
 export const DISMISSED_MILESTONE_IDS: Setting<string[]> = {

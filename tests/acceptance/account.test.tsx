@@ -1,16 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getUserCodesQuery } from '../../functions/src/transfer/transferCodes';
-import { readRecords } from '../support/backend';
-import { openMenuRow } from '../support/menu';
-import { expectText, press } from '../support/screens';
-import { createSignedInPhone } from '../support/TestPhone';
-import { issueTestCode, WRONG_PIN } from '../support/transfer';
+import { openMenuRow } from '../support/menu/openMenuRow';
+import { expectText, pressControl } from '../support/phone/screens';
+import { createSignedInPhone } from '../support/phone/TestPhone';
+import { savePendingWeight } from '../support/records/phoneRecords';
+import { readRecords } from '../support/records/storedRecords';
+import { issueTestCode, WRONG_PIN } from '../support/transfer/transferCodes';
 import {
   issueCodeOnScreen,
   openRestoreScreen,
-  savePendingWeight,
   submitCredentials,
-} from '../support/transferScreens';
+} from '../support/transfer/transferScreens';
 
 async function createPhoneWithWeight() {
   const phone = await createSignedInPhone();
@@ -27,11 +27,11 @@ it('acceptance check 9: phone B shows the same points and records, and phone A r
 
   await openRestoreScreen();
   await submitCredentials({ code });
-  await press('Continue');
+  await pressControl('Continue');
   phoneA.clock.advanceTime(10_000);
 
   expect(await screen.findByLabelText(/^Points balance 12 pt/)).toBeVisible();
-  await press('Records', 'tab');
+  await pressControl('Records', 'tab');
   await expectText(/64\.2/);
   expect(await appA.findByRole('button', { name: 'Get started' })).toBeVisible();
 });
@@ -48,7 +48,7 @@ it('acceptance check 10: 5 wrong PINs lock the code, and the correct PIN is refu
       expect((await codesQuery.get()).docs[0].data().failedAttemptCount).toBe(attempt);
     });
   }
-  await press('Close');
+  await pressControl('Close');
   await waitFor(() => expect(screen.queryByText(/Issue a new code/)).toBeNull());
   await submitCredentials({ code });
 
@@ -62,8 +62,8 @@ it('acceptance check 12: deletion removes the records from the server and opens 
   expect(await readRecords(server)).toHaveLength(1);
   await openMenuRow(phone, 'Delete account');
 
-  await press('Delete my account');
-  await press('Delete permanently');
+  await pressControl('Delete my account');
+  await pressControl('Delete permanently');
 
   await expectText('Get started');
   expect(await readRecords(server)).toEqual([]);

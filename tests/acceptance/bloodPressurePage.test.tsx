@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openMenuRow } from '../support/menu';
-import { network } from '../support/network';
-import { expectText, press } from '../support/screens';
-import { createSignedInPhone } from '../support/TestPhone';
+import { openMenuRow } from '../support/menu/openMenuRow';
+import { network } from '../support/phone/network';
+import { expectText, pressControl } from '../support/phone/screens';
+import { createSignedInPhone } from '../support/phone/TestPhone';
 
 /** Requests the web view's URL and reports the result to the app, as the native view does. */
 async function loadWebView() {
@@ -36,7 +36,7 @@ describe('acceptance check 11: after a load fails offline', () => {
   it('Retry loads the page', async () => {
     network.setConnected(true);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await loadWebView()).toContain('135/85');
   });

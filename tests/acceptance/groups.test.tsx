@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { handleJoinGroup } from '../../functions/src/groups/joinGroup';
 import { handleComputeRankings } from '../../functions/src/rankings/computeRankings';
-import { createTestGroup, createTestUsers } from '../support/community';
-import { openMenuRow } from '../support/menu';
-import { pullToRefreshList } from '../support/rankingScreens';
-import { expectText, fillField, press } from '../support/screens';
-import { createSignedInPhone } from '../support/TestPhone';
+import { createTestUsers } from '../support/account/testUsers';
+import { createTestGroup } from '../support/groups/testGroups';
+import { openMenuRow } from '../support/menu/openMenuRow';
+import { expectText, fillField, pressControl } from '../support/phone/screens';
+import { pullToRefreshList } from '../support/phone/scrolling';
+import { createSignedInPhone } from '../support/phone/TestPhone';
 
 it('acceptance check 7: a group is ranked only after a third member joins', async () => {
   const phone = await createSignedInPhone();
@@ -13,15 +14,15 @@ it('acceptance check 7: a group is ranked only after a third member joins', asyn
   const groupName = `Club ${owner.userId.slice(0, 8)}`;
   const group = await createTestGroup(owner, [], groupName);
   await openMenuRow(phone, /^Group,/);
-  await press('Join with a code');
+  await pressControl('Join with a code');
   await fillField('Join code', group.joinCode);
-  await press('Join');
+  await pressControl('Join');
   await expectText('2 members');
 
   await handleComputeRankings(phone.server);
-  await press('Back');
-  await press('Ranking', 'tab');
-  await press('Group', 'radio');
+  await pressControl('Back');
+  await pressControl('Ranking', 'tab');
+  await pressControl('Group', 'radio');
   await expectText('Your group will appear once it has 3 members.');
   expect(screen.queryByText(groupName)).toBeNull();
 

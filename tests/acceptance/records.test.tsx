@@ -1,8 +1,15 @@
-import { readRecords, readUser } from '../support/backend';
-import { network } from '../support/network';
-import { expectButton, submitBloodPressure, submitWeight } from '../support/records';
-import { expectText, launchApp, press, waitForSync } from '../support/screens';
-import { createSignedInPhone } from '../support/TestPhone';
+import { readUser } from '../support/account/testUsers';
+import { network } from '../support/phone/network';
+import {
+  expectText,
+  launchApp,
+  pressControl,
+  waitForSync,
+  expectButton,
+} from '../support/phone/screens';
+import { createSignedInPhone } from '../support/phone/TestPhone';
+import { submitBloodPressure, submitWeight } from '../support/records/recordScreens';
+import { readRecords } from '../support/records/storedRecords';
 
 it('acceptance check 3: blood pressure 80/90 is not saved', async () => {
   const phone = await createSignedInPhone();
@@ -20,11 +27,11 @@ it('acceptance check 4: a weight added after 30 points is saved and earns 0', as
   phone.healthStore.stepsByDate = { [phone.getDate()]: 8200 };
   await launchApp(phone);
   await expectButton('Points balance 10 pt');
-  await press(/^Log: Check-up/);
-  await press('Dental check-up', 'radio');
-  await press('Save');
+  await pressControl(/^Log: Check-up/);
+  await pressControl('Dental check-up', 'radio');
+  await pressControl('Save');
   await expectText('Saved. 20 pt now, 30 more over the next days.');
-  await press('Home', 'tab');
+  await pressControl('Home', 'tab');
 
   await submitWeight('64.2');
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { readPointEntries } from '../support/backend';
-import { completeOnboarding } from '../support/onboarding';
-import { expectText, launchApp, press } from '../support/screens';
-import { createSignedInPhone, TestPhone } from '../support/TestPhone';
+import { completeOnboarding } from '../support/onboarding/onboardingScreens';
+import { expectText, launchApp, pressControl } from '../support/phone/screens';
+import { createSignedInPhone, TestPhone } from '../support/phone/TestPhone';
+import { readPointEntries } from '../support/points/readPointEntries';
 
 it('acceptance check 1: onboarding with height 170 shows the steps and 0.765 m per step', async () => {
   const phone = new TestPhone();
@@ -33,7 +33,7 @@ it('acceptance check 6: a denied permission shows a banner that opens the settin
 
   await launchApp(phone);
   await expectText('We can’t read your steps');
-  await press('Open settings');
+  await pressControl('Open settings');
 
   expect(phone.healthStore.settingsOpenCount).toBe(1);
 });

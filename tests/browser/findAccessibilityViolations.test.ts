@@ -1,5 +1,5 @@
 import { launchChromium } from '../../scripts/launchChromium';
-import { findAccessibilityViolations } from '../support/findAccessibilityViolations';
+import { findAccessibilityViolations } from '../support/audits/findAccessibilityViolations';
 
 let browser;
 

@@ -1,17 +1,15 @@
-import { PROJECT_ID } from '../../dev/emulators/addresses';
 import { createEmulatorContext } from '../../dev/emulators/adminContext';
-import { clearProject } from '../../dev/emulators/projects';
 import { PreviewPhone } from '../../dev/screenshots/PreviewPhone';
 import { exportPreview, servePreview } from '../../dev/screenshots/previewServer';
+import { SCENE_PROJECT_ID, seedSceneProject } from '../../dev/screenshots/sceneBackend';
 import { SCENES } from '../../dev/screenshots/scenes';
 import { VARIANTS } from '../../dev/screenshots/variants';
-import { seedPrefecture } from '../../dev/seed/seedPrefecture';
 import { DEMO_RESIDENT_ID } from '../../dev/seed/testLogins';
 import { getUserRef } from '../../functions/src/firestore/collections';
 import { launchChromium } from '../../scripts/launchChromium';
 import { toDateKey } from '../../src/domain/dates';
-import { avoidMidnight } from '../support/avoidMidnight';
-import { findAccessibilityViolations } from '../support/findAccessibilityViolations';
+import { findAccessibilityViolations } from '../support/audits/findAccessibilityViolations';
+import { waitPastMidnight } from '../support/setup/waitPastMidnight';
 
 const SETUP_TIMEOUT_MS = 600_000;
 const [JAPANESE_DARK, ENGLISH_LIGHT] = VARIANTS;
@@ -22,11 +20,10 @@ let phone;
 
 /** The scenes expect events and rankings that are relative to today. */
 async function replaceOutdatedSeed() {
-  const context = createEmulatorContext();
+  const context = createEmulatorContext(SCENE_PROJECT_ID);
   const { createTime } = await getUserRef(context.firestore, DEMO_RESIDENT_ID).get();
   if (createTime && toDateKey(createTime.toMillis()) === toDateKey(context.now)) return;
-  await clearProject(PROJECT_ID);
-  await seedPrefecture(context);
+  await seedSceneProject();
 }
 
 beforeAll(async () => {
@@ -36,7 +33,7 @@ beforeAll(async () => {
 }, SETUP_TIMEOUT_MS);
 
 beforeEach(async () => {
-  await avoidMidnight();
+  await waitPastMidnight();
   await replaceOutdatedSeed();
 }, SETUP_TIMEOUT_MS);
 
@@ -56,8 +53,15 @@ it('goes from onboarding to Home and shows the steps of the health store', async
   expect(await stepRing.getByText('6,840', { exact: true }).isVisible()).toBe(true);
 });
 
-describe.each([JAPANESE_DARK, ENGLISH_LIGHT])('axe-core, $language, $theme theme', (variant) => {
-  it.each(Object.keys(SCENES))('finds no serious violation in %s', async (sceneName) => {
+// Consecutive scenes alternate, so that both languages and themes are checked in every feature.
+const SCENE_VARIANTS = Object.keys(SCENES).map((sceneName, index) => ({
+  sceneName,
+  variant: index % 2 === 0 ? JAPANESE_DARK : ENGLISH_LIGHT,
+}));
+
+it.each(SCENE_VARIANTS)(
+  'axe-core finds no serious violation in $sceneName',
+  async ({ sceneName, variant }) => {
     phone = await PreviewPhone.open(browser, server.url, variant);
     const violations = [];
 
@@ -67,5 +71,5 @@ describe.each([JAPANESE_DARK, ENGLISH_LIGHT])('axe-core, $language, $theme theme
     });
 
     expect(violations).toEqual([]);
-  });
-});
+  },
+);

@@ -1,10 +1,12 @@
 import { launchChromium } from '../../scripts/launchChromium';
 import { getTrailingRange, listDates } from '../../src/domain/dates';
-import { listNotebookDays } from '../../src/domain/report/notebook';
+import { listReportDays } from '../../src/domain/reports/reportDays';
 import { createI18n } from '../../src/i18n/createI18n';
 import { Formatter } from '../../src/i18n/Formatter';
-import { renderReportHtml } from '../../src/services/report/reportHtml';
-import { createTestRecord, parseJapanTime, TEST_ACCOUNT_INPUT } from '../support/backend';
+import { renderReportHtml } from '../../src/services/reports/reportHtml';
+import { TEST_ACCOUNT_INPUT } from '../support/account/testUsers';
+import { parseJapanTime } from '../support/parseJapanTime';
+import { createTestRecord } from '../support/records/testRecords';
 
 const TODAY = '2027-01-08';
 const RECORDS = [
@@ -28,7 +30,7 @@ function openReport({ records = RECORDS, nickname = 'Haru', dayCount = 30 } = {}
     renderReportHtml({
       profile: { ...TEST_ACCOUNT_INPUT, nickname },
       range: getTrailingRange(TODAY, dayCount),
-      days: listNotebookDays(records),
+      days: listReportDays(records),
       t,
       formatter: new Formatter('en', t, TODAY),
     }),

@@ -1,5 +1,5 @@
 import indexFile from '../../firestore.indexes.json';
-import { isQueryIndexed } from '../support/isQueryIndexed';
+import { isQueryIndexed } from '../support/audits/isQueryIndexed';
 
 function createQuery(
   collectionId,

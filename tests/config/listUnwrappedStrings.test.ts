@@ -1,4 +1,4 @@
-import { listUnwrappedStrings } from '../support/listUnwrappedStrings';
+import { listUnwrappedStrings } from '../support/audits/listUnwrappedStrings';
 
 it.each([
   ['a space in a View', { type: 'View', children: [' '] }, [' ']],

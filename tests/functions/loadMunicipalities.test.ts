@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { storeMunicipalities } from '../../scripts/storeMunicipalities';
-import { createIsolatedContext } from '../support/backend';
+import { createIsolatedContext } from '../support/server/contexts';
 
 const HAGI = { id: '35204', name: '萩市', population: 44626 };
 const UBE = { id: '35202', name: '宇部市', population: 162570 };

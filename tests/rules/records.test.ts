@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '../../src/domain/dates';
 import { createRecordSchema } from '../../src/domain/records/recordSchema';
-import { createTestRecord } from '../support/backend';
+import {
+  createDiet,
+  DENTAL_CHECKUP,
+  WEIGHT,
+  createTestRecord,
+} from '../support/records/testRecords';
 import { isDeleteAllowed, isSetAllowed, seedUser } from '../support/rules';
-import { createDiet, DENTAL_CHECKUP, WEIGHT } from '../support/TestResident';
 
 const RECORD_ID = randomUUID();
 const RECORD_PATH = `users/owner/records/${RECORD_ID}`;

@@ -1,8 +1,7 @@
 import { deleteField } from 'firebase/firestore';
+import { createProfileSchema } from '../../src/domain/account/profile';
 import { getYear, toDateKey } from '../../src/domain/dates';
-import { createProfileSchema } from '../../src/domain/profile';
-import { AVOID_MIDNIGHT_TIMEOUT_MS, avoidMidnight } from '../support/avoidMidnight';
-import { TEST_ACCOUNT_INPUT } from '../support/backend';
+import { TEST_ACCOUNT_INPUT } from '../support/account/testUsers';
 import {
   createUserData,
   isSetAllowed,
@@ -10,6 +9,7 @@ import {
   seedDocument,
   seedUser,
 } from '../support/rules';
+import { MIDNIGHT_WAIT_TIMEOUT_MS, waitPastMidnight } from '../support/setup/waitPastMidnight';
 
 const OWNER_WRITABLE_FIELDS = [
   'nickname',
@@ -110,9 +110,9 @@ describe.each([
   let birthYear;
 
   beforeAll(async () => {
-    await avoidMidnight();
+    await waitPastMidnight();
     birthYear = getYear(toDateKey(Date.now())) + yearOffset;
-  }, AVOID_MIDNIGHT_TIMEOUT_MS);
+  }, MIDNIGHT_WAIT_TIMEOUT_MS);
 
   it('in the rules', async () => {
     expect(await isUserUpdateAllowed({ birthYear })).toBe(expected);

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { openMenuRow } from '../support/menu';
-import { expectText, press } from '../support/screens';
-import { createSignedInPhone } from '../support/TestPhone';
+import { openMenuRow } from '../support/menu/openMenuRow';
+import { expectText, pressControl } from '../support/phone/screens';
+import { createSignedInPhone } from '../support/phone/TestPhone';
 
 let phone;
 let webView;
@@ -39,6 +39,6 @@ it('keeps a loaded page after 15 seconds', () => {
 });
 
 it('opens the blood pressure form', async () => {
-  await press('Add a reading');
+  await pressControl('Add a reading');
   expect(await screen.findByLabelText(/^Systolic/)).toBeVisible();
 });

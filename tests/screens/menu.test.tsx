@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { readDailySteps, readUser } from '../support/backend';
-import { openMenuRow } from '../support/menu';
-import { network } from '../support/network';
-import { expectText, fillField, press } from '../support/screens';
-import { createSignedInPhone, type TestPhone } from '../support/TestPhone';
+import { readUser } from '../support/account/testUsers';
+import { openMenuRow } from '../support/menu/openMenuRow';
+import { network } from '../support/phone/network';
+import { expectText, fillField, pressControl } from '../support/phone/screens';
+import { createSignedInPhone, type TestPhone } from '../support/phone/TestPhone';
+import { readDailySteps } from '../support/steps/storedSteps';
 
 let phone: TestPhone;
 
@@ -16,29 +17,29 @@ describe('Profile', () => {
   beforeEach(() => openMenuRow(phone, /^Haru, Profile/));
 
   it('shows the saved municipality on the Menu', async () => {
-    await press(/^Municipality/);
-    await press('Ube City', 'radio');
-    await press('Save');
+    await pressControl(/^Municipality/);
+    await pressControl('Ube City', 'radio');
+    await pressControl('Save');
     await expectText('Profile · Ube City');
   });
 
   it('shows the initial of the saved nickname on the Menu', async () => {
     await fillField('Nickname', 'kikuno');
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByText('K', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it('stores the changes on the server', async () => {
     await fillField('Nickname', ' Kikuno ');
     await fillField('Height', '１６０．５');
-    await press('Save');
+    await pressControl('Save');
     await expectText('Profile saved');
     expect(await readUser(phone.server)).toMatchObject({ nickname: 'Kikuno', heightCm: 160.5 });
   });
 
   it('recalculates the distance after a height change', async () => {
     await fillField('Height', '160');
-    await press('Save');
+    await pressControl('Save');
     await waitFor(async () => {
       expect(await readDailySteps(phone.server)).toMatchObject([{ distanceKm: 2.88 }]);
     });
@@ -46,21 +47,21 @@ describe('Profile', () => {
 
   it('rejects a 1-character nickname', async () => {
     await fillField('Nickname', 'K');
-    await press('Save');
+    await pressControl('Save');
     await expectText('Use 2 to 12 characters');
   });
 
   it('keeps the stored profile when the save fails', async () => {
     network.setConnected(false);
     await fillField('Nickname', 'Kikuno');
-    await press('Save');
+    await pressControl('Save');
     await expectText(/^Could not connect/);
     expect(phone.account.user.get().nickname).toBe('Haru');
   });
 
   it('asks before discarding an edit', async () => {
     await fillField('Nickname', 'Kikuno');
-    await press('Back');
+    await pressControl('Back');
     await expectText('Discard what you entered?');
   });
 });
@@ -75,7 +76,7 @@ describe('Help', () => {
     [/^Changing phones/, /Within 7 days/],
     [/^The yen estimate/, /¥0\.061 a step\. 10,000 steps come to ¥610/],
   ])('states the figures of %s', async (topic, expectedText) => {
-    await press(topic);
+    await pressControl(topic);
     await expectText(expectedText);
   });
 
@@ -86,7 +87,7 @@ describe('Help', () => {
     'gives only the instructions for %s on a phone that uses it',
     async (provider, heading) => {
       phone.healthStore.provider = provider;
-      await press(/^If steps are missing/);
+      await pressControl(/^If steps are missing/);
       expect(await screen.findByText(/^Check (Apple Health|Health Connect)$/)).toHaveTextContent(
         heading,
       );
@@ -94,7 +95,7 @@ describe('Help', () => {
   );
 
   it('opens an email to the configured address', async () => {
-    await press('Write an email');
+    await pressControl('Write an email');
     expect(phone.links.openUrl).toHaveBeenCalledWith(
       expect.stringContaining(`mailto:${phone.services.config.contactEmail}?subject=`),
     );

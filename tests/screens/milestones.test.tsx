@@ -1,16 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createEmulatorContext } from '../../dev/emulators/adminContext';
 import { seedBenefits } from '../../dev/seed/seedBenefits';
 import { DAY_MS } from '../../src/domain/dates';
-import { readUser, storeRecord } from '../support/backend';
-import { network } from '../support/network';
-import { createEstablishedPhone, eraseLocalData } from '../support/progress';
-import { expectText, launchApp, press, waitForSync } from '../support/screens';
-import { createSignedInPhone } from '../support/TestPhone';
+import { readUser } from '../support/account/testUsers';
+import { createEstablishedPhone } from '../support/phone/establishedPhone';
+import { network } from '../support/phone/network';
+import { eraseLocalData } from '../support/phone/reinstallApp';
+import { expectText, launchApp, pressControl, waitForSync } from '../support/phone/screens';
+import { createSignedInPhone } from '../support/phone/TestPhone';
+import { storeRecord } from '../support/records/storedRecords';
+import { createTestContext } from '../support/server/contexts';
 
 const FIRST_GOAL_TITLE = 'Your first goal day';
 
-beforeAll(() => seedBenefits(createEmulatorContext()));
+beforeAll(() => seedBenefits(createTestContext()));
 
 function storeReadings(phone, dayCount) {
   return Promise.all(
@@ -63,7 +65,7 @@ it('opens the benefit card from the dialog of a new tier', async () => {
   await launchApp(await createEstablishedPhone({ pointsBalance: 1000 }));
   await expectText('Silver card unlocked');
 
-  await press('See your card');
+  await pressControl('See your card');
 
   await expectText('Card number');
 });
@@ -73,7 +75,7 @@ it('dismisses simultaneous milestones with one press', async () => {
   await storeReadings(phone, 7);
   await launchApp(phone);
 
-  await press('Later');
+  await pressControl('Later');
 
   await expectSeenOnServer(phone, ['tier_bronze', 'tier_silver', 'bloodPressureDays7']);
 });
@@ -91,19 +93,19 @@ it('ignores a goal day from before sign-up', async () => {
 it('defers the dialog until Home is focused', async () => {
   const phone = await createSignedInPhone();
   await launchApp(phone);
-  await press('Menu', 'tab');
+  await pressControl('Menu', 'tab');
   phone.healthStore.stepsByDate = { [phone.getDate()]: 8000 };
   await phone.account.refresh();
   expect(screen.queryByText(FIRST_GOAL_TITLE, { includeHiddenElements: true })).toBeNull();
 
-  await press('Home', 'tab');
+  await pressControl('Home', 'tab');
 
   await expectText(FIRST_GOAL_TITLE);
 });
 
 it('does not repeat a milestone after the account is restored from the server', async () => {
   const phone = await launchOnFirstGoalDay();
-  await press('Carry on');
+  await pressControl('Carry on');
   await expectSeenOnServer(phone, ['firstGoalDay']);
 
   await eraseLocalData(phone);
@@ -119,7 +121,7 @@ describe('a milestone that is dismissed offline', () => {
   beforeEach(async () => {
     phone = await launchOnFirstGoalDay();
     network.setConnected(false);
-    await press('Carry on');
+    await pressControl('Carry on');
     await phone.account.refresh();
   });
 

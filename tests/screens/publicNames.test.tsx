@@ -1,28 +1,28 @@
 import { screen } from '@testing-library/react-native';
 import { getUserRef } from '../../functions/src/firestore/collections';
 import { getNameReportsCollection } from '../../functions/src/publicNames/reportName';
-import { createTestUser } from '../support/backend';
-import { openMenuRow } from '../support/menu';
-import { network } from '../support/network';
+import { createTestUser } from '../support/account/testUsers';
+import { openMenuRow } from '../support/menu/openMenuRow';
+import { network } from '../support/phone/network';
+import { expectText, pressControl } from '../support/phone/screens';
 import {
   createEntries,
   createPhoneInUnusedWeek,
   openRankingTab,
   publishEntries,
-} from '../support/rankingScreens';
-import { expectText, press } from '../support/screens';
+} from '../support/rankings/rankingScreens';
 
 let phone;
 let targetId;
 
 async function openPublicNameScreen() {
-  await press('Menu', 'tab');
-  await press(/^Public name,/);
+  await pressControl('Menu', 'tab');
+  await pressControl(/^Public name,/);
 }
 
 async function returnToRanking() {
-  await press('Back');
-  await press('Ranking', 'tab');
+  await pressControl('Back');
+  await pressControl('Ranking', 'tab');
 }
 
 beforeEach(async () => {
@@ -36,7 +36,7 @@ it('shows the own row without the nickname after choosing anonymity', async () =
   await openRankingTab(phone);
   await expectText('Haru (you)');
   await openPublicNameScreen();
-  await press('Appear anonymously', 'radio');
+  await pressControl('Appear anonymously', 'radio');
   await expectText('You are now anonymous');
   await returnToRanking();
   await expectText('Anonymous (you)');
@@ -45,7 +45,7 @@ it('shows the own row without the nickname after choosing anonymity', async () =
 it('keeps the nickname selected when anonymity cannot be saved', async () => {
   await openMenuRow(phone, /^Public name,/);
   network.setConnected(false);
-  await press('Appear anonymously', 'radio');
+  await pressControl('Appear anonymously', 'radio');
   await expectText(/^Could not connect/);
   expect(await screen.findByRole('radio', { checked: true })).toHaveAccessibleName(
     'Appear as Haru',
@@ -63,16 +63,16 @@ describe('a nickname that staff have hidden', () => {
   });
 
   it('can be changed from the explanation', async () => {
-    await press('Change nickname');
+    await pressControl('Change nickname');
     expect(await screen.findByLabelText('Nickname')).toBeVisible();
   });
 });
 
 it('sends a report', async () => {
   await openRankingTab(phone);
-  await press(/^Rank 2, Rude/);
-  await press(/^Report this name/);
-  await press('Report');
+  await pressControl(/^Rank 2, Rude/);
+  await pressControl(/^Report this name/);
+  await pressControl('Report');
   await expectText('Hidden name');
 
   const reports = getNameReportsCollection(phone.server.firestore);
@@ -82,8 +82,8 @@ it('sends a report', async () => {
 describe('a hidden name', () => {
   beforeEach(async () => {
     await openRankingTab(phone);
-    await press(/^Rank 2, Rude/);
-    await press(/^Hide this name/);
+    await pressControl(/^Rank 2, Rude/);
+    await pressControl(/^Hide this name/);
     await expectText('Hidden name');
   });
 
@@ -93,14 +93,14 @@ describe('a hidden name', () => {
   });
 
   it('can be shown again from its row', async () => {
-    await press(/^Rank 2, Hidden name/);
-    await press('Show this name again');
+    await pressControl(/^Rank 2, Hidden name/);
+    await pressControl('Show this name again');
     await expectText('Rude');
   });
 
   it('can be shown again from the Menu', async () => {
     await openPublicNameScreen();
-    await press('Show hidden names again (1)');
+    await pressControl('Show hidden names again (1)');
     await returnToRanking();
     await expectText('Rude');
   });

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { parseJapanTime } from '../support/backend';
-import { createPhoneWithIsolatedEvents, getTwoHourWindow } from '../support/eventPhone';
-import { storeEvent } from '../support/events';
-import { openMenuRow } from '../support/menu';
-import { expectText, launchApp, press, waitForSync } from '../support/screens';
+import { createPhoneWithIsolatedEvents, getTwoHourWindow } from '../support/events/eventPhone';
+import { storeEvent } from '../support/events/storeEvent';
+import { openMenuRow } from '../support/menu/openMenuRow';
+import { parseJapanTime } from '../support/parseJapanTime';
+import { expectText, launchApp, pressControl, waitForSync } from '../support/phone/screens';
 
 const EVENT_TARGET = { type: 'event', eventId: 'walk', month: '2027-02' };
 
@@ -38,7 +38,7 @@ describe('the Notifications screen', () => {
   it('schedules the daily reminder at the chosen time', async () => {
     await openNotifications();
     await enableSwitch('Daily reminder');
-    await press('Reminder time, 7:00');
+    await pressControl('Reminder time, 7:00');
     fireEvent(screen.getByTestId('DateTimePicker'), 'change', parseJapanTime('2027-01-08T06:30'));
     await expectTriggers([{ type: 'daily', hour: 6, minute: 30 }]);
   });
@@ -47,7 +47,7 @@ describe('the Notifications screen', () => {
     await openNotifications();
     await enableSwitch('Daily reminder');
     await enableSwitch('Evening reminder');
-    await press('Back');
+    await pressControl('Back');
     await expectText('Blood pressure at 7:00 and 21:00');
   });
 
@@ -74,7 +74,7 @@ describe('the Notifications screen', () => {
       phone.notifications.permission = 'granted';
     });
     await openNotifications();
-    await press('Open settings');
+    await pressControl('Open settings');
 
     phone.lifecycle.enterForeground();
 

@@ -4,20 +4,25 @@ import { deleteDoc, doc, getDoc, setDoc, setLogLevel, updateDoc } from 'firebase
 import { EMULATOR_HOST, FIRESTORE_PORT } from '../../dev/emulators/addresses';
 import { createProjectId } from '../../dev/emulators/projects';
 import { createUserDocument } from '../../functions/src/firestore/userDocument';
-import { TEST_ACCOUNT_INPUT } from './backend';
+import { TEST_ACCOUNT_INPUT } from './account/testUsers';
 
 /** Importing this module gives each test a database that holds only these two users. */
 const USER_IDS = ['owner', 'otherUser'];
 
 let environment: RulesTestEnvironment;
+const databasesByCaller = new Map();
 
 /** `actor` is one of `USER_IDS`, or `signedOut`. */
 export function getDatabase(actor: string, claims = {}) {
-  const context =
-    actor === 'signedOut'
-      ? environment.unauthenticatedContext()
-      : environment.authenticatedContext(actor, claims);
-  return context.firestore();
+  const caller = JSON.stringify([actor, claims]);
+  if (!databasesByCaller.has(caller)) {
+    const context =
+      actor === 'signedOut'
+        ? environment.unauthenticatedContext()
+        : environment.authenticatedContext(actor, claims);
+    databasesByCaller.set(caller, context.firestore());
+  }
+  return databasesByCaller.get(caller);
 }
 
 /** Writes as the server does, without the rules. */

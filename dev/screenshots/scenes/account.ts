@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { getUserRef } from '../../../functions/src/firestore/collections';
 import { handleIssueCode } from '../../../functions/src/transfer/issueCode';
 import { getTransferCodeRef } from '../../../functions/src/transfer/transferCodes';
-import { MAX_PIN_ATTEMPT_COUNT, type TransferCodeKind } from '../../../src/domain/transfer';
+import {
+  MAX_PIN_ATTEMPT_COUNT,
+  type TransferCodeKind,
+} from '../../../src/domain/transfer/transfer';
 import { seedResident } from '../../seed/seedResident';
 import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
@@ -17,30 +20,30 @@ async function submitNewPin(
   const { t } = phone;
   await phone.fillField(t('transfer.pin'), PIN);
   await phone.fillField(t('transfer.pinConfirmation'), pinConfirmation);
-  await phone.press(t(`transfer.kinds.${kind}.issue`));
+  await phone.pressControl(t(`transfer.kinds.${kind}.issue`));
 }
 
 async function saveBloodPressure(phone: PreviewPhone, systolic: string): Promise<void> {
   const { t } = phone;
-  await phone.press(t('tabs.Home'), 'tab');
-  await phone.press(t('recordTiles.label', { type: t('recordTypes.bp') }));
+  await phone.pressControl(t('tabs.Home'), 'tab');
+  await phone.pressControl(t('recordTiles.label', { type: t('recordTypes.bp') }));
   await phone.fillField(t('recordForm.pulse'), '66');
   await phone.fillField(t('recordForm.diastolic'), '82');
   await phone.fillField(t('recordForm.systolic'), systolic);
-  await phone.press(t('common.save'));
+  await phone.pressControl(t('common.save'));
   await phone.waitForText(`${systolic}/82`);
 }
 
 export const showTransfer: Scene = async (phone, capture) => {
   const { t } = phone;
   const userId = await phone.signInAsNewResident();
-  await phone.press(t('tabs.Menu'), 'tab');
-  await phone.press(t('menu.transferDetail'));
+  await phone.pressControl(t('tabs.Menu'), 'tab');
+  await phone.pressControl(t('menu.transferDetail'));
   await capture('transfer-issue');
-  await phone.press(t('transfer.modes.enter'), 'radio');
+  await phone.pressControl(t('transfer.modes.enter'), 'radio');
   await capture('transfer-replace-account');
 
-  await phone.press(t('transfer.modes.issue'), 'radio');
+  await phone.pressControl(t('transfer.modes.issue'), 'radio');
   await submitNewPin(phone, 'transfer', '0000');
   await capture('transfer-pin-mismatch');
   await submitNewPin(phone, 'transfer');
@@ -49,7 +52,7 @@ export const showTransfer: Scene = async (phone, capture) => {
 
   await phone.updateSimulator({ network: 'offline', todaySteps: 7420 });
   await phone.waitForText(t('sync.offlineEntries', { count: 1 }));
-  await phone.press(t('common.back'));
+  await phone.pressControl(t('common.back'));
   await saveBloodPressure(phone, '128');
   await saveBloodPressure(phone, '124');
   await phone.page.getByRole('alert').waitFor({ state: 'hidden' });
@@ -57,7 +60,7 @@ export const showTransfer: Scene = async (phone, capture) => {
   await phone.updateSimulator({ network: 'online' });
   await phone.waitForText(t('sessionEnd.unsentMessage'));
   await capture('transfer-unsent-entries');
-  await phone.press(t('sessionEnd.erase'));
+  await phone.pressControl(t('sessionEnd.erase'));
   await phone.waitForText(t('restore.link'));
   await capture('transfer-old-phone');
 };
@@ -71,46 +74,46 @@ export const showRestore: Scene = async (phone, capture) => {
   });
   const codeRef = getTransferCodeRef(server.firestore, code);
 
-  await phone.press(t('restore.link'));
+  await phone.pressControl(t('restore.link'));
   await phone.fillField(t('restore.code'), code);
   await phone.fillField(t('transfer.pin'), '0000');
-  await phone.press(t('restore.submit'));
+  await phone.pressControl(t('restore.submit'));
   await phone.waitForText(t('failure.invalid_credentials'));
   await capture('restore-wrong-pin');
 
   await codeRef.update({ failedAttemptCount: MAX_PIN_ATTEMPT_COUNT });
-  await phone.press(t('restore.submit'));
+  await phone.pressControl(t('restore.submit'));
   await phone.waitForText(t('failure.code_locked'));
   await capture('restore-locked');
-  await phone.press(t('common.close'));
+  await phone.pressControl(t('common.close'));
 
   await codeRef.update({ failedAttemptCount: 0 });
   await phone.fillField(t('transfer.pin'), PIN);
-  await phone.press(t('restore.submit'));
+  await phone.pressControl(t('restore.submit'));
   await phone.waitForText(t('restore.completeTitle'));
   await capture('restore-complete');
 
-  await phone.press(t('common.continue'));
+  await phone.pressControl(t('common.continue'));
   await phone.waitForSync();
   await capture('recovery-suggestion');
-  await phone.press(t('recoveryCode.setUp'));
+  await phone.pressControl(t('recoveryCode.setUp'));
   await capture('recovery-issue');
   await submitNewPin(phone, 'recovery');
   await phone.waitForText(t('recoveryCode.validity'));
   await capture('recovery-code');
-  await phone.press(t('common.back'));
+  await phone.pressControl(t('common.back'));
   await capture('recovery-code-exit');
 };
 
 export const showAccountDeletion: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signInAsNewResident({ pointsBalance: 1240 });
-  await phone.press(t('tabs.Menu'), 'tab');
-  await phone.press(t('menu.deleteAccount'));
+  await phone.pressControl(t('tabs.Menu'), 'tab');
+  await phone.pressControl(t('menu.deleteAccount'));
   await capture('delete-account');
-  await phone.press(t('deleteAccount.submit'));
+  await phone.pressControl(t('deleteAccount.submit'));
   await capture('delete-account-confirm');
-  await phone.press(t('deleteAccount.confirm'));
+  await phone.pressControl(t('deleteAccount.confirm'));
   await phone.waitForText(t('sessionEnd.deletion.title'));
   await capture('delete-account-done');
 };
@@ -118,11 +121,11 @@ export const showAccountDeletion: Scene = async (phone, capture) => {
 /** A launch waits for the server when the outcome of a restore is unknown. */
 export const showSessionStates: Scene = async (phone, capture) => {
   const { t, page } = phone;
-  await phone.press(t('restore.link'));
+  await phone.pressControl(t('restore.link'));
   await phone.updateSimulator({ network: 'offline' });
   await phone.fillField(t('restore.code'), '7KQ4 M9XD 3HTB');
   await phone.fillField(t('transfer.pin'), PIN);
-  await phone.press(t('restore.submit'));
+  await phone.pressControl(t('restore.submit'));
   await phone.waitForText(t('failure.unreachable'));
   await capture('restore-offline');
 
@@ -130,6 +133,6 @@ export const showSessionStates: Scene = async (phone, capture) => {
   await phone.waitForText(t('failure.unreachable'));
   await capture('session-unavailable');
   await phone.updateSimulator({ network: 'unresponsive' });
-  await phone.press(t('common.retry'));
+  await phone.pressControl(t('common.retry'));
   await capture('session-loading');
 };

@@ -15,9 +15,9 @@ async function selectDay(phone: PreviewPhone, dayOffset: number): Promise<void> 
   const today = toDateKey(Date.now());
   const date = addDays(today, dayOffset);
   if (toMonthKey(date) !== toMonthKey(today)) {
-    await phone.press(t(dayOffset > 0 ? 'common.nextMonth' : 'common.previousMonth'));
+    await phone.pressControl(t(dayOffset > 0 ? 'common.nextMonth' : 'common.previousMonth'));
   }
-  await phone.press(
+  await phone.pressControl(
     new Formatter(variant.language, t, today).formatDate(date, 'monthDayWeekday'),
     'radio',
   );
@@ -27,7 +27,7 @@ export const showUpcomingEvents: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signInAsNewResident();
   await phone.updateSimulator({ network: 'offline' });
-  await phone.press(t('tabs.Events'), 'tab');
+  await phone.pressControl(t('tabs.Events'), 'tab');
   await phone.waitForText(t('common.loadFailed'));
   await capture('events-error');
 
@@ -35,21 +35,21 @@ export const showUpcomingEvents: Scene = async (phone, capture) => {
   await phone.waitForText(getTitle(phone, 'townWalk'));
   await capture('events');
   await selectDay(phone, 2);
-  await phone.press(getTitle(phone, 'cookingClass'));
-  await phone.press(t('reminders.markEvent'), 'switch');
+  await phone.pressControl(getTitle(phone, 'cookingClass'));
+  await phone.pressControl(t('reminders.markEvent'), 'switch');
   await capture('event-upcoming');
 };
 
 export const showPastEvents: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signIn(DEMO_RESIDENT_ID);
-  await phone.press(t('tabs.Events'), 'tab');
+  await phone.pressControl(t('tabs.Events'), 'tab');
   await selectDay(phone, -3);
   await phone.waitForText(t('events.statuses.checkedIn'));
   await phone.updateSimulator({ network: 'offline' });
   await capture('events-past-offline');
   await phone.updateSimulator({ network: 'online' });
-  await phone.press(getTitle(phone, 'cookingClass'));
+  await phone.pressControl(getTitle(phone, 'cookingClass'));
   await capture('event-ended');
 };
 
@@ -62,7 +62,7 @@ export const showMissingEvents: Scene = async (phone, capture) => {
   );
   await phone.waitForText(t('events.notFound.title'));
   await capture('event-not-found');
-  await phone.press(t('events.notFound.action'));
+  await phone.pressControl(t('events.notFound.action'));
   await selectDay(phone, 7);
   await phone.waitForText(t('events.emptyDay.title'));
   await capture('events-empty-day');
@@ -71,31 +71,31 @@ export const showMissingEvents: Scene = async (phone, capture) => {
 export const showEventCheckIn: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signInAsNewResident();
-  await phone.press(t('tabs.Events'), 'tab');
-  await phone.press(getTitle(phone, 'townWalk'));
+  await phone.pressControl(t('tabs.Events'), 'tab');
+  await phone.pressControl(getTitle(phone, 'townWalk'));
   await capture('event-running');
-  await phone.press(t('common.back'));
-  await phone.press(getTitle(phone, 'walkingWeek'));
+  await phone.pressControl(t('common.back'));
+  await phone.pressControl(getTitle(phone, 'walkingWeek'));
   await phone.updateSimulator({ network: 'offline' });
   await capture('event-offline');
 
   await phone.updateSimulator({ network: 'online', cameraPermission: 'denied' });
-  await phone.press(t('checkIn.title'));
-  await phone.press(t('checkIn.methods.camera'), 'radio');
+  await phone.pressControl(t('checkIn.title'));
+  await phone.pressControl(t('checkIn.methods.camera'), 'radio');
   await capture('check-in-camera-denied');
   await phone.updateSimulator({ cameraPermission: 'granted' });
-  await phone.press(t('common.retry'));
+  await phone.pressControl(t('common.retry'));
   await capture('check-in-scanner');
 
-  await phone.press(t('checkIn.methods.keyboard'), 'radio');
+  await phone.pressControl(t('checkIn.methods.keyboard'), 'radio');
   await phone.fillField(t('checkIn.code'), 'RUN99');
-  await phone.press(t('checkIn.submit'));
+  await phone.pressControl(t('checkIn.submit'));
   await phone.waitForText(t('failure.invalid_code'));
   await capture('check-in-wrong-code');
   await phone.fillField(t('checkIn.code'), DEMO_CHECK_IN_CODE);
-  await phone.press(t('checkIn.submit'));
+  await phone.pressControl(t('checkIn.submit'));
   await phone.waitForText(t('checkIn.confirmation'));
   await capture('check-in-confirmation');
-  await phone.press(t('common.done'));
+  await phone.pressControl(t('common.done'));
   await capture('event-checked-in');
 };

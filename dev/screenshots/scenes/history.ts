@@ -13,11 +13,11 @@ export const showHistoryDownload: Scene = async (phone, capture) => {
     await page.reload();
     await openPoints(phone);
     await capture(`points-${stateName}`);
-    await phone.press(t('common.back'));
+    await phone.pressControl(t('common.back'));
     await capture(`home-${stateName}`);
     await openChart(phone);
     await capture(`chart-${stateName}`);
-    await phone.press(t('common.back'));
+    await phone.pressControl(t('common.back'));
     await capture(`records-${stateName}`);
   }
 };

@@ -6,7 +6,7 @@ export const showHome: Scene = async (phone, capture) => {
   await phone.signIn(DEMO_RESIDENT_ID);
   await scrollToText(phone, phone.t('weeklySummary.title'));
   await capture('home-weekly-summary');
-  await phone.press(phone.t('weeklySummary.dismiss'));
+  await phone.pressControl(phone.t('weeklySummary.dismiss'));
   // Resets the scroll position.
   await phone.page.reload();
   await phone.waitForSync();
@@ -43,16 +43,16 @@ export const showManualSteps: Scene = async (phone, capture) => {
   await phone.updateSimulator({ healthAccess: 'denied' });
   await phone.signInAsNewResident();
   await phone.updateSimulator({ network: 'offline' });
-  await phone.press(t('manualSteps.title'));
+  await phone.pressControl(t('manualSteps.title'));
   await phone.fillField(t('manualSteps.steps'), '200000');
-  await phone.press(t('common.save'));
+  await phone.pressControl(t('common.save'));
   await capture('manual-steps-error');
 
-  await phone.press(t('common.close'));
+  await phone.pressControl(t('common.close'));
   await capture('manual-steps-discard');
-  await phone.press(t('exitPrompts.unsavedInput.keepEditing'));
+  await phone.pressControl(t('exitPrompts.unsavedInput.keepEditing'));
   await phone.fillField(t('manualSteps.steps'), '4,200');
-  await phone.press(t('common.save'));
+  await phone.pressControl(t('common.save'));
   await phone.waitForText(t('manualSteps.saved'));
   await capture('manual-steps-saved-offline');
 };

@@ -4,20 +4,20 @@ import type { Scene } from '../Scene';
 export const showMenu: Scene = async (phone, capture) => {
   const { t } = phone;
   async function captureRow(label: string, name: string): Promise<void> {
-    await phone.press(new RegExp(`(^|, )${label}`));
+    await phone.pressControl(new RegExp(`(^|, )${label}`));
     await capture(name);
-    await phone.press(t('common.back'));
+    await phone.pressControl(t('common.back'));
   }
 
   await phone.signIn(DEMO_RESIDENT_ID);
-  await phone.press(t('tabs.Menu'), 'tab');
+  await phone.pressControl(t('tabs.Menu'), 'tab');
   await phone.waitForText(/萩市|Hagi City/);
   await capture('menu');
   await captureRow(t('menu.profile'), 'menu-profile');
   await captureRow(`${t('display.title')},`, 'menu-display');
   await captureRow(t('legal.terms'), 'menu-terms');
 
-  await phone.press(t('menu.help'));
+  await phone.pressControl(t('menu.help'));
   await capture('help');
   for (const topic of ['points', 'rankings', 'steps', 'transfer', 'estimates'] as const) {
     await captureRow(t(`help.topics.${topic}.title`), `help-${topic}`);

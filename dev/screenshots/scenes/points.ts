@@ -8,10 +8,10 @@ export const showPointsAndBenefitCard: Scene = async (phone, capture) => {
   await openPoints(phone);
   await capture('points');
 
-  await phone.press(t('earningGuide.title'));
+  await phone.pressControl(t('earningGuide.title'));
   await capture('points-guide');
-  await phone.press(t('common.close'));
-  await phone.press(t('benefitCard.show'));
+  await phone.pressControl(t('common.close'));
+  await phone.pressControl(t('benefitCard.show'));
   await phone.waitForText(t('benefitCard.showToStaff'));
   await capture('benefit-card');
 };
@@ -22,7 +22,7 @@ export const showBenefitCardNotReached: Scene = async (phone, capture) => {
   await phone.signInAsNewResident({ municipalityId: '35213' });
   await openPoints(phone);
   await capture('points-empty');
-  await phone.press(t('benefitCard.show'));
+  await phone.pressControl(t('benefitCard.show'));
   await phone.waitForText(t('benefitCard.noShopsTitle'));
   await capture('benefit-card-not-reached');
 };
@@ -31,7 +31,7 @@ export const showBenefitCardOffline: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signInAsNewResident({ nickname: 'あいうえおかきくけこさし', pointsBalance: 123_456 });
   await openPoints(phone);
-  await phone.press(t('benefitCard.show'));
+  await phone.pressControl(t('benefitCard.show'));
   await phone.waitForText(t('benefitCard.showToStaff'));
   await phone.updateSimulator({ network: 'offline' });
   await capture('benefit-card-offline');

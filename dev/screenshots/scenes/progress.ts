@@ -8,17 +8,17 @@ import { scrollToText } from './scrollToText';
 export const showStepHistoryAndGoal: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signIn(DEMO_RESIDENT_ID);
-  await phone.press(t('stepHistory.title'));
+  await phone.pressControl(t('stepHistory.title'));
   await phone.waitForText(t('cohortComparison.title'));
   await capture('step-history');
-  await phone.press(t('common.previousMonth'));
+  await phone.pressControl(t('common.previousMonth'));
   await scrollToText(phone, t('stepHistory.average'));
   await capture('step-history-previous-month');
 
-  await phone.press(t('stepGoal.title'));
+  await phone.pressControl(t('stepGoal.title'));
   await capture('step-goal');
   await phone.fillField(t('stepGoal.field'), '500');
-  await phone.press(t('common.save'));
+  await phone.pressControl(t('common.save'));
   await capture('step-goal-error');
 };
 
@@ -31,7 +31,7 @@ export const showMilestones: Scene = async (phone, capture) => {
   await phone.updateSimulator({ todaySteps: 8400 });
   await phone.waitForText(t('milestones.firstGoalDay.title'));
   await capture('milestone-several');
-  await phone.press(t('milestones.later'));
+  await phone.pressControl(t('milestones.later'));
   await capture('home-goal-met');
 
   await phone.signInAsNewResident({
@@ -46,29 +46,29 @@ export const showDoctorReport: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signIn(DEMO_RESIDENT_ID);
   await openChart(phone);
-  await phone.press(t('doctorReport.open'));
+  await phone.pressControl(t('doctorReport.open'));
   await capture('doctor-report');
 
   await phone.signInAsNewResident();
   await openChart(phone);
-  await phone.press(t('doctorReport.open'));
+  await phone.pressControl(t('doctorReport.open'));
   await capture('doctor-report-empty');
 };
 
 export const showEvictedHistory: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signInAsNewResident({ createdAt: Timestamp.fromMillis(Date.now() - 800 * DAY_MS) });
-  await phone.press(t('stepHistory.title'));
-  await phone.press(t('common.previousMonth'));
-  await phone.press(t('common.previousMonth'));
+  await phone.pressControl(t('stepHistory.title'));
+  await phone.pressControl(t('common.previousMonth'));
+  await phone.pressControl(t('common.previousMonth'));
   await capture('step-history-empty');
 
-  await phone.press(t('common.back'));
-  await phone.press(t('tabs.Menu'), 'tab');
-  await phone.press(t('menu.exportData'));
+  await phone.pressControl(t('common.back'));
+  await phone.pressControl(t('tabs.Menu'), 'tab');
+  await phone.pressControl(t('menu.exportData'));
   await capture('data-export');
   await phone.updateSimulator({ network: 'offline' });
-  await phone.press(t('dataExport.exportAll'));
+  await phone.pressControl(t('dataExport.exportAll'));
   await phone.waitForText(t('dataExport.downloadFailed'));
   await capture('data-export-offline');
 };

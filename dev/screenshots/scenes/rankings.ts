@@ -15,7 +15,7 @@ const GAP_TEXT = /位との差|behind no\.|トップです|In the lead/;
 const FIRST_ROW_LABEL = /^(1位,|Rank 1,)/;
 
 async function selectOption(phone: PreviewPhone, label: string): Promise<void> {
-  await phone.press(label, 'radio');
+  await phone.pressControl(label, 'radio');
   await phone.waitForText(GAP_TEXT);
 }
 
@@ -42,11 +42,11 @@ async function addSixDigitPage({ server }: PreviewPhone, userId: string): Promis
 export const showRankingWithLargeFigures: Scene = async (phone, capture) => {
   const { t } = phone;
   await addSixDigitPage(phone, await phone.signInAsNewResident({ nickname: LONG_NICKNAME }));
-  await phone.press(t('tabs.Ranking'), 'tab');
-  await phone.press(t('rankings.previousPeriods.week'));
+  await phone.pressControl(t('tabs.Ranking'), 'tab');
+  await phone.pressControl(t('rankings.previousPeriods.week'));
   await phone.waitForText('234,505');
   await capture('ranking-large-figures');
-  await phone.press(GAP_TEXT);
+  await phone.pressControl(GAP_TEXT);
   await capture('ranking-nearby-large-figures');
 };
 
@@ -55,27 +55,27 @@ export const showRankings: Scene = async (phone, capture) => {
   await phone.signIn(DEMO_RESIDENT_ID);
   // On a Monday the resident's only steps of the week are those that this sign-in has uploaded.
   await handleComputeRankings({ ...phone.server, now: Date.now() });
-  await phone.press(t('rankings.weekRank'));
+  await phone.pressControl(t('rankings.weekRank'));
   await phone.waitForText(GAP_TEXT);
   await capture('ranking-individual');
-  await phone.press(GAP_TEXT);
+  await phone.pressControl(GAP_TEXT);
   await capture('ranking-nearby');
-  await phone.press(t('common.back'));
+  await phone.pressControl(t('common.back'));
 
   await selectOption(phone, t('rankings.scopes.group'));
   await capture('ranking-group');
-  await phone.press(FIRST_ROW_LABEL);
+  await phone.pressControl(FIRST_ROW_LABEL);
   await capture('ranking-name-actions');
-  await phone.press(t('publicNames.report'));
+  await phone.pressControl(t('publicNames.report'));
   await capture('ranking-name-report');
-  await phone.press(t('common.cancel'));
+  await phone.pressControl(t('common.cancel'));
 
   await selectOption(phone, t('rankings.scopes.municipality'));
-  await phone.press(t('rankings.previousPeriods.week'));
+  await phone.pressControl(t('rankings.previousPeriods.week'));
   await selectOption(phone, t('rankings.periodTypes.month'));
   await phone.updateSimulator({ network: 'offline' });
   await capture('ranking-municipality-offline');
-  await phone.press(t('rankings.currentPeriods.month'));
+  await phone.pressControl(t('rankings.currentPeriods.month'));
   await phone.waitForText(t('common.loadFailed'));
   await capture('ranking-error');
 };
@@ -84,13 +84,13 @@ export const showPublicName: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.updateSimulator({ healthAccess: 'denied' });
   await phone.signInAsNewResident({ nickname: LONG_NICKNAME, isNameHidden: true });
-  await phone.press(t('tabs.Ranking'), 'tab');
-  await phone.press(t('rankings.scopes.group'), 'radio');
-  await phone.press(FIRST_ROW_LABEL);
-  await phone.press(t('publicNames.hide'));
+  await phone.pressControl(t('tabs.Ranking'), 'tab');
+  await phone.pressControl(t('rankings.scopes.group'), 'radio');
+  await phone.pressControl(FIRST_ROW_LABEL);
+  await phone.pressControl(t('publicNames.hide'));
   await capture('ranking-without-own-row');
 
-  await phone.press(t('tabs.Menu'), 'tab');
-  await phone.press(t('publicNames.title'));
+  await phone.pressControl(t('tabs.Menu'), 'tab');
+  await phone.pressControl(t('publicNames.title'));
   await capture('public-name');
 };

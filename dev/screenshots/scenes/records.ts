@@ -4,50 +4,50 @@ import type { Scene } from '../Scene';
 export const showRecordsAndCharts: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signIn(DEMO_RESIDENT_ID);
-  await phone.press(t('tabs.Records'), 'tab');
+  await phone.pressControl(t('tabs.Records'), 'tab');
   await capture('records');
 
-  await phone.press(t('recordChart.title'));
+  await phone.pressControl(t('recordChart.title'));
   await capture('chart-pressure');
-  await phone.press(t('recordChart.dayCount', { days: 365 }), 'radio');
+  await phone.pressControl(t('recordChart.dayCount', { days: 365 }), 'radio');
   await phone.page.getByTestId('TrendPlot').click();
   await capture('chart-pressure-year');
-  await phone.press(t('recordTypes.weight'), 'radio');
-  await phone.press(t('recordChart.dayCount', { days: 90 }), 'radio');
+  await phone.pressControl(t('recordTypes.weight'), 'radio');
+  await phone.pressControl(t('recordChart.dayCount', { days: 90 }), 'radio');
   await capture('chart-weight');
 };
 
 export const showRecordForms: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signInAsNewResident();
-  await phone.press(t('tabs.Records'), 'tab');
+  await phone.pressControl(t('tabs.Records'), 'tab');
   await capture('records-empty');
 
-  await phone.press(t('records.addFirst'));
-  await phone.press(t('recordTypes.diet'), 'radio');
-  await phone.press(t('recordForm.dietChoices.vegetables'), 'checkbox');
+  await phone.pressControl(t('records.addFirst'));
+  await phone.pressControl(t('recordTypes.diet'), 'radio');
+  await phone.pressControl(t('recordForm.dietChoices.vegetables'), 'checkbox');
   await capture('record-form-diet');
-  await phone.press(t('recordTypes.checkup'), 'radio');
+  await phone.pressControl(t('recordTypes.checkup'), 'radio');
   await capture('record-form-checkup');
 
-  await phone.press(t('recordTypes.bp'), 'radio');
+  await phone.pressControl(t('recordTypes.bp'), 'radio');
   await phone.fillField(t('recordForm.diastolic'), '90');
   await phone.fillField(t('recordForm.systolic'), '80');
-  await phone.press(t('common.save'));
+  await phone.pressControl(t('common.save'));
   await phone.waitForText(t('recordValidation.systolicNotAboveDiastolic'));
   await capture('record-form-error');
 
   await phone.fillField(t('recordForm.systolic'), '184');
-  await phone.press(t('common.save'));
+  await phone.pressControl(t('common.save'));
   await phone.waitForText(t('saveOutcome.earned', { points: 3 }));
   await capture('records-advice');
 
-  await phone.press('184/90');
+  await phone.pressControl('184/90');
   await phone.page.getByRole('alert').waitFor({ state: 'hidden' });
   await capture('record-form-edit');
-  await phone.press(t('recordDeletion.open'));
+  await phone.pressControl(t('recordDeletion.open'));
   await capture('record-deletion');
-  await phone.press(t('recordDeletion.confirm'));
+  await phone.pressControl(t('recordDeletion.confirm'));
   await phone.waitForText(t('recordDeletion.undo'));
   await capture('record-deletion-undo');
 };
@@ -56,19 +56,19 @@ export const showFirstWeight: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signInAsNewResident();
   await phone.updateSimulator({ network: 'offline' });
-  await phone.press(t('recordTiles.label', { type: t('recordTypes.weight') }));
+  await phone.pressControl(t('recordTiles.label', { type: t('recordTypes.weight') }));
   await phone.fillField(t('recordForm.weightKg'), '64.2');
   await capture('record-form-weight');
-  await phone.press(t('common.save'));
+  await phone.pressControl(t('common.save'));
   await phone.waitForText(t('records.syncStates.pending'));
   await capture('records-pending');
 
-  await phone.press(t('recordChart.title'));
+  await phone.pressControl(t('recordChart.title'));
   await capture('chart-one-weight');
-  await phone.press(t('recordTypes.bp'), 'radio');
+  await phone.pressControl(t('recordTypes.bp'), 'radio');
   await capture('chart-empty');
 
-  await phone.press(t('common.back'));
+  await phone.pressControl(t('common.back'));
   await phone.page.route(/documents:commit/, (route) =>
     route.fulfill({ status: 403, json: { error: { status: 'PERMISSION_DENIED' } } }),
   );

@@ -3,11 +3,11 @@ import type { Scene } from '../Scene';
 export const showReminders: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signInAsNewResident();
-  await phone.press(t('tabs.Menu'), 'tab');
-  await phone.press(t('reminders.title'));
-  await phone.press(t('reminders.slots.first.title'), 'switch');
-  await phone.press(t('reminders.slots.evening.title'), 'switch');
-  await phone.press(t('reminders.municipalityEvents'), 'switch');
+  await phone.pressControl(t('tabs.Menu'), 'tab');
+  await phone.pressControl(t('reminders.title'));
+  await phone.pressControl(t('reminders.slots.first.title'), 'switch');
+  await phone.pressControl(t('reminders.slots.evening.title'), 'switch');
+  await phone.pressControl(t('reminders.municipalityEvents'), 'switch');
   await phone.waitForText(t('reminders.remindedEvents'));
   await capture('reminders');
 
@@ -19,9 +19,9 @@ export const showReminders: Scene = async (phone, capture) => {
 export const showBloodPressurePage: Scene = async (phone, capture) => {
   const { t, page } = phone;
   await phone.signInAsNewResident();
-  await phone.press(t('tabs.Menu'), 'tab');
+  await phone.pressControl(t('tabs.Menu'), 'tab');
   await phone.updateSimulator({ network: 'unresponsive' });
-  await phone.press(t('bloodPressurePage.title'));
+  await phone.pressControl(t('bloodPressurePage.title'));
   await capture('blood-pressure-page-loading');
 
   await phone.updateSimulator({ network: 'offline' });
@@ -29,7 +29,7 @@ export const showBloodPressurePage: Scene = async (phone, capture) => {
   await capture('blood-pressure-page-offline');
 
   await phone.updateSimulator({ network: 'online' });
-  await phone.press(t('common.retry'));
+  await phone.pressControl(t('common.retry'));
   await page.frameLocator('iframe').getByText('135/85').waitFor();
   await capture('blood-pressure-page');
 };

@@ -1,5 +1,5 @@
+import type { User } from '../../../src/domain/account/user';
 import type { CreateAccountInput } from '../../../src/domain/api/account';
-import type { User } from '../../../src/domain/user';
 import { getMunicipalitiesCollection, getUserRef } from '../firestore/collections';
 import { createUserDocument, toUser } from '../firestore/userDocument';
 import { findCurrentUser } from '../runtime/currentUser';

@@ -1,8 +1,8 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 import { number, object } from 'yup';
+import { createProfileSchema } from '../../../src/domain/account/profile';
+import { TERMS_VERSION } from '../../../src/domain/account/user';
 import { FUNCTIONS_REGION } from '../../../src/domain/api/callables';
-import { createProfileSchema } from '../../../src/domain/profile';
-import { TERMS_VERSION } from '../../../src/domain/user';
 import { defineSignedInCallable } from '../runtime/callable';
 import { createServerContext } from '../runtime/serverContext';
 import { handleCreateAccount } from './createAccount';

@@ -1,8 +1,8 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import type { AccountStatus, User } from '../../../src/domain/account/user';
 import type { CreateAccountInput } from '../../../src/domain/api/account';
 import type { DateKey, EpochMs } from '../../../src/domain/dates';
 import type { StepTotals } from '../../../src/domain/periods';
-import type { AccountStatus, User } from '../../../src/domain/user';
 import { generateCode } from '../codes/generateCode';
 
 const CARD_NUMBER_LENGTH = 12;

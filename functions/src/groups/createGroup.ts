@@ -1,5 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import type { CreateGroupResult, GroupNameInput } from '../../../src/domain/api/community';
+import type { CreateGroupResult, GroupNameInput } from '../../../src/domain/api/groups';
 import { getUserRef } from '../firestore/collections';
 import { assertNameAllowed } from '../publicNames/assertNameAllowed';
 import { readCurrentUser } from '../runtime/currentUser';

@@ -5,7 +5,7 @@ import type {
   Timestamp,
   Transaction,
 } from 'firebase-admin/firestore';
-import { JOIN_CODE_LENGTH, type Group } from '../../../src/domain/groups';
+import { JOIN_CODE_LENGTH, type Group } from '../../../src/domain/groups/group';
 import { generateCode } from '../codes/generateCode';
 import { getCollection, getUsersCollection, type Collection } from '../firestore/collections';
 import type { UserDocument } from '../firestore/userDocument';

@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { groupNameSchema } from '../../../src/domain/groups';
+import { groupNameSchema } from '../../../src/domain/groups/group';
 import { documentIdSchema } from '../../../src/domain/validation';
 import { defineOwnerCallable, defineSignedInCallable } from '../runtime/callable';
 import { handleCreateGroup } from './createGroup';

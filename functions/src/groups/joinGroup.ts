@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import type { JoinCodePayload, JoinGroupResult } from '../../../src/domain/api/community';
-import { MAX_GROUP_MEMBER_COUNT } from '../../../src/domain/groups';
+import type { JoinCodePayload, JoinGroupResult } from '../../../src/domain/api/groups';
+import { MAX_GROUP_MEMBER_COUNT } from '../../../src/domain/groups/group';
 import { normalizeCode } from '../../../src/domain/input';
 import { runCodeAttempt } from '../codes/runCodeAttempt';
 import { getUserRef } from '../firestore/collections';

@@ -1,7 +1,7 @@
-import type { ListGroupMembersResult } from '../../../src/domain/api/community';
+import type { ListGroupMembersResult } from '../../../src/domain/api/groups';
 import { toDateKey, type EpochMs } from '../../../src/domain/dates';
 import { countElapsedDays, getPeriod, getPeriodKey } from '../../../src/domain/periods';
-import { getPublicNickname } from '../../../src/domain/publicNames';
+import { getPublicNickname } from '../../../src/domain/publicNames/publicNames';
 import {
   calculateAverageSteps,
   rankEntries,

@@ -1,10 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
+import type { EmptyPayload } from '../../../src/domain/api/emptyPayload';
 import type {
   GroupNameInput,
   JoinCodePayload,
   RemoveGroupMemberInput,
-} from '../../../src/domain/api/community';
-import type { EmptyPayload } from '../../../src/domain/api/emptyPayload';
+} from '../../../src/domain/api/groups';
 import { getUserRef } from '../firestore/collections';
 import { assertNameAllowed } from '../publicNames/assertNameAllowed';
 import { readCurrentUser } from '../runtime/currentUser';

@@ -1,4 +1,4 @@
-import { isNameAllowed } from '../../../src/domain/publicNames';
+import { isNameAllowed } from '../../../src/domain/publicNames/publicNames';
 import { createRefusal } from '../runtime/refusal';
 
 export function assertNameAllowed(name: string): void {

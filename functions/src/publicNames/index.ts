@@ -1,5 +1,5 @@
 import { boolean, object, string } from 'yup';
-import { NAME_SCOPES } from '../../../src/domain/publicNames';
+import { NAME_SCOPES } from '../../../src/domain/publicNames/publicNames';
 import { documentIdSchema } from '../../../src/domain/validation';
 import { defineSignedInCallable } from '../runtime/callable';
 import { handleReportName } from './reportName';

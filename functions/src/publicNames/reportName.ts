@@ -1,6 +1,6 @@
 import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import type { ReportNameInput } from '../../../src/domain/api/community';
 import type { EmptyPayload } from '../../../src/domain/api/emptyPayload';
+import type { ReportNameInput } from '../../../src/domain/api/publicNames';
 import { HOUR_MS } from '../../../src/domain/dates';
 import { getCollection, getUserRef, type Collection } from '../firestore/collections';
 import { getGroupRef } from '../groups/groupDocuments';

@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import type { SetAnonymityInput } from '../../../src/domain/api/community';
 import type { EmptyPayload } from '../../../src/domain/api/emptyPayload';
+import type { SetAnonymityInput } from '../../../src/domain/api/publicNames';
 import { getUserRef } from '../firestore/collections';
 import { invalidateMemberList } from '../groups/memberListCache';
 import { readCurrentUser } from '../runtime/currentUser';

@@ -1,8 +1,8 @@
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { DateKey } from '../../../src/domain/dates';
-import { MIN_RANKED_MEMBER_COUNT, type Group } from '../../../src/domain/groups';
+import { MIN_RANKED_MEMBER_COUNT, type Group } from '../../../src/domain/groups/group';
 import { municipalitySchema, type Municipality } from '../../../src/domain/municipality';
-import { getPublicNickname } from '../../../src/domain/publicNames';
+import { getPublicNickname } from '../../../src/domain/publicNames/publicNames';
 import { getMunicipalitiesCollection, getUsersCollection } from '../firestore/collections';
 import { parseStaffSnapshots } from '../firestore/parseStaffSnapshots';
 import type { UserDocument } from '../firestore/userDocument';

@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { pinSchema } from '../../../src/domain/transfer';
+import { pinSchema } from '../../../src/domain/transfer/transfer';
 import { definePublicCallable, defineSignedInCallable } from '../runtime/callable';
 import { handleIssueCode } from './issueCode';
 import { handleRedeemTransfer } from './redeemTransfer';

@@ -1,12 +1,12 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import type { IssueCodeInput, IssuedCode } from '../../../src/domain/api/account';
+import type { IssueCodeInput, IssuedCode } from '../../../src/domain/api/transfer';
 import { DAY_MS } from '../../../src/domain/dates';
 import { normalizeText } from '../../../src/domain/input';
 import {
   TRANSFER_CODE_LENGTH,
   TRANSFER_CODE_LIFETIME_DAYS,
   type TransferCodeKind,
-} from '../../../src/domain/transfer';
+} from '../../../src/domain/transfer/transfer';
 import { generateCode } from '../codes/generateCode';
 import { getUserRef } from '../firestore/collections';
 import { readCurrentUser } from '../runtime/currentUser';

@@ -1,9 +1,9 @@
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import type { HttpsError } from 'firebase-functions/https';
-import type { RedeemTransferInput, RedeemTransferResult } from '../../../src/domain/api/account';
+import type { RedeemTransferInput, RedeemTransferResult } from '../../../src/domain/api/transfer';
 import { MINUTE_MS, type EpochMs } from '../../../src/domain/dates';
 import { normalizeText } from '../../../src/domain/input';
-import { MAX_PIN_ATTEMPT_COUNT } from '../../../src/domain/transfer';
+import { MAX_PIN_ATTEMPT_COUNT } from '../../../src/domain/transfer/transfer';
 import { getUserRef } from '../firestore/collections';
 import { ignoreMissingAuthUser } from '../runtime/authErrors';
 import { createRefusal } from '../runtime/refusal';

@@ -1,6 +1,6 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
-import type { ResumeTransferInput } from '../../../src/domain/api/account';
+import type { ResumeTransferInput } from '../../../src/domain/api/transfer';
 import { normalizeCode } from '../../../src/domain/input';
 import { getUserRef } from '../firestore/collections';
 import type { UserDocument } from '../firestore/userDocument';

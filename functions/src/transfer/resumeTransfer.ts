@@ -1,4 +1,4 @@
-import type { RedeemTransferResult, ResumeTransferInput } from '../../../src/domain/api/account';
+import type { RedeemTransferResult, ResumeTransferInput } from '../../../src/domain/api/transfer';
 import type { ServerContext } from '../runtime/serverContext';
 import { createReplayToken, runRedemptionTransaction } from './redemption';
 

@@ -1,6 +1,6 @@
 import { createHmac, scryptSync, timingSafeEqual } from 'node:crypto';
 import type { DocumentReference, Firestore, Query, Timestamp } from 'firebase-admin/firestore';
-import type { TransferCodeKind } from '../../../src/domain/transfer';
+import type { TransferCodeKind } from '../../../src/domain/transfer/transfer';
 import { getCollection, type Collection } from '../firestore/collections';
 
 // Constant, because a document is looked up by the hash alone.

@@ -6,14 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Tier } from '../../domain/benefits/tier';
 import { formatCode } from '../../domain/input';
 import { getLocalizedName } from '../../domain/language';
-import { useUser } from '../../hooks/useAccount';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useUser } from '../../hooks/account/useAccount';
+import { useFormatter } from '../../hooks/ui/useFormatter';
 import { OPACITY } from '../../theme/colors';
 import { ICON_SIZE, RADIUS, SPACING } from '../../theme/dimensions';
 import { CARD_TEXT_COLOR, getTierColors } from '../../theme/tierColors';
 import type { TextVariant } from '../../theme/typography';
-import { AppText } from '../AppText';
-import { HeaderRow } from '../HeaderRow';
+import { AppText } from '../ui/AppText';
+import { HeaderRow } from '../ui/HeaderRow';
 
 const MIN_CARD_HEIGHT = 220;
 const WATERMARK_SIZE = 180;

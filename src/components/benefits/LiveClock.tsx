@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SECOND_MS, toDateKey } from '../../domain/dates';
-import { useNow } from '../../hooks/useDeviceStatus';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useNow } from '../../hooks/ui/useDeviceStatus';
+import { useFormatter } from '../../hooks/ui/useFormatter';
 import { SPACING } from '../../theme/dimensions';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { StatusLine } from '../StatusLine';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { StatusLine } from '../ui/StatusLine';
 
 /** Its running seconds let shop staff tell the card from a screenshot. */
 export function LiveClock(): ReactNode {

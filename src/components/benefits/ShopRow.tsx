@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Shop } from '../../domain/benefits/shop';
 import { getLocalizedName } from '../../domain/language';
+import { usePreferences } from '../../hooks/ui/usePreferences';
 import { useMunicipalityName } from '../../hooks/useMunicipalities';
-import { usePreferences } from '../../hooks/usePreferences';
-import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
 
 interface ShopRowProps {
   shop: Shop;

@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isTierReached, listValidTiers, type Tier } from '../../domain/benefits/tier';
 import { getLocalizedName } from '../../domain/language';
-import { useUser } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useDeviceStatus';
-import { usePreferences } from '../../hooks/usePreferences';
-import { useTierStatus } from '../../hooks/useTierStatus';
+import { useUser } from '../../hooks/account/useAccount';
+import { useTierStatus } from '../../hooks/benefits/useTierStatus';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { usePreferences } from '../../hooks/ui/usePreferences';
 import { applyOpacity, OPACITY } from '../../theme/colors';
 import { ICON_SIZE, RADIUS, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 import { CARD_TEXT_COLOR, getTierColors } from '../../theme/tierColors';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 import { TierProgressBar } from './TierProgressBar';
 
 function TierMedal({ tier }: { tier: Tier }): ReactNode {

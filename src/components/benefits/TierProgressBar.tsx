@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TierProgress } from '../../domain/benefits/tier';
 import { getLocalizedName } from '../../domain/language';
-import { usePreferences } from '../../hooks/usePreferences';
+import { usePreferences } from '../../hooks/ui/usePreferences';
 import { SPACING } from '../../theme/dimensions';
-import { AppText } from '../AppText';
-import { ProgressBar } from '../ProgressBar';
+import { AppText } from '../ui/AppText';
+import { ProgressBar } from '../ui/ProgressBar';
 
 export function TierProgressBar({ progress }: { progress: TierProgress }): ReactNode {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '../Card';
-import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
 
 export function BloodPressurePageMenuCard(): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SECOND_MS } from '../../domain/dates';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../../hooks/ui/useServices';
 import { SCREEN_GUTTER, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
-import { ProgressBar } from '../ProgressBar';
-import { Skeleton } from '../Skeleton';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Skeleton } from '../ui/Skeleton';
 
 const LOAD_TIMEOUT_MS = 15 * SECOND_MS;
 

@@ -2,11 +2,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import type { CheckInOutcome } from '../../services/events/checkIns';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { EmptyState } from '../EmptyState';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
 
 interface CheckInConfirmationProps {
   outcome: CheckInOutcome;

@@ -6,13 +6,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toDateKey } from '../../domain/dates';
 import { getEventText, type HealthEvent } from '../../domain/events/healthEvent';
-import { useIsConnected } from '../../hooks/useDeviceStatus';
-import { useEventPhase, useEventStatus, type EventStatus } from '../../hooks/useEvents';
-import { useFormatter } from '../../hooks/useFormatter';
-import { usePreferences } from '../../hooks/usePreferences';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { StatusLine } from '../StatusLine';
+import { useEventPhase, useEventStatus, type EventStatus } from '../../hooks/events/useEvents';
+import { useIsConnected } from '../../hooks/ui/useDeviceStatus';
+import { useFormatter } from '../../hooks/ui/useFormatter';
+import { usePreferences } from '../../hooks/ui/usePreferences';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { StatusLine } from '../ui/StatusLine';
 
 function CheckInHint({ event, status }: { event: HealthEvent; status: EventStatus }): ReactNode {
   const { t } = useTranslation();

@@ -4,15 +4,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { checkInCodeSchema } from '../../domain/events/checkInCode';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from '../../hooks/ui/useServices';
 import { COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/dimensions';
-import { AppText } from '../AppText';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
-import { FieldError } from '../form/FieldError';
-import { OpenSettingsButton } from '../OpenSettingsButton';
-import { Skeleton } from '../Skeleton';
+import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/form/FieldError';
+import { OpenSettingsButton } from '../ui/OpenSettingsButton';
+import { Skeleton } from '../ui/Skeleton';
 
 type ScannerState = 'scanning' | 'submitted' | 'invalidText' | 'denied';
 

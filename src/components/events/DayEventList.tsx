@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toDateKey, toMonthKey, type DateKey } from '../../domain/dates';
 import { filterEventsByDate, type HealthEvent } from '../../domain/events/healthEvent';
-import { useFormatter } from '../../hooks/useFormatter';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
-import { SectionLabel } from '../SectionLabel';
+import { useFormatter } from '../../hooks/ui/useFormatter';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { SectionLabel } from '../ui/SectionLabel';
 import { EventCard } from './EventCard';
 
 interface DayEventListProps {

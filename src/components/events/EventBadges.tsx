@@ -4,9 +4,9 @@ import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { EventStatus } from '../../hooks/useEvents';
+import type { EventStatus } from '../../hooks/events/useEvents';
 import { SPACING } from '../../theme/dimensions';
-import { Badge } from '../Badge';
+import { Badge } from '../ui/Badge';
 
 const STATUS_STYLES = {
   running: { color: 'primary', icon: Radio },

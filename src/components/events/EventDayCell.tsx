@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useToday } from '../../hooks/useDeviceStatus';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
-import { AppText } from '../AppText';
-import { CalendarCell, type SelectableDay } from '../CalendarCell';
-import { CALENDAR_MAX_TEXT_SCALE } from '../MonthCalendar';
+import { AppText } from '../ui/AppText';
+import { CalendarCell, type SelectableDay } from '../ui/CalendarCell';
+import { CALENDAR_MAX_TEXT_SCALE } from '../ui/MonthCalendar';
 
 const DOT_DIAMETER = 6;
 const MAX_DOT_COUNT = 3;

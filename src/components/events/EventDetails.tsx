@@ -5,20 +5,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getEventText, type HealthEvent } from '../../domain/events/healthEvent';
 import { getLocalizedName } from '../../domain/language';
-import { useEventStatus } from '../../hooks/useEvents';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useEventStatus } from '../../hooks/events/useEvents';
+import { useFormatter } from '../../hooks/ui/useFormatter';
+import { usePreferences } from '../../hooks/ui/usePreferences';
+import { useServices } from '../../hooks/ui/useServices';
+import { useToast } from '../../hooks/ui/useToast';
 import { useMunicipalities } from '../../hooks/useMunicipalities';
-import { usePreferences } from '../../hooks/usePreferences';
-import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
 import { useTheme } from '../../theme/Theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { IconTile } from '../IconTile';
-import { Landscape } from '../Landscape';
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
 import { EventReminderSwitch } from '../reminders/EventReminderSwitch';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { Landscape } from '../ui/Landscape';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
 import { EventBadges } from './EventBadges';
 import { formatEventSchedule } from './eventSchedule';
 
@@ -36,7 +36,7 @@ function VenueRow({ event }: { event: HealthEvent }): ReactNode {
 
   return (
     <ListRow
-      leading={<IconTile icon={MapPin} color="bloodPressure" />}
+      leading={<IconTile icon={MapPin} color="pink" />}
       title={getEventText(event, 'venue', language)}
       subtitle={[municipalityName, t('events.openMap')].filter(Boolean).join(' · ')}
       trailing={<Icon icon={ExternalLink} color="onSurfaceVariant" />}
@@ -64,7 +64,7 @@ export function EventDetails({ event }: { event: HealthEvent }): ReactNode {
       </AppText>
       <ListGroup>
         <ListRow
-          leading={<IconTile icon={Clock} color="weight" />}
+          leading={<IconTile icon={Clock} color="blue" />}
           {...formatEventSchedule(event, formatter, t)}
         />
         <VenueRow event={event} />

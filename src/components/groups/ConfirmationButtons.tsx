@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
-import { useToast } from '../../hooks/useToast';
+import { useFailureMessage } from '../../hooks/ui/useFailureMessage';
+import { useToast } from '../../hooks/ui/useToast';
 import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
-import { Button } from '../Button';
-import { FieldError } from '../form/FieldError';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/form/FieldError';
 
 export interface Confirmation {
   message: string;

@@ -1,19 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Group } from '../../domain/groups';
-import { useAccount, useUser } from '../../hooks/useAccount';
-import { useFormatter } from '../../hooks/useFormatter';
+import type { Group } from '../../domain/groups/group';
+import { useAccount, useUser } from '../../hooks/account/useAccount';
+import { useFormatter } from '../../hooks/ui/useFormatter';
 import { getGroupMembersQuery, invalidateGroup } from '../../services/groups/groupQueries';
 import { invalidateRankings } from '../../services/rankings/rankingQueries';
-import { AppText } from '../AppText';
-import { Banner } from '../Banner';
-import { CachedCopyNotice } from '../CachedCopyNotice';
-import { QueryView } from '../QueryView';
 import { RankedList } from '../rankings/RankedList';
 import { useRankingRows } from '../rankings/useRankingRows';
-import { SectionLabel } from '../SectionLabel';
-import { Skeleton } from '../Skeleton';
+import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/Banner';
+import { CachedCopyNotice } from '../ui/CachedCopyNotice';
+import { QueryView } from '../ui/QueryView';
+import { SectionLabel } from '../ui/SectionLabel';
+import { Skeleton } from '../ui/Skeleton';
 import { GroupSummaryCard } from './GroupSummaryCard';
 import { JoinCodeCard } from './JoinCodeCard';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Group } from '../../domain/groups';
+import type { Group } from '../../domain/groups/group';
 import { formatCode } from '../../domain/input';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { HeaderRow } from '../HeaderRow';
-import { CodeButtons } from '../transfer/CodeButtons';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { CodeButtons } from '../ui/CodeButtons';
+import { HeaderRow } from '../ui/HeaderRow';
 
 export function JoinCodeCard({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();

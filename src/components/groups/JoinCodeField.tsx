@@ -2,12 +2,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { JOIN_CODE_LENGTH } from '../../domain/groups';
+import { JOIN_CODE_LENGTH } from '../../domain/groups/group';
 import { normalizeCode } from '../../domain/input';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
-import { Banner } from '../Banner';
-import { CODE_INPUT_PROPS } from '../form/codeInputProps';
-import { TextField } from '../form/TextField';
+import { useFailureMessage } from '../../hooks/ui/useFailureMessage';
+import { Banner } from '../ui/Banner';
+import { CODE_INPUT_PROPS } from '../ui/form/codeInputProps';
+import { TextField } from '../ui/form/TextField';
 
 interface JoinCodeFieldProps {
   /** The last attempt to join. Its error is shown until the code is changed. */
@@ -49,7 +49,7 @@ export function JoinCodeField({
       />
       <Banner
         icon={ShieldCheck}
-        color="weight"
+        color="info"
         title={t('groups.privacyTitle')}
         message={t('groups.privacyMessage')}
       />

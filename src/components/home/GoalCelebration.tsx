@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated } from 'react-native';
 import type { DateKey } from '../../domain/dates';
-import { useAccount } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useDeviceStatus';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
 import type { Setting } from '../../services/account/AccountSettings';
 import { useTheme } from '../../theme/Theme';
 

@@ -3,11 +3,11 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_STEP_POINTS } from '../../domain/points/stepPoints';
-import { useAccount } from '../../hooks/useAccount';
-import { useHealthStatus } from '../../hooks/useHealthStatus';
-import { useToast } from '../../hooks/useToast';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useHealthStatus } from '../../hooks/steps/useHealthStatus';
+import { useToast } from '../../hooks/ui/useToast';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 
 /** Access that was never requested is not a fault, so its banner is not a warning. */
 const NOT_REQUESTED_STYLE = { icon: Footprints, color: 'primary' } as const;

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getNextStepAward, MAX_STEP_POINTS } from '../../domain/points/stepPoints';
 import type { StepReading } from '../../domain/steps/dailySteps';
-import { Badge } from '../Badge';
+import { Badge } from '../ui/Badge';
 
 /** States how many steps remain to the next points. */
 export function StepAwardBadge({ day }: { day: StepReading }): ReactNode {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DailySteps } from '../../domain/steps/dailySteps';
-import { useToday } from '../../hooks/useDeviceStatus';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { useFormatter } from '../../hooks/ui/useFormatter';
 import { SPACING } from '../../theme/dimensions';
-import { AppText } from '../AppText';
+import { AppText } from '../ui/AppText';
 
 /** The mean width of a formatted number's characters in the `caption` text variant. */
 const CHARACTER_WIDTH = 7;

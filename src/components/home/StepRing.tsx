@@ -2,12 +2,12 @@ import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useAnimatedNumber } from '../../hooks/ui/useAnimatedNumber';
+import { useFormatter } from '../../hooks/ui/useFormatter';
 import { useTheme } from '../../theme/Theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { ProgressRing } from '../ProgressRing';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { ProgressRing } from '../ui/ProgressRing';
 
 const DIAMETER = 216;
 const LARGE_TEXT_DIAMETER = 252;

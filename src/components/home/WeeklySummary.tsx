@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { toDateKey, type DateKey } from '../../domain/dates';
 import { getPeriod, getPreviousPeriod } from '../../domain/periods';
-import { countGoalDays } from '../../domain/progress/stepGoal';
-import { summarizeSteps } from '../../domain/progress/stepSummary';
-import { useAccount, useSetting, useUser } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useDeviceStatus';
-import { useSteps } from '../../hooks/useLocalData';
-import { useToast } from '../../hooks/useToast';
+import { countGoalDays } from '../../domain/steps/stepGoal';
+import { summarizeSteps } from '../../domain/steps/stepSummary';
+import { useAccount, useSetting, useUser } from '../../hooks/account/useAccount';
+import { useSteps } from '../../hooks/sync/useLocalData';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { useToast } from '../../hooks/ui/useToast';
 import type { Setting } from '../../services/account/AccountSettings';
 import { WeeklySummaryCard } from './WeeklySummaryCard';
 

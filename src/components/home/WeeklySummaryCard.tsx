@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Period } from '../../domain/periods';
 import { sumPoints } from '../../domain/points/pointEntry';
-import { getStepTrend } from '../../domain/progress/stepSummary';
-import { useFormatter } from '../../hooks/useFormatter';
-import { usePointEntries } from '../../hooks/useLocalData';
-import { useOwnRank } from '../../hooks/useOwnRank';
+import { getStepTrend } from '../../domain/steps/stepSummary';
+import { useOwnRank } from '../../hooks/rankings/useOwnRank';
+import { usePointEntries } from '../../hooks/sync/useLocalData';
+import { useFormatter } from '../../hooks/ui/useFormatter';
 import { SPACING } from '../../theme/dimensions';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { IconButton } from '../IconButton';
-import { Quantity } from '../Quantity';
 import { MetricRow, type Metric } from '../steps/MetricRow';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Quantity } from '../ui/Quantity';
 
 interface WeeklySummaryCardProps {
   week: Period;
@@ -64,7 +64,7 @@ export function WeeklySummaryCard({
   }
 
   return (
-    <Card tint="weight" hasGradient>
+    <Card tint="blue" hasGradient>
       <View style={styles.header}>
         <View style={styles.title}>
           <AppText role="heading" variant="heading">

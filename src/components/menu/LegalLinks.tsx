@@ -4,9 +4,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LEGAL_DOCUMENT_IDS } from '../../domain/legal/legalDocuments';
-import { IconTile } from '../IconTile';
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
+import { IconTile } from '../ui/IconTile';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
 
 const ICONS = { terms: FileText, privacy: ShieldCheck };
 

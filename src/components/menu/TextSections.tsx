@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
 
 interface TextSectionsProps {
   sections: { heading: string; body: string }[];

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { selectNewMilestones } from '../../domain/progress/milestones';
-import { useAccount, useSetting, useUser } from '../../hooks/useAccount';
-import { useReachedMilestones } from '../../hooks/useReachedMilestones';
-import { useToast } from '../../hooks/useToast';
+import { selectNewMilestones } from '../../domain/milestones/milestones';
+import { useAccount, useSetting, useUser } from '../../hooks/account/useAccount';
+import { useReachedMilestones } from '../../hooks/milestones/useReachedMilestones';
+import { useToast } from '../../hooks/ui/useToast';
 import {
   DISMISSED_MILESTONE_IDS,
   dismissMilestones,

@@ -4,9 +4,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STEP_POINT_THRESHOLDS } from '../../domain/points/stepPoints';
-import { IconTile } from '../IconTile';
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
+import { IconTile } from '../ui/IconTile';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
 
 /** Shown before the system's permission prompt. */
 export function HealthAccessExplanation(): ReactNode {
@@ -25,7 +25,7 @@ export function HealthAccessExplanation(): ReactNode {
         subtitle={t('onboarding.health.pointsDetail')}
       />
       <ListRow
-        leading={<IconTile icon={Settings} color="weight" />}
+        leading={<IconTile icon={Settings} color="blue" />}
         title={t('onboarding.health.controlTitle')}
         subtitle={t('onboarding.health.controlDetail')}
       />

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { HealthAccessControls } from '../../hooks/useHealthAccess';
-import { SubmitFooter } from '../form/SubmitFooter';
+import type { HealthAccessControls } from '../../hooks/steps/useHealthAccess';
+import { SubmitFooter } from '../ui/form/SubmitFooter';
 
 interface HealthAccessFooterProps {
   healthAccess: HealthAccessControls;

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ONBOARDING_STEPS, type OnboardingStepName } from '../../navigation/routes';
 import { SCREEN_GUTTER, SPACING } from '../../theme/dimensions';
-import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
-import { ProgressBar } from '../ProgressBar';
-import { Screen } from '../Screen';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Screen } from '../ui/Screen';
 
 interface OnboardingStepProps {
   name: OnboardingStepName;

@@ -3,8 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Coins from 'lucide-react-native/icons/coins';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../hooks/useAccount';
-import { Chip } from '../Chip';
+import { useUser } from '../../hooks/account/useAccount';
+import { Chip } from '../ui/Chip';
 
 export function BalanceButton(): ReactNode {
   const { t } = useTranslation();

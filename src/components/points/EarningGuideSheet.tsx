@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DAILY_POINT_CAP } from '../../domain/points/pointValues';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { PointValueList } from '../help/PointValueList';
-import { Sheet } from '../Sheet';
+import { PointValueList } from '../menu/PointValueList';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
 
 export function EarningGuideSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();

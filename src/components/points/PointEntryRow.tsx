@@ -6,9 +6,9 @@ import type { PointEntry } from '../../domain/points/pointEntry';
 import { RECORD_POINTS } from '../../domain/points/pointValues';
 import { STEP_POINT_THRESHOLDS } from '../../domain/points/stepPoints';
 import { describeDietItems } from '../../i18n/describeRecord';
-import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
-import { Quantity } from '../Quantity';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { Quantity } from '../ui/Quantity';
 import { POINT_REASON_STYLES } from './pointReasonStyles';
 
 function describeEntry({ reason, points, dietItems = [] }: PointEntry, t: TFunction): string {

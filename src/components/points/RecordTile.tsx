@@ -7,16 +7,16 @@ import { StyleSheet, View } from 'react-native';
 import { getDayRange } from '../../domain/dates';
 import { RECORD_POINTS } from '../../domain/points/pointValues';
 import type { RecordType } from '../../domain/records/healthRecord';
-import { useToday } from '../../hooks/useDeviceStatus';
-import { useRecords } from '../../hooks/useLocalData';
-import { useTodayPoints } from '../../hooks/useTodayPoints';
+import { useTodayPoints } from '../../hooks/points/useTodayPoints';
+import { useRecords } from '../../hooks/sync/useLocalData';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { describeRecord } from '../../i18n/describeRecord';
 import { SPACING } from '../../theme/dimensions';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
 import { RECORD_TYPE_STYLES } from '../records/recordTypeStyles';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 
 /** Opens the form for `type`, and shows today's latest record and points of that type. */
 export function RecordTile({ type }: { type: RecordType }): ReactNode {

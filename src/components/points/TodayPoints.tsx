@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useTodayPoints } from '../../hooks/useTodayPoints';
-import { AppText } from '../AppText';
-import { Columns } from '../Columns';
-import { HeaderRow } from '../HeaderRow';
-import { Quantity } from '../Quantity';
+import { useTodayPoints } from '../../hooks/points/useTodayPoints';
+import { AppText } from '../ui/AppText';
+import { Columns } from '../ui/Columns';
+import { HeaderRow } from '../ui/HeaderRow';
+import { Quantity } from '../ui/Quantity';
 import { RecordTile } from './RecordTile';
 
 export function TodayPoints(): ReactNode {

@@ -4,17 +4,17 @@ import Flag from 'lucide-react-native/icons/flag';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ReportNameInput } from '../../domain/api/community';
-import { useAccount, useSetting } from '../../hooks/useAccount';
-import { useToast } from '../../hooks/useToast';
+import type { ReportNameInput } from '../../domain/api/publicNames';
+import { useAccount, useSetting } from '../../hooks/account/useAccount';
+import { useToast } from '../../hooks/ui/useToast';
 import { removeGroupMember } from '../../services/groups/groupActions';
 import { HIDDEN_NAME_IDS, reportName, setNameHidden } from '../../services/publicNames/publicNames';
-import { AppText } from '../AppText';
 import { ConfirmationButtons, type Confirmation } from '../groups/ConfirmationButtons';
-import { IconTile } from '../IconTile';
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
-import { Sheet } from '../Sheet';
+import { AppText } from '../ui/AppText';
+import { IconTile } from '../ui/IconTile';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
 
 export interface NameTarget extends ReportNameInput {
   /** As the pressed row shows it. */
@@ -64,7 +64,7 @@ export function NameSheet({ target, canRemoveMember, onClose }: NameSheetProps):
       <ListGroup>
         {hasPublicName && (
           <ListRow
-            leading={<IconTile icon={isHidden ? Eye : EyeOff} color="weight" />}
+            leading={<IconTile icon={isHidden ? Eye : EyeOff} color="blue" />}
             title={t(isHidden ? 'publicNames.unhide' : 'publicNames.hide')}
             subtitle={isHidden ? undefined : t('publicNames.hideDetail')}
             onPress={() => {

@@ -4,14 +4,14 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups';
+import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups/group';
 import type { RankingKey } from '../../domain/rankings/ranking';
 import { DAILY_STEP_LIMIT } from '../../domain/steps/dailySteps';
-import { useMissingRowReason } from '../../hooks/useMissingRowReason';
+import { useMissingRowReason } from '../../hooks/rankings/useMissingRowReason';
 import { SPACING } from '../../theme/dimensions';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { PINNED_MAX_TEXT_SCALE } from './RankedRow';
 
 /** Takes the pinned row's position when the resident has no row. */
@@ -30,8 +30,8 @@ export function MissingRowNotice({ rankingKey }: { rankingKey: RankingKey }): Re
       ? { label: message, onPress: () => navigation.navigate('Group') }
       : undefined;
   return (
-    <Card tint="weight" action={action} style={styles.card}>
-      <Icon icon={Info} color="weight" />
+    <Card tint="info" action={action} style={styles.card}>
+      <Icon icon={Info} color="info" />
       <AppText maxScale={PINNED_MAX_TEXT_SCALE} style={styles.message}>
         {message}
       </AppText>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
-import { Button } from '../Button';
-import { FieldError } from '../form/FieldError';
-import { Skeleton } from '../Skeleton';
+import { useFailureMessage } from '../../hooks/ui/useFailureMessage';
+import { Button } from '../ui/Button';
+import { FieldError } from '../ui/form/FieldError';
+import { Skeleton } from '../ui/Skeleton';
 
 /** Stands in for a page that is loading, or states why it failed to load. */
 export function PageStatus({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PeriodType } from '../../domain/periods';
 import { SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
-import { Chip } from '../Chip';
+import { Chip } from '../ui/Chip';
 
 interface PeriodSwitchProps {
   periodType: PeriodType;

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { OwnRank } from '../../domain/rankings/ownRank';
 import type { RankingKey } from '../../domain/rankings/ranking';
-import { useRowName } from '../../hooks/useRowName';
+import { useRowName } from '../../hooks/publicNames/useRowName';
+import { useGapMessage } from '../../hooks/rankings/useGapMessage';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 import { RankedRow } from './RankedRow';
-import { useGapMessage } from './useGapMessage';
 
 interface PinnedRowProps {
   rankingKey: RankingKey;

@@ -1,13 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/ui/useFormatter';
 import { applyOpacity, OPACITY } from '../../theme/colors';
 import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/dimensions';
 import { MEDAL_COLORS, type Medal } from '../../theme/medalColors';
 import { useTheme } from '../../theme/Theme';
-import { AppText } from '../AppText';
-import { getInitial } from '../Avatar';
+import { AppText } from '../ui/AppText';
+import { getInitial } from '../ui/Avatar';
 import type { RankedRowProps } from './RankedRow';
 import { RowText } from './RowText';
 

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getPeriod } from '../../domain/periods';
 import { calculateTopPercent, type OwnRank } from '../../domain/rankings/ownRank';
-import { useAccount } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useDeviceStatus';
-import { useOwnRank } from '../../hooks/useOwnRank';
-import { useTodaySteps } from '../../hooks/useTodaySteps';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useOwnRank } from '../../hooks/rankings/useOwnRank';
+import { useTodaySteps } from '../../hooks/steps/useTodaySteps';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { refreshWeekRank } from '../../services/rankings/rankingQueries';
 import { SPACING } from '../../theme/dimensions';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
 
 export function RankCard(): ReactNode {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { RankingRow } from '../../domain/rankings/ranking';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
 import { SPACING } from '../../theme/dimensions';
-import { ListGroupItem } from '../ListGroup';
+import { ListGroupItem } from '../ui/ListGroup';
 import { RankedRow, type RankedRowProps } from './RankedRow';
 
 interface RankedListProps {

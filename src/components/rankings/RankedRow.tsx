@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RankingRow } from '../../domain/rankings/ranking';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/ui/useFormatter';
 import { applyOpacity, OPACITY, type ColorToken } from '../../theme/colors';
 import { CONTROL_HEIGHT, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
-import { AppText } from '../AppText';
-import { Avatar } from '../Avatar';
-import { Icon } from '../Icon';
+import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
+import { Icon } from '../ui/Icon';
 import { RowText } from './RowText';
 
-const AVATAR_COLORS: ColorToken[] = ['weight', 'checkup', 'diet', 'bloodPressure', 'points'];
+const AVATAR_COLORS: ColorToken[] = ['blue', 'purple', 'cyan', 'pink', 'points'];
 /** A longer rank needs the avatar's width, and a limit on its own, to leave room for the name. */
 const MAX_RANK_WITH_AVATAR = 9999;
 const RANK_MAX_TEXT_SCALE = 1.3;

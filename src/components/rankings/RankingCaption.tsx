@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EpochMs } from '../../domain/dates';
 import type { Period } from '../../domain/periods';
-import { useFormatter } from '../../hooks/useFormatter';
-import { AppText } from '../AppText';
+import { useFormatter } from '../../hooks/ui/useFormatter';
+import { AppText } from '../ui/AppText';
 
 interface RankingCaptionProps {
   period: Period;

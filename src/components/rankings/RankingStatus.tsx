@@ -3,12 +3,12 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups';
+import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups/group';
 import type { RankingScope } from '../../domain/rankings/ranking';
 import type { RankingView } from '../../services/rankings/rankingView';
-import { EmptyState } from '../EmptyState';
-import { QueryView } from '../QueryView';
-import { Skeleton } from '../Skeleton';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryView } from '../ui/QueryView';
+import { Skeleton } from '../ui/Skeleton';
 
 interface RankingStatusProps {
   scope: RankingScope;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type Insets, type StyleProp, type ViewStyle } from 'react-native';
-import { Touchable } from '../Touchable';
+import { Touchable } from '../ui/Touchable';
 
 interface RowTextProps {
   rank: number;

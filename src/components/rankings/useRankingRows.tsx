@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { getOwnTargetId } from '../../domain/rankings/ownRank';
 import type { RankingRow, RankingScope } from '../../domain/rankings/ranking';
-import { useUser } from '../../hooks/useAccount';
-import { useRowName } from '../../hooks/useRowName';
+import { useUser } from '../../hooks/account/useAccount';
+import { useRowName } from '../../hooks/publicNames/useRowName';
 import { NameSheet, type NameTarget } from '../publicNames/NameSheet';
 import type { RankedRowProps } from './RankedRow';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatBloodPressure, type BloodPressure } from '../../domain/records/bloodPressure';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { Banner } from '../Banner';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { Banner } from '../ui/Banner';
 
 export function HighPressureAdvice({ reading }: { reading: BloodPressure }): ReactNode {
   const { t } = useTranslation();

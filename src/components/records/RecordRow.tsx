@@ -6,18 +6,18 @@ import { StyleSheet, View } from 'react-native';
 import { getDayRange } from '../../domain/dates';
 import { getRecordPoints } from '../../domain/points/recordPoints';
 import { getRecordDate } from '../../domain/records/healthRecord';
-import { useUser } from '../../hooks/useAccount';
-import { useFormatter } from '../../hooks/useFormatter';
-import { usePointEntries } from '../../hooks/useLocalData';
+import { useUser } from '../../hooks/account/useAccount';
+import { usePointEntries } from '../../hooks/sync/useLocalData';
+import { useFormatter } from '../../hooks/ui/useFormatter';
 import { describeRecord } from '../../i18n/describeRecord';
-import type { LocalRecord } from '../../services/localStore/selectors';
+import type { LocalRecord } from '../../services/storage/localDataSelectors';
 import { SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { IconTile } from '../IconTile';
-import { Quantity } from '../Quantity';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { IconTile } from '../ui/IconTile';
+import { Quantity } from '../ui/Quantity';
+import { Touchable } from '../ui/Touchable';
 import { RECORD_TYPE_STYLES } from './recordTypeStyles';
 
 const SYNC_BADGE_STYLES = {

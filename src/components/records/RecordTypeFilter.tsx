@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { RECORD_TYPES, type RecordType } from '../../domain/records/healthRecord';
 import { SCREEN_GUTTER, SPACING } from '../../theme/dimensions';
-import { Chip } from '../Chip';
+import { Chip } from '../ui/Chip';
 
 interface RecordTypeFilterProps {
   /** Null selects every type. */

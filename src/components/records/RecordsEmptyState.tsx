@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_DAILY_RECORD_POINTS } from '../../domain/points/pointValues';
 import type { RecordType } from '../../domain/records/healthRecord';
-import { EmptyState } from '../EmptyState';
+import { EmptyState } from '../ui/EmptyState';
 import { RECORD_TYPE_STYLES } from './recordTypeStyles';
 
 interface RecordsEmptyStateProps {

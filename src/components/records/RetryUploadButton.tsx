@@ -2,8 +2,8 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useAccount } from '../../hooks/useAccount';
-import { Button } from '../Button';
+import { useAccount } from '../../hooks/account/useAccount';
+import { Button } from '../ui/Button';
 
 export function RetryUploadButton(): ReactNode {
   const { t } = useTranslation();

@@ -5,17 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { combineDateAndTime, getTimeOfDay } from '../../domain/dates';
 import type { DailyReminder, DailyReminderSlot } from '../../domain/reminders';
-import { useToday } from '../../hooks/useDeviceStatus';
-import { useReminders } from '../../hooks/useReminders';
+import { useReminders } from '../../hooks/reminders/useReminders';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { SPACING } from '../../theme/dimensions';
-import { DateTimeField } from '../form/DateTimeField';
-import { IconTile } from '../IconTile';
-import { ListGroup } from '../ListGroup';
+import { DateTimeField } from '../ui/form/DateTimeField';
+import { IconTile } from '../ui/IconTile';
+import { ListGroup } from '../ui/ListGroup';
 import { ReminderSwitchRow } from './ReminderSwitchRow';
 
 const SLOT_TILES = {
   first: { icon: HeartPulse, color: 'bloodPressure' },
-  evening: { icon: Moon, color: 'checkup' },
+  evening: { icon: Moon, color: 'purple' },
 } as const;
 
 /** The switch of one blood pressure reminder and, while it is on, its time. */

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { MINUTE_MS, toDateKey } from '../../domain/dates';
 import type { HealthEvent } from '../../domain/events/healthEvent';
 import { applyEventOverride, getEventReminderTime, hasEventReminder } from '../../domain/reminders';
-import { useUser } from '../../hooks/useAccount';
-import { useNow } from '../../hooks/useDeviceStatus';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useReminders } from '../../hooks/useReminders';
-import { IconTile } from '../IconTile';
-import { ListGroup } from '../ListGroup';
+import { useUser } from '../../hooks/account/useAccount';
+import { useReminders } from '../../hooks/reminders/useReminders';
+import { useNow } from '../../hooks/ui/useDeviceStatus';
+import { useFormatter } from '../../hooks/ui/useFormatter';
+import { IconTile } from '../ui/IconTile';
+import { ListGroup } from '../ui/ListGroup';
 import { NotificationsDeniedBanner } from './NotificationsDeniedBanner';
 import { ReminderSwitchRow } from './ReminderSwitchRow';
 

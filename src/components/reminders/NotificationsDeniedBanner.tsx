@@ -1,9 +1,9 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReminders } from '../../hooks/useReminders';
-import { Banner } from '../Banner';
-import { OpenSettingsButton } from '../OpenSettingsButton';
+import { useReminders } from '../../hooks/reminders/useReminders';
+import { Banner } from '../ui/Banner';
+import { OpenSettingsButton } from '../ui/OpenSettingsButton';
 
 /** Renders nothing unless the permission was refused. */
 export function NotificationsDeniedBanner(): ReactNode {

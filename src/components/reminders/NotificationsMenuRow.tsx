@@ -3,10 +3,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listActiveSlots } from '../../domain/reminders';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useReminders } from '../../hooks/useReminders';
-import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
+import { useReminders } from '../../hooks/reminders/useReminders';
+import { useFormatter } from '../../hooks/ui/useFormatter';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
 
 function useReminderSummary(): string {
   const { t } = useTranslation();

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { toDateKey } from '../../domain/dates';
 import { getEventText } from '../../domain/events/healthEvent';
 import { getEventMonth } from '../../domain/reminders';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useReminders } from '../../hooks/useReminders';
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
-import { SectionLabel } from '../SectionLabel';
+import { useReminders } from '../../hooks/reminders/useReminders';
+import { useFormatter } from '../../hooks/ui/useFormatter';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { SectionLabel } from '../ui/SectionLabel';
 
 export function RemindedEventList(): ReactNode {
   const { t } = useTranslation();

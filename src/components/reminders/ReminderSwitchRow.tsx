@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useReminders } from '../../hooks/useReminders';
-import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
-import { SwitchRow, type SwitchRowProps } from '../form/SwitchRow';
+import { useReminders } from '../../hooks/reminders/useReminders';
+import { useServices } from '../../hooks/ui/useServices';
+import { useToast } from '../../hooks/ui/useToast';
+import { SwitchRow, type SwitchRowProps } from '../ui/form/SwitchRow';
 
 /** A switch that is on only while notifications are allowed, and prompts when it is turned on. */
 export function ReminderSwitchRow({

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useScaledWindowWidth } from '../../hooks/useScaledWindowWidth';
+import { useScaledWindowWidth } from '../../hooks/ui/useScaledWindowWidth';
 import type { ColorToken } from '../../theme/colors';
 import { BORDER_WIDTH, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
-import { AppText } from '../AppText';
-import { Quantity } from '../Quantity';
+import { AppText } from '../ui/AppText';
+import { Quantity } from '../ui/Quantity';
 
 /** The window width that each character of a value needs in the `value` text variant. */
 const WINDOW_WIDTH_PER_CHARACTER = 30;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DailySteps } from '../../domain/steps/dailySteps';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter } from '../../hooks/ui/useFormatter';
 import { MetricRow } from './MetricRow';
 
 /** From this distance on, decimals would not fit beside the other two figures. */

@@ -1,10 +1,10 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_PIN_ATTEMPT_COUNT } from '../../domain/transfer';
-import { Button } from '../Button';
-import { Dialog } from '../Dialog';
-import { IconHalo } from '../IconHalo';
+import { MAX_PIN_ATTEMPT_COUNT } from '../../domain/transfer/transfer';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { IconHalo } from '../ui/IconHalo';
 
 interface CodeLockedDialogProps {
   onClose: () => void;

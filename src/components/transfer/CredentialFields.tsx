@@ -5,9 +5,9 @@ import {
   PIN_LENGTH,
   TRANSFER_CODE_LENGTH,
   type TransferValidationCode,
-} from '../../domain/transfer';
-import { CODE_INPUT_PROPS } from '../form/codeInputProps';
-import { TextField, type TextFieldProps } from '../form/TextField';
+} from '../../domain/transfer/transfer';
+import { CODE_INPUT_PROPS } from '../ui/form/codeInputProps';
+import { TextField, type TextFieldProps } from '../ui/form/TextField';
 
 type CredentialName = 'code' | 'pin' | 'pinConfirmation';
 

@@ -2,18 +2,18 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { IssuedCode } from '../../domain/api/account';
+import type { IssuedCode } from '../../domain/api/transfer';
 import {
   newPinSchema,
   PIN_LENGTH,
   TRANSFER_CODE_LIFETIME_DAYS,
   type TransferCodeKind,
-} from '../../domain/transfer';
-import { useAccount } from '../../hooks/useAccount';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+} from '../../domain/transfer/transfer';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
 import { issueCode } from '../../services/transfer/issueCode';
-import { AppText } from '../AppText';
-import { SubmitFooter } from '../form/SubmitFooter';
+import { AppText } from '../ui/AppText';
+import { SubmitFooter } from '../ui/form/SubmitFooter';
 import { PinField } from './CredentialFields';
 import { RecoveryCodeStatusBanner } from './RecoveryCodeStatusBanner';
 import { TransferCard } from './TransferCard';

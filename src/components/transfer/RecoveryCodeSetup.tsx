@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { IssuedCode } from '../../domain/api/account';
-import { Button } from '../Button';
-import { FormExit } from '../form/FormExit';
+import type { IssuedCode } from '../../domain/api/transfer';
+import { Button } from '../ui/Button';
+import { UnsavedChangesGuard } from '../ui/form/UnsavedChangesGuard';
 import { IssueCodeForm } from './IssueCodeForm';
 import { IssuedCodeView } from './IssuedCodeView';
 import { TransferLayout, type TransferHeader } from './TransferLayout';
@@ -29,7 +29,7 @@ export function RecoveryCodeSetup({ header, onComplete }: RecoveryCodeSetupProps
       footer={<Button label={t('recoveryCode.confirmSaved')} onPress={confirmSaved} />}
     >
       <IssuedCodeView {...issuedCode} />
-      <FormExit isDirty isSaved={isSaved} prompt="recoveryCode" />
+      <UnsavedChangesGuard isDirty isSaved={isSaved} prompt="recoveryCode" />
     </TransferLayout>
   );
 }

@@ -2,8 +2,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../hooks/useAccount';
-import { Banner } from '../Banner';
+import { useUser } from '../../hooks/account/useAccount';
+import { Banner } from '../ui/Banner';
 
 /** Renders nothing until a recovery code has been issued. */
 export function RecoveryCodeStatusBanner(): ReactNode {

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isRecoveryCodeDue } from '../../domain/transfer';
-import { useAccount, useSetting, useUser } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useDeviceStatus';
-import { useToast } from '../../hooks/useToast';
+import { isRecoveryCodeDue } from '../../domain/transfer/transfer';
+import { useAccount, useSetting, useUser } from '../../hooks/account/useAccount';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { useToast } from '../../hooks/ui/useToast';
 import { DISMISSED_RECOVERY_STATUS } from '../../services/transfer/transferSettings';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 
 /** Stays on Home until the resident issues a recovery code or dismisses it. */
 export function RecoveryCodeSuggestion(): ReactNode {

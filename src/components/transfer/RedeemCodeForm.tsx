@@ -7,15 +7,15 @@ import {
   credentialsSchema,
   MAX_PIN_ATTEMPT_COUNT,
   type TransferCredentials,
-} from '../../domain/transfer';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useServices } from '../../hooks/useServices';
-import { getFailureReason } from '../../services/failure';
+} from '../../domain/transfer/transfer';
+import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
+import { useServices } from '../../hooks/ui/useServices';
+import { getFailureReason } from '../../services/backend/failure';
 import { isConnectionFailure } from '../../services/transfer/isConnectionFailure';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { FormExit } from '../form/FormExit';
-import { SubmitFooter } from '../form/SubmitFooter';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { SubmitFooter } from '../ui/form/SubmitFooter';
+import { UnsavedChangesGuard } from '../ui/form/UnsavedChangesGuard';
 import { CodeLockedDialog } from './CodeLockedDialog';
 import { PinField, TransferCodeField } from './CredentialFields';
 import { TransferCard } from './TransferCard';
@@ -65,7 +65,7 @@ export function RedeemCodeForm({ header }: { header: TransferHeader }): ReactNod
       {failureReason === 'code_locked' && (
         <CodeLockedDialog onClose={restore.reset} onOpenHelp={openHelp} />
       )}
-      <FormExit isDirty={form.formState.isDirty} />
+      <UnsavedChangesGuard isDirty={form.formState.isDirty} />
     </TransferLayout>
   );
 }

@@ -2,9 +2,9 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useServices } from '../../hooks/useServices';
-import { Banner } from '../Banner';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useServices } from '../../hooks/ui/useServices';
+import { Banner } from '../ui/Banner';
 
 /** Explains why the phone has just returned to onboarding. Renders nothing on a new install. */
 export function SessionEndBanner(): ReactNode {
@@ -19,7 +19,7 @@ export function SessionEndBanner(): ReactNode {
   return (
     <Banner
       icon={Info}
-      color="weight"
+      color="info"
       title={t(`sessionEnd.${endCause}.title`)}
       message={t(`sessionEnd.${endCause}.message`, { email: config.contactEmail })}
     />

@@ -3,10 +3,10 @@ import MoveRight from 'lucide-react-native/icons/move-right';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TransferCodeKind } from '../../domain/transfer';
+import type { TransferCodeKind } from '../../domain/transfer/transfer';
 import { SPACING } from '../../theme/dimensions';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 
 const SOURCE_ICONS = {
   transfer: { icon: Smartphone, color: 'onSurfaceVariant' },

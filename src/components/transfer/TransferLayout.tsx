@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../Screen';
-import { StackHeader } from '../StackHeader';
+import { Screen } from '../ui/Screen';
+import { StackHeader } from '../ui/StackHeader';
 
 export interface TransferHeader {
   title: string;

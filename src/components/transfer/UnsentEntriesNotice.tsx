@@ -4,16 +4,16 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
-import type { Entry } from '../../services/localStore/localData';
+import { useFormatter } from '../../hooks/ui/useFormatter';
+import { useServices } from '../../hooks/ui/useServices';
+import { useToast } from '../../hooks/ui/useToast';
+import type { Entry } from '../../services/storage/localData';
 import { SPACING } from '../../theme/dimensions';
-import { Button } from '../Button';
-import { EmptyState } from '../EmptyState';
-import { ListGroupItem } from '../ListGroup';
-import { ListRow } from '../ListRow';
-import { Screen } from '../Screen';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ListGroupItem } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Screen } from '../ui/Screen';
 import { describeUnsentEntry } from './describeUnsentEntry';
 
 interface UnsentEntriesNoticeProps {

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { getRecordDate } from '../../domain/records/healthRecord';
 import { describeRecord } from '../../i18n/describeRecord';
 import type { Formatter } from '../../i18n/Formatter';
-import type { Entry } from '../../services/localStore/localData';
+import type { Entry } from '../../services/storage/localData';
 
 /** Returns every value that is needed to enter the entry again, as the two lines of a row. */
 export function describeUnsentEntry(

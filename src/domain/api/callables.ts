@@ -1,17 +1,21 @@
 import type { AccountCallables } from './account';
-import type { CommunityCallables } from './community';
+import type { BenefitCallables } from './benefits';
 import type { EventCallables } from './events';
+import type { GroupCallables } from './groups';
 import type { PointsCallables } from './points';
-import type { ShopCallables } from './shops';
+import type { PublicNameCallables } from './publicNames';
+import type { TransferCallables } from './transfer';
 
 export const FUNCTIONS_REGION = 'asia-northeast1';
 
 /** The input and result types of every callable function, by function name. */
 type Callables = AccountCallables &
-  CommunityCallables &
+  BenefitCallables &
   EventCallables &
+  GroupCallables &
   PointsCallables &
-  ShopCallables;
+  PublicNameCallables &
+  TransferCallables;
 
 export type CallableName = keyof Callables;
 export type CallableInput<Name extends CallableName> = Callables[Name]['input'];

@@ -1,6 +1,6 @@
+import type { AccountStatus } from '../account/user';
 import type { DateKey } from '../dates';
 import type { PointEntry } from '../points/pointEntry';
-import type { AccountStatus } from '../user';
 
 export const MAX_AWARD_DATE_COUNT = 31;
 

@@ -1,4 +1,5 @@
 import { getLocalizedName, type Language } from '../language';
+import type { LegalSection } from './LegalSection';
 import { getPrivacyPolicy } from './privacyPolicy';
 import { getTermsOfUse } from './termsOfUse';
 
@@ -8,11 +9,6 @@ export type LegalDocumentId = (typeof LEGAL_DOCUMENT_IDS)[number];
 export interface Operator {
   prefecture: { name: string; nameEn: string };
   contactEmail: string;
-}
-
-export interface LegalSection {
-  heading: string;
-  body: string;
 }
 
 /** The app and the public web page show the same text. */

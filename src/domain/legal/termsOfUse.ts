@@ -1,5 +1,5 @@
 import type { Language } from '../language';
-import type { LegalSection } from './legalDocuments';
+import type { LegalSection } from './LegalSection';
 
 /** A change in substance needs a new `TERMS_VERSION`. */
 export function getTermsOfUse(

@@ -42,11 +42,11 @@ function listStoredPayments(claims: CheckupClaims, day: PaymentDay): CheckupPaym
 function increasePayments(payments: CheckupPayment[], { date, pointLimit }: PaymentDay): void {
   const deferredPayments = payments.filter(({ claim }) => claim.awardedOn !== date);
   for (const payment of payments) {
-    const deferredAllowance = deferredPayments.includes(payment)
+    const remainingDeferredLimit = deferredPayments.includes(payment)
       ? DEFERRED_DAILY_LIMIT - sumPoints(deferredPayments)
       : Infinity;
-    const allowance = Math.min(pointLimit - sumPoints(payments), deferredAllowance);
-    payment.points = Math.min(payment.payablePoints, payment.points + allowance);
+    const remainingCapPoints = Math.min(pointLimit - sumPoints(payments), remainingDeferredLimit);
+    payment.points = Math.min(payment.payablePoints, payment.points + remainingCapPoints);
   }
 }
 

@@ -28,15 +28,18 @@ interface SettlementContext {
   today: DateKey;
 }
 
-type Earning = Pick<PointEntry, 'reason' | 'refId' | 'points' | 'dietItems'>;
+type PointAllocation = Pick<PointEntry, 'reason' | 'refId' | 'points' | 'dietItems'>;
 
-function calculateStepEarning({ steps, entries }: StoredDay): Earning {
+function allocateStepPoints({ steps, entries }: StoredDay): PointAllocation {
   const storedPoints = sumPoints(entries.filter(({ reason }) => reason === 'steps'));
   const points = Math.max(storedPoints, steps === null ? 0 : calculateStepPoints(steps));
   return { reason: 'steps', refId: null, points };
 }
 
-function calculateRecordEarnings({ records, entries }: StoredDay, stepPoints: number): Earning[] {
+function allocateRecordPoints(
+  { records, entries }: StoredDay,
+  stepPoints: number,
+): PointAllocation[] {
   // Step points displace check-up points. A record displaces nothing, and is never displaced.
   const checkupPoints = sumPoints(entries.filter(({ reason }) => reason === 'checkup'));
   const pointLimit = Math.max(
@@ -47,9 +50,9 @@ function calculateRecordEarnings({ records, entries }: StoredDay, stepPoints: nu
 
   return records.map(({ id, type }) => {
     const awards = dayAwards.filter(({ recordId }) => recordId === id);
-    const earning = { reason: type, refId: id, points: sumPoints(awards) };
-    if (type !== 'diet') return earning;
-    return { ...earning, dietItems: awards.flatMap(({ dietItem }) => dietItem ?? []) };
+    const allocation = { reason: type, refId: id, points: sumPoints(awards) };
+    if (type !== 'diet') return allocation;
+    return { ...allocation, dietItems: awards.flatMap(({ dietItem }) => dietItem ?? []) };
   });
 }
 
@@ -59,24 +62,26 @@ function settleRecentDay(
   { userId, today }: SettlementContext,
 ): Settlement {
   const { date, entries: storedEntries } = day;
-  const stepEarning = calculateStepEarning(day);
-  const earnings = [stepEarning, ...calculateRecordEarnings(day, stepEarning.points)];
+  const stepEarning = allocateStepPoints(day);
+  const allocations = [stepEarning, ...allocateRecordPoints(day, stepEarning.points)];
   const { payments, claims } = calculateCheckupPayments(storedClaims, {
     date,
     isToday: date === today,
     storedEntries,
-    pointLimit: DAILY_POINT_CAP - sumPoints(earnings),
+    pointLimit: DAILY_POINT_CAP - sumPoints(allocations),
   });
-  earnings.push(...payments.map((payment): Earning => ({ ...payment, reason: 'checkup' })));
+  allocations.push(
+    ...payments.map((payment): PointAllocation => ({ ...payment, reason: 'checkup' })),
+  );
 
-  const cappedEntries = earnings
+  const cappedEntries = allocations
     .filter(({ points }) => points > 0)
-    .map((earning) => {
+    .map((allocation) => {
       const storedEntry = storedEntries.find(
-        ({ reason, refId }) => reason === earning.reason && refId === earning.refId,
+        ({ reason, refId }) => reason === allocation.reason && refId === allocation.refId,
       );
       const awardedOn = storedEntry?.awardedOn ?? today;
-      return createPointEntry({ ...earning, userId, date, awardedOn });
+      return createPointEntry({ ...allocation, userId, date, awardedOn });
     });
   const eventEntries = storedEntries.filter(({ reason }) => reason === 'event');
   return { entries: [...cappedEntries, ...eventEntries], claims };

@@ -1,9 +1,9 @@
+import type { User } from '../account/user';
 import { listDates, type DateKey } from '../dates';
 import { getEntryDateRange } from '../entryDates';
 import { getRecordDate, type HealthRecord } from '../records/healthRecord';
 import type { StepReading } from '../steps/dailySteps';
 import { HEALTH_READ_DAY_COUNT } from '../steps/stepImport';
-import type { User } from '../user';
 import { hasCurrentClaim, hasOutdatedClaim } from './checkupClaims';
 import { sumPoints, type CheckupClaims, type PointEntry } from './pointEntry';
 import { settleDays } from './settlement';

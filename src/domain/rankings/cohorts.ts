@@ -1,4 +1,4 @@
-import type { Profile, Sex } from '../profile';
+import type { Profile, Sex } from '../account/profile';
 
 /** A smaller cohort's average is not published, because it could identify a resident. */
 export const MIN_COHORT_SIZE = 10;

@@ -1,5 +1,5 @@
+import type { User } from '../account/user';
 import type { EpochMs } from '../dates';
-import type { User } from '../user';
 import {
   countPages,
   RANKING_PAGE_SIZE,

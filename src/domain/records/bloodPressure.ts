@@ -14,7 +14,7 @@ export type DayPart = 'morning' | 'evening';
 export type BloodPressureAverages = Record<DayPart | 'overall', BloodPressure | null>;
 
 /** The guide value for measurements at home. */
-export const HOME_BLOOD_PRESSURE_GUIDE: BloodPressure = { systolic: 135, diastolic: 85 };
+export const HOME_BLOOD_PRESSURE_THRESHOLD: BloodPressure = { systolic: 135, diastolic: 85 };
 
 const ADVICE_THRESHOLD: BloodPressure = { systolic: 180, diastolic: 120 };
 const MORNING_START_HOUR = 3;

@@ -4,132 +4,6 @@ export const editProfile = {
   saved: 'Profile saved',
 };
 
-export const transfer = {
-  modes: { issue: 'Issue code', enter: 'Enter code' },
-  kinds: {
-    transfer: {
-      title: 'Move to a new phone',
-      description:
-        'Choose a PIN and we will give you a code that lasts {{dayCount}} days. It cancels any earlier transfer code.',
-      issue: 'Issue transfer code',
-      codeLabel: 'Your transfer code',
-      stepsTitle: 'On your new phone',
-      firstStep: 'Install Sanpoint',
-      secondStep: 'Tap “Restore from old phone”',
-      thirdStep: 'Enter this code and your PIN',
-      thirdStepDetail: 'This phone is then signed out',
-    },
-    recovery: {
-      title: 'If this phone is lost or broken',
-      description:
-        'A recovery code and its PIN bring back your records and points without this phone. The code never expires.',
-      issue: 'Issue recovery code',
-      codeLabel: 'Your recovery code, shown only once',
-      stepsTitle: 'Keep it safe',
-      firstStep: 'Write it down, or use Share to email it to yourself',
-      secondStep: 'Note your PIN in a different place',
-      thirdStep: 'When you need it, enter it on a new phone',
-      thirdStepDetail: 'Tap “Restore from old phone” on the first screen',
-    },
-  },
-  pin: 'PIN',
-  newPinHint: 'Choose any {{pinLength}} digits. Avoid your birthday and your bank card’s PIN.',
-  pinConfirmation: 'Confirm PIN',
-  validation: {
-    invalidCode: 'Enter all {{codeLength}} letters and numbers of the code',
-    invalidPin: 'Enter {{pinLength}} digits',
-    pinMismatch: 'The two PINs do not match',
-  },
-  validity: 'Works once, until {{time}}',
-  copy: 'Copy',
-  copied: 'Code copied',
-  allUploaded: 'All your records are uploaded',
-  reissue: 'Issue a new code',
-  warningTitle: 'Never tell anyone your PIN',
-  warningMessage:
-    'Anyone with the code and the PIN can take your account. Prefecture staff will never ask for them.',
-};
-
-export const recoveryCode = {
-  statuses: {
-    none: {
-      title: 'Protect your records',
-      message:
-        'A recovery code brings back your records and points if this phone is lost or broken.',
-    },
-    active: {
-      title: 'You already have a recovery code',
-      message:
-        'If you have lost it, issue a new one. The earlier code then stops working, so if an error appears, try again until you see the new code.',
-    },
-    used: {
-      title: 'Your recovery code has been used',
-      message: 'A code works only once. Issue a new one to stay protected.',
-    },
-    locked: {
-      title: 'Your recovery code is locked',
-      message: 'A wrong PIN was entered too many times. Issue a new code to stay protected.',
-    },
-  },
-  setUp: 'Get a code',
-  dismiss: 'Not now',
-  validity: 'Works once, never expires',
-  share: 'Share',
-  shareText:
-    'Sanpoint recovery code: {{code}}\nOn a new phone, tap “Restore from old phone”, then enter this code and your PIN.',
-  confirmSaved: 'I have saved the code',
-};
-
-export const restore = {
-  link: 'Restore from old phone',
-  description: 'Enter the code from Menu → Transfer on your old phone, or your recovery code.',
-  code: 'Transfer or recovery code',
-  codeHint: '{{codeLength}} letters and numbers. Lower case is fine.',
-  pinHint: 'The PIN you chose for this code. {{attemptCount}} wrong PINs lock the code.',
-  submit: 'Restore my account',
-  help: 'No code?',
-  lockedMessage:
-    'A wrong PIN was entered {{attemptCount}} times. Your records are safe. Issue a new code on your old phone.',
-  openHelp: 'Open Help',
-  unavailable: 'Could not check your account',
-  welcomeBack: 'Welcome back',
-  completeTitle: 'Your account is restored',
-  completeMessage: '{{nickname}}, your records and {{points, number}} pt are now on this phone.',
-  healthAccess:
-    'Step access is set on each phone. The next screen asks whether Sanpoint may read your steps from {{provider}}.',
-};
-
-export const replaceAccount = {
-  title: 'This phone already has an account',
-  message:
-    'Entering a code replaces “{{nickname}}” ({{points, number}} pt) on this phone. First choose what happens to it.',
-  keep: 'Keep this account',
-  keepDetail: 'Issue a recovery code, so you can get it back',
-  delete: 'Delete this account',
-  deleteDetail: 'Afterwards, tap “Restore from old phone”',
-};
-
-export const sessionEnd = {
-  transfer: {
-    title: 'Your account moved to another phone',
-    message:
-      'Your records and points are on the new phone. If this was not you, contact {{email}}.',
-  },
-  deletion: {
-    title: 'Your account has been deleted',
-    message: 'Thank you for walking with us. You can start again at any time.',
-  },
-  unknown: {
-    title: 'This phone has been signed out',
-    message:
-      'If you transferred your account, your records and points are on the new phone. If not, restore it with your recovery code or contact {{email}}.',
-  },
-  unsentMessage:
-    'These entries were never uploaded, so they did not move. Note them before they are erased, and enter them on your new phone.',
-  share: 'Share this list',
-  erase: 'Erase and continue',
-};
-
 export const deleteAccount = {
   warningTitle: 'This cannot be undone',
   warningMessage: 'Your transfer and recovery codes stop working too.',
@@ -157,4 +31,19 @@ export const deleteAccount = {
     'All records of “{{nickname}}” and {{points, number}} pt will be deleted for good.',
   confirm: 'Delete permanently',
   keep: 'Keep my account',
+};
+
+export const profile = {
+  nickname: 'Nickname',
+  nicknameHint: 'Please don’t use your real name.',
+  birthYear: 'Birth year',
+  birthYearWithEra: '{{year}} ({{eras}})',
+  eraYear: '{{era}} {{eraYear}}',
+  firstEraYear: '{{era}} 1',
+  eras: { meiji: 'Meiji', taisho: 'Taisho', showa: 'Showa', heisei: 'Heisei', reiwa: 'Reiwa' },
+  sex: 'Sex',
+  sexes: { m: 'Male', f: 'Female', other: 'Other' },
+  demographicsHint: 'Birth year and sex set your suggested goal and your age-group comparison.',
+  height: 'Height',
+  heightHint: 'We use your height to work out how far you walk.',
 };

@@ -20,6 +20,8 @@ export const common = {
   nextMonth: 'Next month',
   cachedOffline: 'Offline. Showing the copy from {{time}}.',
   cachedAfterFailure: 'Could not refresh. Showing the copy from {{time}}.',
+  copy: 'Copy',
+  copied: 'Code copied',
 };
 
 export const units = {

@@ -2,7 +2,7 @@ export const help = {
   topics: {
     points: {
       title: 'How points work',
-      summary: 'Earning, the daily limit and benefits',
+      summary: 'PointAllocation, the daily limit and benefits',
       sections: [
         {
           heading: 'Up to {{dailyCap}} pt a day',

@@ -18,15 +18,19 @@ export const home = {
   goalDays_other: 'Goal met on {{count}} of 7 days',
 };
 
-export const sync = {
-  syncing: 'Uploading…',
-  uploadedAt: 'Uploaded at {{time}}',
-  notUploaded: 'Not uploaded yet',
-  offline: 'Offline. New entries are saved on this phone.',
-  offlineEntries_one: 'Offline. {{count}} entry is saved on this phone.',
-  offlineEntries_other: 'Offline. {{count}} entries are saved on this phone.',
-  pendingEntries_one: '{{count}} entry is waiting. We will try again shortly.',
-  pendingEntries_other: '{{count}} entries are waiting. We will try again shortly.',
-  failedEntries_one: '{{count}} entry was not uploaded. {{reason}}',
-  failedEntries_other: '{{count}} entries were not uploaded. {{reason}}',
+export const weeklySummary = {
+  title: 'Your week in review',
+  dismiss: 'Dismiss last week’s summary',
+  stepsPerDay: 'steps a day',
+  trends: {
+    up: 'That is {{change, number}} more a day than the week before. Well done.',
+    steady: 'About the same as the week before. You are keeping a steady pace.',
+    down: 'The week before was {{previousAverageSteps, number}}. Quieter weeks happen, and every step still counts.',
+  },
+  noComparison: 'A good start. Keep walking at your own pace.',
+  goalDays: 'Goal met',
+  goalDaysUnit: 'of 7 days',
+  points: 'Points',
+  rank: 'of {{rowCount, number}} ranked',
+  rankValue: 'No. {{rank, number}}',
 };

@@ -50,18 +50,3 @@ export const onboarding = {
     finish: 'Create my account',
   },
 };
-
-export const profile = {
-  nickname: 'Nickname',
-  nicknameHint: 'Please don’t use your real name.',
-  birthYear: 'Birth year',
-  birthYearWithEra: '{{year}} ({{eras}})',
-  eraYear: '{{era}} {{eraYear}}',
-  firstEraYear: '{{era}} 1',
-  eras: { meiji: 'Meiji', taisho: 'Taisho', showa: 'Showa', heisei: 'Heisei', reiwa: 'Reiwa' },
-  sex: 'Sex',
-  sexes: { m: 'Male', f: 'Female', other: 'Other' },
-  demographicsHint: 'Birth year and sex set your suggested goal and your age-group comparison.',
-  height: 'Height',
-  heightHint: 'We use your height to work out how far you walk.',
-};

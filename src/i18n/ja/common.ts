@@ -20,6 +20,8 @@ export const common = {
   nextMonth: '次の月',
   cachedOffline: 'オフラインです。{{time}} 時点の内容です。',
   cachedAfterFailure: '更新できませんでした。{{time}} 時点の内容です。',
+  copy: 'コピー',
+  copied: 'コードをコピーしました',
 };
 
 export const units = {

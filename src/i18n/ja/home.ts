@@ -18,15 +18,19 @@ export const home = {
   goalDays_other: '目標達成 {{count}}日',
 };
 
-export const sync = {
-  syncing: '送信しています…',
-  uploadedAt: '{{time}} に送信しました',
-  notUploaded: 'まだ送信していません',
-  offline: 'オフラインです。記録はこのスマホに保存されます。',
-  offlineEntries_one: 'オフラインです。{{count}}件をこのスマホに保存しています。',
-  offlineEntries_other: 'オフラインです。{{count}}件をこのスマホに保存しています。',
-  pendingEntries_one: '{{count}}件が送信待ちです。自動で再送します。',
-  pendingEntries_other: '{{count}}件が送信待ちです。自動で再送します。',
-  failedEntries_one: '{{count}}件を送信できませんでした。{{reason}}',
-  failedEntries_other: '{{count}}件を送信できませんでした。{{reason}}',
+export const weeklySummary = {
+  title: '先週のまとめ',
+  dismiss: '先週のまとめを非表示にする',
+  stepsPerDay: '歩（1日平均）',
+  trends: {
+    up: '前の週より、1日あたり{{change, number}}歩多く歩きました。その調子です。',
+    steady: '前の週とほぼ同じ歩数です。よいペースで続いています。',
+    down: '前の週は{{previousAverageSteps, number}}歩でした。今週も無理のないペースで歩きましょう。',
+  },
+  noComparison: 'よいスタートです。今週もご自分のペースで歩きましょう。',
+  goalDays: '目標達成',
+  goalDaysUnit: '/ 7日',
+  points: 'ポイント',
+  rank: '{{rowCount, number}}人中',
+  rankValue: '{{rank, number}}位',
 };

@@ -1,36 +1,46 @@
 import * as account from './account';
+import * as benefits from './benefits';
+import * as bloodPressurePage from './bloodPressurePage';
 import * as common from './common';
-import * as dataExports from './dataExports';
 import * as events from './events';
 import * as failure from './failure';
 import * as groups from './groups';
 import * as help from './help';
 import * as home from './home';
 import * as menu from './menu';
+import * as milestones from './milestones';
 import * as onboarding from './onboarding';
 import * as points from './points';
-import * as progress from './progress';
+import * as publicNames from './publicNames';
 import * as rankings from './rankings';
 import * as records from './records';
 import * as reminders from './reminders';
+import * as reports from './reports';
 import * as steps from './steps';
+import * as sync from './sync';
+import * as transfer from './transfer';
 
 /** Hermes has no Intl.PluralRules, so Japanese plurals need both `_one` and `_other`. */
 export const ja = {
   ...account,
+  ...benefits,
+  ...bloodPressurePage,
   ...common,
-  ...dataExports,
   ...events,
   ...failure,
   ...groups,
   ...help,
   ...home,
   ...menu,
+  ...milestones,
   ...onboarding,
   ...points,
-  ...progress,
+  ...publicNames,
   ...rankings,
   ...records,
   ...reminders,
+  ...reports,
   ...steps,
+  ...sync,
+  ...transfer,
 };

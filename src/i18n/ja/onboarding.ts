@@ -48,18 +48,3 @@ export const onboarding = {
     finish: '登録してはじめる',
   },
 };
-
-export const profile = {
-  nickname: 'ニックネーム',
-  nicknameHint: '本名は使わないでください。',
-  birthYear: '生まれた年',
-  birthYearWithEra: '{{year}}年（{{eras}}）',
-  eraYear: '{{era}}{{eraYear}}年',
-  firstEraYear: '{{era}}元年',
-  eras: { meiji: '明治', taisho: '大正', showa: '昭和', heisei: '平成', reiwa: '令和' },
-  sex: '性別',
-  sexes: { m: '男性', f: '女性', other: 'その他' },
-  demographicsHint: '生まれた年と性別は、目標歩数の提案と同年代との比較に使います。',
-  height: '身長',
-  heightHint: '歩いた距離の計算に使います。',
-};

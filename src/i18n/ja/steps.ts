@@ -1,3 +1,47 @@
+export const stepGoal = {
+  title: '1日の目標',
+  notChosen: '{{goal, number}}歩（変更できます）',
+  field: '目標歩数',
+  hint: '目標を変えても、ポイントのたまり方は変わりません。',
+  decrease: '減らす',
+  increase: '増やす',
+  suggestion: 'おすすめは{{goal, number}}歩です',
+  guideline:
+    '国の身体活動・運動ガイド2023の目安は1日{{adultSteps, number}}歩、{{seniorAge}}歳以上は{{seniorSteps, number}}歩です。体調に合わせて、無理のない歩数を選びましょう。',
+  useSuggestion: '{{goal, number}}歩にする',
+  saved: '目標を保存しました',
+};
+
+export const stepHistory = {
+  title: '歩数の履歴',
+  goalMet: '目標達成',
+  legend: '目標の{{goal, number}}歩を達成した日',
+  goalPercent: '目標の{{percent}}%',
+  exceedsLimit: '{{limit, number}}歩を超えた日は、ランキングの対象になりません。',
+  emptyDay: 'この日の歩数はありません。',
+  emptyMonthTitle: 'この月の\n歩数はありません',
+  emptyMonthMessage: 'スマホを持って歩くと、\n毎日の歩数がここに並びます。',
+  monthTotal: 'この月の合計',
+  goalDays_one: '目標達成 {{count}}日',
+  goalDays_other: '目標達成 {{count}}日',
+  average: '記録のある日の平均',
+  bestDay: 'いちばん歩いた日（{{date}}）',
+};
+
+export const cohortComparison = {
+  title: '同年代との比較',
+  you: 'あなた',
+  cohorts: { m: '{{ages}}の男性', f: '{{ages}}の女性', other: '{{ages}}（性別「その他」）' },
+  ageBand: '{{minAge}}〜{{maxAge}}歳',
+  oldestBand: '{{minAge}}歳以上',
+  results: {
+    up: '平均より1日{{steps, number}}歩多く歩いています。',
+    steady: '平均とほぼ同じ歩数です。',
+    down: '平均まで、1日あたりあと{{steps, number}}歩です。ご自分のペースで歩きましょう。',
+  },
+  method: 'この月の1日平均です。歩数のない日は0歩として数えます。',
+};
+
 export const health = {
   providers: { healthKit: 'ヘルスケア', healthConnect: 'ヘルスコネクト' },
   install: 'ストアを開く',

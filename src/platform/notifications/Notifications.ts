@@ -1,5 +1,5 @@
 import type { EpochMs, MonthKey, TimeOfDay } from '../../domain/dates';
-import type { Unsubscribe } from '../PlatformServices';
+import type { Unsubscribe } from '../Unsubscribe';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 

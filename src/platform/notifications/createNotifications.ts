@@ -1,5 +1,5 @@
 import * as ExpoNotifications from 'expo-notifications';
-import type { Unsubscribe } from '../PlatformServices';
+import type { Unsubscribe } from '../Unsubscribe';
 import type {
   LocalNotification,
   NotificationPermission,

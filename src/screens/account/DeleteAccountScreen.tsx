@@ -6,26 +6,26 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { SubmitFooter } from '../../components/form/SubmitFooter';
-import { IconHalo } from '../../components/IconHalo';
-import { IconTile } from '../../components/IconTile';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { DataExportRow } from '../../components/menu/DataExportRow';
-import { Screen } from '../../components/Screen';
-import { SectionLabel } from '../../components/SectionLabel';
-import { StackHeader } from '../../components/StackHeader';
-import { useAccount, useUser } from '../../hooks/useAccount';
-import { useServices } from '../../hooks/useServices';
+import { DataExportRow } from '../../components/reports/DataExportRow';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { Dialog } from '../../components/ui/Dialog';
+import { SubmitFooter } from '../../components/ui/form/SubmitFooter';
+import { IconHalo } from '../../components/ui/IconHalo';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { useAccount, useUser } from '../../hooks/account/useAccount';
+import { useServices } from '../../hooks/ui/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 
-const LOSSES = [
+const DELETED_DATA_CATEGORIES = [
   { name: 'records', icon: HeartPulse, color: 'bloodPressure' },
   { name: 'points', icon: Coins, color: 'points' },
-  { name: 'profile', icon: Users, color: 'diet' },
+  { name: 'profile', icon: Users, color: 'cyan' },
 ] as const;
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
@@ -59,7 +59,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       />
       <SectionLabel>{t('deleteAccount.lossesTitle')}</SectionLabel>
       <ListGroup>
-        {LOSSES.map(({ name, icon, color }) => (
+        {DELETED_DATA_CATEGORIES.map(({ name, icon, color }) => (
           <ListRow
             key={name}
             leading={<IconTile icon={icon} color={color} />}
@@ -72,7 +72,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       <ListGroup>
         <DataExportRow />
         <ListRow
-          leading={<IconTile icon={Smartphone} color="weight" />}
+          leading={<IconTile icon={Smartphone} color="blue" />}
           title={t('deleteAccount.transferTitle')}
           subtitle={t('deleteAccount.transferDetail')}
           onPress={() => navigation.navigate('Transfer')}

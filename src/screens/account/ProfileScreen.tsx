@@ -2,18 +2,18 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormExit } from '../../components/form/FormExit';
-import { SubmitFooter } from '../../components/form/SubmitFooter';
-import { MunicipalityField } from '../../components/profile/MunicipalityField';
-import { ProfileFields } from '../../components/profile/ProfileFields';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
+import { ProfileFields } from '../../components/account/ProfileFields';
+import { MunicipalityField } from '../../components/municipalities/MunicipalityField';
+import { SubmitFooter } from '../../components/ui/form/SubmitFooter';
+import { UnsavedChangesGuard } from '../../components/ui/form/UnsavedChangesGuard';
+import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { createProfileSchema, type Profile } from '../../domain/account/profile';
 import { getDayStart } from '../../domain/dates';
-import { createProfileSchema, type Profile } from '../../domain/profile';
-import { useAccount, useUser } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useDeviceStatus';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useToast } from '../../hooks/useToast';
+import { useAccount, useUser } from '../../hooks/account/useAccount';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
+import { useToast } from '../../hooks/ui/useToast';
 import { saveProfile } from '../../services/account/saveProfile';
 
 export function ProfileScreen(): ReactNode {
@@ -45,7 +45,7 @@ export function ProfileScreen(): ReactNode {
         <ProfileFields />
         <MunicipalityField />
       </FormProvider>
-      <FormExit isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
+      <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
     </Screen>
   );
 }

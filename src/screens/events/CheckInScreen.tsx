@@ -2,20 +2,20 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { CheckInConfirmation } from '../../components/events/CheckInConfirmation';
 import { CheckInScanner } from '../../components/events/CheckInScanner';
-import { CODE_INPUT_PROPS } from '../../components/form/codeInputProps';
-import { FormExit } from '../../components/form/FormExit';
-import { FormTextField } from '../../components/form/FormTextField';
-import { SegmentedControl } from '../../components/form/SegmentedControl';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { CODE_INPUT_PROPS } from '../../components/ui/form/codeInputProps';
+import { FormTextField } from '../../components/ui/form/FormTextField';
+import { SegmentedControl } from '../../components/ui/form/SegmentedControl';
+import { UnsavedChangesGuard } from '../../components/ui/form/UnsavedChangesGuard';
+import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/StackHeader';
 import { CHECK_IN_CODE_LENGTH_BOUNDS, checkInFormSchema } from '../../domain/events/checkInCode';
-import { useAccount } from '../../hooks/useAccount';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useFailureMessage } from '../../hooks/ui/useFailureMessage';
+import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { checkInToEvent } from '../../services/events/checkIns';
 
@@ -83,7 +83,7 @@ export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): Re
           />
         </FormProvider>
       )}
-      <FormExit isDirty={form.formState.isDirty} />
+      <UnsavedChangesGuard isDirty={form.formState.isDirty} />
     </Screen>
   );
 }

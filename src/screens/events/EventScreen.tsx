@@ -1,15 +1,15 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CachedCopyNotice } from '../../components/CachedCopyNotice';
-import { EmptyState } from '../../components/EmptyState';
 import { CheckInFooter } from '../../components/events/CheckInFooter';
 import { EventDetails } from '../../components/events/EventDetails';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
-import { StackHeader } from '../../components/StackHeader';
-import { useMonthEvents } from '../../hooks/useEvents';
+import { CachedCopyNotice } from '../../components/ui/CachedCopyNotice';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { useMonthEvents } from '../../hooks/events/useEvents';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function EventScreen({ route, navigation }: ScreenProps<'Event'>): ReactNode {

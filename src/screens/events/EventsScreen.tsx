@@ -1,20 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CachedCopyNotice } from '../../components/CachedCopyNotice';
 import { DayEventList } from '../../components/events/DayEventList';
 import { EventDayCell } from '../../components/events/EventDayCell';
-import { MonthCalendar } from '../../components/MonthCalendar';
-import { MunicipalityFilter } from '../../components/MunicipalityFilter';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
-import { TabHeader } from '../../components/TabHeader';
+import { MunicipalityFilter } from '../../components/municipalities/MunicipalityFilter';
+import { CachedCopyNotice } from '../../components/ui/CachedCopyNotice';
+import { MonthCalendar } from '../../components/ui/MonthCalendar';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { TabHeader } from '../../components/ui/TabHeader';
 import { getMonthRange, toMonthKey, type DateKey, type MonthKey } from '../../domain/dates';
 import { filterEventsByDate } from '../../domain/events/healthEvent';
-import { useToday } from '../../hooks/useDeviceStatus';
-import { useMonthEvents } from '../../hooks/useEvents';
-import { useServices } from '../../hooks/useServices';
-import { getFirstRetainedMonth } from '../../services/localStore/LocalStore';
+import { useMonthEvents } from '../../hooks/events/useEvents';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { useServices } from '../../hooks/ui/useServices';
+import { getFirstRetainedMonth } from '../../services/storage/LocalStore';
 
 export function EventsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -2,16 +2,16 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { FormExit } from '../../components/form/FormExit';
-import { FormTextField } from '../../components/form/FormTextField';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
-import { GROUP_NAME_LENGTH_BOUNDS, groupNameSchema } from '../../domain/groups';
-import { useAccount } from '../../hooks/useAccount';
-import { useFailureMessage } from '../../hooks/useFailureMessage';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useToast } from '../../hooks/useToast';
+import { Button } from '../../components/ui/Button';
+import { FormTextField } from '../../components/ui/form/FormTextField';
+import { UnsavedChangesGuard } from '../../components/ui/form/UnsavedChangesGuard';
+import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { GROUP_NAME_LENGTH_BOUNDS, groupNameSchema } from '../../domain/groups/group';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useFailureMessage } from '../../hooks/ui/useFailureMessage';
+import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
+import { useToast } from '../../hooks/ui/useToast';
 import type { ScreenProps } from '../../navigation/routes';
 import { createGroup, renameGroup } from '../../services/groups/groupActions';
 
@@ -50,7 +50,7 @@ export function GroupNameScreen({ route }: ScreenProps<'GroupName'>): ReactNode 
           autoFocus
         />
       </FormProvider>
-      <FormExit isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
+      <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
     </Screen>
   );
 }

@@ -2,17 +2,17 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { GroupDetails } from '../../components/groups/GroupDetails';
-import { IconButton } from '../../components/IconButton';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
-import { StackHeader } from '../../components/StackHeader';
-import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups';
-import { useUser } from '../../hooks/useAccount';
-import { useGroup } from '../../hooks/useGroup';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups/group';
+import { useUser } from '../../hooks/account/useAccount';
+import { useGroup } from '../../hooks/groups/useGroup';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function GroupScreen({ navigation }: ScreenProps<'Group'>): ReactNode {

@@ -3,16 +3,16 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '../../components/Dialog';
 import { ConfirmationButtons } from '../../components/groups/ConfirmationButtons';
-import { IconTile } from '../../components/IconTile';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
+import { Dialog } from '../../components/ui/Dialog';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/StackHeader';
 import { formatCode } from '../../domain/input';
-import { useAccount, useUser } from '../../hooks/useAccount';
-import { useGroup } from '../../hooks/useGroup';
+import { useAccount, useUser } from '../../hooks/account/useAccount';
+import { useGroup } from '../../hooks/groups/useGroup';
 import type { ScreenProps } from '../../navigation/routes';
 import { leaveGroup, rotateJoinCode } from '../../services/groups/groupActions';
 
@@ -65,7 +65,7 @@ export function GroupSettingsScreen({ navigation }: ScreenProps<'GroupSettings'>
             onPress={() => navigation.navigate('GroupName', { currentName: group.name })}
           />
           <ListRow
-            leading={<IconTile icon={RefreshCw} color="weight" />}
+            leading={<IconTile icon={RefreshCw} color="blue" />}
             title={t('groups.rotateCode.action')}
             subtitle={formatCode(group.joinCode)}
             onPress={() => setPendingAction('rotateCode')}

@@ -2,15 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { FormExit } from '../../components/form/FormExit';
 import { JoinCodeField } from '../../components/groups/JoinCodeField';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
-import { joinCodeFormSchema } from '../../domain/groups';
-import { useAccount } from '../../hooks/useAccount';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useToast } from '../../hooks/useToast';
+import { Button } from '../../components/ui/Button';
+import { UnsavedChangesGuard } from '../../components/ui/form/UnsavedChangesGuard';
+import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { joinCodeFormSchema } from '../../domain/groups/group';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
+import { useToast } from '../../hooks/ui/useToast';
 import { joinGroup } from '../../services/groups/groupActions';
 
 export function JoinGroupScreen(): ReactNode {
@@ -32,7 +32,7 @@ export function JoinGroupScreen(): ReactNode {
       <FormProvider {...form}>
         <JoinCodeField attempt={join} onSubmit={submitForm} autoFocus />
       </FormProvider>
-      <FormExit isDirty={form.formState.isDirty} isSaved={join.isSuccess} />
+      <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaved={join.isSuccess} />
     </Screen>
   );
 }

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ErrorState } from '../../components/ErrorState';
 import { HomeCards } from '../../components/home/HomeCards';
 import { BalanceButton } from '../../components/points/BalanceButton';
-import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
-import { TabHeader } from '../../components/TabHeader';
-import { useAccount } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useDeviceStatus';
-import { useFormatter } from '../../hooks/useFormatter';
+import { ErrorState } from '../../components/ui/ErrorState';
+import { Screen } from '../../components/ui/Screen';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { TabHeader } from '../../components/ui/TabHeader';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { useFormatter } from '../../hooks/ui/useFormatter';
 
 /** Shown until the first sync on this phone has filled the local store. */
 function HistoryDownloadState(): ReactNode {

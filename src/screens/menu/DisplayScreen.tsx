@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field } from '../../components/form/Field';
-import { SegmentedControl } from '../../components/form/SegmentedControl';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
+import { Field } from '../../components/ui/form/Field';
+import { SegmentedControl } from '../../components/ui/form/SegmentedControl';
+import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/StackHeader';
 import { LANGUAGES } from '../../domain/language';
-import { usePreferences } from '../../hooks/usePreferences';
-import { useServices } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
+import { usePreferences } from '../../hooks/ui/usePreferences';
+import { useServices } from '../../hooks/ui/useServices';
+import { useToast } from '../../hooks/ui/useToast';
 import { THEME_PREFERENCES, type DisplayPreferences } from '../../services/displayPreferences';
 
 const TEXT_SIZES = [

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContactCard } from '../../components/help/ContactCard';
-import { HELP_TOPICS } from '../../components/help/helpTopics';
-import { IconTile } from '../../components/IconTile';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
+import { ContactCard } from '../../components/menu/ContactCard';
+import { HELP_TOPICS } from '../../components/menu/helpTopics';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/StackHeader';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactNode {

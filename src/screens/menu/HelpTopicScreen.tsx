@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContactCard } from '../../components/help/ContactCard';
-import { HELP_FIGURES } from '../../components/help/helpTopics';
-import { InstructionCard } from '../../components/help/InstructionCard';
-import { PointValueList } from '../../components/help/PointValueList';
+import { ContactCard } from '../../components/menu/ContactCard';
+import { HELP_FIGURES } from '../../components/menu/helpTopics';
+import { InstructionCard } from '../../components/menu/InstructionCard';
+import { PointValueList } from '../../components/menu/PointValueList';
 import { TextSections } from '../../components/menu/TextSections';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
-import { useServices } from '../../hooks/useServices';
+import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { useServices } from '../../hooks/ui/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function HelpTopicScreen({ route }: ScreenProps<'HelpTopic'>): ReactNode {

@@ -2,23 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
+import { AccountLinks } from '../../components/account/AccountLinks';
+import { ProfileMenuRow } from '../../components/account/ProfileMenuRow';
 import { BloodPressurePageMenuCard } from '../../components/bloodPressurePage/BloodPressurePageMenuCard';
-import { GoalMenuRow } from '../../components/goal/GoalMenuRow';
 import { GroupMenuRow } from '../../components/groups/GroupMenuRow';
-import { IconTile } from '../../components/IconTile';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { AccountLinks } from '../../components/menu/AccountLinks';
 import { LegalLinks } from '../../components/menu/LegalLinks';
-import { ProfileMenuRow } from '../../components/menu/ProfileMenuRow';
 import { PublicNameMenuRow } from '../../components/publicNames/PublicNameMenuRow';
 import { NotificationsMenuRow } from '../../components/reminders/NotificationsMenuRow';
-import { Screen } from '../../components/Screen';
-import { SectionLabel } from '../../components/SectionLabel';
-import { TabHeader } from '../../components/TabHeader';
-import { usePreferences } from '../../hooks/usePreferences';
-import { useServices } from '../../hooks/useServices';
+import { GoalMenuRow } from '../../components/steps/GoalMenuRow';
+import { AppText } from '../../components/ui/AppText';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { TabHeader } from '../../components/ui/TabHeader';
+import { usePreferences } from '../../hooks/ui/usePreferences';
+import { useServices } from '../../hooks/ui/useServices';
 
 export function MenuScreen(): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function MenuScreen(): ReactNode {
         <NotificationsMenuRow />
         <PublicNameMenuRow />
         <ListRow
-          leading={<IconTile icon={SunMoon} color="checkup" />}
+          leading={<IconTile icon={SunMoon} color="purple" />}
           title={t('display.title')}
           subtitle={`${t(`display.themes.${theme}`)} · ${t(`display.languages.${language}`)}`}
           onPress={() => navigation.navigate('Display')}

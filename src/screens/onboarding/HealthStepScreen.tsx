@@ -2,12 +2,12 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconHalo } from '../../components/IconHalo';
 import { HealthAccessExplanation } from '../../components/onboarding/HealthAccessExplanation';
 import { HealthAccessFooter } from '../../components/onboarding/HealthAccessFooter';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
-import { useHealthAccess } from '../../hooks/useHealthAccess';
-import { useServices } from '../../hooks/useServices';
+import { IconHalo } from '../../components/ui/IconHalo';
+import { useHealthAccess } from '../../hooks/steps/useHealthAccess';
+import { useServices } from '../../hooks/ui/useServices';
 import { registerAccount } from '../../services/onboarding/registerAccount';
 
 export function HealthStepScreen(): ReactNode {

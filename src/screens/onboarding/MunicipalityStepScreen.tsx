@@ -1,16 +1,16 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ChoiceRow } from '../../components/form/ChoiceRow';
-import { FieldError } from '../../components/form/FieldError';
-import { ListGroup } from '../../components/ListGroup';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
-import { QueryView } from '../../components/QueryView';
-import { Skeleton } from '../../components/Skeleton';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ChoiceRow } from '../../components/ui/form/ChoiceRow';
+import { FieldError } from '../../components/ui/form/FieldError';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { QueryView } from '../../components/ui/QueryView';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { useOnboardingDraft } from '../../hooks/onboarding/useOnboardingDraft';
 import { useMunicipalities, useMunicipalityOptions } from '../../hooks/useMunicipalities';
-import { useOnboardingDraft } from '../../hooks/useOnboardingDraft';
 import type { ScreenProps } from '../../navigation/routes';
 import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 

@@ -3,13 +3,13 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { IconTile } from '../../components/IconTile';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { LegalLinks } from '../../components/menu/LegalLinks';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
-import { useOnboardingDraft } from '../../hooks/useOnboardingDraft';
+import { Button } from '../../components/ui/Button';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { useOnboardingDraft } from '../../hooks/onboarding/useOnboardingDraft';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function TermsStepScreen({ navigation }: ScreenProps<'TermsStep'>): ReactNode {
@@ -40,7 +40,7 @@ export function TermsStepScreen({ navigation }: ScreenProps<'TermsStep'>): React
           subtitle={t('onboarding.terms.privateDetail')}
         />
         <ListRow
-          leading={<IconTile icon={Smartphone} color="weight" />}
+          leading={<IconTile icon={Smartphone} color="blue" />}
           title={t('onboarding.terms.accountTitle')}
           subtitle={t('onboarding.terms.accountDetail')}
         />

@@ -2,19 +2,19 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Coins from 'lucide-react-native/icons/coins';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { HistoryList } from '../../components/history/HistoryList';
-import { IconButton } from '../../components/IconButton';
 import { BalanceSummary } from '../../components/points/BalanceSummary';
 import { EarningGuideSheet } from '../../components/points/EarningGuideSheet';
 import { PointEntryRow } from '../../components/points/PointEntryRow';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
+import { HistoryList } from '../../components/sync/HistoryList';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/StackHeader';
 import { sortPointEntries } from '../../domain/points/pointEntry';
-import { useAccount } from '../../hooks/useAccount';
-import { useHistoryPages } from '../../hooks/useHistoryPages';
-import { usePointEntries } from '../../hooks/useLocalData';
-import { useTiers } from '../../hooks/useTiers';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useTiers } from '../../hooks/benefits/useTiers';
+import { useHistoryPages } from '../../hooks/sync/useHistoryPages';
+import { usePointEntries } from '../../hooks/sync/useLocalData';
 
 export function PointsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CachedCopyNotice } from '../../components/CachedCopyNotice';
 import { MissingRowNotice } from '../../components/rankings/MissingRowNotice';
 import { PageStatus } from '../../components/rankings/PageStatus';
 import { RankedList } from '../../components/rankings/RankedList';
 import { RankingCaption } from '../../components/rankings/RankingCaption';
-import { useGapMessage } from '../../components/rankings/useGapMessage';
 import { useRankingRows } from '../../components/rankings/useRankingRows';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
-import { useNearbyRows } from '../../hooks/useNearbyRows';
-import { useRankingView } from '../../hooks/useRankingView';
+import { CachedCopyNotice } from '../../components/ui/CachedCopyNotice';
+import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { useGapMessage } from '../../hooks/rankings/useGapMessage';
+import { useNearbyRows } from '../../hooks/rankings/useNearbyRows';
+import { useRankingView } from '../../hooks/rankings/useRankingView';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function NearbyRanksScreen({ route }: ScreenProps<'NearbyRanks'>): ReactNode {

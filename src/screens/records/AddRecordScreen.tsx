@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RecordForm } from '../../components/recordForm/RecordForm';
-import { RecordTypePicker } from '../../components/recordForm/RecordTypePicker';
-import { StackHeader } from '../../components/StackHeader';
+import { RecordForm } from '../../components/records/form/RecordForm';
+import { RecordTypePicker } from '../../components/records/form/RecordTypePicker';
+import { StackHeader } from '../../components/ui/StackHeader';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function AddRecordScreen({ route, navigation }: ScreenProps<'AddRecord'>): ReactNode {

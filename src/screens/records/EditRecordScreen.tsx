@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeleteRecordButton } from '../../components/recordForm/DeleteRecordButton';
-import { RecordForm } from '../../components/recordForm/RecordForm';
-import { StackHeader } from '../../components/StackHeader';
-import { useDeleteRecord } from '../../hooks/useRecordMutations';
+import { DeleteRecordButton } from '../../components/records/form/DeleteRecordButton';
+import { RecordForm } from '../../components/records/form/RecordForm';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { useDeleteRecord } from '../../hooks/records/useRecordMutations';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function EditRecordScreen({ route }: ScreenProps<'EditRecord'>): ReactNode {

@@ -1,23 +1,23 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SegmentedControl } from '../../components/form/SegmentedControl';
-import { HistoryView } from '../../components/history/HistoryView';
-import { BloodPressureTrend } from '../../components/recordChart/BloodPressureTrend';
-import { DayCountControl } from '../../components/recordChart/DayCountControl';
-import { WeightTrend } from '../../components/recordChart/WeightTrend';
-import { ShareReportButton } from '../../components/report/ShareReportButton';
-import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
-import { StackHeader } from '../../components/StackHeader';
+import { BloodPressureTrend } from '../../components/records/chart/BloodPressureTrend';
+import { DayCountControl } from '../../components/records/chart/DayCountControl';
+import { WeightTrend } from '../../components/records/chart/WeightTrend';
+import { ShareReportButton } from '../../components/reports/ShareReportButton';
+import { HistoryView } from '../../components/sync/HistoryView';
+import { SegmentedControl } from '../../components/ui/form/SegmentedControl';
+import { Screen } from '../../components/ui/Screen';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { StackHeader } from '../../components/ui/StackHeader';
 import { getTrailingRange } from '../../domain/dates';
 import {
   CHART_DAY_COUNTS,
   CHART_TYPES,
   type ChartDayCount,
 } from '../../domain/records/chartSeries';
-import { useToday } from '../../hooks/useDeviceStatus';
-import { useHistoryRange } from '../../hooks/useHistoryRange';
-import { useRecords } from '../../hooks/useLocalData';
+import { useHistoryRange } from '../../hooks/sync/useHistoryRange';
+import { useRecords } from '../../hooks/sync/useLocalData';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme/Theme';
 

@@ -1,19 +1,19 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { IconTile } from '../../components/IconTile';
-import { ListGroup } from '../../components/ListGroup';
 import { DailyReminderGroup } from '../../components/reminders/DailyReminderGroup';
 import { NotificationsDeniedBanner } from '../../components/reminders/NotificationsDeniedBanner';
 import { RemindedEventList } from '../../components/reminders/RemindedEventList';
 import { ReminderSwitchRow } from '../../components/reminders/ReminderSwitchRow';
-import { Screen } from '../../components/Screen';
-import { SectionLabel } from '../../components/SectionLabel';
-import { StackHeader } from '../../components/StackHeader';
+import { AppText } from '../../components/ui/AppText';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { Screen } from '../../components/ui/Screen';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { StackHeader } from '../../components/ui/StackHeader';
 import { EVENT_REMINDER_TIME } from '../../domain/reminders';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useReminders } from '../../hooks/useReminders';
+import { useReminders } from '../../hooks/reminders/useReminders';
+import { useFormatter } from '../../hooks/ui/useFormatter';
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();

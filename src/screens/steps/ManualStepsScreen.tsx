@@ -3,22 +3,22 @@ import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { FormExit } from '../../components/form/FormExit';
-import { FormTextField } from '../../components/form/FormTextField';
-import { SelectField } from '../../components/form/SelectField';
-import { Screen } from '../../components/Screen';
-import { StackHeader } from '../../components/StackHeader';
-import { getEntryDateRange } from '../../domain/entryDates';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { FormTextField } from '../../components/ui/form/FormTextField';
+import { SelectField } from '../../components/ui/form/SelectField';
+import { UnsavedChangesGuard } from '../../components/ui/form/UnsavedChangesGuard';
+import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/StackHeader';
 import { listDates } from '../../domain/dates';
+import { getEntryDateRange } from '../../domain/entryDates';
 import { MANUAL_STEP_BOUNDS, manualStepsSchema } from '../../domain/steps/manualSteps';
-import { useAccount } from '../../hooks/useAccount';
-import { useToday } from '../../hooks/useDeviceStatus';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useSteps } from '../../hooks/useLocalData';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useToast } from '../../hooks/useToast';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useSteps } from '../../hooks/sync/useLocalData';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { useFormatter } from '../../hooks/ui/useFormatter';
+import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
+import { useToast } from '../../hooks/ui/useToast';
 
 export function ManualStepsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -82,11 +82,11 @@ export function ManualStepsScreen(): ReactNode {
       />
       <Banner
         icon={Info}
-        color="weight"
+        color="info"
         title={t('manualSteps.notice')}
         message={t('manualSteps.replacementHint')}
       />
-      <FormExit isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
+      <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
-import type { User } from '../../domain/user';
-import { coalesceCalls } from './coalesceCalls';
+import type { User } from '../../domain/account/user';
 import type { CoreServices } from '../CoreServices';
-import { LocalStore } from '../localStore/LocalStore';
 import { StepService } from '../steps/StepService';
 import { JsonStorage } from '../storage/JsonStorage';
+import { LocalStore } from '../storage/LocalStore';
 import { PersistedState } from '../storage/PersistedState';
 import { getUserPrefix, USER_KEYS } from '../storage/storageKeys';
 import { HistoryLoader } from '../sync/HistoryLoader';
@@ -11,6 +10,7 @@ import { RemoteStore } from '../sync/RemoteStore';
 import { SyncEngine } from '../sync/SyncEngine';
 import { AccountSettings } from './AccountSettings';
 import type { AccountStores } from './AccountStores';
+import { coalesceCalls } from './coalesceCalls';
 
 /** Everything a signed-in feature needs. Feature services are functions that take it. */
 export interface Account extends AccountStores {

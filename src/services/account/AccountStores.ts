@@ -1,7 +1,7 @@
-import type { User } from '../../domain/user';
+import type { User } from '../../domain/account/user';
 import type { CoreServices } from '../CoreServices';
-import type { LocalStore } from '../localStore/LocalStore';
 import type { JsonStorage } from '../storage/JsonStorage';
+import type { LocalStore } from '../storage/LocalStore';
 import type { PersistedState } from '../storage/PersistedState';
 import type { RemoteStore } from '../sync/RemoteStore';
 import type { AccountSettings } from './AccountSettings';

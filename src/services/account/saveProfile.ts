@@ -1,4 +1,4 @@
-import type { Profile } from '../../domain/profile';
+import type { Profile } from '../../domain/account/profile';
 import type { Account } from './Account';
 import { updateUser } from './userDocument';
 

@@ -1,5 +1,5 @@
 import { doc, updateDoc } from 'firebase/firestore/lite';
-import type { OwnerWritableFields } from '../../domain/user';
+import type { OwnerWritableFields } from '../../domain/account/user';
 import type { Backend } from '../backend/Backend';
 import type { AccountStores } from './AccountStores';
 
@@ -8,7 +8,7 @@ export function writeUserFields(
   userId: string,
   fields: Partial<OwnerWritableFields>,
 ): Promise<void> {
-  return backend.awaitReply(updateDoc(doc(backend.firestore, 'users', userId), fields));
+  return backend.applyRequestTimeout(updateDoc(doc(backend.firestore, 'users', userId), fields));
 }
 
 /** Updates the server, then the local copy. Needs a connection. */

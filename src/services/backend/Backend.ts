@@ -3,8 +3,9 @@ import type { Firestore } from 'firebase/firestore/lite';
 import { httpsCallable, type Functions } from 'firebase/functions';
 import type { CallableInput, CallableName, CallableResult } from '../../domain/api/callables';
 import { SECOND_MS } from '../../domain/dates';
-import type { Clock, Unsubscribe } from '../../platform/PlatformServices';
-import { getFailureReason, OperationError } from '../failure';
+import type { Clock } from '../../platform/PlatformServices';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
+import { getFailureReason, OperationError } from './failure';
 import type { FirebaseClients } from './firebaseClients';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
@@ -25,7 +26,7 @@ export class Backend {
   }
 
   /** Applies the timeout. The SDKs cannot abort `request`, so it may still succeed afterwards. */
-  awaitReply<Result>(request: Promise<Result>): Promise<Result> {
+  applyRequestTimeout<Result>(request: Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
       const cancelTimer = this.clock.setTimer(() => {
         reject(new OperationError('timeout', `no reply within ${REQUEST_TIMEOUT_MS} ms`));
@@ -38,7 +39,7 @@ export class Backend {
     name: Name,
     input: CallableInput<Name>,
   ): Promise<CallableResult<Name>> {
-    return this.awaitReply(this.sendCall(name, input));
+    return this.applyRequestTimeout(this.sendCall(name, input));
   }
 
   /** `listener` runs when a callable refuses the current sign-in with `session_revoked`. */

@@ -9,7 +9,9 @@ export async function fetchStaffCollection<Document>(
   collectionName: 'municipalities' | 'tiers',
   schema: Schema<Document>,
 ): Promise<Document[]> {
-  const snapshot = await backend.awaitReply(getDocs(collection(backend.firestore, collectionName)));
+  const snapshot = await backend.applyRequestTimeout(
+    getDocs(collection(backend.firestore, collectionName)),
+  );
   const documents = snapshot.docs.map((document) => ({ ...document.data(), id: document.id }));
   return parseStaffDocuments(documents, schema, ({ id, field }) => {
     platform.crashReporter.reportFailure('invalid_staff_document', { collectionName, id, field });

@@ -1,7 +1,7 @@
 import type { CheckInInput, CheckInResult } from '../../domain/api/events';
 import type { Account } from '../account/Account';
 import type { Setting } from '../account/AccountSettings';
-import { getFailureReason, type FailureReason } from '../failure';
+import { getFailureReason, type FailureReason } from '../backend/failure';
 import { EVENTS_QUERY_NAME } from './eventsQuery';
 
 /** Covers check-ins that have no point entry here: events worth 0 points, and unsynced ones. */

@@ -1,8 +1,8 @@
-import type { JoinGroupResult } from '../../domain/api/community';
-import type { Group } from '../../domain/groups';
+import type { JoinGroupResult } from '../../domain/api/groups';
+import type { Group } from '../../domain/groups/group';
 import type { Account } from '../account/Account';
 import { reloadUser } from '../account/userDocument';
-import { getFailureReason } from '../failure';
+import { getFailureReason } from '../backend/failure';
 import { getGroupQuery, GROUP_QUERY_KEY, invalidateGroup } from './groupQueries';
 
 async function enterGroup(account: Account, call: Promise<JoinGroupResult>): Promise<void> {

@@ -1,13 +1,13 @@
 import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
 import { doc, getDoc } from 'firebase/firestore/lite';
-import type { ListGroupMembersResult } from '../../domain/api/community';
+import type { ListGroupMembersResult } from '../../domain/api/groups';
 import { MINUTE_MS } from '../../domain/dates';
-import type { Group } from '../../domain/groups';
+import type { Group } from '../../domain/groups/group';
 import type { Account } from '../account/Account';
 import { reloadUser } from '../account/userDocument';
 import type { Backend } from '../backend/Backend';
+import { getFailureReason } from '../backend/failure';
 import type { CoreServices } from '../CoreServices';
-import { getFailureReason } from '../failure';
 
 export const GROUP_QUERY_KEY = 'group';
 
@@ -15,13 +15,13 @@ export const GROUP_QUERY_KEY = 'group';
 export const GROUP_STALE_TIME_MS = MINUTE_MS;
 
 export async function fetchGroup(backend: Backend, id: string): Promise<Group> {
-  const snapshot = await backend.awaitReply(getDoc(doc(backend.firestore, 'groups', id)));
+  const snapshot = await backend.applyRequestTimeout(getDoc(doc(backend.firestore, 'groups', id)));
   const { name, joinCode, ownerUserId, memberCount, isNameHidden } = snapshot.data() as Group;
   return { id, name, joinCode, ownerUserId, memberCount, isNameHidden };
 }
 
 /** A refused read means that the owner has removed the resident, so the user is reloaded. */
-async function awaitMemberRead<Result>(account: Account, read: Promise<Result>): Promise<Result> {
+async function waitForMemberRead<Result>(account: Account, read: Promise<Result>): Promise<Result> {
   try {
     return await read;
   } catch (error) {
@@ -37,7 +37,7 @@ export function getGroupQuery(account: Account, groupId: string | null): UseQuer
     queryFn:
       groupId === null
         ? skipToken
-        : () => awaitMemberRead(account, fetchGroup(account.backend, groupId)),
+        : () => waitForMemberRead(account, fetchGroup(account.backend, groupId)),
     staleTime: GROUP_STALE_TIME_MS,
   };
 }
@@ -48,7 +48,7 @@ export function getGroupMembersQuery(
 ): UseQueryOptions<ListGroupMembersResult> {
   return {
     queryKey: [GROUP_QUERY_KEY, groupId, 'members'],
-    queryFn: () => awaitMemberRead(account, account.backend.callFunction('listGroupMembers', {})),
+    queryFn: () => waitForMemberRead(account, account.backend.callFunction('listGroupMembers', {})),
     staleTime: GROUP_STALE_TIME_MS,
   };
 }

@@ -1,4 +1,4 @@
-import type { ProfileInput } from '../../domain/profile';
+import type { ProfileInput } from '../../domain/account/profile';
 
 /** What the resident has entered so far. It is stored at every change. */
 export interface OnboardingDraft extends ProfileInput {

@@ -1,9 +1,9 @@
 import { signInAnonymously, signOut, updateCurrentUser } from 'firebase/auth';
-import { createProfileSchema, type Profile } from '../../domain/profile';
-import { TERMS_VERSION, type User } from '../../domain/user';
+import { createProfileSchema, type Profile } from '../../domain/account/profile';
+import { TERMS_VERSION, type User } from '../../domain/account/user';
 import { writeUserFields } from '../account/userDocument';
+import { getFailureReason } from '../backend/failure';
 import type { CoreServices } from '../CoreServices';
-import { getFailureReason } from '../failure';
 import type { OnboardingDraft } from './onboardingDraft';
 
 function hasProfile(user: User, profile: Profile): boolean {
@@ -18,8 +18,9 @@ export async function registerAccount(
   const schema = createProfileSchema(platform.clock.getTime());
   const profile = schema.validateSync(draft, { stripUnknown: true });
 
-  await backend.awaitReply(backend.auth.authStateReady());
-  if (backend.auth.currentUser === null) await backend.awaitReply(signInAnonymously(backend.auth));
+  await backend.applyRequestTimeout(backend.auth.authStateReady());
+  if (backend.auth.currentUser === null)
+    await backend.applyRequestTimeout(signInAnonymously(backend.auth));
   // Stores the sign-in again: after a failed write, Auth still holds the user in memory.
   await updateCurrentUser(backend.auth, backend.auth.currentUser);
 

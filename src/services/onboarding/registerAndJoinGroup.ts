@@ -1,4 +1,4 @@
-import type { Group } from '../../domain/groups';
+import type { Group } from '../../domain/groups/group';
 import type { CoreServices } from '../CoreServices';
 import { fetchGroup } from '../groups/groupQueries';
 import type { OnboardingDraft } from './onboardingDraft';

@@ -1,4 +1,4 @@
-import type { ReportNameInput } from '../../domain/api/community';
+import type { ReportNameInput } from '../../domain/api/publicNames';
 import type { Account } from '../account/Account';
 import type { Setting } from '../account/AccountSettings';
 import { invalidateGroup } from '../groups/groupQueries';

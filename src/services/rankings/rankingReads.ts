@@ -15,7 +15,9 @@ export async function fetchRankingSummary(
   backend: Backend,
   rankingId: string,
 ): Promise<RankingSummary | null> {
-  const snapshot = await backend.awaitReply(getDoc(doc(backend.firestore, 'rankings', rankingId)));
+  const snapshot = await backend.applyRequestTimeout(
+    getDoc(doc(backend.firestore, 'rankings', rankingId)),
+  );
   if (!snapshot.exists()) return null;
   const { runId, computedAt, rowCount, cohortAverages } = snapshot.data();
   return { runId, computedAt: computedAt.toMillis(), rowCount, cohortAverages };
@@ -27,7 +29,7 @@ export async function fetchRankingPage(
   pageIndex: number,
 ): Promise<RankingPage> {
   const path = `rankings/${rankingId}/pages/${getPageId(runId, pageIndex)}`;
-  const snapshot = await backend.awaitReply(getDoc(doc(backend.firestore, path)));
+  const snapshot = await backend.applyRequestTimeout(getDoc(doc(backend.firestore, path)));
   if (!snapshot.exists()) throw new MissingPageError(`${path} does not exist`);
   return snapshot.data() as RankingPage;
 }
@@ -43,6 +45,6 @@ export async function fetchTargetPage(
     where('targetIds', 'array-contains', targetId),
     limit(1),
   );
-  const [page] = (await backend.awaitReply(getDocs(pageQuery))).docs;
+  const [page] = (await backend.applyRequestTimeout(getDocs(pageQuery))).docs;
   return page === undefined ? null : (page.data() as RankingPage);
 }

@@ -7,8 +7,8 @@ import {
 } from '../../domain/points/recordPoints';
 import { getRecordDate, type HealthRecord } from '../../domain/records/healthRecord';
 import type { Account } from '../account/Account';
-import type { FailureReason } from '../failure';
-import { selectPointEntries } from '../localStore/selectors';
+import type { FailureReason } from '../backend/failure';
+import { selectPointEntries } from '../storage/localDataSelectors';
 
 export type SaveOutcome =
   | { status: 'pending' }

@@ -9,7 +9,7 @@ import {
 } from '../../domain/reminders';
 import { Formatter } from '../../i18n/Formatter';
 import type { NotificationPermission } from '../../platform/notifications/Notifications';
-import type { Unsubscribe } from '../../platform/PlatformServices';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { Account } from '../account/Account';
 import type { Setting } from '../account/AccountSettings';
 import { coalesceCalls } from '../account/coalesceCalls';

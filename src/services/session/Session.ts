@@ -1,16 +1,16 @@
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
-import type { TransferCredentials } from '../../domain/transfer';
-import type { User } from '../../domain/user';
-import type { Unsubscribe } from '../../platform/PlatformServices';
+import type { User } from '../../domain/account/user';
+import type { TransferCredentials } from '../../domain/transfer/transfer';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
 import { loadAccount, readStoredUser, type Account } from '../account/Account';
+import { getFailureReason, type FailureReason } from '../backend/failure';
 import type { CoreServices } from '../CoreServices';
-import { getFailureReason, type FailureReason } from '../failure';
 import type { OnboardingDraft } from '../onboarding/onboardingDraft';
 import type { JsonStorage } from '../storage/JsonStorage';
 import type { PersistedState } from '../storage/PersistedState';
 import { DEVICE_KEYS, QUERY_CACHE_KEY } from '../storage/storageKeys';
-import { redeemCode, resumeRedemption } from './redemption';
+import { redeemCode, resumeRedemption } from '../transfer/redemption';
 import { getSessionEndCause, requestDeletion, type SessionEndCause } from './sessionEnd';
 
 export type SessionState =
@@ -77,7 +77,7 @@ export class Session {
     const restoration = redeemCode(this.services, credentials, openUserId).then(() =>
       this.switchToSignedInUser(),
     );
-    await this.services.backend.awaitReply(restoration);
+    await this.services.backend.applyRequestTimeout(restoration);
   }
 
   /** Deletes the account on the server, then on this phone. */
@@ -133,7 +133,7 @@ export class Session {
   private async fetchSignedInUser(): Promise<User | null> {
     const { backend } = this.services;
     try {
-      await backend.awaitReply(backend.auth.authStateReady());
+      await backend.applyRequestTimeout(backend.auth.authStateReady());
       if (backend.auth.currentUser === null) return null;
       return (await backend.callFunction('getAccount', {})).user;
     } catch (error) {

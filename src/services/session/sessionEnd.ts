@@ -1,7 +1,7 @@
 import type { EpochMs } from '../../domain/dates';
 import type { Setting } from '../account/AccountSettings';
 import type { AccountStores } from '../account/AccountStores';
-import { getFailureReason } from '../failure';
+import { getFailureReason } from '../backend/failure';
 import { LAST_SYNCED_AT } from '../sync/SyncEngine';
 
 export type SessionEndCause = 'transfer' | 'deletion' | 'unknown';

@@ -10,7 +10,7 @@ import { getHealthReadRange, shouldReplaceSteps } from '../../domain/steps/stepI
 import type { HealthAccess } from '../../platform/health/HealthStore';
 import type { Setting } from '../account/AccountSettings';
 import type { AccountStores } from '../account/AccountStores';
-import { selectLatestWeightKg, selectSteps } from '../localStore/selectors';
+import { selectLatestWeightKg, selectSteps } from '../storage/localDataSelectors';
 
 export type HealthStatus =
   Exclude<HealthAccess, 'granted'> | 'unknown' | 'available' | 'noData' | 'readFailed';

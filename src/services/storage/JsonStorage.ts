@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { PlainStorage } from '../../platform/PlatformServices';
-import { OperationError } from '../failure';
+import { OperationError } from '../backend/failure';
 
 /** Increment it, and migrate in `read`, when the shape of any stored value changes. */
 const FORMAT_VERSION = 1;

@@ -1,5 +1,5 @@
 import type { SecureStorage } from '../../platform/PlatformServices';
-import { OperationError } from '../failure';
+import { OperationError } from '../backend/failure';
 
 export async function writeSecureItem(
   secureStorage: SecureStorage,

@@ -2,10 +2,10 @@ import { Mutex } from 'async-mutex';
 import { getMonthRange, SUPPORTED_DATE_RANGE, toDateKey, type DateRange } from '../../domain/dates';
 import { listUnsettledDates } from '../../domain/points/unsettledDates';
 import type { AccountStores } from '../account/AccountStores';
-import { EMPTY_HISTORY } from '../localStore/localData';
-import { getFirstRetainedMonth } from '../localStore/LocalStore';
-import { groupByMonth } from '../localStore/monthlyHistory';
-import { selectMissingMonths } from '../localStore/selectors';
+import { EMPTY_HISTORY } from '../storage/localData';
+import { selectMissingMonths } from '../storage/localDataSelectors';
+import { getFirstRetainedMonth } from '../storage/LocalStore';
+import { groupByMonth } from '../storage/monthlyHistory';
 import { UNSETTLED_DATES } from './settleDates';
 
 /** Downloads the history that the local store lacks. */

@@ -21,7 +21,7 @@ import {
 } from '../../domain/records/recordDocument';
 import type { DailySteps } from '../../domain/steps/dailySteps';
 import type { Backend } from '../backend/Backend';
-import type { Entry, History } from '../localStore/localData';
+import type { Entry, History } from '../storage/localData';
 
 type CollectionName = 'dailySteps' | 'records' | 'points';
 
@@ -99,7 +99,7 @@ export class RemoteStore {
     constraints: QueryConstraint[],
   ): Promise<Document[]> {
     const request = getDocs(query(this.getCollection(name), ...constraints));
-    const snapshot = await this.backend.awaitReply(request);
+    const snapshot = await this.backend.applyRequestTimeout(request);
     return snapshot.docs.map((document) => document.data() as Document);
   }
 }

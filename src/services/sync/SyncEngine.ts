@@ -1,11 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { EpochMs } from '../../domain/dates';
-import type { Unsubscribe } from '../../platform/PlatformServices';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { Setting } from '../account/AccountSettings';
 import type { AccountStores } from '../account/AccountStores';
-import { getFailureReason, type FailureReason } from '../failure';
-import type { OutboxEntry } from '../localStore/localData';
+import { getFailureReason, type FailureReason } from '../backend/failure';
+import type { OutboxEntry } from '../storage/localData';
 import type { HistoryLoader } from './HistoryLoader';
 import { applyFailedAttempt, getRetryDelayMs, isDue } from './retryPolicy';
 import { settleDates } from './settleDates';
@@ -102,7 +102,7 @@ export class SyncEngine {
     this.lastSentEntries.set(entry.id, entry);
     try {
       const write = remoteStore.uploadEntry(entry).finally(() => this.resendIfOverwritten(entry));
-      await backend.awaitReply(write);
+      await backend.applyRequestTimeout(write);
       return true;
     } catch (error) {
       const failureReason = getFailureReason(error);

@@ -1,6 +1,6 @@
 import { MINUTE_MS, type EpochMs } from '../../domain/dates';
-import type { FailureReason } from '../failure';
-import type { RetryState } from '../localStore/localData';
+import type { FailureReason } from '../backend/failure';
+import type { RetryState } from '../storage/localData';
 
 const RETRY_DELAYS_MS = [MINUTE_MS, 5 * MINUTE_MS, 30 * MINUTE_MS] as const;
 const [FIRST_RETRY_DELAY_MS] = RETRY_DELAYS_MS;

@@ -1,7 +1,7 @@
-import type { IssuedCode } from '../../domain/api/account';
-import type { TransferCodeKind } from '../../domain/transfer';
+import type { IssuedCode } from '../../domain/api/transfer';
+import type { TransferCodeKind } from '../../domain/transfer/transfer';
 import type { Account } from '../account/Account';
-import { OperationError } from '../failure';
+import { OperationError } from '../backend/failure';
 import { isConnectionFailure } from './isConnectionFailure';
 import { DISMISSED_RECOVERY_STATUS } from './transferSettings';
 

@@ -1,4 +1,4 @@
-import type { RecoveryCodeStatus } from '../../domain/user';
+import type { RecoveryCodeStatus } from '../../domain/account/user';
 import type { Setting } from '../account/AccountSettings';
 
 /** The status for which the resident has dismissed Home's suggestion of a recovery code. */

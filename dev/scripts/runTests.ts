@@ -1,0 +1,41 @@
+import { availableParallelism } from 'node:os';
+import { startEmulators } from '../emulators/startEmulators';
+import { runProcess, runScript } from './processes';
+
+/** These share the one project that the Functions emulator serves, so their files run serially. */
+const HTTP_PROJECTS = ['http', 'acceptance-ios', 'acceptance-android'];
+/** The emulators and the serial stages need the remaining core. */
+const WORKER_COUNT = Math.max(1, availableParallelism() - 1);
+
+type Stage = () => Promise<void>;
+
+function runJest(workerCount: number, jestArguments: string[]): Promise<void> {
+  return runProcess('jest', [`--maxWorkers=${workerCount}`, ...jestArguments]);
+}
+
+/** Runs every stage, also after a failure, and returns the errors. */
+async function runStages(stages: Stage[]): Promise<unknown[]> {
+  const errors: unknown[] = [];
+  for (const stage of stages) await stage().catch((error: unknown) => errors.push(error));
+  return errors;
+}
+
+runScript(async () => {
+  const emulatorsStarted = startEmulators();
+  const errorLists = await Promise.all([
+    runStages([
+      () => runProcess('npm', ['run', 'typecheck']),
+      () => runProcess('npm', ['run', 'lint']),
+      () => emulatorsStarted.then(() => runJest(1, ['--selectProjects', ...HTTP_PROJECTS])),
+    ]),
+    runStages([() => emulatorsStarted.then(() => runJest(1, ['--selectProjects', 'browser']))]),
+    runStages([
+      () =>
+        emulatorsStarted.then(() =>
+          runJest(WORKER_COUNT, ['--ignoreProjects', 'benchmark', 'browser', ...HTTP_PROJECTS]),
+        ),
+    ]),
+  ]);
+  const errors = errorLists.flat();
+  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} stages failed`);
+});

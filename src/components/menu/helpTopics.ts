@@ -1,0 +1,46 @@
+import Coins from 'lucide-react-native/icons/coins';
+import Footprints from 'lucide-react-native/icons/footprints';
+import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { MAX_ENTRY_AGE_DAYS } from '../../domain/entryDates';
+import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups/group';
+import {
+  DAILY_POINT_CAP,
+  DEFERRED_DAILY_LIMIT,
+  RECORD_POINTS,
+} from '../../domain/points/pointValues';
+import { MAX_STEP_POINTS } from '../../domain/points/stepPoints';
+import { DAILY_STEP_LIMIT, YEN_SAVED_PER_STEP } from '../../domain/steps/dailySteps';
+import { HEALTH_READ_DAY_COUNT, MAX_HEALTH_READ_DAY_COUNT } from '../../domain/steps/stepImport';
+import { MAX_PIN_ATTEMPT_COUNT, TRANSFER_CODE_LIFETIME_DAYS } from '../../domain/transfer/transfer';
+
+export const HELP_TOPICS = [
+  { topic: 'points', icon: Coins, color: 'points' },
+  { topic: 'rankings', icon: Trophy, color: 'purple' },
+  { topic: 'steps', icon: Footprints, color: 'primary' },
+  { topic: 'transfer', icon: Smartphone, color: 'blue' },
+  { topic: 'estimates', icon: JapaneseYen, color: 'cyan' },
+] as const;
+
+export type HelpTopic = (typeof HELP_TOPICS)[number]['topic'];
+
+const EXAMPLE_STEP_COUNT = 10_000;
+
+/** The help text interpolates every figure, so it cannot disagree with the rules. */
+export const HELP_FIGURES = {
+  dailyCap: DAILY_POINT_CAP,
+  maxStepPoints: MAX_STEP_POINTS,
+  checkupPoints: RECORD_POINTS.checkup,
+  deferredLimit: DEFERRED_DAILY_LIMIT,
+  entryAgeDays: MAX_ENTRY_AGE_DAYS,
+  minMemberCount: MIN_RANKED_MEMBER_COUNT,
+  stepLimit: DAILY_STEP_LIMIT,
+  readDays: HEALTH_READ_DAY_COUNT,
+  maxReadDays: MAX_HEALTH_READ_DAY_COUNT,
+  codeLifetimeDays: TRANSFER_CODE_LIFETIME_DAYS,
+  attemptCount: MAX_PIN_ATTEMPT_COUNT,
+  yenPerStep: YEN_SAVED_PER_STEP,
+  exampleSteps: EXAMPLE_STEP_COUNT,
+  exampleYen: Math.round(EXAMPLE_STEP_COUNT * YEN_SAVED_PER_STEP),
+};

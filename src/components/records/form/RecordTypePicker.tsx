@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RECORD_TYPES, type RecordType } from '../../../domain/records/healthRecord';
+import { useServices } from '../../../hooks/ui/useServices';
+import { applyOpacity, OPACITY } from '../../../theme/colors';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../../theme/dimensions';
+import { useTheme } from '../../../theme/Theme';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/Touchable';
+import { RECORD_TYPE_STYLES } from '../recordTypeStyles';
+
+interface RecordTypePickerProps {
+  value: RecordType;
+  onChange: (type: RecordType) => void;
+}
+
+export function RecordTypePicker({ value, onChange }: RecordTypePickerProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, isLargeText } = useTheme();
+  const { platform } = useServices();
+  return (
+    <View role="radiogroup" aria-label={t('records.type')} style={styles.tiles}>
+      {RECORD_TYPES.map((type) => {
+        const { icon, color } = RECORD_TYPE_STYLES[type];
+        const isSelected = type === value;
+        const surfaceStyle = isSelected
+          ? {
+              backgroundColor: applyOpacity(colors[color], OPACITY.tintFill),
+              borderColor: colors[color],
+            }
+          : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+        return (
+          <Touchable
+            key={type}
+            role="radio"
+            label={t(`recordTypes.${type}`)}
+            aria-checked={isSelected}
+            onPress={() => {
+              platform.playHaptic('selection');
+              onChange(type);
+            }}
+            style={[styles.tile, isLargeText && styles.wideTile, surfaceStyle]}
+          >
+            <Icon icon={icon} color={isSelected ? color : 'onSurfaceVariant'} size="lg" />
+            <AppText
+              variant="captionStrong"
+              color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+              maxScale={1.5}
+            >
+              {t(`records.shortTypes.${type}`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '20%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.card,
+    borderWidth: BORDER_WIDTH,
+  },
+  wideTile: { flexBasis: '40%', flexDirection: 'row' },
+});

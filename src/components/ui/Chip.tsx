@@ -1,0 +1,68 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ColorToken } from '../../theme/colors';
+import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  accessibilityLabel?: string;
+  icon?: LucideIcon;
+  iconColor?: ColorToken;
+  trailingIcon?: LucideIcon;
+  /** When defined, the chip is one choice of a radio group. */
+  isSelected?: boolean;
+}
+
+/** A rounded button for a screen header or a filter row. */
+export function Chip({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  icon,
+  iconColor,
+  trailingIcon,
+  isSelected,
+}: ChipProps): ReactNode {
+  const { colors } = useTheme();
+  const isChoice = isSelected !== undefined;
+  const contentColor = isSelected ? 'onPrimary' : 'onSurface';
+  const surfaceStyle = isSelected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  return (
+    <Touchable
+      label={accessibilityLabel}
+      role={isChoice ? 'radio' : 'button'}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, isChoice && styles.choice, surfaceStyle]}
+    >
+      {icon && <Icon icon={icon} color={iconColor ?? contentColor} />}
+      <AppText variant="bodyStrong" color={contentColor} maxScale={FIXED_TEXT_MAX_SCALE}>
+        {label}
+      </AppText>
+      {trailingIcon && <Icon icon={trailingIcon} color="onSurfaceVariant" size="sm" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.round,
+    borderWidth: BORDER_WIDTH,
+  },
+  choice: { minWidth: CONTROL_HEIGHT, paddingHorizontal: SPACING.md },
+});

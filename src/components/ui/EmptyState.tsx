@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorToken } from '../../theme/colors';
+import { SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
+import { Button, type ButtonProps } from './Button';
+import { CenteredMessage } from './CenteredMessage';
+import { IconHalo } from './IconHalo';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  color?: ColorToken;
+  title: string;
+  /** Says what to do next. */
+  message: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({
+  icon,
+  color = 'primary',
+  title,
+  message,
+  action,
+}: EmptyStateProps): ReactNode {
+  const paddingHorizontal = useTheme().isLargeText ? 0 : SPACING.lg;
+  return (
+    <View style={[styles.container, { paddingHorizontal }]}>
+      <IconHalo icon={icon} color={color} />
+      <CenteredMessage title={title} message={message} />
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.xl,
+  },
+  action: { alignSelf: 'center', minWidth: '70%', maxWidth: '100%', paddingTop: SPACING.sm },
+});

@@ -1,0 +1,69 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Gives the sheet a fixed height for a child that scrolls by itself. */
+  hasList?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet. It is open while it is mounted. */
+export function Sheet({ title, onClose, hasList = false, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay label={title} justifyContent="flex-end" onClose={onClose}>
+      <View
+        style={[
+          styles.sheet,
+          hasList && styles.listSheet,
+          { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+        ]}
+      >
+        <View style={styles.header}>
+          <AppText role="heading" variant="heading" maxScale={FIXED_TEXT_MAX_SCALE}>
+            {title}
+          </AppText>
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        </View>
+        {hasList ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.pill,
+    borderTopRightRadius: RADIUS.pill,
+    overflow: 'hidden',
+  },
+  listSheet: { height: '70%' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: SPACING.sm,
+    paddingLeft: SPACING.lg,
+  },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
+});

@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorToken } from '../../theme/colors';
+import { SPACING } from '../../theme/dimensions';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface StatusLineProps {
+  icon: LucideIcon;
+  message: string;
+  color?: ColorToken;
+}
+
+export function StatusLine({
+  icon,
+  message,
+  color = 'onSurfaceVariant',
+}: StatusLineProps): ReactNode {
+  return (
+    <View style={styles.line}>
+      <Icon icon={icon} color={color} size="sm" />
+      <AppText variant="caption" color={color}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+});

@@ -1,0 +1,93 @@
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useScrollIntoView } from '../../../hooks/ui/useScrollIntoView';
+import { useTypography } from '../../../hooks/ui/useTypography';
+import { SPACING } from '../../../theme/dimensions';
+import { useTheme } from '../../../theme/Theme';
+import { AppText } from '../AppText';
+import { Field, type FieldProps } from './Field';
+import { getInputBoxStyle } from './inputBoxStyle';
+
+/** It has no `maxLength`: a limit would cut text while a Japanese keyboard is composing it. */
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'style' | 'maxLength' | 'onFocus' | 'onBlur'> {
+  /** A unit or a counter at the end of the box. */
+  suffix?: string;
+  variant?: 'heading' | 'title';
+  /** Marks the box when the message is shown elsewhere. Defaults to whether `error` is set. */
+  isInvalid?: boolean;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  suffix,
+  variant = 'heading',
+  isInvalid = error !== undefined,
+  ref,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, colorScheme } = useTheme();
+  const { textStyle, maxFontSizeMultiplier } = useTypography(variant);
+  const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useScrollIntoView(isFocused, error);
+  const inputRef = useRef<TextInput>(null);
+  const focusInput = (): void => inputRef.current?.focus();
+  useImperativeHandle(ref, () => ({ focus: focusInput }), []);
+  // A line height shifts the text of a single-line input off centre on iOS.
+  const { lineHeight, ...inputTextStyle } = textStyle;
+
+  return (
+    <Field ref={fieldRef} label={label} hint={hint} error={error}>
+      <View style={getInputBoxStyle(colors, { isInvalid, isFocused })}>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          // The iOS number pad has no return key. These two props add a Done bar above it.
+          returnKeyType="done"
+          inputAccessoryViewButtonLabel={t('common.done')}
+          keyboardAppearance={colorScheme}
+          cursorColor={colors.primary}
+          placeholderTextColor={colors.onSurfaceVariant}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, inputTextStyle, { color: colors.onSurface }]}
+          {...inputProps}
+        />
+        {suffix !== undefined && (
+          <View style={styles.suffix}>
+            <AppText variant="captionStrong" color="onSurfaceVariant">
+              {suffix}
+            </AppText>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={focusInput}
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The box's border shows the focus, so the input has no outline of its own.
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  suffix: { alignSelf: 'stretch', justifyContent: 'center' },
+});

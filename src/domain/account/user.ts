@@ -1,0 +1,34 @@
+import type { EpochMs } from '../dates';
+import type { CheckupClaims } from '../points/pointEntry';
+import type { Profile } from './profile';
+
+export const TERMS_VERSION = 1;
+
+/** The fields that the security rules let the owner update. */
+export interface OwnerWritableFields extends Profile {
+  /** Null until the resident chooses a goal. */
+  dailyStepGoal: number | null;
+  seenMilestoneIds: string[];
+}
+
+export type RecoveryCodeStatus = 'none' | 'active' | 'used' | 'locked';
+
+/** The server-written fields that can change between two syncs. Every sync returns them. */
+export interface AccountStatus {
+  pointsBalance: number;
+  deferredPoints: number;
+  checkupClaims: CheckupClaims;
+  groupId: string | null;
+  /** Set by staff to remove the nickname from rankings and member lists. */
+  isNameHidden: boolean;
+  recoveryCodeStatus: RecoveryCodeStatus;
+}
+
+export interface User extends OwnerWritableFields, AccountStatus {
+  id: string;
+  cardNumber: string;
+  tokenVersion: number;
+  /** True when the resident chose to appear in rankings without a nickname. */
+  isAnonymous: boolean;
+  createdAt: EpochMs;
+}

@@ -1,0 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
+import { getMonthRange, getYear, type MonthKey } from '../../domain/dates';
+import type { Period } from '../../domain/periods';
+import { getCohort, getCohortKey, type Cohort } from '../../domain/rankings/cohorts';
+import { isPeriodExpired } from '../../domain/rankings/ranking';
+import { getCohortAveragesQuery } from '../../services/rankings/rankingQueries';
+import { useAccount, useUser } from '../account/useAccount';
+import { useToday } from '../ui/useDeviceStatus';
+
+/**
+ * Returns the average daily steps of the resident's age band and sex. Returns null while loading,
+ * for a cohort that is too small, and for a month before the previous one.
+ */
+export function useCohortAverage(month: MonthKey): (Cohort & { avgSteps: number }) | null {
+  const period: Period = { type: 'month', ...getMonthRange(month) };
+  const isExpired = isPeriodExpired(period, useToday());
+  const cohort = getCohort(useUser(), getYear(period.startDate));
+  const query = useQuery({ ...getCohortAveragesQuery(useAccount(), period), enabled: !isExpired });
+
+  const avgSteps = query.data?.[getCohortKey(cohort)];
+  return isExpired || avgSteps === undefined ? null : { ...cohort, avgSteps };
+}

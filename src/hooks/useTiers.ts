@@ -1,8 +1,0 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Tier } from '../domain/benefits/tier';
-import { getTiersQuery } from '../services/benefits';
-import { useServices } from './useServices';
-
-export function useTiers(): UseQueryResult<Tier[]> {
-  return useQuery(getTiersQuery(useServices()));
-}

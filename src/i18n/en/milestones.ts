@@ -1,0 +1,17 @@
+export const milestones = {
+  tier: {
+    title: '{{name}} card unlocked',
+    message: 'You reached {{points, number}} points. Your points stay yours when you use the card.',
+  },
+  bloodPressureDays: {
+    title: 'Blood pressure logged on {{days}} days',
+    message: 'Well done. You can make a report for your doctor from the chart.',
+  },
+  firstGoalDay: {
+    title: 'Your first goal day',
+    message: 'Well done. Every goal day counts, in a row or not.',
+  },
+  openCard: 'See your card',
+  later: 'Later',
+  dismiss: 'Carry on',
+};

@@ -1,0 +1,28 @@
+export const publicNames = {
+  title: 'Public name',
+  anonymous: 'Anonymous',
+  hidden: 'Hidden name',
+  ownSection: 'Your name in rankings and groups',
+  showNickname: 'Appear as {{nickname}}',
+  appearAnonymously: 'Appear anonymously',
+  anonymityHint:
+    'Going anonymous removes your name from every ranking at once, past ones included. Your rank and points stay the same.',
+  anonymityOn: 'You are now anonymous',
+  anonymityOff: 'Your nickname will appear from the next update',
+  blockedTitle: 'Your nickname is not shown',
+  hiddenByStaff: 'Staff have hidden it. Change the name, then write to {{contactEmail}}.',
+  filtered: 'It contains a blocked word or contact details.',
+  changeNickname: 'Change nickname',
+  otherSection: 'Other people and groups',
+  hidingHint: 'Tap an offensive name in a ranking or member list to hide or report it.',
+  unhideAll: 'Show hidden names again ({{nameCount}})',
+  hide: 'Hide this name',
+  hideDetail: 'Only on this phone',
+  unhide: 'Show this name again',
+  report: 'Report this name',
+  reportDetail: 'Staff will review it',
+  reportQuestion:
+    'We will tell staff that this name is inappropriate and hide it on this phone. Its owner is not told who reported it.',
+  confirmReport: 'Report',
+  reported: 'Reported. Thank you for telling us.',
+};

@@ -1,0 +1,17 @@
+export const milestones = {
+  tier: {
+    title: '{{name}}カード獲得',
+    message: '{{points, number}}ポイント達成です。\nカードを使っても減りません。',
+  },
+  bloodPressureDays: {
+    title: '血圧の記録 {{days}}日達成',
+    message: 'よく続けていますね。\nグラフの画面から、\n受診用レポートも作れます。',
+  },
+  firstGoalDay: {
+    title: '初めての目標達成',
+    message: 'おめでとうございます。\nこの調子で歩きましょう。',
+  },
+  openCard: 'カードを見る',
+  later: 'あとで',
+  dismiss: '閉じる',
+};

@@ -1,0 +1,125 @@
+export const transfer = {
+  modes: { issue: 'コード発行', enter: 'コード入力' },
+  kinds: {
+    transfer: {
+      title: '新しいスマホに引き継ぐ',
+      description:
+        '暗証番号を決めて、コードを発行します。コードは{{dayCount}}日間有効です。以前に発行した引き継ぎコードは使えなくなります。',
+      issue: '引き継ぎコードを発行',
+      codeLabel: '引き継ぎコード',
+      stepsTitle: '新しいスマホでの操作',
+      firstStep: 'さんポイントをインストール',
+      secondStep: '「前のスマホから引き継ぐ」を押す',
+      thirdStep: 'コードと暗証番号を入力',
+      thirdStepDetail: '引き継ぐと、このスマホでは使えなくなります',
+    },
+    recovery: {
+      title: '紛失や故障に備える',
+      description:
+        '復旧コードと暗証番号があれば、このスマホがなくても記録とポイントを取り戻せます。有効期限はありません。',
+      issue: '復旧コードを発行',
+      codeLabel: '復旧コード（表示は今回限りです）',
+      stepsTitle: '大切に保管してください',
+      firstStep: 'コードを紙に書き写すか、「共有」で自分あてにメールする',
+      secondStep: '暗証番号は別の場所に控える',
+      thirdStep: '必要になったら、新しいスマホで入力',
+      thirdStepDetail: '最初の画面で「前のスマホから引き継ぐ」を押します',
+    },
+  },
+  pin: '暗証番号',
+  newPinHint:
+    'お好きな数字{{pinLength}}けたを決めてください。誕生日や、キャッシュカードと同じ番号は避けましょう。',
+  pinConfirmation: '暗証番号（確認）',
+  validation: {
+    invalidCode: '英数字{{codeLength}}文字のコードを入力してください',
+    invalidPin: '数字{{pinLength}}けたで入力してください',
+    pinMismatch: '暗証番号が一致しません',
+  },
+  validity: '{{time}}まで・1回限り有効',
+  allUploaded: '記録はすべて送信済みです',
+  reissue: 'コードを発行し直す',
+  warningTitle: '暗証番号は誰にも教えないでください',
+  warningMessage:
+    'コードと暗証番号を知っている人は、あなたのアカウントを使えます。県の職員がお尋ねすることはありません。',
+};
+
+export const recoveryCode = {
+  statuses: {
+    none: {
+      title: '大切な記録を守りましょう',
+      message:
+        '復旧コードを控えておくと、スマホをなくしたり壊したりしても、記録とポイントを取り戻せます。',
+    },
+    active: {
+      title: '復旧コードは発行済みです',
+      message:
+        '控えをなくした場合は、発行し直してください。以前のコードは使えなくなります。エラーが出たときは、新しいコードが表示されるまでやり直してください。',
+    },
+    used: {
+      title: '復旧コードは使用済みです',
+      message: 'コードを使えるのは1回だけです。次に備えて、新しいコードを発行してください。',
+    },
+    locked: {
+      title: '復旧コードがロックされました',
+      message: '間違った暗証番号が繰り返し入力されました。新しいコードを発行してください。',
+    },
+  },
+  setUp: '発行する',
+  dismiss: '今はしない',
+  validity: '期限なし・1回限り有効',
+  share: '共有',
+  shareText:
+    'さんポイントの復旧コード：{{code}}\n新しいスマホで「前のスマホから引き継ぐ」を押し、このコードと暗証番号を入力してください。',
+  confirmSaved: 'コードを控えました',
+};
+
+export const restore = {
+  link: '前のスマホから引き継ぐ',
+  description:
+    '前のスマホの「メニュー」→「引き継ぎ」で発行したコード、または復旧コードを入力してください。',
+  code: '引き継ぎコード・復旧コード',
+  codeHint: '英数字{{codeLength}}文字です。小文字でも入力できます。',
+  pinHint: 'コードの発行時に決めた番号です。{{attemptCount}}回間違えると、コードがロックされます。',
+  submit: '引き継ぐ',
+  help: 'コードがない場合',
+  lockedMessage:
+    '違う暗証番号が{{attemptCount}}回入力されました。記録は消えていません。前のスマホで新しいコードを発行してください。',
+  openHelp: 'ヘルプを見る',
+  unavailable: 'アカウントを\n確認できません',
+  welcomeBack: 'おかえりなさい',
+  completeTitle: '引き継ぎが完了しました',
+  completeMessage: '{{nickname}}さんの記録と{{points, number}}ポイントを、このスマホで使えます。',
+  healthAccess:
+    '歩数の読み取りは、スマホごとの設定です。次の画面で、「{{provider}}」の歩数を読み取ってよいかをお尋ねします。',
+};
+
+export const replaceAccount = {
+  title: 'このスマホには、すでにアカウントがあります',
+  message:
+    'コードを入力すると、「{{nickname}}」（{{points, number}} pt）から別のアカウントに切り替わります。先に、今のアカウントをどうするか選んでください。',
+  keep: '今のアカウントを残す',
+  keepDetail: 'あとで戻せるように、復旧コードを発行します',
+  delete: '今のアカウントを削除する',
+  deleteDetail: '削除したあと、「前のスマホから引き継ぐ」を押します',
+};
+
+export const sessionEnd = {
+  transfer: {
+    title: '別のスマホに引き継ぎました',
+    message:
+      '記録とポイントは新しいスマホで使えます。お心当たりがない場合は、{{email}} へご連絡ください。',
+  },
+  deletion: {
+    title: 'アカウントを削除しました',
+    message: 'ご利用ありがとうございました。いつでも新しく始められます。',
+  },
+  unknown: {
+    title: 'このスマホからログアウトしました',
+    message:
+      '引き継ぎをした場合、記録とポイントは新しいスマホで使えます。お心当たりがない場合は、復旧コードで引き継ぐか、{{email}} へご連絡ください。',
+  },
+  unsentMessage:
+    '次の記録は送信されていないため、引き継がれていません。消去する前に控えて、新しいスマホで入力し直してください。',
+  share: '一覧を共有',
+  erase: '消去して続ける',
+};

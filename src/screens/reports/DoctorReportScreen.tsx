@@ -1,0 +1,91 @@
+import { useMutation } from '@tanstack/react-query';
+import FileHeart from 'lucide-react-native/icons/file-heart';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DayCountControl } from '../../components/records/chart/DayCountControl';
+import { ExportIntroduction } from '../../components/reports/ExportIntroduction';
+import { HealthDataNotice } from '../../components/reports/HealthDataNotice';
+import { ReportContents } from '../../components/reports/ReportContents';
+import { HistoryView } from '../../components/sync/HistoryView';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { getTrailingRange } from '../../domain/dates';
+import { listReportDays } from '../../domain/reports/reportDays';
+import { useUser } from '../../hooks/account/useAccount';
+import { useHistoryRange } from '../../hooks/sync/useHistoryRange';
+import { useRecords } from '../../hooks/sync/useLocalData';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { useFormatter } from '../../hooks/ui/useFormatter';
+import { useServices } from '../../hooks/ui/useServices';
+import { useToast } from '../../hooks/ui/useToast';
+import type { ScreenProps } from '../../navigation/routes';
+import { renderReportHtml } from '../../services/reports/reportHtml';
+
+export function DoctorReportScreen({ route, navigation }: ScreenProps<'DoctorReport'>): ReactNode {
+  const { t } = useTranslation();
+  const { sharing } = useServices().platform;
+  const { showError } = useToast();
+  const formatter = useFormatter();
+  const profile = useUser();
+  const [dayCount, setDayCount] = useState(route.params.dayCount);
+  const range = getTrailingRange(useToday(), dayCount);
+  const history = useHistoryRange(range);
+  const records = useRecords(range);
+  const days = useMemo(() => listReportDays(records), [records]);
+
+  const report = { profile, range, days, t, formatter };
+  const fileName = `sanpoint-report_${range.startDate}_${range.endDate}.pdf`;
+  const share = useMutation({
+    mutationFn: () => sharing.sharePdf(fileName, renderReportHtml(report)),
+    onError: showError,
+  });
+
+  return (
+    <Screen
+      header={<StackHeader title={t('doctorReport.title')} />}
+      footer={
+        history.status === 'loaded' &&
+        days.length > 0 && (
+          <Button
+            icon={Share}
+            label={t('doctorReport.share')}
+            isBusy={share.isPending}
+            onPress={share.mutate}
+          />
+        )
+      }
+    >
+      <DayCountControl value={dayCount} onChange={setDayCount} />
+      <HistoryView state={history} skeleton={<Skeleton blocks={['card', 'card']} />}>
+        {days.length === 0 ? (
+          <EmptyState
+            icon={FileHeart}
+            color="bloodPressure"
+            title={t('doctorReport.emptyTitle')}
+            message={t('doctorReport.emptyMessage')}
+            action={{
+              icon: Plus,
+              label: t('recordForm.addTitle'),
+              onPress: () => navigation.navigate('AddRecord', { type: 'bp' }),
+            }}
+          />
+        ) : (
+          <>
+            <ExportIntroduction
+              icon={FileHeart}
+              color="bloodPressure"
+              text={t('doctorReport.introduction')}
+            />
+            <ReportContents report={report} />
+            <HealthDataNotice />
+          </>
+        )}
+      </HistoryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
+import type { Shop } from '../../domain/benefits/shop';
+import { listValidTiers, tierSchema, type Tier } from '../../domain/benefits/tier';
+import { DAY_MS, HOUR_MS } from '../../domain/dates';
+import { fetchStaffCollection } from '../backend/staffCollections';
+import type { CoreServices } from '../CoreServices';
+import { PERMANENT_QUERY_META } from '../queryCache';
+
+const TIERS_STALE_TIME_MS = 3 * DAY_MS;
+const SHOPS_STALE_TIME_MS = 7 * DAY_MS;
+
+export function getTiersQuery(services: CoreServices): UseQueryOptions<Tier[]> {
+  return {
+    queryKey: ['tiers'],
+    queryFn: () => fetchStaffCollection(services, 'tiers', tierSchema),
+    // Without a valid tier, the resident is waiting for staff to issue or extend one.
+    staleTime: ({ state }) => {
+      const validTiers = listValidTiers(state.data ?? [], services.device.store.getState().today);
+      return validTiers.length > 0 ? TIERS_STALE_TIME_MS : HOUR_MS;
+    },
+    meta: PERMANENT_QUERY_META,
+  };
+}
+
+export function getShopsQuery(services: CoreServices): UseQueryOptions<Shop[]> {
+  return {
+    queryKey: ['shops'],
+    queryFn: async () => (await services.backend.callFunction('listShops', {})).shops,
+    staleTime: SHOPS_STALE_TIME_MS,
+    meta: PERMANENT_QUERY_META,
+  };
+}

@@ -1,0 +1,94 @@
+import { getUserRef } from '../../../functions/src/firestore/collections';
+import { handleJoinGroup } from '../../../functions/src/groups/joinGroup';
+import { handleLeaveGroup } from '../../../functions/src/groups/leaveGroup';
+import { handleListGroupMembers } from '../../../functions/src/groups/listGroupMembers';
+import { readCachedMemberList } from '../../../functions/src/groups/memberListCache';
+import { handleSetAnonymity } from '../../../functions/src/publicNames/setAnonymity';
+import { createTestUsers, createTestUser } from '../../support/account/testUsers';
+import { createTestGroup } from '../../support/groups/testGroups';
+import { setContextTime, createIsolatedContext } from '../../support/server/contexts';
+import { expectRefusal } from '../../support/server/expectRefusal';
+import { syncSteps } from '../../support/steps/syncSteps';
+
+let context;
+let owner;
+let member;
+let group;
+
+async function findListedMember(caller = owner, userId = 'member') {
+  const { members } = await handleListGroupMembers(caller);
+  return members.find(({ targetId }) => targetId === userId);
+}
+
+beforeEach(async () => {
+  context = createIsolatedContext();
+  owner = await createTestUser(context, { id: 'owner' });
+  member = await createTestUser(context, { id: 'member', nickname: 'Mika' });
+  group = await createTestGroup(owner, [member]);
+});
+
+it('returns only the id, nickname, rank and average of each member', async () => {
+  await syncSteps(member, { '2027-01-04': 10_000 });
+  expect((await handleListGroupMembers(owner)).members).toEqual([
+    { targetId: 'member', label: 'Mika', avgSteps: 2000, rank: 1 },
+    { targetId: 'owner', label: 'Haru', avgSteps: 0, rank: 2 },
+  ]);
+});
+
+it('refuses a caller who has left', async () => {
+  await handleLeaveGroup(member);
+  await expectRefusal(handleListGroupMembers(member), 'not_in_group');
+});
+
+it.each([{ isAnonymous: true }, { isNameHidden: true }, { nickname: 'spam.com' }])(
+  'omits the nickname of a member with %j',
+  async (fields) => {
+    await getUserRef(context.firestore, 'member').update(fields);
+    expect((await findListedMember()).label).toBeNull();
+  },
+);
+
+describe('in a group of 21 whose list was read at 12:00', () => {
+  beforeEach(async () => {
+    for (const resident of await createTestUsers(context, 19)) {
+      await handleJoinGroup(resident, group);
+    }
+    await handleListGroupMembers(owner);
+  });
+
+  it.each([
+    ['12:59', 0],
+    ['13:00', 2000],
+  ])('at %s, later steps give an average of %i', async (time, expectedAverage) => {
+    await syncSteps(member, { '2027-01-08': 10_000 });
+    const row = await findListedMember(setContextTime(owner, `2027-01-08T${time}`));
+    expect(row.avgSteps).toBe(expectedAverage);
+  });
+
+  it('includes a caller who joined since', async () => {
+    const newMember = await createTestUser(context);
+    await handleJoinGroup(newMember, group);
+    expect(await findListedMember(newMember, newMember.userId)).toBeDefined();
+  });
+
+  it('omits a member who left since', async () => {
+    await handleJoinGroup(await createTestUser(context), group);
+    await handleLeaveGroup(member);
+    expect(await findListedMember()).toBeUndefined();
+  });
+
+  it('omits the nickname of a member who became anonymous since', async () => {
+    await handleSetAnonymity(member, { isAnonymous: true });
+    expect((await findListedMember()).label).toBeNull();
+  });
+
+  it('does not cache a list that was invalidated while it was computed', async () => {
+    const caller = setContextTime(owner, '2027-01-08T14:00');
+    await readCachedMemberList(caller, group.groupId, async () => {
+      await handleSetAnonymity(member, { isAnonymous: true });
+      const entries = [{ targetId: 'member', label: 'Mika', avgSteps: 0 }];
+      return { entries, computedAt: caller.now };
+    });
+    expect((await findListedMember(caller)).label).toBeNull();
+  });
+});

@@ -1,0 +1,31 @@
+import { createTestUser } from '../../support/account/testUsers';
+import {
+  callFunction,
+  createIdToken,
+  exchangeCustomToken,
+} from '../../support/server/callFunction';
+import { createTestContext } from '../../support/server/contexts';
+import { expectRefusal } from '../../support/server/expectRefusal';
+import { expectCustomToken, transferAccount } from '../../support/transfer/transferCodes';
+
+let owner;
+
+beforeEach(async () => {
+  owner = await createTestUser(createTestContext());
+});
+
+it.each([
+  ['getAccount', {}],
+  ['awardPoints', { dates: [] }],
+])('refuses a replay after the new phone has called %s', async (functionName, input) => {
+  const { request, customToken } = await transferAccount(owner);
+  await callFunction(functionName, input, await exchangeCustomToken(customToken));
+  await expectRefusal(callFunction('redeemTransfer', request), 'invalid_credentials');
+});
+
+it('accepts a replay after a call from the old phone', async () => {
+  const oldIdToken = await createIdToken(owner.userId);
+  const { request } = await transferAccount(owner);
+  await expectRefusal(callFunction('getAccount', {}, oldIdToken), 'session_revoked');
+  await expectCustomToken(callFunction('redeemTransfer', request));
+});

@@ -1,0 +1,230 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { readUser } from '../../support/account/testUsers';
+import { openMenuRow } from '../../support/menu/openMenuRow';
+import {
+  dropRequests,
+  isCallTo,
+  isFirestoreWrite,
+  network,
+  stallRequests,
+} from '../../support/phone/network';
+import { expectText, launchApp, pressControl } from '../../support/phone/screens';
+import { createSignedInPhone, type TestPhone } from '../../support/phone/TestPhone';
+import { savePendingWeight } from '../../support/records/phoneRecords';
+import { readRecords } from '../../support/records/storedRecords';
+import { createTestRecord } from '../../support/records/testRecords';
+import {
+  enterWrongPins,
+  issueTestCode,
+  PIN,
+  transferAccount,
+  WRONG_PIN,
+} from '../../support/transfer/transferCodes';
+import {
+  issueCodeOnScreen,
+  openRestoreScreen,
+  submitCredentials,
+  submitNewPin,
+} from '../../support/transfer/transferScreens';
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await createSignedInPhone();
+});
+
+async function expectReturnKeyFocus(label: string, expectedLabel: string) {
+  const focusedInputs = jest.mocked(TextInput.prototype.focus).mockClear().mock.contexts;
+  fireEvent(await screen.findByLabelText(label), 'submitEditing');
+  await waitFor(() => expect(focusedInputs.at(-1)?.props['aria-label']).toBe(expectedLabel));
+}
+
+describe('Issue code', () => {
+  beforeEach(() => openMenuRow(phone, /^Transfer/));
+
+  it.each([
+    ['482', '482', 'Enter 4 digits'],
+    [PIN, WRONG_PIN, 'The two PINs do not match'],
+  ])('rejects the PINs %s and %s', async (pin, pinConfirmation, expectedMessage) => {
+    await submitNewPin(pin, pinConfirmation);
+    await expectText(expectedMessage);
+  });
+
+  it('moves the focus from the PIN to its confirmation', async () => {
+    await expectReturnKeyFocus('PIN', 'Confirm PIN');
+  });
+
+  it('uploads pending entries first', async () => {
+    await savePendingWeight(phone);
+    await issueCodeOnScreen();
+    expect(await readRecords(phone.server)).toMatchObject([{ weightKg: 64.2 }]);
+  });
+
+  it('issues no code when an upload fails', async () => {
+    dropRequests(isFirestoreWrite);
+    await savePendingWeight(phone);
+    await submitNewPin();
+    await expectText(/^Could not connect/);
+    expect(network.requests.filter(isCallTo('issueTransfer'))).toEqual([]);
+  });
+
+  it('is not blocked by an entry that the server refuses', async () => {
+    await savePendingWeight(phone, 1);
+    await submitNewPin();
+    await expectText('Your transfer code');
+  });
+
+  it('says that all records are uploaded', async () => {
+    await issueCodeOnScreen();
+    await expectText('All your records are uploaded');
+  });
+
+  it('does not say that all records are uploaded after the server refuses one', async () => {
+    await savePendingWeight(phone, 1);
+    await issueCodeOnScreen();
+    expect(screen.queryByText('All your records are uploaded')).toBeNull();
+  });
+
+  it('copies the code', async () => {
+    const code = await issueCodeOnScreen();
+    await pressControl('Copy');
+    expect(phone.sharing.copyText).toHaveBeenCalledWith(code);
+  });
+});
+
+describe('Restore from old phone', () => {
+  let credentials;
+  let newPhone: TestPhone;
+
+  beforeEach(async () => {
+    credentials = await issueTestCode(phone.server);
+    newPhone = await openRestoreScreen();
+  });
+
+  it('moves the focus from the code to the PIN', async () => {
+    await expectReturnKeyFocus('Transfer or recovery code', 'PIN');
+  });
+
+  it('reports a wrong PIN', async () => {
+    await submitCredentials({ ...credentials, pin: WRONG_PIN });
+    await expectText('Wrong code or PIN');
+  });
+
+  it('leads from a locked code to Help', async () => {
+    await enterWrongPins(phone.server, credentials, 5);
+    await submitCredentials(credentials);
+    await pressControl('Open Help');
+    await expectText('If a code is refused');
+  });
+
+  it('changes nothing offline', async () => {
+    network.setConnected(false);
+    await submitCredentials(credentials);
+    await expectText(/^Could not connect/);
+    expect(await readUser(phone.server)).toMatchObject({ tokenVersion: 0 });
+  });
+
+  it('offers Retry after 15 seconds without a reply', async () => {
+    stallRequests(isCallTo('redeemTransfer'));
+    await submitCredentials(credentials);
+    await waitFor(() => expect(network.requests.some(isCallTo('redeemTransfer'))).toBe(true));
+    await screen.findByRole('button', { name: 'Restore my account', busy: true });
+
+    newPhone.clock.advanceTime(15_000);
+    network.interceptor = null;
+    await pressControl('Retry');
+
+    await expectText('Your account is restored');
+  });
+
+  it('asks for health permission', async () => {
+    await submitCredentials(credentials);
+    await pressControl('Continue');
+    await screen.findByRole('tab', { name: 'Home' });
+    expect(newPhone.healthStore.access).toBe('granted');
+  });
+});
+
+describe('Enter code on a phone that has an account', () => {
+  beforeEach(async () => {
+    await openMenuRow(phone, /^Transfer/);
+    await pressControl('Enter code', 'radio');
+  });
+
+  async function keepAccount() {
+    await pressControl(/^Keep this account/);
+    const code = await issueCodeOnScreen();
+    await pressControl('I have saved the code');
+    return code;
+  }
+
+  it('accepts no code until the resident has kept or deleted the account', async () => {
+    await expectText('This phone already has an account');
+    expect(screen.queryByLabelText('Transfer or recovery code')).toBeNull();
+  });
+
+  it('has no mode control beside the new recovery code', async () => {
+    await pressControl(/^Keep this account/);
+    await issueCodeOnScreen();
+    expect(screen.queryByRole('radio', { name: 'Issue code' })).toBeNull();
+  });
+
+  it('refuses its own code', async () => {
+    await submitCredentials({ code: await keepAccount() });
+    await expectText(/^This code is for the account that is already on this phone/);
+  });
+
+  it('opens the other account', async () => {
+    const otherPhone = await createSignedInPhone({ nickname: 'Kikuno' });
+    await keepAccount();
+    await submitCredentials(await issueTestCode(otherPhone.server));
+    await expectText(/^Kikuno, your records/);
+  });
+});
+
+describe('the old phone', () => {
+  beforeEach(async () => {
+    await launchApp(phone);
+    await phone.account.refresh();
+    await transferAccount(phone.server);
+  });
+
+  it('explains the transfer on the welcome screen after its next sync', async () => {
+    phone.lifecycle.enterForeground();
+    await expectText('Get started');
+    await expectText('Your account moved to another phone');
+  });
+
+  it('explains the sign-out when Auth has no user at launch', async () => {
+    phone.keychain.items.clear();
+    await launchApp(phone);
+    await expectText('This phone has been signed out');
+  });
+
+  it('lists an entry that was never uploaded', async () => {
+    await savePendingWeight(phone);
+    phone.lifecycle.enterForeground();
+    await expectText(/^These entries were never uploaded/);
+    await expectText('64.2 kg');
+  });
+
+  it('shares an unsent reading with its time and pulse', async () => {
+    const fields = { type: 'bp', systolic: 128, diastolic: 82, pulse: 66 } as const;
+    const value = createTestRecord(Date.parse('2027-01-08T07:05+09:00'), fields);
+    await phone.account.localStore.saveEntries([{ kind: 'record', value }]);
+    phone.lifecycle.enterForeground();
+    await pressControl('Share this list');
+    expect(phone.sharing.shareText).toHaveBeenCalledWith(
+      '8 Jan 2027 · 7:05 · Blood pressure: 128/82 mmHg · Pulse 66',
+    );
+  });
+
+  it('erases the listed entries on confirmation', async () => {
+    await savePendingWeight(phone);
+    phone.lifecycle.enterForeground();
+    await pressControl('Erase and continue');
+    await expectText('Get started');
+    expect([...phone.plainStorage.items.keys()].join()).not.toContain('users/');
+  });
+});

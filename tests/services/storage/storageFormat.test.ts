@@ -1,0 +1,60 @@
+import { getDayRange } from '../../../src/domain/dates';
+import { REMINDER_PREFERENCES } from '../../../src/services/reminders/ReminderScheduler';
+import {
+  selectPointEntries,
+  selectRecords,
+  selectSteps,
+} from '../../../src/services/storage/localDataSelectors';
+import { parseJapanTime } from '../../support/parseJapanTime';
+import { network } from '../../support/phone/network';
+import { createSignedInPhone, type TestPhone } from '../../support/phone/TestPhone';
+import storageVersion1 from './fixtures/storageVersion1.json';
+
+async function startOfflineWithStorage(fixture: object) {
+  const phone = await createSignedInPhone();
+  const json = JSON.stringify(fixture).replaceAll('fixture-user', phone.server.userId);
+  await phone.killApp();
+  phone.plainStorage.items.clear();
+  for (const [key, value] of Object.entries(JSON.parse(json))) {
+    phone.plainStorage.items.set(key, JSON.stringify(value));
+  }
+  phone.clock.setTime(parseJapanTime('2027-01-08T12:00'));
+  network.setConnected(false);
+  await phone.startApp();
+  return phone;
+}
+
+function readVisibleData({ account, services }: TestPhone) {
+  const data = account.localStore.getData();
+  const range = getDayRange('2027-01-08');
+  return {
+    preferences: services.preferences.get(),
+    user: account.user.get(),
+    reminders: account.settings.get(REMINDER_PREFERENCES),
+    steps: [...selectSteps(data, range).values()],
+    records: selectRecords(data, range),
+    pointEntries: selectPointEntries(data, range),
+    unsentValues: data.outbox.map(({ value }) => value),
+  };
+}
+
+// Residents' phones hold this format. If the test fails, add a migration: never edit the fixture.
+it('opens all data that format version 1 stored', async () => {
+  const phone = await startOfflineWithStorage(storageVersion1);
+
+  expect(readVisibleData(phone)).toMatchObject({
+    preferences: { theme: 'light', language: 'ja' },
+    user: { nickname: 'はる', pointsBalance: 10, dailyStepGoal: 7000, cardNumber: '123456789012' },
+    reminders: { first: { isEnabled: true, time: { hour: 6, minute: 30 } } },
+    steps: [{ steps: 8200, source: 'health', syncState: 'uploaded' }],
+    records: [
+      { type: 'weight', weightKg: 64.2, syncState: 'pending' },
+      { type: 'bp', systolic: 128, diastolic: 82, pulse: 66, syncState: 'uploaded' },
+    ],
+    pointEntries: [{ reason: 'steps', points: 10 }],
+    unsentValues: [
+      { type: 'weight', deleted: false },
+      { type: 'diet', deleted: true },
+    ],
+  });
+});

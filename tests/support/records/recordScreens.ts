@@ -1,0 +1,22 @@
+import { fillField, launchApp, pressControl } from '../phone/screens';
+import type { TestPhone } from '../phone/TestPhone';
+
+/** Starts on Home. */
+export async function submitWeight(text: string) {
+  await pressControl(/^Log: Weight/);
+  await fillField('Your weight', text);
+  await pressControl('Save');
+}
+
+/** Starts on Home. */
+export async function submitBloodPressure(systolic: string, diastolic: string) {
+  await pressControl(/^Log: Blood pressure/);
+  await fillField('Systolic (upper)', systolic);
+  await fillField('Diastolic (lower)', diastolic);
+  await pressControl('Save');
+}
+
+export async function launchOnRecords(phone: TestPhone) {
+  await launchApp(phone);
+  await pressControl('Records', 'tab');
+}
