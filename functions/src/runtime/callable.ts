@@ -8,7 +8,7 @@ import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 import { FUNCTIONS_REGION } from '../../../src/domain/api/callables';
 import type { EpochMs } from '../../../src/domain/dates';
 import type { UserDocument } from '../firestore/userDocument';
-import { runAndConfirmRedemption } from '../transfer/confirmRedemption';
+import { confirmRedemption } from '../transfer/confirmRedemption';
 import { readCurrentUser } from './currentUser';
 import { createRefusal } from './refusal';
 import {
@@ -76,12 +76,12 @@ export function defineSignedInCallable<Schema extends AnyObjectSchema, Result>(
   schemaSource: SchemaSource<Schema>,
   handler: (context: CallerContext, input: InferType<Schema>) => Promise<Result>,
 ): Callable<Result> {
-  return definePublicCallable(schemaSource, (context, input, caller) => {
+  return definePublicCallable(schemaSource, async (context, input, caller) => {
     // Not session_revoked: the SDK omits the token when a refresh fails, which is transient.
     if (caller === null) throw new HttpsError('unauthenticated', 'ID token is missing');
-    return runAndConfirmRedemption({ ...context, ...caller }, (callerContext) =>
-      handler(callerContext, input),
-    );
+    const callerContext = { ...context, ...caller };
+    await confirmRedemption(callerContext);
+    return handler(callerContext, input);
   });
 }
 

@@ -1,27 +1,25 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import { getUserRef } from '../firestore/collections';
 import type { UserDocument } from '../firestore/userDocument';
-import { createRefusal } from './refusal';
+import { createSessionRefusal } from './refusal';
 import type { CallerContext } from './serverContext';
 
+/** Accepts a `tokenVersion` above the stored one, which a restored backup leaves behind. */
 export function assertTokenVersion(user: UserDocument, tokenVersion: number): void {
-  if (user.tokenVersion !== tokenVersion) {
-    throw createRefusal('session_revoked', `tokenVersion ${tokenVersion} is outdated`);
-  }
+  if (tokenVersion < user.tokenVersion) throw createSessionRefusal('transferred');
 }
 
 /** Returns null when the caller has no user document. Refuses a deleted or transferred account. */
 export async function findCurrentUser(
-  { firestore, userId, tokenVersion, onSessionVerified }: CallerContext,
+  { firestore, userId, tokenVersion }: CallerContext,
   transaction?: Transaction,
 ): Promise<UserDocument | null> {
   const userRef = getUserRef(firestore, userId);
   const snapshot = await (transaction ? transaction.get(userRef) : userRef.get());
   const user = snapshot.data();
   if (user === undefined) return null;
-  if (user.deleted) throw createRefusal('session_revoked', 'user.deleted is true');
+  if (user.deleted) throw createSessionRefusal('deleted');
   assertTokenVersion(user, tokenVersion);
-  onSessionVerified?.(user);
   return user;
 }
 
@@ -31,6 +29,6 @@ export async function readCurrentUser(
   transaction?: Transaction,
 ): Promise<UserDocument> {
   const user = await findCurrentUser(context, transaction);
-  if (user === null) throw createRefusal('session_revoked', 'user document does not exist');
+  if (user === null) throw createSessionRefusal('missing');
   return user;
 }

@@ -1,5 +1,5 @@
 import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
-import type { RefusalReason } from '../../../src/domain/api/refusalReason';
+import type { RefusalReason, RevocationCause } from '../../../src/domain/api/refusalReason';
 
 const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
   invalid_argument: 'invalid-argument',
@@ -23,4 +23,10 @@ const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
 /** `message` is for developers. The app maps `reason` to translated text. */
 export function createRefusal(reason: RefusalReason, message: string): HttpsError {
   return new HttpsError(ERROR_CODES[reason], message, { reason });
+}
+
+/** The app chooses its message, and whether to offer an export, by `details.cause`. */
+export function createSessionRefusal(cause: RevocationCause): HttpsError {
+  const reason = 'session_revoked';
+  return new HttpsError(ERROR_CODES[reason], `account is ${cause}`, { reason, cause });
 }

@@ -2,7 +2,6 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import type { EpochMs } from '../../../src/domain/dates';
-import type { UserDocument } from '../firestore/userDocument';
 
 /** The dependencies of every handler. Tests supply their own `now`; a request cannot. */
 export interface ServerContext {
@@ -18,10 +17,7 @@ export interface Caller {
 }
 
 /** The context of a signed-in request. */
-export interface CallerContext extends ServerContext, Caller {
-  /** Gives the callable wrapper the user that a session check has read, which saves it a read. */
-  onSessionVerified?: (user: UserDocument) => void;
-}
+export type CallerContext = ServerContext & Caller;
 
 // The Firebase CLI's function discovery process does not inherit this variable from the shell.
 if (process.env.FUNCTIONS_EMULATOR === 'true') process.env.METADATA_SERVER_DETECTION = 'none';

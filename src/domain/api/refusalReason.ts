@@ -19,3 +19,6 @@ export const REFUSAL_REASONS = [
 ] as const;
 
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
+
+/** The values of `details.cause` on a `session_revoked` refusal. */
+export type RevocationCause = 'transferred' | 'deleted' | 'missing';

@@ -1,4 +1,4 @@
-import { createTestUser } from '../../support/account/testUsers';
+import { createTestUser, readUser } from '../../support/account/testUsers';
 import {
   callFunction,
   createIdToken,
@@ -28,4 +28,9 @@ it('accepts a replay after a call from the old phone', async () => {
   const { request } = await transferAccount(owner);
   await expectRefusal(callFunction('getAccount', {}, oldIdToken), 'session_revoked');
   await expectCustomToken(callFunction('redeemTransfer', request));
+});
+
+it('raises the stored tokenVersion to that of a newer token', async () => {
+  await callFunction('getAccount', {}, await createIdToken(owner.userId, { tokenVersion: 2 }));
+  expect((await readUser(owner)).tokenVersion).toBe(2);
 });
