@@ -3,6 +3,7 @@ import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { version } from '../../package.json';
 import type { AppConfig } from '../../src/platform/AppConfig';
+import { readCourse, readPrefectureMap } from '../../src/platform/prefectureFiles';
 import {
   createFirebaseClients,
   type FirebaseClients,
@@ -19,6 +20,8 @@ import {
 export const EMULATOR_APP_CONFIG: AppConfig = {
   firebase: { apiKey: 'demo-api-key', projectId: PROJECT_ID, appId: 'demo-app' },
   prefecture: { name: '山口県', nameEn: 'Yamaguchi Prefecture' },
+  map: readPrefectureMap(),
+  course: readCourse(),
   contactEmail: 'sanpoint@pref.example',
   bloodPressurePageUrl: getFunctionUrl('serveStaticPage/blood-pressure'),
   appVersion: version,

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import type { AppConfig } from './AppConfig';
+import { readCourse, readPrefectureMap } from './prefectureFiles';
 import { requireSetting } from './requireSetting';
 import { getStaticPageUrl } from './staticPageUrl';
 
@@ -34,6 +35,8 @@ export function readAppConfig(): AppConfig {
   return {
     firebase,
     prefecture: readPrefecture(),
+    map: readPrefectureMap(),
+    course: readCourse(),
     contactEmail: requireSetting(
       'EXPO_PUBLIC_CONTACT_EMAIL',
       process.env.EXPO_PUBLIC_CONTACT_EMAIL,
