@@ -37,6 +37,17 @@ service cloud.firestore {
       return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
     }
 
+    function isValidPressure(pressure) {
+      return isIntegerBetween(pressure.systolic, 60, 260)
+        && isIntegerBetween(pressure.diastolic, 30, 160)
+        && pressure.systolic > pressure.diastolic;
+    }
+
+    function isValidBloodPressureTarget(target) {
+      return target == null
+        || (hasExactFields(target, ['systolic', 'diastolic']) && isValidPressure(target));
+    }
+
     function isValidProfile(user) {
       return user.nickname is string
         && user.nickname.matches('[^\\p{Cc}]{2,12}')
@@ -48,6 +59,7 @@ service cloud.firestore {
         && (user.municipalityId == resource.data.municipalityId
           || exists(/databases/$(database)/documents/municipalities/$(user.municipalityId)))
         && (user.dailyStepGoal == null || isIntegerBetween(user.dailyStepGoal, 1000, 30000))
+        && isValidBloodPressureTarget(user.get('bloodPressureTarget', null))
         && user.seenMilestoneIds is list
         && user.seenMilestoneIds.size() <= 200
         && user.seenMilestoneIds.join('').size() <= 10000;
@@ -83,9 +95,7 @@ service cloud.firestore {
     function isValidBloodPressure(record) {
       return record.type == 'bp'
         && hasValuesOnlyIn(record, ['systolic', 'diastolic', 'pulse'])
-        && isIntegerBetween(record.systolic, 60, 260)
-        && isIntegerBetween(record.diastolic, 30, 160)
-        && record.systolic > record.diastolic
+        && isValidPressure(record)
         && (record.pulse == null || isIntegerBetween(record.pulse, 30, 220));
     }
 
@@ -104,9 +114,21 @@ service cloud.firestore {
         && record.checkupKind in ['specific', 'cancer', 'dental', 'other'];
     }
 
+    function hasValidAnnotations(record) {
+      let note = record.get('note', null);
+      let tookMedication = record.get('tookMedication', null);
+      return record.deleted
+        ? note == null && tookMedication == null
+        : (note == null || note.matches('(?s).{0,200}'))
+          && (tookMedication == null || tookMedication is bool);
+    }
+
     function isValidRecord(record, userId, recordId) {
-      return hasExactFields(record, ['id', 'userId', 'type', 'recordedAt', 'weightKg', 'systolic',
-          'diastolic', 'pulse', 'dietItems', 'checkupKind', 'updatedAt', 'deleted'])
+      let requiredFields = ['id', 'userId', 'type', 'recordedAt', 'weightKg', 'systolic',
+        'diastolic', 'pulse', 'dietItems', 'checkupKind', 'updatedAt', 'deleted'];
+      let optionalFields = ['note', 'tookMedication', 'utcOffsetMinutes'];
+      return record.keys().hasAll(requiredFields)
+        && record.keys().hasOnly(requiredFields.concat(optionalFields))
         && record.id == recordId
         && recordId.matches('[0-9a-fA-F-]{36}')
         && record.userId == userId
@@ -116,6 +138,8 @@ service cloud.firestore {
         && (record.deleted == true || record.recordedAt <= request.time + duration.value(1, 'd'))
         && record.updatedAt is timestamp
         && record.deleted is bool
+        && isIntegerBetween(record.get('utcOffsetMinutes', 0), -720, 840)
+        && hasValidAnnotations(record)
         && (record.deleted
           ? hasValuesOnlyIn(record, [])
           : isValidWeight(record) || isValidBloodPressure(record) || isValidDiet(record)
@@ -127,7 +151,8 @@ service cloud.firestore {
       allow update: if hasUid(userId)
         && hasCurrentSession(resource.data)
         && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['nickname',
-          'birthYear', 'sex', 'heightCm', 'municipalityId', 'dailyStepGoal', 'seenMilestoneIds'])
+          'birthYear', 'sex', 'heightCm', 'municipalityId', 'dailyStepGoal', 'seenMilestoneIds',
+          'bloodPressureTarget'])
         && isValidProfile(request.resource.data);
 
       match /dailySteps/{date} {

@@ -9,11 +9,17 @@ interface Timer {
 
 /** A clock that moves, and fires timers, only when it is told to. */
 export class FakeClock implements Clock {
+  /** Japan time, unless a test assigns another offset. */
+  utcOffsetMinutes = 540;
   private time: EpochMs = Date.now();
   private readonly timers = new Set<Timer>();
 
   getTime(): EpochMs {
     return this.time;
+  }
+
+  getUtcOffsetMinutes(): number {
+    return this.utcOffsetMinutes;
   }
 
   setTimer(callback: () => void, delayMs: number): Unsubscribe {

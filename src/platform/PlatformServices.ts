@@ -20,6 +20,8 @@ export interface PlainStorage {
 
 export interface Clock {
   getTime(): EpochMs;
+  /** Returns the offset of the phone's time zone at `time`: 540 in Japan. */
+  getUtcOffsetMinutes(time: EpochMs): number;
   /** Calls `callback` once after `delayMs`. The returned function cancels it. */
   setTimer(callback: () => void, delayMs: number): Unsubscribe;
 }

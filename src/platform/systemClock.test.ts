@@ -23,3 +23,13 @@ it('does not fire a cancelled timer', () => {
 
   expect(callback).not.toHaveBeenCalled();
 });
+
+it.each([
+  [-540, 540],
+  [600, -600],
+  [0, 0],
+])('converts a getTimezoneOffset() of %i to a UTC offset of %i', (timezoneOffset, expected) => {
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValueOnce(timezoneOffset);
+
+  expect(systemClock.getUtcOffsetMinutes(0)).toBe(expected);
+});

@@ -103,6 +103,29 @@ it.each([
   expect(await isWriteAllowed({ ...WEIGHT, ...fields })).toBe(false);
 });
 
+it.each([
+  ['a note of 200 code points', { note: '💊'.repeat(200) }, true],
+  ['a note with a line break', { note: '頭痛\nめまい' }, true],
+  ['a note of 201 characters', { note: 'あ'.repeat(201) }, false],
+  ['a note that is a number', { note: 5 }, false],
+  ['tookMedication true', { tookMedication: true }, true],
+  ['tookMedication as a string', { tookMedication: 'yes' }, false],
+  ['utcOffsetMinutes -720', { utcOffsetMinutes: -720 }, true],
+  ['utcOffsetMinutes 840', { utcOffsetMinutes: 840 }, true],
+  ['utcOffsetMinutes -721', { utcOffsetMinutes: -721 }, false],
+  ['utcOffsetMinutes 841', { utcOffsetMinutes: 841 }, false],
+  ['utcOffsetMinutes 540.5', { utcOffsetMinutes: 540.5 }, false],
+])('validates a reading with %s', async (_, fields, expected) => {
+  expect(await isWriteAllowed({ ...createBloodPressure(128, 82), ...fields })).toBe(expected);
+});
+
+it.each([{ note: '頭痛' }, { tookMedication: true }])(
+  'denies a deleted record with %j',
+  async (fields) => {
+    expect(await isWriteAllowed({ type: 'bp', deleted: true, ...fields })).toBe(false);
+  },
+);
+
 describe('a stored record', () => {
   beforeEach(() => isWriteAllowed(WEIGHT));
 

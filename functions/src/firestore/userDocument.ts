@@ -88,6 +88,7 @@ export function toUser(document: UserDocument): User {
     municipalityId: document.municipalityId,
     dailyStepGoal: document.dailyStepGoal,
     seenMilestoneIds: document.seenMilestoneIds,
+    bloodPressureTarget: document.bloodPressureTarget ?? null,
     cardNumber: document.cardNumber,
     tokenVersion: document.tokenVersion,
     isAnonymous: document.isAnonymous,

@@ -1,5 +1,6 @@
 import type { EpochMs } from '../dates';
 import type { CheckupClaims } from '../points/pointEntry';
+import type { BloodPressure } from '../records/bloodPressure';
 import type { Profile } from './profile';
 
 export const TERMS_VERSION = 1;
@@ -9,6 +10,8 @@ export interface OwnerWritableFields extends Profile {
   /** Null until the resident chooses a goal. */
   dailyStepGoal: number | null;
   seenMilestoneIds: string[];
+  /** The doctor's target for readings at home. Absent or null when there is none. */
+  bloodPressureTarget?: BloodPressure | null;
 }
 
 export type RecoveryCodeStatus = 'none' | 'active' | 'used' | 'locked';

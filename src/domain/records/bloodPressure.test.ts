@@ -1,23 +1,8 @@
-import {
-  calculateBloodPressureAverages,
-  getDayPart,
-  isVeryHighBloodPressure,
-} from './bloodPressure';
+import { calculateBloodPressureAverages, isVeryHighBloodPressure } from './bloodPressure';
 
 function parseTime(time) {
   return Date.parse(`2027-01-08T${time}+09:00`);
 }
-
-it.each([
-  ['02:59', 'evening'],
-  ['03:00', 'morning'],
-  ['11:59', 'morning'],
-  ['12:00', null],
-  ['17:59', null],
-  ['18:00', 'evening'],
-])('classifies %s as %s', (time, expected) => {
-  expect(getDayPart(parseTime(time))).toBe(expected);
-});
 
 it('counts an afternoon reading only in the overall average', () => {
   const readings = [

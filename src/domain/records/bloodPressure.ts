@@ -1,6 +1,6 @@
-import { getTimeOfDay, type EpochMs } from '../dates';
 import { calculateMean } from './chartSeries';
 import type { HealthRecord } from './healthRecord';
+import { getDayPart, type DayPart } from './recordTime';
 
 export interface BloodPressure {
   systolic: number;
@@ -8,7 +8,6 @@ export interface BloodPressure {
 }
 
 export type BloodPressureRecord = HealthRecord & BloodPressure;
-export type DayPart = 'morning' | 'evening';
 
 /** Each average is null when it has no reading. */
 export type BloodPressureAverages = Record<DayPart | 'overall', BloodPressure | null>;
@@ -17,21 +16,11 @@ export type BloodPressureAverages = Record<DayPart | 'overall', BloodPressure | 
 export const HOME_BLOOD_PRESSURE_THRESHOLD: BloodPressure = { systolic: 135, diastolic: 85 };
 
 const ADVICE_THRESHOLD: BloodPressure = { systolic: 180, diastolic: 120 };
-const MORNING_START_HOUR = 3;
-const MORNING_END_HOUR = 12;
-const EVENING_START_HOUR = 18;
 
 export function isBloodPressureRecord<Value extends HealthRecord>(
   record: Value,
 ): record is Value & BloodPressure {
   return record.systolic !== null && record.diastolic !== null;
-}
-
-/** Morning is 03:00 to 11:59 and evening is 18:00 to 02:59. Returns null for other times. */
-export function getDayPart(recordedAt: EpochMs): DayPart | null {
-  const { hour } = getTimeOfDay(recordedAt);
-  if (hour >= EVENING_START_HOUR || hour < MORNING_START_HOUR) return 'evening';
-  return hour < MORNING_END_HOUR ? 'morning' : null;
 }
 
 /** Returns the mean in whole mmHg, or null when `readings` is empty. */
@@ -47,7 +36,7 @@ export function calculateBloodPressureAverages(
   readings: BloodPressureRecord[],
 ): BloodPressureAverages {
   const selectReadings = (dayPart: DayPart): BloodPressureRecord[] =>
-    readings.filter(({ recordedAt }) => getDayPart(recordedAt) === dayPart);
+    readings.filter((reading) => getDayPart(reading) === dayPart);
   return {
     overall: calculateAverageBloodPressure(readings),
     morning: calculateAverageBloodPressure(selectReadings('morning')),

@@ -19,11 +19,19 @@ export interface RecordValues {
   checkupKind: CheckupKind | null;
 }
 
-export interface HealthRecord extends RecordValues {
+/** Each field is absent when it is empty or false, or the record is deleted. */
+interface RecordAnnotations {
+  note?: string;
+  tookMedication?: boolean;
+}
+
+export interface HealthRecord extends RecordValues, RecordAnnotations {
   /** A UUID generated on the phone. */
   id: string;
   type: RecordType;
   recordedAt: EpochMs;
+  /** The phone's offset from UTC at `recordedAt`. Absent means Japan time. */
+  utcOffsetMinutes?: number;
   updatedAt: EpochMs;
   deleted: boolean;
 }
@@ -37,6 +45,7 @@ export const EMPTY_RECORD_VALUES: RecordValues = {
   checkupKind: null,
 };
 
+/** Returns the date in Japan, which decides the record's points and its stored month. */
 export function getRecordDate({ recordedAt }: Pick<HealthRecord, 'recordedAt'>): DateKey {
   return toDateKey(recordedAt);
 }
@@ -55,10 +64,13 @@ export function toDeletedRecord(
   return { ...EMPTY_RECORD_VALUES, id, type, recordedAt, updatedAt: now, deleted: true };
 }
 
-export type RecordDraft = Pick<HealthRecord, 'id' | 'type' | 'recordedAt'> & Partial<RecordValues>;
+export type RecordDraft = Pick<HealthRecord, 'id' | 'type' | 'recordedAt' | 'utcOffsetMinutes'> &
+  Partial<RecordValues> &
+  RecordAnnotations;
 
 /** Copies only the fields of `HealthRecord`, because the security rules refuse any other. */
 export function createHealthRecord(draft: RecordDraft, now: EpochMs): HealthRecord {
+  const { note, tookMedication, utcOffsetMinutes } = draft;
   return {
     id: draft.id,
     type: draft.type,
@@ -69,6 +81,10 @@ export function createHealthRecord(draft: RecordDraft, now: EpochMs): HealthReco
     pulse: draft.pulse ?? null,
     dietItems: draft.dietItems ?? null,
     checkupKind: draft.checkupKind ?? null,
+    // Firestore refuses `undefined`, so an unused optional field is omitted.
+    ...(note ? { note } : {}),
+    ...(tookMedication ? { tookMedication } : {}),
+    ...(utcOffsetMinutes === undefined ? {} : { utcOffsetMinutes }),
     updatedAt: now,
     deleted: false,
   };

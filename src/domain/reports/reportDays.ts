@@ -1,6 +1,5 @@
-import { HOUR_MS, toDateKey, type DateKey } from '../dates';
+import type { DateKey } from '../dates';
 import {
-  getDayPart,
   HOME_BLOOD_PRESSURE_THRESHOLD,
   isBloodPressureRecord,
   type BloodPressure,
@@ -8,6 +7,7 @@ import {
 } from '../records/bloodPressure';
 import { calculateMean } from '../records/chartSeries';
 import { getRecordDate, listActiveRecords, type HealthRecord } from '../records/healthRecord';
+import { getDayPart, getReadingDate } from '../records/recordTime';
 
 const TIME_SLOTS = ['morning', 'evening', 'daytime'] as const;
 export type TimeSlot = (typeof TIME_SLOTS)[number];
@@ -26,13 +26,6 @@ export interface DayGroup {
   days: ReportDay[];
 }
 
-const HALF_DAY_MS = 12 * HOUR_MS;
-
-/** An evening reading taken after midnight belongs to the evening of the previous date. */
-function getReadingDate({ recordedAt }: BloodPressureRecord): DateKey {
-  return toDateKey(getDayPart(recordedAt) === 'evening' ? recordedAt - HALF_DAY_MS : recordedAt);
-}
-
 /** Returns the days that have a blood pressure reading or a weight, oldest first. */
 export function listReportDays(records: HealthRecord[]): ReportDay[] {
   const daysByDate: Record<DateKey, ReportDay> = {};
@@ -43,7 +36,7 @@ export function listReportDays(records: HealthRecord[]): ReportDay[] {
 
   for (const record of listActiveRecords(records)) {
     if (isBloodPressureRecord(record)) {
-      const slot = getDayPart(record.recordedAt) ?? 'daytime';
+      const slot = getDayPart(record) ?? 'daytime';
       getDay(getReadingDate(record)).readings[slot].push(record);
     } else if (record.weightKg !== null) {
       getDay(getRecordDate(record)).weightKg = record.weightKg;

@@ -16,6 +16,7 @@ export class AppProcess {
       secureStorage: this.bindStorage(platform.secureStorage),
       clock: {
         getTime: () => clock.getTime(),
+        getUtcOffsetMinutes: (time) => clock.getUtcOffsetMinutes(time),
         setTimer: (callback, delayMs) => clock.setTimer(this.bindFunction(callback), delayMs),
       },
       network: {
