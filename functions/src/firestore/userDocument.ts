@@ -1,5 +1,5 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import type { AccountStatus, User } from '../../../src/domain/account/user';
+import type { User } from '../../../src/domain/account/user';
 import type { CreateAccountInput } from '../../../src/domain/api/account';
 import type { DateKey, EpochMs } from '../../../src/domain/dates';
 import type { StepTotals } from '../../../src/domain/periods';
@@ -66,21 +66,15 @@ export function createUserDocument(
   };
 }
 
-export function toAccountStatus(document: UserDocument): AccountStatus {
+export function toUser(document: UserDocument): User {
   return {
+    id: document.id,
     pointsBalance: document.pointsBalance,
     deferredPoints: document.deferredPoints,
     checkupClaims: document.checkupClaims,
     groupId: document.groupId,
     isNameHidden: document.isNameHidden,
     recoveryCodeStatus: document.recoveryCodeStatus,
-  };
-}
-
-export function toUser(document: UserDocument): User {
-  return {
-    ...toAccountStatus(document),
-    id: document.id,
     nickname: document.nickname,
     birthYear: document.birthYear,
     sex: document.sex,

@@ -6,11 +6,18 @@ import { sumDeferredPoints } from '../../../src/domain/points/checkupClaims';
 import { sumPoints, type PointEntry } from '../../../src/domain/points/pointEntry';
 import { settleDays } from '../../../src/domain/points/settlement';
 import { getPointsCollection, getUserRef } from '../firestore/collections';
-import { toAccountStatus, type UserDocument } from '../firestore/userDocument';
+import { toUser, type UserDocument } from '../firestore/userDocument';
+import { readOverview } from '../home/readOverview';
 import { readCurrentUser } from '../runtime/currentUser';
 import type { CallerContext } from '../runtime/serverContext';
 import { readSettlementInput } from './readSettlementInput';
 import { calculateRankedSteps } from './stepTotals';
+
+interface SettlementResult {
+  user: UserDocument;
+  settledDates: DateKey[];
+  pointEntries: PointEntry[];
+}
 
 /** Returns the dates that changed in calls whose replies the client did not store. */
 function listMissedDates(user: UserDocument, { confirmedRevision }: AwardPointsInput): DateKey[] {
@@ -38,10 +45,7 @@ function writeChangedEntries(
   return [...removedEntries, ...changedEntries].map(({ date }) => date);
 }
 
-export function handleAwardPoints(
-  context: CallerContext,
-  input: AwardPointsInput,
-): Promise<AwardPointsResult> {
+function runSettlement(context: CallerContext, input: AwardPointsInput): Promise<SettlementResult> {
   const { firestore, userId, now } = context;
   const today = toDateKey(now);
 
@@ -76,10 +80,24 @@ export function handleAwardPoints(
       transaction.update(getUserRef(firestore, userId), changes);
     }
     return {
-      ...toAccountStatus(updatedUser),
+      user: updatedUser,
       settledDates: days.map(({ date }) => date),
       pointEntries: entries,
-      pointsRevision: updatedUser.pointsRevision,
     };
   });
+}
+
+export async function handleAwardPoints(
+  context: CallerContext,
+  input: AwardPointsInput,
+): Promise<AwardPointsResult> {
+  const { user, settledDates, pointEntries } = await runSettlement(context, input);
+  return {
+    ...toUser(user),
+    settledDates,
+    pointEntries,
+    pointsRevision: user.pointsRevision,
+    serverTime: context.now,
+    overview: await readOverview({ ...context, user }),
+  };
 }

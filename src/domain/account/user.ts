@@ -16,8 +16,9 @@ export interface OwnerWritableFields extends Profile {
 
 export type RecoveryCodeStatus = 'none' | 'active' | 'used' | 'locked';
 
-/** The server-written fields that can change between two syncs. Every sync returns them. */
-export interface AccountStatus {
+/** Every sync returns it. */
+export interface User extends OwnerWritableFields {
+  id: string;
   pointsBalance: number;
   deferredPoints: number;
   checkupClaims: CheckupClaims;
@@ -25,10 +26,6 @@ export interface AccountStatus {
   /** Set by staff to remove the nickname from rankings and member lists. */
   isNameHidden: boolean;
   recoveryCodeStatus: RecoveryCodeStatus;
-}
-
-export interface User extends OwnerWritableFields, AccountStatus {
-  id: string;
   cardNumber: string;
   tokenVersion: number;
   /** True when the resident chose to appear in rankings without a nickname. */

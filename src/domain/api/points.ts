@@ -1,5 +1,6 @@
-import type { AccountStatus } from '../account/user';
-import type { DateKey } from '../dates';
+import type { User } from '../account/user';
+import type { DateKey, EpochMs } from '../dates';
+import type { Overview } from '../home/overview';
 import type { PointEntry } from '../points/pointEntry';
 
 export const MAX_AWARD_DATE_COUNT = 31;
@@ -10,7 +11,8 @@ export interface AwardPointsInput {
   confirmedRevision?: number;
 }
 
-export interface AwardPointsResult extends AccountStatus {
+/** The reply to every sync: the current user, and the fields below. */
+export interface AwardPointsResult extends User {
   /**
    * The dates for which `pointEntries` is complete: the client replaces its entries on them.
    * Contains the server's current date, which is the latest, and every date whose entries changed
@@ -19,6 +21,9 @@ export interface AwardPointsResult extends AccountStatus {
   settledDates: DateKey[];
   pointEntries: PointEntry[];
   pointsRevision: number;
+  serverTime: EpochMs;
+  /** Lacks a field that the server could not read. */
+  overview: Partial<Overview>;
 }
 
 export interface PointsCallables {

@@ -51,11 +51,13 @@ export async function loadAccount(services: CoreServices, user: User): Promise<A
     ...services,
     storage,
     user: new PersistedState(storage, USER_KEYS.user, user),
+    overview: new PersistedState(storage, USER_KEYS.overview, {}),
     settings: new AccountSettings(storage),
     localStore: new LocalStore(storage),
     remoteStore: new RemoteStore(services.backend, user.id),
   };
   await Promise.all([
+    stores.overview.load(),
     stores.settings.state.load(),
     stores.localStore.load(user.tokenVersion, services.device.store.getState().today),
   ]);

@@ -1,4 +1,5 @@
 import type { User } from '../../domain/account/user';
+import type { Overview } from '../../domain/home/overview';
 import type { CoreServices } from '../CoreServices';
 import type { JsonStorage } from '../storage/JsonStorage';
 import type { LocalStore } from '../storage/LocalStore';
@@ -10,6 +11,7 @@ import type { AccountSettings } from './AccountSettings';
 export interface AccountStores extends CoreServices {
   storage: JsonStorage;
   user: PersistedState<User>;
+  overview: PersistedState<Partial<Overview>>;
   settings: AccountSettings;
   localStore: LocalStore;
   remoteStore: RemoteStore;

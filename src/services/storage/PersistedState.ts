@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { JsonStorage } from './JsonStorage';
 
@@ -6,6 +7,9 @@ export class PersistedState<State extends object> {
   readonly store: StoreApi<State>;
   private readonly storage: JsonStorage;
   private readonly key: string;
+  private updateCount = 0;
+  /** The value of `updateCount` after the last `update` of each field. */
+  private readonly updateCountByField = new Map<string, number>();
 
   constructor(storage: JsonStorage, key: string, initialState: State) {
     this.storage = storage;
@@ -24,8 +28,27 @@ export class PersistedState<State extends object> {
   }
 
   update(changes: Partial<State>): Promise<void> {
+    this.updateCount += 1;
+    for (const field of Object.keys(changes)) this.updateCountByField.set(field, this.updateCount);
     this.store.setState(changes);
     return this.storage.write(this.key, this.get());
+  }
+
+  /**
+   * Call it before requesting the server's values. The returned function stores them, except in
+   * fields that `update` has set since, because the reply may be older than that update.
+   */
+  beginRefresh(): (serverValues: Partial<State>) => Promise<void> {
+    const { updateCount } = this;
+    return (serverValues) => {
+      const currentEntries = Object.entries(serverValues).filter(
+        ([field]) => (this.updateCountByField.get(field) ?? 0) <= updateCount,
+      );
+      const state = { ...this.get(), ...Object.fromEntries(currentEntries) };
+      // Equal values keep their identity, so an unchanged reply notifies no subscriber.
+      this.store.setState(replaceEqualDeep(this.get(), state), true);
+      return this.storage.write(this.key, this.get());
+    };
   }
 
   reset(): Promise<void> {

@@ -14,6 +14,7 @@ export function getUserPrefix(userId: string): string {
 }
 export const USER_KEYS = {
   user: 'user',
+  overview: 'overview',
   settings: 'settings',
   outbox: 'outbox',
   manifest: 'manifest',
