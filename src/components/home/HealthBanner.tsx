@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_STEP_POINTS } from '../../domain/points/stepPoints';
 import { useAccount } from '../../hooks/account/useAccount';
+import { useHasManualSteps } from '../../hooks/steps/useHasManualSteps';
 import { useHealthStatus } from '../../hooks/steps/useHealthStatus';
 import { useToast } from '../../hooks/ui/useToast';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { CompactHealthBanner } from './CompactHealthBanner';
 
 /** Access that was never requested is not a fault, so its banner is not a warning. */
 const NOT_REQUESTED_STYLE = { icon: Footprints, color: 'primary' } as const;
@@ -19,6 +21,7 @@ export function HealthBanner(): ReactNode {
   const { showError } = useToast();
   const account = useAccount();
   const status = useHealthStatus();
+  const hasManualSteps = useHasManualSteps();
   if (status === 'unknown' || status === 'available') return null;
 
   const { healthStore } = account.platform;
@@ -37,6 +40,13 @@ export function HealthBanner(): ReactNode {
     readFailed: { label: t('common.retry'), run: account.refresh },
     unsupported: null,
   }[status];
+  const title = t(`health.${status}.title`);
+  const button = action && {
+    label: action.label,
+    onPress: () => void action.run().catch(showError),
+  };
+  if (hasManualSteps) return <CompactHealthBanner title={title} link={button} />;
+
   const message =
     status === 'noData'
       ? t(`health.noData.${provider}`)
@@ -46,12 +56,8 @@ export function HealthBanner(): ReactNode {
         });
 
   return (
-    <Banner
-      {...(status === 'notRequested' && NOT_REQUESTED_STYLE)}
-      title={t(`health.${status}.title`)}
-      message={message}
-    >
-      {action && <Button label={action.label} onPress={() => void action.run().catch(showError)} />}
+    <Banner {...(status === 'notRequested' && NOT_REQUESTED_STYLE)} title={title} message={message}>
+      {button && <Button {...button} />}
       <Button
         variant="secondary"
         label={t('manualSteps.title')}

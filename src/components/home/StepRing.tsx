@@ -1,17 +1,17 @@
-import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
-import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnimatedNumber } from '../../hooks/ui/useAnimatedNumber';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { useTheme } from '../../theme/Theme';
 import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
 import { ProgressRing } from '../ui/ProgressRing';
 
-const DIAMETER = 216;
-const LARGE_TEXT_DIAMETER = 252;
+const DIAMETER = 184;
+const LARGE_TEXT_DIAMETER = 232;
 const STROKE_WIDTH = 14;
+const CAPTION_MAX_SCALE = 1.5;
+/** From this count on, the `display` text variant is wider than the ring. */
+const MIN_SIX_DIGIT_STEPS = 100_000;
 
 interface StepRingProps {
   /** Undefined when the day has no value. */
@@ -33,15 +33,16 @@ export function StepRing({ steps, goal }: StepRingProps): ReactNode {
       strokeWidth={STROKE_WIDTH}
       hasGlow
     >
-      <Icon
-        icon={animatedSteps >= goal ? CircleCheckBig : Footprints}
-        color={hasSteps ? 'primary' : 'onSurfaceVariant'}
-        size="lg"
-      />
-      <AppText variant="display" color={hasSteps ? 'onSurface' : 'onSurfaceVariant'}>
+      <AppText variant="caption" color="onSurfaceVariant" maxScale={CAPTION_MAX_SCALE}>
+        {t('home.ringTitle')}
+      </AppText>
+      <AppText
+        variant={animatedSteps < MIN_SIX_DIGIT_STEPS ? 'display' : 'title'}
+        color={hasSteps ? 'onSurface' : 'onSurfaceVariant'}
+      >
         {hasSteps ? formatter.formatNumber(animatedSteps) : '–'}
       </AppText>
-      <AppText variant="caption" color="onSurfaceVariant" maxScale={1.6}>
+      <AppText variant="caption" color="onSurfaceVariant" maxScale={CAPTION_MAX_SCALE}>
         {t('home.goal', { goal })}
       </AppText>
     </ProgressRing>

@@ -21,12 +21,16 @@ export function calculateStepPoints({
   return STEP_POINT_THRESHOLDS.findLast(({ minSteps }) => steps >= minSteps)?.points ?? 0;
 }
 
-/** Returns null once `steps` has reached the highest threshold. */
-export function getNextStepAward(steps: number): NextStepAward | null {
-  const nextThreshold = STEP_POINT_THRESHOLDS.find(({ minSteps }) => steps < minSteps);
+/**
+ * Returns null once the day has all its step points. `paidPoints` exceeds the points for `steps`
+ * when the health store has lowered the count after an award.
+ */
+export function getNextStepAward(steps: number, paidPoints: number): NextStepAward | null {
+  const earnedPoints = Math.max(calculateStepPoints({ steps, source: 'health' }), paidPoints);
+  const nextThreshold = STEP_POINT_THRESHOLDS.find(({ points }) => points > earnedPoints);
   if (nextThreshold === undefined) return null;
   return {
     remainingSteps: nextThreshold.minSteps - steps,
-    additionalPoints: nextThreshold.points - calculateStepPoints({ steps, source: 'health' }),
+    additionalPoints: nextThreshold.points - earnedPoints,
   };
 }

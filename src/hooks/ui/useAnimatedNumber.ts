@@ -5,10 +5,10 @@ import { useTheme } from '../../theme/Theme';
 const DURATION_MS = 700;
 
 /** Eases towards `target`. It re-renders on every frame, so call it in a leaf component. */
-export function useAnimatedNumber(target: number): number {
+export function useAnimatedNumber(target: number, initialValue = 0): number {
   const { isMotionReduced } = useTheme();
-  const [animatedValue] = useState(() => new Animated.Value(0));
-  const [currentValue, setCurrentValue] = useState(0);
+  const [animatedValue] = useState(() => new Animated.Value(initialValue));
+  const [currentValue, setCurrentValue] = useState(initialValue);
 
   useEffect(() => {
     if (isMotionReduced) return;

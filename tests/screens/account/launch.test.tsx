@@ -108,7 +108,7 @@ describe('at 23:58', () => {
   beforeEach(async () => {
     phone.clock.setTime(combineDateAndTime(phone.getDate(), { hour: 23, minute: 58 }));
     await launchApp(phone);
-    await screen.findByLabelText(/^5,200 of 8,000 steps today/);
+    await screen.findByLabelText('Today: 5,200 of 8,000 steps');
     await waitForIdleNetwork();
   });
 

@@ -51,7 +51,7 @@ it('applies the chosen goal to the ring and the chart, but not to the points', a
 
   await saveGoal('4000');
 
-  expect(await screen.findByLabelText('3,000 of 4,000 steps today')).toBeVisible();
+  expect(await screen.findByLabelText('Today: 3,000 of 4,000 steps')).toBeVisible();
   await expectText('Goal met on 2 of 7 days');
   await expectText('2,000 more steps for +5 pt');
 });

@@ -27,7 +27,7 @@ async function openMonth(monthsAgo) {
 }
 
 it.each([
-  ['ring', /^4,000 of/, 'button'],
+  ['ring', /^Today: 4,000 of/, 'button'],
   ['chart', /Today 4,000 steps$/, 'img'],
   ['link', 'Last 7 days, Step history', 'button'],
 ])('opens from the %s with today selected', async (_, label, role) => {

@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Coins from 'lucide-react-native/icons/coins';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/account/useAccount';
+import { useAnimatedNumber } from '../../hooks/ui/useAnimatedNumber';
 import { Chip } from '../ui/Chip';
 
 export function BalanceButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const points = useUser().pointsBalance;
+  const animatedPoints = useAnimatedNumber(points, points);
   return (
     <Chip
-      label={t('units.pointAmount', { points })}
+      label={t('units.pointAmount', { points: Math.round(animatedPoints) })}
       accessibilityLabel={t('home.balanceLabel', { points })}
       icon={Coins}
       iconColor="points"
-      trailingIcon={ChevronRight}
       onPress={() => navigation.navigate('Points')}
     />
   );

@@ -8,15 +8,33 @@ import { getDayRange } from '../../domain/dates';
 import { RECORD_POINTS } from '../../domain/points/pointValues';
 import type { RecordType } from '../../domain/records/healthRecord';
 import { useTodayPoints } from '../../hooks/points/useTodayPoints';
+import { useRecordedDayParts } from '../../hooks/records/useRecordedDayParts';
 import { useRecords } from '../../hooks/sync/useLocalData';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { usePreferences } from '../../hooks/ui/usePreferences';
 import { describeRecord } from '../../i18n/describeRecord';
-import { SPACING } from '../../theme/dimensions';
+import { applyOpacity, OPACITY } from '../../theme/colors';
+import { RADIUS, SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 import { RECORD_TYPE_STYLES } from '../records/recordTypeStyles';
 import { AppText } from '../ui/AppText';
-import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+
+const STATUS_WIDTH = 48;
+
+function EarnedPoints({ points }: { points: number }): ReactNode {
+  const backgroundColor = applyOpacity(useTheme().colors.primary, OPACITY.tintFill);
+  return (
+    <View style={[styles.earnedPoints, { backgroundColor }]}>
+      <Icon icon={Check} color="primary" size="sm" />
+      <AppText variant="captionStrong" color="primary" maxScale={FIXED_TEXT_MAX_SCALE}>
+        {`+${points}`}
+      </AppText>
+    </View>
+  );
+}
 
 /** Opens the form for `type`, and shows today's latest record and points of that type. */
 export function RecordTile({ type }: { type: RecordType }): ReactNode {
@@ -24,9 +42,18 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
   const navigation = useNavigation();
   const latestRecord = useRecords(getDayRange(useToday())).find((record) => record.type === type);
   const points = useTodayPoints(type);
+  const recordedDayParts = useRecordedDayParts();
+  // Only the two-character Japanese titles leave room for the status in their row.
+  const isStatusBesideTitle = usePreferences().language === 'ja';
   const { icon, color } = RECORD_TYPE_STYLES[type];
 
   function getDetailText(): string {
+    if (type === 'bp' && recordedDayParts.length > 0) {
+      const [morning, evening] = (['morning', 'evening'] as const).map((dayPart) =>
+        t(recordedDayParts.includes(dayPart) ? 'home.dayPartDone' : 'home.dayPartMissing'),
+      );
+      return t('home.dayParts', { morning, evening });
+    }
     if (latestRecord) return describeRecord(latestRecord, t).valueWithUnit;
     if (type === 'checkup' && points > 0) return t('recordTiles.earlierCheckup');
     return t(`recordTiles.hints.${type}`, { points: RECORD_POINTS[type] });
@@ -46,16 +73,20 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
         onPress: () => navigation.navigate('AddRecord', { type }),
       }}
     >
-      <View>
+      <View style={styles.titleRow}>
+        <Icon icon={icon} color={color} />
         <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="onSurfaceVariant">
-          {detail}
-        </AppText>
       </View>
-      <View style={styles.icons}>
-        <Icon icon={icon} color={color} size="lg" />
+      <AppText
+        variant="caption"
+        color="onSurfaceVariant"
+        style={!isStatusBesideTitle && styles.detailBesideStatus}
+      >
+        {detail}
+      </AppText>
+      <View style={[styles.status, isStatusBesideTitle ? styles.top : styles.bottom]}>
         {points > 0 ? (
-          <Badge icon={Check} color="primary" label={`+${points}`} />
+          <EarnedPoints points={points} />
         ) : (
           <Icon icon={latestRecord ? Check : Plus} color="onSurfaceVariant" />
         )}
@@ -65,18 +96,22 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Reversed, so that the text order matches the label while the icons are on top.
-  tile: {
-    flexGrow: 1,
-    flexDirection: 'column-reverse',
-    justifyContent: 'flex-end',
-    gap: SPACING.xs,
-    paddingVertical: SPACING.md,
+  tile: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.md },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  detailBesideStatus: { paddingRight: STATUS_WIDTH },
+  status: {
+    position: 'absolute',
+    right: SPACING.sm,
+    justifyContent: 'center',
+    minHeight: SPACING.xl,
   },
-  icons: {
+  top: { top: SPACING.md },
+  bottom: { bottom: SPACING.sm },
+  earnedPoints: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: SPACING.xxl,
+    minHeight: SPACING.xl,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.pill,
   },
 });
