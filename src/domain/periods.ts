@@ -11,6 +11,9 @@ import {
 export const PERIOD_TYPES = ['week', 'month'] as const;
 export type PeriodType = (typeof PERIOD_TYPES)[number];
 
+/** The number of days after the end of a period or contest on which uploads still count. */
+export const LATE_UPLOAD_DAY_COUNT = 7;
+
 export interface Period extends DateRange {
   type: PeriodType;
 }
@@ -30,7 +33,11 @@ export function getPeriodKey({ type, startDate }: Period): string {
   return `${type}_${startDate}`;
 }
 
-/** Counts the days of `period` up to and including `today`. */
-export function countElapsedDays({ startDate, endDate }: Period, today: DateKey): number {
+/** Counts the days of the range up to and including `today`. */
+export function countElapsedDays({ startDate, endDate }: DateRange, today: DateKey): number {
   return countDays({ startDate, endDate: today < endDate ? today : endDate });
+}
+
+export function getLastUploadDate({ endDate }: DateRange): DateKey {
+  return addDays(endDate, LATE_UPLOAD_DAY_COUNT);
 }
