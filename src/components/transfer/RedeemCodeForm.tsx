@@ -10,8 +10,7 @@ import {
 } from '../../domain/transfer/transfer';
 import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
 import { useServices } from '../../hooks/ui/useServices';
-import { getFailureReason } from '../../services/backend/failure';
-import { isConnectionFailure } from '../../services/transfer/isConnectionFailure';
+import { getFailureReason, isConnectionFailure } from '../../services/backend/failure';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { SubmitFooter } from '../ui/form/SubmitFooter';

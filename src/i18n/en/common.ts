@@ -58,7 +58,7 @@ export const tabs = {
 export const exitPrompts = {
   unsavedInput: {
     title: 'Discard what you entered?',
-    message: 'It has not been saved.',
+    message: 'Anything unsaved will be lost.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
   },

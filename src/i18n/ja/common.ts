@@ -58,7 +58,7 @@ export const tabs = {
 export const exitPrompts = {
   unsavedInput: {
     title: '入力をやめますか？',
-    message: '入力内容は保存されません。',
+    message: '未保存の内容があれば、失われます。',
     discard: '入力をやめる',
     keepEditing: '入力を続ける',
   },

@@ -1,7 +1,9 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { doc, updateDoc } from 'firebase/firestore/lite';
-import type { OwnerWritableFields } from '../../domain/account/user';
+import type { OwnerWritableFields, User } from '../../domain/account/user';
 import type { Backend } from '../backend/Backend';
 import type { AccountStores } from './AccountStores';
+import { runServerAction } from './runServerAction';
 
 export function writeUserFields(
   backend: Backend,
@@ -11,18 +13,21 @@ export function writeUserFields(
   return backend.applyRequestTimeout(updateDoc(doc(backend.firestore, 'users', userId), fields));
 }
 
-/** Updates the server, then the local copy. Needs a connection. */
-export async function updateUser(
-  { backend, user }: AccountStores,
-  fields: Partial<OwnerWritableFields>,
-): Promise<void> {
-  await writeUserFields(backend, user.get().id, fields);
-  await user.update(fields);
+export function hasUserFields(user: User, fields: Partial<OwnerWritableFields>): boolean {
+  return replaceEqualDeep(user, { ...user, ...fields }) === user;
 }
 
-/** Replaces the local copy with the server's. A revoked session is detected here too. */
-export async function reloadUser({ backend, user }: AccountStores): Promise<void> {
-  const storeUser = user.beginRefresh();
-  const result = await backend.callFunction('getAccount', {});
-  if (result.user !== null) await storeUser(result.user);
+/** Updates the server, then the local copy. Needs a connection. */
+export function updateUser(
+  account: AccountStores,
+  fields: Partial<OwnerWritableFields>,
+): Promise<void> {
+  const { backend, user } = account;
+  return runServerAction(account, {
+    async send() {
+      await writeUserFields(backend, user.get().id, fields);
+      await user.update(fields);
+    },
+    isApplied: (serverUser) => hasUserFields(serverUser, fields),
+  });
 }

@@ -3,7 +3,13 @@ import { REFUSAL_REASONS, type RefusalReason } from '../../domain/api/refusalRea
 
 /** Why an operation failed. Every reason has a message under `failure` in the translations. */
 export type FailureReason =
-  RefusalReason | 'unreachable' | 'timeout' | 'permission_denied' | 'storage_failed' | 'unexpected';
+  | RefusalReason
+  | 'unreachable'
+  | 'timeout'
+  | 'unconfirmed'
+  | 'permission_denied'
+  | 'storage_failed'
+  | 'unexpected';
 
 export class OperationError extends Error {
   readonly reason: FailureReason;
@@ -40,4 +46,8 @@ export function getFailureReason(error: unknown): FailureReason {
   const refusalReason = REFUSAL_REASONS.find((reason) => reason === details?.reason);
   const codeWithoutService = error.code.replace(/^\w+\//, '');
   return refusalReason ?? REASONS_BY_FIREBASE_CODE[codeWithoutService] ?? 'unexpected';
+}
+
+export function isConnectionFailure(reason: FailureReason | null): boolean {
+  return reason === 'unreachable' || reason === 'timeout';
 }

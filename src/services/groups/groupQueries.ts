@@ -4,7 +4,7 @@ import type { ListGroupMembersResult } from '../../domain/api/groups';
 import { MINUTE_MS } from '../../domain/dates';
 import type { Group } from '../../domain/groups/group';
 import type { Account } from '../account/Account';
-import { reloadUser } from '../account/userDocument';
+import { reloadUser } from '../account/reloadUser';
 import type { Backend } from '../backend/Backend';
 import { getFailureReason } from '../backend/failure';
 import type { CoreServices } from '../CoreServices';
@@ -31,13 +31,23 @@ async function waitForMemberRead<Result>(account: Account, read: Promise<Result>
   }
 }
 
+/** Menu and Home show the overview's name, which must not be older than the group's own page. */
+export function storeGroupName({ overview, platform }: Account, { id, name }: Group): void {
+  overview
+    .update({ group: { id, name } })
+    .catch((error: unknown) => platform.crashReporter.reportError(error));
+}
+
+async function fetchOwnGroup(account: Account, groupId: string): Promise<Group> {
+  const group = await waitForMemberRead(account, fetchGroup(account.backend, groupId));
+  storeGroupName(account, group);
+  return group;
+}
+
 export function getGroupQuery(account: Account, groupId: string | null): UseQueryOptions<Group> {
   return {
     queryKey: [GROUP_QUERY_KEY, groupId],
-    queryFn:
-      groupId === null
-        ? skipToken
-        : () => waitForMemberRead(account, fetchGroup(account.backend, groupId)),
+    queryFn: groupId === null ? skipToken : () => fetchOwnGroup(account, groupId),
     staleTime: GROUP_STALE_TIME_MS,
   };
 }

@@ -1,6 +1,7 @@
 import type { ReportNameInput } from '../../domain/api/publicNames';
 import type { Account } from '../account/Account';
 import type { Setting } from '../account/AccountSettings';
+import { runServerAction } from '../account/runServerAction';
 import { invalidateGroup } from '../groups/groupQueries';
 import { invalidateRankings } from '../rankings/rankingQueries';
 
@@ -8,10 +9,18 @@ import { invalidateRankings } from '../rankings/rankingQueries';
 export const HIDDEN_NAME_IDS: Setting<string[]> = { key: 'hiddenNameIds', defaultValue: [] };
 
 export async function setAnonymity(account: Account, isAnonymous: boolean): Promise<void> {
-  await account.backend.callFunction('setAnonymity', { isAnonymous });
-  await account.user.update({ isAnonymous });
-  void invalidateRankings(account);
-  void invalidateGroup(account);
+  try {
+    await runServerAction(account, {
+      async send() {
+        await account.backend.callFunction('setAnonymity', { isAnonymous });
+        await account.user.update({ isAnonymous });
+      },
+      isApplied: (user) => user.isAnonymous === isAnonymous,
+    });
+  } finally {
+    void invalidateRankings(account);
+    void invalidateGroup(account);
+  }
 }
 
 export function setNameHidden(
@@ -29,6 +38,8 @@ export function unhideAllNames({ settings }: Account): Promise<void> {
 
 /** Also hides the name on this phone. */
 export async function reportName(account: Account, target: ReportNameInput): Promise<void> {
-  await account.backend.callFunction('reportName', target);
+  await runServerAction(account, {
+    send: () => account.backend.callFunction('reportName', target),
+  });
   await setNameHidden(account, target.targetId, true);
 }

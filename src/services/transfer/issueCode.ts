@@ -1,8 +1,7 @@
 import type { IssuedCode } from '../../domain/api/transfer';
 import type { TransferCodeKind } from '../../domain/transfer/transfer';
 import type { Account } from '../account/Account';
-import { OperationError } from '../backend/failure';
-import { isConnectionFailure } from './isConnectionFailure';
+import { isConnectionFailure, OperationError } from '../backend/failure';
 import { DISMISSED_RECOVERY_STATUS } from './transferSettings';
 
 async function uploadPendingEntries(account: Account): Promise<void> {

@@ -1,5 +1,0 @@
-import type { FailureReason } from '../backend/failure';
-
-export function isConnectionFailure(reason: FailureReason | null): boolean {
-  return reason === 'unreachable' || reason === 'timeout';
-}
