@@ -21,7 +21,7 @@ export interface UserDocument extends Omit<User, 'createdAt'> {
   rankedStepsByDate: Record<DateKey, number>;
   /** The date of the last sync, or null before the first. */
   lastActiveDate: DateKey | null;
-  /** Incremented by each `awardPoints` or `checkIn` call that changes a point entry. */
+  /** Incremented by each change to the point entries. */
   pointsRevision: number;
   /** The dates whose point entries changed after the last revision that the phone confirmed. */
   unconfirmedPointDates: DateKey[];
@@ -44,6 +44,7 @@ export function createUserDocument(
     dailyStepGoal: null,
     seenMilestoneIds: [],
     pointsBalance: 0,
+    pointsByFiscalYear: {},
     deferredPoints: 0,
     checkupClaims: {},
     cardNumber: generateCode(CARD_NUMBER_LENGTH, '0123456789'),
@@ -70,6 +71,7 @@ export function toUser(document: UserDocument): User {
   return {
     id: document.id,
     pointsBalance: document.pointsBalance,
+    pointsByFiscalYear: document.pointsByFiscalYear ?? {},
     deferredPoints: document.deferredPoints,
     checkupClaims: document.checkupClaims,
     groupId: document.groupId,

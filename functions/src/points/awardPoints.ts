@@ -1,17 +1,15 @@
-import { isDeepStrictEqual } from 'node:util';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { AwardPointsInput, AwardPointsResult } from '../../../src/domain/api/points';
-import { toDateKey, type DateKey } from '../../../src/domain/dates';
+import { addDays, toDateKey, type DateKey } from '../../../src/domain/dates';
 import { sumDeferredPoints } from '../../../src/domain/points/checkupClaims';
-import { sumPoints, type PointEntry } from '../../../src/domain/points/pointEntry';
+import type { PointEntry } from '../../../src/domain/points/pointEntry';
 import { settleDays } from '../../../src/domain/points/settlement';
-import { getPointsCollection, getUserRef } from '../firestore/collections';
 import { toUser, type UserDocument } from '../firestore/userDocument';
 import { readOverview } from '../home/readOverview';
 import { readCurrentUser } from '../runtime/currentUser';
 import type { CallerContext } from '../runtime/serverContext';
 import { readSettlementInput } from './readSettlementInput';
 import { calculateRankedSteps } from './stepTotals';
+import { writePointChanges } from './writePointChanges';
 
 interface SettlementResult {
   user: UserDocument;
@@ -19,30 +17,11 @@ interface SettlementResult {
   pointEntries: PointEntry[];
 }
 
-/** Returns the dates that changed in calls whose replies the client did not store. */
-function listMissedDates(user: UserDocument, { confirmedRevision }: AwardPointsInput): DateKey[] {
-  const hasMissedReply =
-    confirmedRevision !== undefined && confirmedRevision !== user.pointsRevision;
-  return hasMissedReply ? user.unconfirmedPointDates : [];
-}
-
-/** Writes the difference between the two lists, and returns the date of each write. */
-function writeChangedEntries(
-  { firestore, userId }: CallerContext,
-  transaction: Transaction,
-  storedEntries: PointEntry[],
-  entries: PointEntry[],
-): DateKey[] {
-  const points = getPointsCollection(firestore, userId);
-  const removedEntries = storedEntries.filter(
-    (stored) => !entries.some(({ id }) => id === stored.id),
-  );
-  const changedEntries = entries.filter(
-    (entry) => !storedEntries.some((stored) => isDeepStrictEqual(stored, entry)),
-  );
-  for (const { id } of removedEntries) transaction.delete(points.doc(id));
-  for (const entry of changedEntries) transaction.set(points.doc(entry.id), entry);
-  return [...removedEntries, ...changedEntries].map(({ date }) => date);
+/** Returns the dates that the call must settle although the phone may not name them. */
+function listImplicitDates(user: UserDocument, hasMissedChanges: boolean): DateKey[] {
+  // The rules accept an upload dated tomorrow, which the previous call could not settle.
+  const skippedDates = user.lastActiveDate === null ? [] : [addDays(user.lastActiveDate, 1)];
+  return hasMissedChanges ? [...skippedDates, ...user.unconfirmedPointDates] : skippedDates;
 }
 
 function runSettlement(context: CallerContext, input: AwardPointsInput): Promise<SettlementResult> {
@@ -51,39 +30,30 @@ function runSettlement(context: CallerContext, input: AwardPointsInput): Promise
 
   return firestore.runTransaction(async (transaction) => {
     const user = await readCurrentUser(context, transaction);
-    const missedDates = listMissedDates(user, input);
-    const dates = [...input.dates, ...missedDates, today].filter((date) => date <= today);
+    const { confirmedRevision = user.pointsRevision } = input;
+    const isRevisionConfirmed = confirmedRevision === user.pointsRevision;
+    const dates = [...input.dates, ...listImplicitDates(user, !isRevisionConfirmed), today];
     const { days, claims: assignedClaims } = await readSettlementInput(
       context,
       transaction,
       user,
-      dates,
+      dates.filter((date) => date <= today),
     );
+    const signUpDate = toDateKey(user.createdAt.toMillis());
+    const { entries, claims } = settleDays(days, assignedClaims, { userId, today, signUpDate });
 
-    const storedEntries = days.flatMap((day) => day.entries);
-    const { entries, claims } = settleDays(days, assignedClaims, { userId, today });
-    const changedDates = writeChangedEntries(context, transaction, storedEntries, entries);
-
-    const changes = {
-      pointsBalance: user.pointsBalance + sumPoints(entries) - sumPoints(storedEntries),
-      deferredPoints: sumDeferredPoints(claims),
-      checkupClaims: claims,
-      ...calculateRankedSteps(user, days, today),
-      lastActiveDate: today,
-      ...(changedDates.length > 0 && {
-        pointsRevision: user.pointsRevision + 1,
-        unconfirmedPointDates: [...new Set([...missedDates, ...changedDates])],
-      }),
-    };
-    const updatedUser = { ...user, ...changes };
-    if (!isDeepStrictEqual(user, updatedUser)) {
-      transaction.update(getUserRef(firestore, userId), changes);
-    }
-    return {
-      user: updatedUser,
-      settledDates: days.map(({ date }) => date),
-      pointEntries: entries,
-    };
+    const updatedUser = await writePointChanges(context, transaction, user, {
+      storedEntries: days.flatMap((day) => day.entries),
+      entries,
+      isRevisionConfirmed,
+      userFields: {
+        deferredPoints: sumDeferredPoints(claims),
+        checkupClaims: claims,
+        ...calculateRankedSteps(user, days, today),
+        lastActiveDate: today,
+      },
+    });
+    return { user: updatedUser, settledDates: days.map(({ date }) => date), pointEntries: entries };
   });
 }
 

@@ -1,5 +1,14 @@
-import { Timestamp, type Query, type Transaction } from 'firebase-admin/firestore';
-import { getDayStart, getNextDayStart, toDateKey, type DateKey } from '../../../src/domain/dates';
+import { Filter, Timestamp, type Query, type Transaction } from 'firebase-admin/firestore';
+import {
+  addDays,
+  getDayRange,
+  getDayStart,
+  getNextDayStart,
+  listDates,
+  toDateKey,
+  type DateKey,
+  type DateRange,
+} from '../../../src/domain/dates';
 import { getFirstEntryDate } from '../../../src/domain/entryDates';
 import {
   assignClaims,
@@ -8,7 +17,7 @@ import {
 } from '../../../src/domain/points/checkupClaims';
 import type { CheckupClaims } from '../../../src/domain/points/pointEntry';
 import type { StoredDay } from '../../../src/domain/points/settlement';
-import type { HealthRecord } from '../../../src/domain/records/healthRecord';
+import { getRecordDate, type HealthRecord } from '../../../src/domain/records/healthRecord';
 import { toHealthRecord } from '../../../src/domain/records/recordDocument';
 import {
   getDailyStepsCollection,
@@ -32,24 +41,50 @@ async function readRecords(
   return (await transaction.get(query)).docs.map((snapshot) => toHealthRecord(snapshot.data()));
 }
 
-function readDays(
+/** Merges consecutive dates, because a query costs one read even when it matches nothing. */
+function listDateRanges(dates: DateKey[]): DateRange[] {
+  const ranges: DateRange[] = [];
+  for (const date of [...new Set(dates)].sort()) {
+    const lastRange = ranges.at(-1);
+    if (lastRange?.endDate === addDays(date, -1)) lastRange.endDate = date;
+    else ranges.push(getDayRange(date));
+  }
+  return ranges;
+}
+
+async function readDateRange(
   { firestore, userId }: CallerContext,
+  transaction: Transaction,
+  range: DateRange,
+): Promise<StoredDay[]> {
+  const dateFilter = Filter.and(
+    Filter.where('date', '>=', range.startDate),
+    Filter.where('date', '<=', range.endDate),
+  );
+  const recordQuery = getRecordsCollection(firestore, userId)
+    .where('recordedAt', '>=', Timestamp.fromMillis(getDayStart(range.startDate)))
+    .where('recordedAt', '<', Timestamp.fromMillis(getNextDayStart(range.endDate)));
+  const [stepSnapshot, records, entrySnapshot] = await Promise.all([
+    transaction.get(getDailyStepsCollection(firestore, userId).where(dateFilter)),
+    readRecords(transaction, recordQuery),
+    transaction.get(getPointsCollection(firestore, userId).where(dateFilter)),
+  ]);
+  const entries = entrySnapshot.docs.map((snapshot) => snapshot.data());
+  return listDates(range).map((date) => ({
+    date,
+    steps: stepSnapshot.docs.find(({ id }) => id === date)?.data() ?? null,
+    records: records.filter((record) => getRecordDate(record) === date),
+    entries: entries.filter((entry) => entry.date === date),
+  }));
+}
+
+async function readDays(
+  context: CallerContext,
   transaction: Transaction,
   dates: DateKey[],
 ): Promise<StoredDay[]> {
-  const reads = [...new Set(dates)].map(async (date) => {
-    const recordQuery = getRecordsCollection(firestore, userId)
-      .where('recordedAt', '>=', Timestamp.fromMillis(getDayStart(date)))
-      .where('recordedAt', '<', Timestamp.fromMillis(getNextDayStart(date)));
-    const [stepSnapshot, records, entrySnapshot] = await Promise.all([
-      transaction.get(getDailyStepsCollection(firestore, userId).doc(date)),
-      readRecords(transaction, recordQuery),
-      transaction.get(getPointsCollection(firestore, userId).where('date', '==', date)),
-    ]);
-    const entries = entrySnapshot.docs.map((entry) => entry.data());
-    return { date, steps: stepSnapshot.data() ?? null, records, entries };
-  });
-  return Promise.all(reads);
+  const reads = listDateRanges(dates).map((range) => readDateRange(context, transaction, range));
+  return (await Promise.all(reads)).flat();
 }
 
 async function readPaymentDates(

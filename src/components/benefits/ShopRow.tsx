@@ -15,7 +15,9 @@ interface ShopRowProps {
 
 export function ShopRow({ shop, hasMunicipalityName }: ShopRowProps): ReactNode {
   const { language } = usePreferences();
-  const municipalityName = useMunicipalityName(hasMunicipalityName ? shop.municipalityId : null);
+  const municipalityName = useMunicipalityName(
+    hasMunicipalityName ? (shop.municipalityId ?? null) : null,
+  );
   const benefit = getLocalizedName(
     { name: shop.benefitText, nameEn: shop.benefitTextEn },
     language,

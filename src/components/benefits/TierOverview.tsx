@@ -20,7 +20,7 @@ import { TierProgressBar } from './TierProgressBar';
 function TierMedal({ tier }: { tier: Tier }): ReactNode {
   const { t } = useTranslation();
   const { colors, isLargeText } = useTheme();
-  const isReached = isTierReached(tier, useUser().pointsBalance);
+  const isReached = isTierReached(tier, useUser());
   const name = getLocalizedName(tier, usePreferences().language);
   const threshold = t('units.pointAmount', { points: tier.minPoints });
   const backgroundColor = isReached

@@ -1,5 +1,6 @@
 import type { EpochMs } from '../dates';
 import type { CheckupClaims } from '../points/pointEntry';
+import type { PointTotals } from '../points/pointTotals';
 import type { BloodPressure } from '../records/bloodPressure';
 import type { Profile } from './profile';
 
@@ -17,9 +18,8 @@ export interface OwnerWritableFields extends Profile {
 export type RecoveryCodeStatus = 'none' | 'active' | 'used' | 'locked';
 
 /** Every sync returns it. */
-export interface User extends OwnerWritableFields {
+export interface User extends OwnerWritableFields, PointTotals {
   id: string;
-  pointsBalance: number;
   deferredPoints: number;
   checkupClaims: CheckupClaims;
   groupId: string | null;

@@ -1,5 +1,8 @@
 import { number, object, string, type InferType } from 'yup';
-import { isDateKey, type DateKey } from '../dates';
+import { countDays, getFiscalYear, isDateKey, type DateKey } from '../dates';
+import type { PointTotals } from '../points/pointTotals';
+
+const EXPIRY_WARNING_DAY_COUNT = 30;
 
 export const tierSchema = object({
   id: string().required(),
@@ -8,62 +11,84 @@ export const tierSchema = object({
   minPoints: number().integer().min(0).required(),
   /** The last day on which the card is valid. */
   validUntil: string().required().test('dateKey', isDateKey),
+  /** If set, `minPoints` applies to the points dated in that fiscal year instead of the balance. */
+  fiscalYear: number().integer().min(2000).max(2999).nullable(),
 });
 
 export type Tier = InferType<typeof tierSchema>;
 
-export interface TierStatus {
-  /** The highest tier that is reached and not expired. */
-  currentTier: Tier | null;
-  /** The lowest tier that is neither reached nor expired. */
-  nextTier: Tier | null;
-  /** The highest tier that is reached but expired. */
-  expiredTier: Tier | null;
-}
-
-function sortTiers(tiers: Tier[]): Tier[] {
-  return [...tiers].sort(
-    (first, second) =>
-      first.minPoints - second.minPoints || first.validUntil.localeCompare(second.validUntil),
-  );
-}
-
-export function isTierReached({ minPoints }: Tier, pointsBalance: number): boolean {
-  return pointsBalance >= minPoints;
-}
-
-/** Returns the tiers that have not expired, lowest first. */
-export function listValidTiers(tiers: Tier[], today: DateKey): Tier[] {
-  return sortTiers(tiers).filter(({ validUntil }) => validUntil >= today);
-}
-
-export function getTierStatus(tiers: Tier[], pointsBalance: number, today: DateKey): TierStatus {
-  const isReached = (tier: Tier): boolean => isTierReached(tier, pointsBalance);
-  const validTiers = listValidTiers(tiers, today);
-  const expiredTiers = sortTiers(tiers).filter((tier) => !validTiers.includes(tier));
-  return {
-    currentTier: validTiers.findLast(isReached) ?? null,
-    nextTier: validTiers.find((tier) => !isReached(tier)) ?? null,
-    expiredTier: expiredTiers.findLast(isReached) ?? null,
-  };
-}
-
 export interface TierProgress {
   nextTier: Tier;
   remainingPoints: number;
-  /** From 0 at the current tier to 1 at the next. */
+  /** From 0 at the previous tier to 1 at `nextTier`. */
   fraction: number;
 }
 
-export function getTierProgress(
-  { currentTier, nextTier }: TierStatus,
-  pointsBalance: number,
-): TierProgress | null {
-  if (nextTier === null) return null;
-  const startPoints = currentTier?.minPoints ?? 0;
+export interface TierStatus {
+  /** The highest tier that is reached and not expired. */
+  currentTier: Tier | null;
+  /** The highest of the reached tiers that expired last. */
+  expiredTier: Tier | null;
+  /** The tiers that today's points count towards, lowest first. */
+  openTiers: Tier[];
+  /** Null when every open tier is reached. */
+  progress: TierProgress | null;
+}
+
+/** Returns the points that are compared with the tier's `minPoints`. */
+export function getTierPoints({ fiscalYear }: Tier, totals: PointTotals): number {
+  return fiscalYear ? (totals.pointsByFiscalYear?.[fiscalYear] ?? 0) : totals.pointsBalance;
+}
+
+export function isTierReached(tier: Tier, totals: PointTotals): boolean {
+  return getTierPoints(tier, totals) >= tier.minPoints;
+}
+
+function listStartedTiers(tiers: Tier[], today: DateKey): Tier[] {
+  return tiers
+    .filter(({ fiscalYear }) => !fiscalYear || fiscalYear <= getFiscalYear(today))
+    .sort(
+      (first, second) =>
+        first.minPoints - second.minPoints || first.validUntil.localeCompare(second.validUntil),
+    );
+}
+
+/** Returns the tiers that have started and not expired, lowest first. */
+export function listValidTiers(tiers: Tier[], today: DateKey): Tier[] {
+  return listStartedTiers(tiers, today).filter(({ validUntil }) => validUntil >= today);
+}
+
+function calculateProgress(openTiers: Tier[], totals: PointTotals): TierProgress | null {
+  const nextTier = openTiers.find((tier) => !isTierReached(tier, totals));
+  if (nextTier === undefined) return null;
+
+  const points = getTierPoints(nextTier, totals);
+  const startPoints = openTiers.findLast(({ minPoints }) => minPoints <= points)?.minPoints ?? 0;
   return {
     nextTier,
-    remainingPoints: nextTier.minPoints - pointsBalance,
-    fraction: (pointsBalance - startPoints) / (nextTier.minPoints - startPoints),
+    remainingPoints: nextTier.minPoints - points,
+    fraction: Math.max(0, points - startPoints) / Math.max(1, nextTier.minPoints - startPoints),
   };
+}
+
+export function getTierStatus(tiers: Tier[], totals: PointTotals, today: DateKey): TierStatus {
+  const reachedTiers = listStartedTiers(tiers, today).filter((tier) => isTierReached(tier, totals));
+  const expiredTiers = reachedTiers
+    .filter(({ validUntil }) => validUntil < today)
+    .sort((first, second) => first.validUntil.localeCompare(second.validUntil));
+  const openTiers = listValidTiers(tiers, today).filter(
+    ({ fiscalYear }) => !fiscalYear || fiscalYear === getFiscalYear(today),
+  );
+  return {
+    currentTier: reachedTiers.findLast(({ validUntil }) => validUntil >= today) ?? null,
+    expiredTier: expiredTiers.at(-1) ?? null,
+    openTiers,
+    progress: calculateProgress(openTiers, totals),
+  };
+}
+
+/** Returns the days from `today` to `validUntil`, or null while there are more than 30. */
+export function getExpiryWarningDayCount({ validUntil }: Tier, today: DateKey): number | null {
+  const dayCount = countDays({ startDate: today, endDate: validUntil }) - 1;
+  return dayCount <= EXPIRY_WARNING_DAY_COUNT ? dayCount : null;
 }

@@ -1,4 +1,4 @@
-import { getFiscalYear, type DateKey } from '../dates';
+import { getFiscalYear, isInRange, type DateKey } from '../dates';
 import { getRecordDate, listActiveRecords, type HealthRecord } from '../records/healthRecord';
 import type { CheckupClaim, CheckupClaims } from './pointEntry';
 import { RECORD_POINTS } from './pointValues';
@@ -40,8 +40,9 @@ export function assignClaims(
   const claims = Object.fromEntries(
     Object.entries(storedClaims).filter(([key, claim]) => !isClaimOutdated(key, claim, records)),
   );
+  const earningRange = { startDate: firstEntryDate, endDate: today };
   const checkups = listActiveRecords(records).filter(
-    (record) => record.type === 'checkup' && getRecordDate(record) >= firstEntryDate,
+    (record) => record.type === 'checkup' && isInRange(getRecordDate(record), earningRange),
   );
 
   for (const checkup of checkups) {

@@ -1,7 +1,9 @@
 import type { DateKey } from '../dates';
 import { RECORD_TYPES, type DietItem } from '../records/healthRecord';
 
-const POINT_REASONS = ['steps', ...RECORD_TYPES, 'event'] as const;
+/** The reasons that settlement computes. Only they count towards the daily cap. */
+const CAPPED_REASONS = ['steps', ...RECORD_TYPES] as const;
+const POINT_REASONS = [...CAPPED_REASONS, 'event', 'adjustment'] as const;
 export type PointReason = (typeof POINT_REASONS)[number];
 
 export interface PointEntry {
@@ -11,13 +13,17 @@ export interface PointEntry {
   /** The day that the points count for. */
   date: DateKey;
   reason: PointReason;
-  /** The record or event that earned the points; null for steps. */
+  /** The record or event that earned the points; null for steps and adjustments. */
   refId: string | null;
+  /** Never 0. Only an adjustment can be negative. */
   points: number;
   /** The day on which the server first awarded the entry. */
   awardedOn: DateKey;
   /** The items that a diet entry pays for. */
   dietItems?: DietItem[];
+  /** The event's title, or the explanation of an adjustment. The history shows it. */
+  title?: string;
+  titleEn?: string | null;
 }
 
 export interface CheckupClaim {
@@ -38,9 +44,13 @@ export function createPointEntry(fields: Omit<PointEntry, 'id'>): PointEntry {
   return { ...fields, id: refId === null ? `${date}_${reason}` : `${date}_${reason}_${refId}` };
 }
 
+export function isCappedEntry(entry: PointEntry): boolean {
+  return CAPPED_REASONS.some((reason) => reason === entry.reason);
+}
+
 /** Returns the points that count towards the daily cap. */
 export function sumCappedPoints(entries: PointEntry[]): number {
-  return sumPoints(entries.filter(({ reason }) => reason !== 'event'));
+  return sumPoints(entries.filter(isCappedEntry));
 }
 
 /** Returns `entries` by descending date, and within a date in the order of `POINT_REASONS`. */

@@ -1,12 +1,21 @@
-import { isInRange, type DateKey } from '../dates';
+import { addDays, isInRange, type DateKey } from '../dates';
 import { getEntryDateRange } from '../entryDates';
 import type { HealthRecord } from '../records/healthRecord';
 import type { StepReading } from '../steps/dailySteps';
 import { calculateCheckupPayments } from './checkupPayments';
 import { calculateDailyAwards, isDailyAwardEntry } from './dailyAwards';
-import { createPointEntry, sumPoints, type CheckupClaims, type PointEntry } from './pointEntry';
+import {
+  createPointEntry,
+  isCappedEntry,
+  sumPoints,
+  type CheckupClaims,
+  type PointEntry,
+} from './pointEntry';
 import { DAILY_POINT_CAP } from './pointValues';
 import { calculateStepPoints } from './stepPoints';
+
+/** The first health read covers the 7 days that end on the sign-up date. */
+const STEP_DAY_COUNT_BEFORE_SIGN_UP = 6;
 
 /** Everything that the server stores for one user and date. */
 export interface StoredDay {
@@ -26,25 +35,31 @@ export interface Settlement {
 interface SettlementContext {
   userId: string;
   today: DateKey;
+  signUpDate: DateKey;
 }
 
 type PointAllocation = Pick<PointEntry, 'reason' | 'refId' | 'points' | 'dietItems'>;
 
-function allocateStepPoints({ steps, entries }: StoredDay): PointAllocation {
+function allocateStepPoints(
+  { date, steps, entries }: StoredDay,
+  signUpDate: DateKey,
+): PointAllocation {
   const storedPoints = sumPoints(entries.filter(({ reason }) => reason === 'steps'));
-  const points = Math.max(storedPoints, steps === null ? 0 : calculateStepPoints(steps));
+  const canEarn = steps !== null && date >= addDays(signUpDate, -STEP_DAY_COUNT_BEFORE_SIGN_UP);
+  const points = Math.max(storedPoints, canEarn ? calculateStepPoints(steps) : 0);
   return { reason: 'steps', refId: null, points };
 }
 
 function allocateRecordPoints(
-  { records, entries }: StoredDay,
+  { date, records, entries }: StoredDay,
   stepPoints: number,
+  signUpDate: DateKey,
 ): PointAllocation[] {
   // Step points displace check-up points. A record displaces nothing, and is never displaced.
   const checkupPoints = sumPoints(entries.filter(({ reason }) => reason === 'checkup'));
   const pointLimit = Math.max(
     sumPoints(entries.filter(isDailyAwardEntry)),
-    DAILY_POINT_CAP - stepPoints - checkupPoints,
+    date < signUpDate ? 0 : DAILY_POINT_CAP - stepPoints - checkupPoints,
   );
   const dayAwards = calculateDailyAwards(records, entries, pointLimit);
 
@@ -59,15 +74,16 @@ function allocateRecordPoints(
 function settleRecentDay(
   day: StoredDay,
   storedClaims: CheckupClaims,
-  { userId, today }: SettlementContext,
+  { userId, today, signUpDate }: SettlementContext,
 ): Settlement {
   const { date, entries: storedEntries } = day;
-  const stepEarning = allocateStepPoints(day);
-  const allocations = [stepEarning, ...allocateRecordPoints(day, stepEarning.points)];
+  const stepAllocation = allocateStepPoints(day, signUpDate);
+  const recordAllocations = allocateRecordPoints(day, stepAllocation.points, signUpDate);
+  const allocations = [stepAllocation, ...recordAllocations];
   const { payments, claims } = calculateCheckupPayments(storedClaims, {
     date,
     isToday: date === today,
-    storedEntries,
+    storedEntries: storedEntries.filter(({ reason }) => reason === 'checkup'),
     pointLimit: DAILY_POINT_CAP - sumPoints(allocations),
   });
   allocations.push(
@@ -83,8 +99,8 @@ function settleRecentDay(
       const awardedOn = storedEntry?.awardedOn ?? today;
       return createPointEntry({ ...allocation, userId, date, awardedOn });
     });
-  const eventEntries = storedEntries.filter(({ reason }) => reason === 'event');
-  return { entries: [...cappedEntries, ...eventEntries], claims };
+  const uncappedEntries = storedEntries.filter((entry) => !isCappedEntry(entry));
+  return { entries: [...cappedEntries, ...uncappedEntries], claims };
 }
 
 /** Omits the entries of check-ups without a claim, and of records that moved to another date. */

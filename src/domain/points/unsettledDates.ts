@@ -36,7 +36,7 @@ export function listUnsettledDates(
       records: records.filter((_, index) => recordDates[index] === date),
       entries: pointEntries.filter((entry) => entry.date === date),
     };
-    const { entries } = settleDays([day], checkupClaims, { userId, today });
+    const { entries } = settleDays([day], checkupClaims, { userId, today, signUpDate: date });
     return sumPoints(entries) !== sumPoints(day.entries);
   });
   // A check-up earns at any age.

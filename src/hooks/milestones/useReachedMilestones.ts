@@ -15,7 +15,7 @@ import { useToday } from '../ui/useDeviceStatus';
 const COUNTED_DAY_COUNT = 365;
 
 export function useReachedMilestones(): Milestone[] {
-  const { pointsBalance, createdAt } = useUser();
+  const user = useUser();
   const today = useToday();
   const goal = useStepGoal();
   const { data: tiers = [] } = useTiers();
@@ -26,11 +26,11 @@ export function useReachedMilestones(): Milestone[] {
     [records],
   );
   // The first health read imports days from before the resident had a goal.
-  const signUpDate = toDateKey(createdAt);
+  const signUpDate = toDateKey(user.createdAt);
   const days = [...useSteps(range).values()].filter(({ date }) => date >= signUpDate);
 
   return listReachedMilestones({
-    tiers: listValidTiers(tiers, today).filter((tier) => isTierReached(tier, pointsBalance)),
+    tiers: listValidTiers(tiers, today).filter((tier) => isTierReached(tier, user)),
     bloodPressureDayCount,
     goalDayCount: countGoalDays(days, goal),
   });

@@ -1,6 +1,11 @@
 import { recordTypes } from './records';
 
-export const pointReasons = { ...recordTypes, steps: 'Steps', event: 'Event' };
+export const pointReasons = {
+  ...recordTypes,
+  steps: 'Steps',
+  event: 'Event',
+  adjustment: 'Adjustment by staff',
+};
 
 export const points = {
   title: 'Points',
@@ -17,6 +22,7 @@ export const points = {
     weight: 'First entry of the day',
     checkup: 'Part of its {{points}} pt',
     event: 'Checked in at the venue',
+    adjustment: 'Adjustment by staff',
   },
 };
 

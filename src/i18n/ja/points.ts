@@ -1,6 +1,11 @@
 import { recordTypes } from './records';
 
-export const pointReasons = { ...recordTypes, steps: '歩数', event: 'イベント' };
+export const pointReasons = {
+  ...recordTypes,
+  steps: '歩数',
+  event: 'イベント',
+  adjustment: '事務局による調整',
+};
 
 export const points = {
   title: 'ポイント',
@@ -17,6 +22,7 @@ export const points = {
     weight: 'その日の最初の記録',
     checkup: '{{points}} pt のうち、この日の分',
     event: '会場でチェックイン',
+    adjustment: '事務局による調整',
   },
 };
 

@@ -1,0 +1,91 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Transaction } from 'firebase-admin/firestore';
+import { toDateKey } from '../../../src/domain/dates';
+import { sumPoints, type PointEntry } from '../../../src/domain/points/pointEntry';
+import {
+  addPointsByFiscalYear,
+  type PointsByFiscalYear,
+} from '../../../src/domain/points/pointTotals';
+import { getPointsCollection, getUserRef } from '../firestore/collections';
+import type { UserDocument } from '../firestore/userDocument';
+import type { ServerContext } from '../runtime/serverContext';
+
+type PointsContext = Pick<ServerContext, 'firestore' | 'now'>;
+
+interface PointChanges {
+  /** The entries that `entries` replaces. */
+  storedEntries: PointEntry[];
+  entries: PointEntry[];
+  /** True when the phone has stored every change up to the user's `pointsRevision`. */
+  isRevisionConfirmed?: boolean;
+  /** Other fields to store in the same write of the user document. */
+  userFields?: Partial<UserDocument>;
+}
+
+/** Sums the entries of an account whose document has no `pointsByFiscalYear` yet. */
+export async function readPointsByFiscalYear(
+  { firestore }: PointsContext,
+  user: Pick<UserDocument, 'id' | 'pointsByFiscalYear'>,
+): Promise<PointsByFiscalYear> {
+  if (user.pointsByFiscalYear !== undefined) return user.pointsByFiscalYear;
+  const { docs } = await getPointsCollection(firestore, user.id).get();
+  const entries = docs.map((snapshot) => snapshot.data());
+  return addPointsByFiscalYear({}, entries);
+}
+
+/**
+ * The only writer of point entries, `pointsBalance`, `pointsByFiscalYear` and `pointsRevision`.
+ * Writes only what differs, and returns the updated user. `transaction` must have read `user`:
+ * that lock also protects the entries, because every change to them writes the user document.
+ */
+export async function writePointChanges(
+  context: PointsContext,
+  transaction: Transaction,
+  user: UserDocument,
+  { storedEntries, entries, isRevisionConfirmed, userFields }: PointChanges,
+): Promise<UserDocument> {
+  const storedTotals = await readPointsByFiscalYear(context, user);
+  const removedEntries = storedEntries.filter(
+    (stored) => !entries.some(({ id }) => id === stored.id),
+  );
+  const changedEntries = entries.filter(
+    (entry) => !storedEntries.some((stored) => isDeepStrictEqual(stored, entry)),
+  );
+  const collection = getPointsCollection(context.firestore, user.id);
+  for (const { id } of removedEntries) transaction.delete(collection.doc(id));
+  for (const entry of changedEntries) transaction.set(collection.doc(entry.id), entry);
+
+  const differences = [
+    ...entries,
+    ...storedEntries.map(({ date, points }) => ({ date, points: -points })),
+  ];
+  const changedDates = [...removedEntries, ...changedEntries].map(({ date }) => date);
+  const earlierDates = isRevisionConfirmed ? [] : user.unconfirmedPointDates;
+  const changes = {
+    ...userFields,
+    pointsBalance: user.pointsBalance + sumPoints(differences),
+    pointsByFiscalYear: addPointsByFiscalYear(storedTotals, differences),
+    ...(changedDates.length > 0 && {
+      pointsRevision: user.pointsRevision + 1,
+      unconfirmedPointDates: [...new Set([...earlierDates, ...changedDates])],
+    }),
+  };
+  const updatedUser = { ...user, ...changes };
+  if (!isDeepStrictEqual(user, updatedUser)) {
+    transaction.update(getUserRef(context.firestore, user.id), changes);
+  }
+  return updatedUser;
+}
+
+/** Adds an entry outside the daily cap. Its `id` must be unused. `date` defaults to today. */
+export function addPointEntry(
+  context: PointsContext,
+  transaction: Transaction,
+  user: UserDocument,
+  fields: Omit<PointEntry, 'userId' | 'date' | 'awardedOn'> & Partial<Pick<PointEntry, 'date'>>,
+): Promise<UserDocument> {
+  const today = toDateKey(context.now);
+  const entry = { date: today, ...fields, userId: user.id, awardedOn: today };
+  const entries = entry.points === 0 ? [] : [entry];
+  return writePointChanges(context, transaction, user, { storedEntries: [], entries });
+}
