@@ -72,7 +72,7 @@ export const showRestore: Scene = async (phone, capture) => {
   const { code } = await handleIssueCode({ ...server, userId, tokenVersion: 0 }, 'recovery', {
     pin: PIN,
   });
-  const codeRef = getTransferCodeRef(server.firestore, code);
+  const codeRef = await getTransferCodeRef(server.firestore, code);
 
   await phone.pressControl(t('restore.link'));
   await phone.fillField(t('restore.code'), code);

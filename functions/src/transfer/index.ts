@@ -1,6 +1,7 @@
 import { object, string } from 'yup';
 import { pinSchema } from '../../../src/domain/transfer/transfer';
 import { definePublicCallable, defineSignedInCallable } from '../runtime/callable';
+import { handleConfirmRecoveryCode } from './confirmRecoveryCode';
 import { handleIssueCode } from './issueCode';
 import { handleRedeemTransfer } from './redeemTransfer';
 import { handleResumeTransfer } from './resumeTransfer';
@@ -20,6 +21,11 @@ export const issueTransfer = defineSignedInCallable(pinInputSchema, (context, in
 
 export const issueRecoveryCode = defineSignedInCallable(pinInputSchema, (context, input) =>
   handleIssueCode(context, 'recovery', input),
+);
+
+export const confirmRecoveryCode = defineSignedInCallable(
+  object({ code: typedTextSchema }),
+  handleConfirmRecoveryCode,
 );
 
 export const redeemTransfer = definePublicCallable(

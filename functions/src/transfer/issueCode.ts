@@ -1,4 +1,4 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { Timestamp, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { IssueCodeInput, IssuedCode } from '../../../src/domain/api/transfer';
 import { DAY_MS } from '../../../src/domain/dates';
 import { normalizeText } from '../../../src/domain/input';
@@ -8,12 +8,31 @@ import {
   type TransferCodeKind,
 } from '../../../src/domain/transfer/transfer';
 import { generateCode } from '../codes/generateCode';
-import { getUserRef } from '../firestore/collections';
 import { readCurrentUser } from '../runtime/currentUser';
 import type { CallerContext } from '../runtime/serverContext';
-import { getTransferCodeRef, getUserCodesQuery, hashSecret } from './transferCodes';
+import {
+  getTransferCodeRef,
+  getUserCodesQuery,
+  hashSecret,
+  type TransferCodeDocument,
+} from './transferCodes';
 
-/** Replaces the caller's previous code of the same `kind`. */
+/** Bounds the documents of an account that issues recovery codes without confirming one. */
+const MAX_UNCONFIRMED_CODE_COUNT = 10;
+
+type CodeSnapshot = QueryDocumentSnapshot<TransferCodeDocument>;
+
+/** Returns the oldest unconfirmed codes, whose removal leaves room for one more. */
+function selectExcessCodes(codes: CodeSnapshot[]): CodeSnapshot[] {
+  const getIssueTime = (code: CodeSnapshot): number =>
+    code.data().unconfirmedSince?.toMillis() ?? 0;
+  return codes
+    .filter((code) => code.data().unconfirmedSince !== undefined)
+    .sort((first, second) => getIssueTime(second) - getIssueTime(first))
+    .slice(MAX_UNCONFIRMED_CODE_COUNT - 1);
+}
+
+/** A transfer code replaces the previous one at once; a recovery code, when it is confirmed. */
 export async function handleIssueCode(
   context: CallerContext,
   kind: TransferCodeKind,
@@ -21,15 +40,16 @@ export async function handleIssueCode(
 ): Promise<IssuedCode> {
   const { firestore, userId, now } = context;
   const code = generateCode(TRANSFER_CODE_LENGTH);
-  const codeRef = getTransferCodeRef(firestore, code);
+  const codeRef = await getTransferCodeRef(firestore, code);
   const expiresAt = kind === 'transfer' ? now + TRANSFER_CODE_LIFETIME_DAYS * DAY_MS : null;
   const previousCodesQuery = getUserCodesQuery(firestore, userId).where('kind', '==', kind);
 
   await firestore.runTransaction(async (transaction) => {
     await readCurrentUser(context, transaction);
-    const previousCodes = await transaction.get(previousCodesQuery);
+    const { docs: previousCodes } = await transaction.get(previousCodesQuery);
 
-    previousCodes.forEach(({ ref }) => transaction.delete(ref));
+    const cancelledCodes = kind === 'transfer' ? previousCodes : selectExcessCodes(previousCodes);
+    cancelledCodes.forEach(({ ref }) => transaction.delete(ref));
     transaction.create(codeRef, {
       kind,
       userId,
@@ -38,10 +58,8 @@ export async function handleIssueCode(
       used: false,
       failedAttemptCount: 0,
       revocationDeadline: null,
+      ...(kind === 'recovery' && { unconfirmedSince: Timestamp.fromMillis(now) }),
     });
-    if (kind === 'recovery') {
-      transaction.update(getUserRef(firestore, userId), { recoveryCodeStatus: 'active' });
-    }
   });
   return { code, expiresAt };
 }

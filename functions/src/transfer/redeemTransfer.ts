@@ -14,7 +14,7 @@ import {
   runRedemptionTransaction,
   type Redemption,
 } from './redemption';
-import { getUserCodesQuery, hashSecret, isSameHash } from './transferCodes';
+import { getUserCodesQuery, hashSecret, isCodeLocked, isSameHash } from './transferCodes';
 
 /** The default timeout of a callable function. */
 const MAX_REVOCATION_DURATION_MS = MINUTE_MS;
@@ -34,7 +34,7 @@ function assertRedeemable(
   now: EpochMs,
 ): void {
   if (expiresAt !== null && now >= expiresAt.toMillis()) throw createCredentialsRefusal();
-  if (failedAttemptCount >= MAX_PIN_ATTEMPT_COUNT) throw createLockRefusal();
+  if (isCodeLocked({ failedAttemptCount })) throw createLockRefusal();
   if (caller?.userId === user.id && caller.tokenVersion === user.tokenVersion) {
     throw createRefusal('own_code', 'code belongs to the current session');
   }
@@ -46,9 +46,9 @@ function recordWrongPin(
   { codeRef, codeDocument, user }: Redemption,
 ): Outcome {
   const failedAttemptCount = codeDocument.failedAttemptCount + 1;
-  const isLocked = failedAttemptCount >= MAX_PIN_ATTEMPT_COUNT;
+  const isLocked = isCodeLocked({ failedAttemptCount });
   transaction.update(codeRef, { failedAttemptCount });
-  if (isLocked && codeDocument.kind === 'recovery') {
+  if (isLocked && codeDocument.kind === 'recovery' && codeDocument.unconfirmedSince === undefined) {
     transaction.update(getUserRef(firestore, user.id), { recoveryCodeStatus: 'locked' });
   }
   return {
@@ -69,9 +69,9 @@ async function consumeCode(
   const customToken = await auth.createCustomToken(user.id, { tokenVersion });
 
   if (isRecovery) {
-    // Whoever holds the lost phone may have issued a transfer code.
-    const codesQuery = getUserCodesQuery(firestore, user.id).where('kind', '==', 'transfer');
-    (await transaction.get(codesQuery)).forEach(({ ref }) => transaction.delete(ref));
+    // Whoever holds the lost phone may have issued other codes.
+    const { docs: codes } = await transaction.get(getUserCodesQuery(firestore, user.id));
+    codes.filter(({ id }) => id !== codeRef.id).forEach(({ ref }) => transaction.delete(ref));
   }
   transaction.update(codeRef, {
     used: true,

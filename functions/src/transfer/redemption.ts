@@ -29,13 +29,13 @@ export function createCredentialsRefusal(): HttpsError {
 }
 
 /** Reads the code and its user, and runs `operation` in the same transaction. */
-export function runRedemptionTransaction<Result>(
+export async function runRedemptionTransaction<Result>(
   { firestore }: ServerContext,
   input: ResumeTransferInput,
   operation: (transaction: Transaction, redemption: Redemption) => Promise<Result>,
 ): Promise<Result> {
   const code = normalizeCode(input.code);
-  const codeRef = getTransferCodeRef(firestore, code);
+  const codeRef = await getTransferCodeRef(firestore, code);
   return firestore.runTransaction(async (transaction) => {
     const codeDocument = (await transaction.get(codeRef)).data();
     if (codeDocument === undefined) throw createCredentialsRefusal();

@@ -1,4 +1,5 @@
 import type { EpochMs } from '../dates';
+import type { EmptyPayload } from './emptyPayload';
 
 export interface IssueCodeInput {
   pin: string;
@@ -8,6 +9,10 @@ export interface IssuedCode {
   code: string;
   /** Null for a recovery code. */
   expiresAt: EpochMs | null;
+}
+
+export interface ConfirmRecoveryCodeInput {
+  code: string;
 }
 
 export interface ResumeTransferInput {
@@ -27,6 +32,7 @@ export interface RedeemTransferResult {
 export interface TransferCallables {
   issueTransfer: { input: IssueCodeInput; result: IssuedCode };
   issueRecoveryCode: { input: IssueCodeInput; result: IssuedCode };
+  confirmRecoveryCode: { input: ConfirmRecoveryCodeInput; result: EmptyPayload };
   redeemTransfer: { input: RedeemTransferInput; result: RedeemTransferResult };
   resumeTransfer: { input: ResumeTransferInput; result: RedeemTransferResult };
 }

@@ -3,7 +3,7 @@ import type { User } from '../account/user';
 import { addDays, toDateKey, type DateKey } from '../dates';
 import { normalizeCode, normalizeText } from '../input';
 
-/** A transfer code expires. A recovery code does not. Each account has at most one of each. */
+/** A transfer code expires. A recovery code does not. */
 export type TransferCodeKind = 'transfer' | 'recovery';
 
 export const TRANSFER_CODE_LENGTH = 12;

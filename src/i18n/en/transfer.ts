@@ -52,7 +52,7 @@ export const recoveryCode = {
     active: {
       title: 'You already have a recovery code',
       message:
-        'If you have lost it, issue a new one. The earlier code then stops working, so if an error appears, try again until you see the new code.',
+        'If you have lost it, issue a new one. The earlier code works until you confirm that you have saved the new one.',
     },
     used: {
       title: 'Your recovery code has been used',

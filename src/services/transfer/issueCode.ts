@@ -2,7 +2,6 @@ import type { IssuedCode } from '../../domain/api/transfer';
 import type { TransferCodeKind } from '../../domain/transfer/transfer';
 import type { Account } from '../account/Account';
 import { isConnectionFailure, OperationError } from '../backend/failure';
-import { DISMISSED_RECOVERY_STATUS } from './transferSettings';
 
 async function uploadPendingEntries(account: Account): Promise<void> {
   await account.refresh();
@@ -29,15 +28,7 @@ export async function issueCode(
   kind: TransferCodeKind,
   pin: string,
 ): Promise<IssuedCode> {
-  const { backend, user, settings, platform } = account;
   await uploadPendingEntries(account);
-  if (kind === 'transfer') return backend.callFunction('issueTransfer', { pin });
-
-  const issuedCode = await backend.callFunction('issueRecoveryCode', { pin });
-  // The previous code is already cancelled, so a storage failure must not hide the new one.
-  await Promise.all([
-    user.update({ recoveryCodeStatus: 'active' }),
-    settings.set(DISMISSED_RECOVERY_STATUS, null),
-  ]).catch((error: unknown) => platform.crashReporter.reportError(error));
-  return issuedCode;
+  const functionName = kind === 'transfer' ? 'issueTransfer' : 'issueRecoveryCode';
+  return account.backend.callFunction(functionName, { pin });
 }

@@ -5,6 +5,7 @@ import { PIN } from '../transfer/transferCodes';
 export const AUTHENTICATED_INPUTS = {
   awardPoints: { dates: ['2027-01-08'], confirmedRevision: 0 },
   checkIn: { eventId: 'walk', code: 'ABCD' },
+  confirmRecoveryCode: { code: 'AAAAAAAAAAAA' },
   createAccount: TEST_ACCOUNT_INPUT,
   createGroup: { name: 'Walkers' },
   deleteAccount: {},

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { handleConfirmRecoveryCode } from '../../../functions/src/transfer/confirmRecoveryCode';
 import { handleIssueCode } from '../../../functions/src/transfer/issueCode';
 import { handleRedeemTransfer } from '../../../functions/src/transfer/redeemTransfer';
 import type { TransferCodeKind } from '../../../src/domain/transfer/transfer';
@@ -7,9 +8,16 @@ export const PIN = '0482';
 export const WRONG_PIN = '9999';
 
 /** Issues a code for `owner`, and returns the request that redeems it. */
-export async function issueTestCode(owner, kind: TransferCodeKind = 'transfer') {
+export async function issueUnconfirmedCode(owner, kind: TransferCodeKind = 'recovery') {
   const { code } = await handleIssueCode(owner, kind, { pin: PIN });
   return { code, pin: PIN, requestId: randomUUID() };
+}
+
+/** As `issueUnconfirmedCode`, and also confirms a recovery code. */
+export async function issueTestCode(owner, kind: TransferCodeKind = 'transfer') {
+  const request = await issueUnconfirmedCode(owner, kind);
+  if (kind === 'recovery') await handleConfirmRecoveryCode(owner, request);
+  return request;
 }
 
 export function redeemTestCode(context, request) {
