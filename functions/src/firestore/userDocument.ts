@@ -17,8 +17,10 @@ export interface UserDocument extends Omit<User, 'createdAt'> {
   redemptionHash: string | null;
   groupJoinedAt: Timestamp | null;
   stepTotals: StepTotals;
-  /** The daily counts behind `stepTotals`, copied here so that summing them costs no read. */
+  /** The daily counts for `stepTotals` and contests, copied here so that a sum costs no read. */
   rankedStepsByDate: Record<DateKey, number>;
+  /** The municipality at the last sync in each period of `stepTotals`. */
+  municipalityIdsByPeriod?: Record<string, string>;
   /** The date of the last sync, or null before the first. */
   lastActiveDate: DateKey | null;
   /** Incremented by each change to the point entries. */
@@ -76,6 +78,7 @@ export function toUser(document: UserDocument): User {
     checkupClaims: document.checkupClaims,
     groupId: document.groupId,
     isNameHidden: document.isNameHidden,
+    isExcludedFromRankings: document.isExcludedFromRankings ?? false,
     recoveryCodeStatus: document.recoveryCodeStatus,
     nickname: document.nickname,
     birthYear: document.birthYear,

@@ -11,6 +11,8 @@ const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
   not_in_group: 'failed-precondition',
   not_group_owner: 'permission-denied',
   group_full: 'failed-precondition',
+  invalid_team_size: 'failed-precondition',
+  entry_closed: 'failed-precondition',
   event_not_found: 'not-found',
   event_not_started: 'failed-precondition',
   event_ended: 'failed-precondition',

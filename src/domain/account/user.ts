@@ -25,6 +25,8 @@ export interface User extends OwnerWritableFields, PointTotals {
   groupId: string | null;
   /** Set by staff to remove the nickname from rankings and member lists. */
   isNameHidden: boolean;
+  /** Set by staff to remove the resident from rankings, averages and contests. */
+  isExcludedFromRankings?: boolean;
   recoveryCodeStatus: RecoveryCodeStatus;
   cardNumber: string;
   tokenVersion: number;

@@ -9,6 +9,8 @@ export const REFUSAL_REASONS = [
   'not_in_group',
   'not_group_owner',
   'group_full',
+  'invalid_team_size',
+  'entry_closed',
   'event_not_found',
   'event_not_started',
   'event_ended',

@@ -14,6 +14,8 @@ export const failure = {
   not_in_group: 'You are not a member of this group.',
   not_group_owner: 'Only the group’s organiser can do this.',
   group_full: 'This group is full.',
+  invalid_team_size: 'Your group has too few or too many members for this contest.',
+  entry_closed: 'Entry for this contest has closed.',
   event_not_found: 'This event was not found. It may have been cancelled.',
   event_not_started: 'The event has not started yet.',
   event_ended: 'The event has ended.',

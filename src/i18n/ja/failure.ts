@@ -14,6 +14,8 @@ export const failure = {
   not_in_group: 'このグループのメンバーではありません。',
   not_group_owner: 'この操作ができるのは、グループの代表者だけです。',
   group_full: 'このグループは満員です。',
+  invalid_team_size: 'グループの人数が、この対抗戦の条件に合っていません。',
+  entry_closed: 'この対抗戦のエントリー受付は終了しました。',
   event_not_found: 'このイベントは見つかりませんでした。中止された可能性があります。',
   event_not_started: 'イベントはまだ始まっていません。',
   event_ended: 'イベントは終了しました。',
