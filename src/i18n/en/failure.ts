@@ -1,6 +1,7 @@
 export const failure = {
   unreachable: 'Could not connect. Check your internet connection and try again.',
   timeout: 'This is taking too long. Try again where the signal is better.',
+  server_error: 'The server has a problem. Please try again in a while.',
   unconfirmed: 'Could not connect. This may or may not have gone through. Please try again.',
   permission_denied: 'The server did not accept this. Check it, and your phone’s date and time.',
   storage_failed: 'Could not save on this phone. Check that it has free space.',
