@@ -1,13 +1,12 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClient } from '@tanstack/query-persist-client-core';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 import { DAY_MS, HOUR_MS } from '../domain/dates';
 import type { CoreServices } from './CoreServices';
 import { QUERY_CACHE_KEY } from './storage/storageKeys';
 
 // Android cannot read back a stored value above about 2 MB, so the persisted cache is bounded.
 const MAX_PERSISTED_AGE_MS = 30 * DAY_MS;
-const MAX_PERSISTED_PAGE_COUNT = 2;
 
 /** Query `meta` for data that must stay available offline however old it is. */
 export const PERMANENT_QUERY_META = { isPermanent: true };
@@ -19,18 +18,6 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-}
-
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pageParams' in data;
-}
-
-function truncatePages(data: unknown): unknown {
-  if (!isInfiniteData(data)) return data;
-  return {
-    pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
-    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
-  };
 }
 
 /** Restores the cache, persists its later changes, and refetches stale queries at each activation. */
@@ -51,7 +38,6 @@ export async function startQueryCache({
     }),
     maxAge: Infinity,
     dehydrateOptions: {
-      serializeData: truncatePages,
       // The default predicate drops a query whose last refetch failed, which is the offline case.
       shouldDehydrateQuery: ({ state, meta }) =>
         state.data !== undefined &&

@@ -1,22 +1,33 @@
-import {
+import type {
+  CollectionReference,
+  DocumentSnapshot,
+  Firestore,
   Timestamp,
-  type CollectionReference,
-  type DocumentSnapshot,
-  type Firestore,
 } from 'firebase-admin/firestore';
-import { mixed, number, object, string, type InferType } from 'yup';
+import { number, object, string, type InferType } from 'yup';
 import { checkInCodeSchema } from '../../../src/domain/events/checkInCode';
-import type { HealthEvent } from '../../../src/domain/events/healthEvent';
+import { EVENT_CATEGORIES, type HealthEvent } from '../../../src/domain/events/healthEvent';
 import { normalizeCode } from '../../../src/domain/input';
+import { webUrlSchema } from '../../../src/domain/links';
 import { documentIdSchema } from '../../../src/domain/validation';
 import { getCollection, type Collection } from '../firestore/collections';
 import { parseStaffSnapshots } from '../firestore/parseStaffSnapshots';
+import { endTimestampSchema, timestampSchema } from '../firestore/timestampSchemas';
 
 const MAX_EVENT_POINTS = 10_000;
 
-const timestampSchema = mixed((value): value is Timestamp => value instanceof Timestamp).required();
+/** The optional fields that residents receive as they are stored. */
+const eventDetailsSchema = object({
+  category: string().nullable().oneOf(EVENT_CATEGORIES),
+  address: string().nullable(),
+  url: webUrlSchema,
+  phone: string().nullable(),
+  feeText: string().nullable(),
+  applicationText: string().nullable(),
+  cancellationReason: string().nullable(),
+});
 
-const eventDocumentSchema = object({
+export const eventDocumentSchema = eventDetailsSchema.shape({
   id: documentIdSchema,
   title: string().required(),
   titleEn: string().nullable(),
@@ -24,13 +35,10 @@ const eventDocumentSchema = object({
   descriptionEn: string().nullable(),
   venue: string().required(),
   venueEn: string().nullable(),
-  municipalityId: string().required(),
-  startsAt: timestampSchema,
-  endsAt: timestampSchema.test(
-    'notBeforeStart',
-    (endsAt, { parent: { startsAt } }) =>
-      !(startsAt instanceof Timestamp) || endsAt.toMillis() >= startsAt.toMillis(),
-  ),
+  municipalityId: string().nullable(),
+  startsAt: timestampSchema.required(),
+  endsAt: endTimestampSchema.required(),
+  cancelledAt: timestampSchema.nullable(),
   checkInCode: checkInCodeSchema.test('notBlank', (code) => normalizeCode(code) !== ''),
   points: number().required().integer().min(0).max(MAX_EVENT_POINTS),
 });
@@ -68,9 +76,11 @@ export function toHealthEvent(document: EventDocument): HealthEvent {
     descriptionEn: document.descriptionEn ?? null,
     venue: document.venue,
     venueEn: document.venueEn ?? null,
-    municipalityId: document.municipalityId,
+    municipalityId: document.municipalityId || null,
     startsAt: document.startsAt.toMillis(),
     endsAt: document.endsAt.toMillis(),
     points: document.points,
+    ...eventDetailsSchema.cast(document, { stripUnknown: true }),
+    ...(document.cancelledAt && { cancelledAt: document.cancelledAt.toMillis() }),
   };
 }

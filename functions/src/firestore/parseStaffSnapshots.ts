@@ -5,7 +5,7 @@ import { parseStaffDocuments } from '../../../src/domain/staffDocuments';
 
 /** Skips a malformed document, and logs its id and field but none of its values. */
 export function parseStaffSnapshots<Parsed>(
-  collectionName: 'events' | 'municipalities' | 'shops',
+  collectionName: string,
   snapshots: DocumentSnapshot[],
   schema: Schema<Parsed>,
 ): Parsed[] {

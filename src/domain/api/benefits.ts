@@ -1,10 +1,8 @@
 import type { Shop } from '../benefits/shop';
-import type { EmptyPayload } from './emptyPayload';
+import type { VersionedInput, VersionedResult } from './versioned';
 
-export interface ListShopsResult {
-  shops: Shop[];
-}
+export type ListShopsResult = VersionedResult<{ shops: Shop[] }>;
 
 export interface BenefitCallables {
-  listShops: { input: EmptyPayload; result: ListShopsResult };
+  listShops: { input: VersionedInput; result: ListShopsResult };
 }

@@ -1,14 +1,13 @@
 import type { MonthKey } from '../dates';
 import type { HealthEvent } from '../events/healthEvent';
+import type { VersionedInput, VersionedResult } from './versioned';
 
-export interface ListEventsInput {
+export interface ListEventsInput extends VersionedInput {
   month: MonthKey;
 }
 
-export interface ListEventsResult {
-  /** The events that overlap the month, by start time. */
-  events: HealthEvent[];
-}
+/** `events` holds the events that overlap the month, by start time. */
+export type ListEventsResult = VersionedResult<{ events: HealthEvent[] }>;
 
 export interface CheckInInput {
   eventId: string;

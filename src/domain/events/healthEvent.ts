@@ -8,6 +8,9 @@ import {
 } from '../dates';
 import { getLocalizedName, type Language } from '../language';
 
+export const EVENT_CATEGORIES = ['walk', 'exercise', 'food', 'checkup', 'lecture'] as const;
+export type EventCategory = (typeof EVENT_CATEGORIES)[number];
+
 /** Both bounds are inclusive. */
 export interface EventWindow {
   startsAt: EpochMs;
@@ -23,8 +26,17 @@ export interface HealthEvent extends EventWindow {
   descriptionEn: string | null;
   venue: string;
   venueEn: string | null;
-  municipalityId: string;
+  /** Null for an event of the whole prefecture. */
+  municipalityId: string | null;
   points: number;
+  category?: EventCategory | null;
+  address?: string | null;
+  url?: string | null;
+  phone?: string | null;
+  feeText?: string | null;
+  applicationText?: string | null;
+  cancelledAt?: EpochMs;
+  cancellationReason?: string | null;
 }
 
 export type EventPhase = 'upcoming' | 'running' | 'ended';

@@ -1,7 +1,9 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
+import type { Versioned } from '../../domain/api/versioned';
 import type { Shop } from '../../domain/benefits/shop';
 import { listValidTiers, tierSchema, type Tier } from '../../domain/benefits/tier';
 import { DAY_MS, HOUR_MS } from '../../domain/dates';
+import { fetchVersioned } from '../backend/fetchVersioned';
 import { fetchStaffCollection } from '../backend/staffCollections';
 import type { CoreServices } from '../CoreServices';
 import { PERMANENT_QUERY_META } from '../queryCache';
@@ -22,10 +24,16 @@ export function getTiersQuery(services: CoreServices): UseQueryOptions<Tier[]> {
   };
 }
 
-export function getShopsQuery(services: CoreServices): UseQueryOptions<Shop[]> {
+export function getShopsQuery({
+  backend,
+}: CoreServices): UseQueryOptions<Versioned<{ shops: Shop[] }>, Error, Shop[]> {
   return {
-    queryKey: ['shops'],
-    queryFn: async () => (await services.backend.callFunction('listShops', {})).shops,
+    queryKey: ['versionedShops'],
+    queryFn: ({ client, queryKey }) =>
+      fetchVersioned<{ shops: Shop[] }>(client.getQueryData(queryKey), (input) =>
+        backend.callFunction('listShops', input),
+      ),
+    select: ({ shops }) => shops,
     staleTime: SHOPS_STALE_TIME_MS,
     meta: PERMANENT_QUERY_META,
   };

@@ -1,6 +1,7 @@
 import type { QueryFunction, QueryKey } from '@tanstack/react-query';
 import { MINUTE_MS, type DateKey, type MonthKey } from '../../domain/dates';
 import type { HealthEvent } from '../../domain/events/healthEvent';
+import { fetchVersioned } from '../backend/fetchVersioned';
 import type { CoreServices } from '../CoreServices';
 
 export const EVENTS_QUERY_NAME = 'events';
@@ -10,6 +11,7 @@ const STALE_TIME_MS = 5 * MINUTE_MS;
 
 export interface MonthEvents {
   events: HealthEvent[];
+  version: string;
   fetchedOn: DateKey;
 }
 
@@ -19,9 +21,12 @@ export function getEventsQuery(
 ): { queryKey: QueryKey; queryFn: QueryFunction<MonthEvents>; staleTime: number } {
   return {
     queryKey: [EVENTS_QUERY_NAME, month],
-    queryFn: async () => {
-      const { events } = await backend.callFunction('listEvents', { month });
-      return { events, fetchedOn: device.store.getState().today };
+    queryFn: async ({ client, queryKey }) => {
+      const { events, version } = await fetchVersioned<{ events: HealthEvent[] }>(
+        client.getQueryData(queryKey),
+        (input) => backend.callFunction('listEvents', { month, ...input }),
+      );
+      return { events, version, fetchedOn: device.store.getState().today };
     },
     staleTime: STALE_TIME_MS,
   };

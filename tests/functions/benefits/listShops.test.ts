@@ -1,6 +1,6 @@
 import { Query } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
-import { ShopCache } from '../../../functions/src/benefits/ShopCache';
+import { handleListShops } from '../../../functions/src/benefits/listShops';
 import { MINUTE_MS } from '../../../src/domain/dates';
 import { createIsolatedContext } from '../../support/server/contexts';
 
@@ -9,19 +9,17 @@ jest.mock('firebase-functions/logger');
 const BAKERY = { name: 'Bakery', municipalityId: '35204', benefitText: '5% off' };
 
 let context;
-let cache;
 
 function storeShop(id, fields = {}) {
   return context.firestore.doc(`shops/${id}`).set({ ...BAKERY, ...fields });
 }
 
-function listShops(elapsedMs = 0) {
-  return cache.listShops({ ...context, now: context.now + elapsedMs });
+async function listShops(elapsedMs = 0) {
+  return (await handleListShops({ ...context, now: context.now + elapsedMs }, {})).shops;
 }
 
 beforeEach(async () => {
   context = createIsolatedContext();
-  cache = new ShopCache();
   warn.mockClear();
   await storeShop('bakery');
 });
@@ -30,6 +28,11 @@ afterEach(() => jest.restoreAllMocks());
 it('omits a field that staff added', async () => {
   await storeShop('bakery', { contractNote: 'Renew in April' });
   expect(await listShops()).toEqual([{ id: 'bakery', ...BAKERY }]);
+});
+
+it('omits the shops when knownVersion is current', async () => {
+  const { version } = await handleListShops(context, {});
+  expect(await handleListShops(context, { knownVersion: version })).toEqual({ isUnchanged: true });
 });
 
 describe('a malformed document', () => {

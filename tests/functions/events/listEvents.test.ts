@@ -1,6 +1,6 @@
 import { Query } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
-import { EventCache } from '../../../functions/src/events/EventCache';
+import { handleListEvents } from '../../../functions/src/events/listEvents';
 import { HOUR_MS, MINUTE_MS } from '../../../src/domain/dates';
 import { storeEvent } from '../../support/events/storeEvent';
 import { parseJapanTime } from '../../support/parseJapanTime';
@@ -9,10 +9,10 @@ import { createIsolatedContext } from '../../support/server/contexts';
 jest.mock('firebase-functions/logger');
 
 let context;
-let cache;
 
 async function listTitles(elapsedMs = 0) {
-  const events = await cache.listEvents({ ...context, now: context.now + elapsedMs }, '2027-01');
+  const now = context.now + elapsedMs;
+  const { events } = await handleListEvents({ ...context, now }, { month: '2027-01' });
   return events.map(({ title }) => title);
 }
 
@@ -26,7 +26,6 @@ function storeEventBetween(start, end, fields = {}) {
 
 beforeEach(() => {
   context = createIsolatedContext();
-  cache = new EventCache();
   warn.mockClear();
 });
 afterEach(() => jest.restoreAllMocks());
@@ -66,6 +65,9 @@ describe.each([
   ['checkInCode', { checkInCode: null }],
   ['checkInCode', { checkInCode: 123456 }],
   ['startsAt', { startsAt: '2027-01-08 09:00' }],
+  ['category', { category: 'party' }],
+  ['url', { url: 'javascript:alert(1)' }],
+  ['cancelledAt', { cancelledAt: true }],
   ['endsAt', { endsAt: undefined }],
   ['endsAt', { endsAt: '17:00' }],
   ['endsAt', { endsAt: parseJapanTime('2027-01-07T09:00') }],
@@ -84,6 +86,25 @@ describe.each([
     expect(warn.mock.calls).toEqual([
       ['invalid_staff_document', { collectionName: 'events', id: 'malformed', field }],
     ]);
+  });
+});
+
+describe('a call with knownVersion', () => {
+  let input;
+
+  beforeEach(async () => {
+    await storeEvent(context);
+    const { version } = await handleListEvents(context, { month: '2027-01' });
+    input = { month: '2027-01', knownVersion: version };
+  });
+
+  it('omits the events when they are unchanged', async () => {
+    expect(await handleListEvents(context, input)).toEqual({ isUnchanged: true });
+  });
+
+  it('returns the events after one is added', async () => {
+    await storeEvent(context);
+    expect((await handleListEvents(context, input)).events).toHaveLength(2);
   });
 });
 

@@ -1,4 +1,4 @@
-import { EventCache } from '../../../functions/src/events/EventCache';
+import { handleListEvents } from '../../../functions/src/events/listEvents';
 import { HOUR_MS } from '../../../src/domain/dates';
 import { parseJapanTime } from '../parseJapanTime';
 import { isCallTo, network } from '../phone/network';
@@ -11,10 +11,13 @@ import { createIsolatedContext } from '../server/contexts';
  */
 export async function createPhoneWithIsolatedEvents() {
   const staff = createIsolatedContext();
+  let requestCount = 0;
   network.interceptor = async (request, send) => {
     if (!isCallTo('listEvents')(request)) return send();
-    const events = await new EventCache().listEvents(staff, JSON.parse(request.body).data.month);
-    return new Response(JSON.stringify({ result: { events } }));
+    requestCount += 1;
+    const context = { ...staff, now: staff.now + requestCount * HOUR_MS };
+    const result = await handleListEvents(context, JSON.parse(request.body).data);
+    return new Response(JSON.stringify({ result }));
   };
   const phone = await createSignedInPhone();
   phone.clock.setTime(staff.now);

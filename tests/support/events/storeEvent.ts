@@ -3,7 +3,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { HOUR_MS } from '../../../src/domain/dates';
 
 /**
- * Stores an event as staff would, running at `now` by default. A numeric `startsAt` or `endsAt`
+ * Stores an event as staff would, running at `now` by default. A numeric time
  * becomes a timestamp, and an undefined field is omitted.
  */
 export async function storeEvent({ firestore, now }, { id = randomUUID(), ...overrides } = {}) {
@@ -18,7 +18,7 @@ export async function storeEvent({ firestore, now }, { id = randomUUID(), ...ove
     points: 20,
     ...overrides,
   };
-  for (const name of ['startsAt', 'endsAt']) {
+  for (const name of ['startsAt', 'endsAt', 'cancelledAt']) {
     if (typeof fields[name] === 'number') fields[name] = Timestamp.fromMillis(fields[name]);
   }
   const definedFields = Object.entries(fields).filter(([, value]) => value !== undefined);

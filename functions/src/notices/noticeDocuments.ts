@@ -1,0 +1,24 @@
+import { boolean, object, string } from 'yup';
+import { httpsUrlSchema } from '../../../src/domain/links';
+import { documentIdSchema } from '../../../src/domain/validation';
+import { endTimestampSchema, timestampSchema } from '../firestore/timestampSchemas';
+
+const MAX_TITLE_LENGTH = 200;
+const MAX_BODY_LENGTH = 4000;
+
+/** The fields that a notice and a private message share. */
+export const noticeContentSchema = object({
+  title: string().required().max(MAX_TITLE_LENGTH),
+  titleEn: string().nullable().max(MAX_TITLE_LENGTH),
+  body: string().required().max(MAX_BODY_LENGTH),
+  bodyEn: string().nullable().max(MAX_BODY_LENGTH),
+  isUrgent: boolean().nullable(),
+});
+
+export const noticeDocumentSchema = noticeContentSchema.shape({
+  id: documentIdSchema,
+  startsAt: timestampSchema.required(),
+  endsAt: endTimestampSchema.nullable(),
+  url: httpsUrlSchema,
+  municipalityId: string().nullable(),
+});
