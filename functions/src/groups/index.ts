@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { groupNameSchema } from '../../../src/domain/groups/group';
+import { groupNameSchema, MAX_GROUP_MEMBER_COUNT } from '../../../src/domain/groups/group';
 import { documentIdSchema } from '../../../src/domain/validation';
 import { defineOwnerCallable, defineSignedInCallable } from '../runtime/callable';
 import { handleCreateGroup } from './createGroup';
@@ -16,6 +16,8 @@ export const createGroup = defineSignedInCallable(groupNameSchema, handleCreateG
 export const joinGroup = defineSignedInCallable(
   object({ joinCode: string().required().max(MAX_JOIN_CODE_INPUT_LENGTH) }),
   handleJoinGroup,
+  // A changed membership can make the next member list read every member.
+  { estimateCost: () => MAX_GROUP_MEMBER_COUNT },
 );
 
 export const leaveGroup = defineOwnerCallable(object(), handleLeaveGroup);

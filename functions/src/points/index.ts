@@ -1,8 +1,11 @@
 import { array, number, object, string } from 'yup';
 import { MAX_AWARD_DATE_COUNT } from '../../../src/domain/api/points';
 import { isDateKey, SUPPORTED_DATE_RANGE } from '../../../src/domain/dates';
-import { defineSignedInCallable } from '../runtime/callable';
+import { DEFAULT_CALL_COST, defineSignedInCallable } from '../runtime/callable';
 import { handleAwardPoints } from './awardPoints';
+
+/** The steps, records and point entries of a day on which everything is logged. */
+const READS_PER_DATE = 10;
 
 const dateKeySchema = string()
   .required()
@@ -14,4 +17,5 @@ export const awardPoints = defineSignedInCallable(
     confirmedRevision: number().integer().min(0),
   }),
   handleAwardPoints,
+  { estimateCost: ({ dates }) => DEFAULT_CALL_COST + dates.length * READS_PER_DATE },
 );

@@ -4,12 +4,14 @@ import {
   type CallableFunction,
   type CallableRequest,
 } from 'firebase-functions/https';
-import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+import type { AnyObjectSchema, InferType } from 'yup';
 import { FUNCTIONS_REGION } from '../../../src/domain/api/callables';
 import type { EpochMs } from '../../../src/domain/dates';
 import type { UserDocument } from '../firestore/userDocument';
 import { confirmRedemption } from '../transfer/confirmRedemption';
 import { readCurrentUser } from './currentUser';
+import { isMalformedPayload, MALFORMED_PAYLOAD_MESSAGE, parseInput } from './parseInput';
+import { RateLimiter } from './RateLimiter';
 import { createRefusal } from './refusal';
 import {
   createServerContext,
@@ -17,6 +19,12 @@ import {
   type CallerContext,
   type ServerContext,
 } from './serverContext';
+
+/** An instance serves 80 requests at once. Each has its own rate limits, so their number is bounded. */
+export const HTTPS_OPTIONS = { region: FUNCTIONS_REGION, maxInstances: 10 };
+
+/** Covers a few reads and writes and a small reply. */
+export const DEFAULT_CALL_COST = 25;
 
 /** The context of a request whose session the wrapper has checked against the user document. */
 export interface OwnerContext extends CallerContext {
@@ -28,20 +36,21 @@ export interface OwnerContext extends CallerContext {
 type SchemaSource<Schema> = Schema | ((now: EpochMs) => Schema);
 type Callable<Result> = CallableFunction<unknown, Promise<Result>>;
 
-function parseInput<Schema extends AnyObjectSchema>(
-  schemaSource: SchemaSource<Schema>,
-  data: unknown,
-  now: EpochMs,
-): InferType<Schema> {
-  const schema = typeof schemaSource === 'function' ? schemaSource(now) : schemaSource;
-  try {
-    return schema.noUnknown().validateSync(data ?? {}, { strict: true });
-  } catch (error) {
-    if (!(error instanceof ValidationError)) throw error;
-    // yup's own message quotes the value, and payloads must not reach replies or logs.
-    const message = `${error.path || 'input'} failed the ${error.type} check`;
-    throw createRefusal('invalid_argument', message);
+interface CallableOptions<Input> {
+  /** The most that a call can cost, as a number of Firestore reads. The rate limit charges it. */
+  estimateCost?: (input: Input) => number;
+}
+
+/** `onCall` decodes the payload before its handler runs, and reports a failure as `internal`. */
+function addPayloadCheck<Result>(callable: Callable<Result>): Callable<Result> {
+  async function handleRequest(
+    ...[request, response]: Parameters<Callable<Result>>
+  ): Promise<void> {
+    if (!isMalformedPayload(request.body?.data)) return callable(request, response);
+    const refusal = createRefusal('invalid_argument', MALFORMED_PAYLOAD_MESSAGE);
+    response.status(refusal.httpErrorCode.status).json({ error: refusal });
   }
+  return Object.assign(handleRequest, callable);
 }
 
 function getCaller({ auth }: CallableRequest): Caller | null {
@@ -58,14 +67,12 @@ export function definePublicCallable<Schema extends AnyObjectSchema, Result>(
     caller: Caller | null,
   ) => Promise<Result>,
 ): Callable<Result> {
-  return onCall<unknown, Promise<Result>>({ region: FUNCTIONS_REGION }, async (request) => {
+  const callable = onCall<unknown, Promise<Result>>(HTTPS_OPTIONS, async (request) => {
     const context = createServerContext();
-    return handler(
-      context,
-      parseInput(schemaSource, request.data, context.now),
-      getCaller(request),
-    );
+    const schema = typeof schemaSource === 'function' ? schemaSource(context.now) : schemaSource;
+    return handler(context, parseInput(schema, request.data), getCaller(request));
   });
+  return addPayloadCheck(callable);
 }
 
 /**
@@ -75,10 +82,15 @@ export function definePublicCallable<Schema extends AnyObjectSchema, Result>(
 export function defineSignedInCallable<Schema extends AnyObjectSchema, Result>(
   schemaSource: SchemaSource<Schema>,
   handler: (context: CallerContext, input: InferType<Schema>) => Promise<Result>,
+  { estimateCost = () => DEFAULT_CALL_COST }: CallableOptions<InferType<Schema>> = {},
 ): Callable<Result> {
+  const rateLimiter = new RateLimiter();
   return definePublicCallable(schemaSource, async (context, input, caller) => {
     // Not session_revoked: the SDK omits the token when a refresh fails, which is transient.
     if (caller === null) throw new HttpsError('unauthenticated', 'ID token is missing');
+    if (!rateLimiter.tryConsumeTokens(caller.userId, estimateCost(input), context.now)) {
+      throw createRefusal('rate_limited', 'the caller exceeded the call rate of this function');
+    }
     const callerContext = { ...context, ...caller };
     await confirmRedemption(callerContext);
     return handler(callerContext, input);
@@ -89,8 +101,11 @@ export function defineSignedInCallable<Schema extends AnyObjectSchema, Result>(
 export function defineOwnerCallable<Schema extends AnyObjectSchema, Result>(
   schemaSource: SchemaSource<Schema>,
   handler: (context: OwnerContext, input: InferType<Schema>) => Promise<Result>,
+  options?: CallableOptions<InferType<Schema>>,
 ): Callable<Result> {
-  return defineSignedInCallable(schemaSource, async (context, input) =>
-    handler({ ...context, user: await readCurrentUser(context) }, input),
+  return defineSignedInCallable(
+    schemaSource,
+    async (context, input) => handler({ ...context, user: await readCurrentUser(context) }, input),
+    options,
   );
 }

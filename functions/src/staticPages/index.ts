@@ -1,7 +1,7 @@
 import { posix } from 'node:path';
 import { onRequest } from 'firebase-functions/https';
 import { defineString } from 'firebase-functions/params';
-import { FUNCTIONS_REGION } from '../../../src/domain/api/callables';
+import { HTTPS_OPTIONS } from '../runtime/callable';
 import { renderBloodPressurePage } from './bloodPressurePage';
 import { parsePageOptions, type PageOptions } from './pageOptions';
 import { renderPrivacyPage } from './privacyPage';
@@ -32,7 +32,7 @@ function renderPage(pageName: string, options: PageOptions): string | null {
   });
 }
 
-export const serveStaticPage = onRequest({ region: FUNCTIONS_REGION }, (request, response) => {
+export const serveStaticPage = onRequest(HTTPS_OPTIONS, (request, response) => {
   if (request.method !== 'GET' && request.method !== 'HEAD') {
     response.set('Allow', 'GET, HEAD').sendStatus(405);
     return;

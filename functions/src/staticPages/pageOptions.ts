@@ -18,7 +18,7 @@ function findLanguage(code: unknown): Language | undefined {
 /** Reads the optional `lang`, `theme` and `scale` parameters. An invalid value is ignored. */
 export function parsePageOptions(request: Request): PageOptions {
   const { lang, theme, scale } = request.query;
-  const textScale = Number(scale);
+  const textScale = typeof scale === 'string' ? Number(scale) : 1;
   return {
     language: findLanguage(lang) ?? findLanguage(request.acceptsLanguages(...LANGUAGES)) ?? 'ja',
     colorScheme: theme === 'dark' || theme === 'light' ? theme : null,

@@ -6,6 +6,7 @@ export type FailureReason =
   | RefusalReason
   | 'unreachable'
   | 'timeout'
+  | 'server_error'
   | 'unconfirmed'
   | 'permission_denied'
   | 'storage_failed'
@@ -22,17 +23,23 @@ export class OperationError extends Error {
 }
 
 const REASONS_BY_FIREBASE_CODE: Record<string, FailureReason> = {
-  // A dropped connection gives `unknown` in Firestore Lite and `internal` in a callable.
-  unknown: 'unreachable',
-  internal: 'unreachable',
-  unavailable: 'unreachable',
   'network-request-failed': 'unreachable',
-  'deadline-exceeded': 'timeout',
+  unknown: 'server_error',
+  internal: 'server_error',
+  unavailable: 'server_error',
+  'deadline-exceeded': 'server_error',
+  // Without our `details.reason`, HTTP 429 means that a quota or `maxInstances` is exhausted.
+  'resource-exhausted': 'server_error',
   'permission-denied': 'permission_denied',
   'invalid-argument': 'invalid_argument',
-  'resource-exhausted': 'rate_limited',
   'too-many-requests': 'rate_limited',
 };
+
+/** Functions and Firestore Lite give a dropped connection the code of HTTP 500. Only `message` differs. */
+function isDroppedConnection({ code, message }: FirebaseError): boolean {
+  if (code === 'functions/internal') return !/\[\d{3}\]$/.test(message);
+  return code === 'unknown' && !/internal/i.test(message);
+}
 
 export function getFailureReason(error: unknown): FailureReason {
   if (error instanceof OperationError) return error.reason;
@@ -41,6 +48,7 @@ export function getFailureReason(error: unknown): FailureReason {
   // Auth wraps an error of its persistence in `auth/internal-error`.
   const originalError = error.customData?.originalError;
   if (originalError instanceof OperationError) return originalError.reason;
+  if (isDroppedConnection(error)) return 'unreachable';
 
   const { details } = error as { details?: { reason?: unknown } };
   const refusalReason = REFUSAL_REASONS.find((reason) => reason === details?.reason);
