@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { ErrorBoundary } from './components/ui/ErrorBoundary';
 import { ThemeProvider } from './components/ui/ThemeProvider';
 import { ToastProvider } from './components/ui/toast/ToastProvider';
+import { TouchBlocker } from './components/ui/TouchBlocker';
 import { ServicesContext } from './hooks/ui/useServices';
 import { SessionNavigator } from './navigation/SessionNavigator';
 import type { AppServices } from './services/AppServices';
@@ -29,7 +30,9 @@ export function App({ services }: { services: AppServices }): ReactNode {
           <ThemeProvider>
             <ToastProvider>
               <ErrorBoundary onError={(error) => platform.crashReporter.reportError(error)}>
-                <SessionNavigator />
+                <TouchBlocker>
+                  <SessionNavigator />
+                </TouchBlocker>
               </ErrorBoundary>
             </ToastProvider>
           </ThemeProvider>

@@ -57,10 +57,14 @@ export class Formatter {
   }
 
   /** Returns "Today", "Yesterday", or the date, with its year if that is not the current one. */
-  formatRelativeDate(date: DateKey, style: DateStyle = 'monthDayWeekday'): string {
-    if (date === this.today) return this.t('common.today');
-    if (date === addDays(this.today, -1)) return this.t('common.yesterday');
-    return this.formatDate(date, getYear(date) === getYear(this.today) ? style : 'yearMonthDay');
+  formatRelativeDate(
+    date: DateKey,
+    style: DateStyle = 'monthDayWeekday',
+    today: DateKey = this.today,
+  ): string {
+    if (date === today) return this.t('common.today');
+    if (date === addDays(today, -1)) return this.t('common.yesterday');
+    return this.formatDate(date, getYear(date) === getYear(today) ? style : 'yearMonthDay');
   }
 
   formatTimeOfDay({ hour, minute }: TimeOfDay): string {

@@ -38,7 +38,15 @@ export function SignedInNavigator(): ReactNode {
   useAccountRefresh();
   return (
     <ThemedNavigationContainer onReady={() => setIsReady(true)}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={STACK_OPTIONS}
+        layout={({ children }) => (
+          <>
+            {children}
+            {isReady && <ReminderTapHandler />}
+          </>
+        )}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
@@ -69,7 +77,6 @@ export function SignedInNavigator(): ReactNode {
         <Stack.Screen name="Transfer" component={TransferScreen} />
         <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
       </Stack.Navigator>
-      {isReady && <ReminderTapHandler />}
     </ThemedNavigationContainer>
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { applyOpacity, OPACITY } from '../../theme/colors';
@@ -11,8 +12,7 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The modal layer of sheets and dialogs. A tap outside the content or Android back closes it. */
-export function Overlay({ label, justifyContent, onClose, children }: OverlayProps): ReactNode {
+function ModalLayer({ label, justifyContent, onClose, children }: OverlayProps): ReactNode {
   const { colors, isMotionReduced } = useTheme();
   const insets = useSafeAreaInsets();
   const backgroundColor = applyOpacity(colors.scrim, OPACITY.scrim);
@@ -35,6 +35,17 @@ export function Overlay({ label, justifyContent, onClose, children }: OverlayPro
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** A modal stays above every screen, so it would cover one that a notification opens. */
+function FocusedModalLayer(props: OverlayProps): ReactNode {
+  return useIsFocused() && <ModalLayer {...props} />;
+}
+
+/** The modal layer of sheets and dialogs. A tap outside the content or Android back closes it. */
+export function Overlay(props: OverlayProps): ReactNode {
+  const isInScreen = useContext(NavigationContext) !== undefined;
+  return isInScreen ? <FocusedModalLayer {...props} /> : <ModalLayer {...props} />;
 }
 
 const styles = StyleSheet.create({ layer: { flex: 1 } });

@@ -57,6 +57,7 @@ export const recordForm = {
   checkupDate: 'Date of the check-up',
   time: 'Time',
   lastRecord: 'Last: {{value}} ({{time}})',
+  finishOtherForm: 'Finish this screen first, then log your blood pressure.',
   fieldError: '{{field}}: {{message}}',
 };
 

@@ -44,6 +44,7 @@ export const recordForm = {
   checkupDate: '受けた日',
   time: '時刻',
   lastRecord: '前回：{{value}}（{{time}}）',
+  finishOtherForm: 'この画面の入力を終えてから、血圧を記録してください。',
   fieldError: '{{field}}：{{message}}',
 };
 

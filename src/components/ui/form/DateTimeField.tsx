@@ -2,7 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toDateKey } from '../../../domain/dates';
+import { toDateKey, type DateKey } from '../../../domain/dates';
 import { useFormatter } from '../../../hooks/ui/useFormatter';
 import { useServices } from '../../../hooks/ui/useServices';
 import type { DateTimePickerProps } from '../../../platform/views/NativeViews';
@@ -13,13 +13,17 @@ import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
 
 type DateTimeFieldProps = FieldProps &
-  Pick<DateTimePickerProps, 'mode' | 'value' | 'minimum' | 'maximum' | 'onChange'>;
+  Pick<DateTimePickerProps, 'mode' | 'value' | 'minimum' | 'maximum' | 'onChange'> & {
+    /** The date that is named "Today". Defaults to the date in Japan. */
+    today?: DateKey;
+  };
 
 /** Edits the date or the time of `value`, in Japan time, with the platform's picker. */
 export function DateTimeField({
   label,
   hint,
   error,
+  today,
   onChange,
   ...pickerProps
 }: DateTimeFieldProps): ReactNode {
@@ -54,7 +58,7 @@ export function DateTimeField({
         error={error}
         valueText={
           isDate
-            ? formatter.formatRelativeDate(toDateKey(pickerProps.value), 'monthDay')
+            ? formatter.formatRelativeDate(toDateKey(pickerProps.value), 'monthDay', today)
             : formatter.formatTime(pickerProps.value)
         }
         icon={isDate ? Calendar : Clock}

@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useBlockTouches } from '../../../hooks/ui/useBlockTouches';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 
@@ -9,6 +10,8 @@ interface UnsavedChangesGuardProps {
   isDirty: boolean;
   /** Omit it when the screen navigates by itself after a save. */
   isSaved?: boolean;
+  /** Closes the screen after a save, in place of going back. */
+  onSaved?: () => void;
   prompt?: 'unsavedInput' | 'recoveryCode';
 }
 
@@ -16,18 +19,25 @@ interface UnsavedChangesGuardProps {
 export function UnsavedChangesGuard({
   isDirty,
   isSaved = false,
+  onSaved,
   prompt = 'unsavedInput',
 }: UnsavedChangesGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const blockTouches = useBlockTouches();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isDirty && !isSaved, ({ data }) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);
   });
+  const closeScreen = useEffectEvent(() => {
+    blockTouches();
+    if (onSaved) onSaved();
+    else navigation.goBack();
+  });
   useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (isSaved) closeScreen();
+  }, [isSaved]);
   if (blockedAction === null) return null;
 
   const closeDialog = (): void => setBlockedAction(null);
