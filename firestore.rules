@@ -65,12 +65,33 @@ service cloud.firestore {
         && user.seenMilestoneIds.join('').size() <= 10000;
     }
 
+    // A write that timed out can arrive after a later one. An equal revision is a retry.
+    function hasCurrentRevision() {
+      let storedRevision = resource == null ? 0 : resource.data.get('revision', 0);
+      let maxSafeInteger = 9007199254740991;
+      return isIntegerBetween(request.resource.data.get('revision', 0), storedRevision, maxSafeInteger);
+    }
+
+    // Accepts a calendar date up to tomorrow in Japan, for a phone whose clock runs ahead.
+    // A later day can still be removed, which stores 0 steps.
+    function isValidStepDate(date, steps) {
+      let dayOfMonth = int(date[8:10]);
+      let utcMidnight = timestamp.date(int(date[0:4]), int(date[5:7]), 1)
+        + duration.value(dayOfMonth - 1, 'd');
+      return date.matches('(19|2[0-9])[0-9]{2}-(0[1-9]|1[0-2])-[0-3][0-9]')
+        && utcMidnight.day() == dayOfMonth
+        && (steps == 0 || utcMidnight <= request.time + duration.value(9 + 24, 'h'));
+    }
+
     function isValidDailySteps(day, userId, date) {
-      return hasExactFields(day, ['userId', 'date', 'steps', 'distanceKm', 'kcal', 'yenSaved',
-          'source', 'exceedsStepLimit', 'uploadedAt'])
+      let requiredFields = ['userId', 'date', 'steps', 'distanceKm', 'kcal', 'yenSaved', 'source',
+        'exceedsStepLimit', 'uploadedAt'];
+      return day.keys().hasAll(requiredFields)
+        && day.keys().hasOnly(requiredFields.concat(['revision']))
+        && hasCurrentRevision()
         && day.userId == userId
         && day.date == date
-        && date.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && isValidStepDate(date, day.steps)
         && day.source in ['health', 'manual']
         && isIntegerBetween(day.steps, 0, day.source == 'manual' ? 100000 : 10000000)
         && isNumberBetween(day.distanceKm, 0, 10000000)
@@ -126,9 +147,10 @@ service cloud.firestore {
     function isValidRecord(record, userId, recordId) {
       let requiredFields = ['id', 'userId', 'type', 'recordedAt', 'weightKg', 'systolic',
         'diastolic', 'pulse', 'dietItems', 'checkupKind', 'updatedAt', 'deleted'];
-      let optionalFields = ['note', 'tookMedication', 'utcOffsetMinutes'];
+      let optionalFields = ['note', 'tookMedication', 'utcOffsetMinutes', 'revision'];
       return record.keys().hasAll(requiredFields)
         && record.keys().hasOnly(requiredFields.concat(optionalFields))
+        && hasCurrentRevision()
         && record.id == recordId
         && recordId.matches('[0-9a-fA-F-]{36}')
         && record.userId == userId

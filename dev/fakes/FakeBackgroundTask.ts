@@ -1,8 +1,8 @@
 import type { BackgroundTask } from '../../src/platform/PlatformServices';
 
 export class FakeBackgroundTask implements BackgroundTask {
+  isRegistered = false;
   private task: (() => Promise<void>) | null = null;
-  private isRegistered = false;
 
   define(task: () => Promise<void>): void {
     this.task = task;
@@ -10,6 +10,10 @@ export class FakeBackgroundTask implements BackgroundTask {
 
   async register(): Promise<void> {
     this.isRegistered = true;
+  }
+
+  async unregister(): Promise<void> {
+    this.isRegistered = false;
   }
 
   runTask(): Promise<void> {

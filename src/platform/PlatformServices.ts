@@ -43,6 +43,8 @@ export interface BackgroundTask {
   define(task: () => Promise<void>): void;
   /** Asks the operating system to run the defined task periodically. Safe to repeat. */
   register(): Promise<void>;
+  /** Safe to call when the task is not registered. */
+  unregister(): Promise<void>;
 }
 
 export interface CrashReporter {

@@ -1,4 +1,4 @@
-import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { backgroundTask } from './backgroundTask';
 
@@ -29,4 +29,13 @@ it('registers the defined task with a 30-minute interval', async () => {
   await backgroundTask.register();
 
   expect(registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 30 });
+});
+
+it('unregisters the defined task', async () => {
+  backgroundTask.define(jest.fn());
+  const [taskName] = defineTask.mock.lastCall;
+
+  await backgroundTask.unregister();
+
+  expect(unregisterTaskAsync).toHaveBeenCalledWith(taskName);
 });

@@ -1,9 +1,8 @@
-import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import type { BackgroundTask } from './PlatformServices';
 
 const TASK_NAME = 'upload-pending-entries';
-// A registered task keeps its first interval: changing this value requires unregistering the task.
 const MINIMUM_INTERVAL_MINUTES = 30;
 
 export const backgroundTask: BackgroundTask = {
@@ -18,4 +17,5 @@ export const backgroundTask: BackgroundTask = {
     });
   },
   register: () => registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES }),
+  unregister: () => unregisterTaskAsync(TASK_NAME),
 };

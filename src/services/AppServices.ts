@@ -4,6 +4,7 @@ import type { AppConfig } from '../platform/AppConfig';
 import type { PlatformServices } from '../platform/PlatformServices';
 import { Backend } from './backend/Backend';
 import type { FirebaseClients } from './backend/firebaseClients';
+import { BackgroundJobs } from './BackgroundJobs';
 import type { CoreServices } from './CoreServices';
 import { DeviceStatus } from './DeviceStatus';
 import { getDefaultPreferences, type DisplayPreferences } from './displayPreferences';
@@ -43,6 +44,7 @@ export function startServices({ config, platform, firebase }: AppDependencies): 
     backend: new Backend(firebase, platform.clock),
     queryClient: createQueryClient(),
     device: new DeviceStatus(platform),
+    backgroundJobs: new BackgroundJobs(platform),
   };
   const deviceStorage = new JsonStorage(platform.plainStorage, DEVICE_PREFIX);
   const preferences = new PersistedState(
@@ -74,7 +76,11 @@ export function startServices({ config, platform, firebase }: AppDependencies): 
 
   const storageLoaded = loadStorage();
   const sessionResumed = storageLoaded.then(() => session.resume());
-  startBackgroundSync(platform, session, sessionResumed);
+  startBackgroundSync(core, session);
+  platform.backgroundTask.define(async () => {
+    await sessionResumed;
+    await core.backgroundJobs.runJobs();
+  });
   return {
     ...core,
     i18n,

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { AppConfig } from '../platform/AppConfig';
 import type { PlatformServices } from '../platform/PlatformServices';
 import type { Backend } from './backend/Backend';
+import type { BackgroundJobs } from './BackgroundJobs';
 import type { DeviceStatus } from './DeviceStatus';
 
 /** The services that exist with or without an account. */
@@ -11,4 +12,5 @@ export interface CoreServices {
   backend: Backend;
   queryClient: QueryClient;
   device: DeviceStatus;
+  backgroundJobs: BackgroundJobs;
 }

@@ -1,4 +1,4 @@
-import { getHealthReadRange, shouldReplaceSteps } from './stepImport';
+import { getFullHealthReadRange, shouldReplaceSteps } from './stepImport';
 
 const DATE = '2027-01-31';
 
@@ -7,14 +7,13 @@ function createReading(source, steps) {
 }
 
 it.each([
-  [null, '2027-01-25'],
-  ['2027-01-30', '2027-01-25'],
-  ['2027-01-26', '2027-01-25'],
-  ['2027-01-25', '2027-01-24'],
-  ['2027-01-21', '2027-01-20'],
+  ['2027-02-10', '2027-01-25'],
+  ['2027-01-31', '2027-01-25'],
+  ['2027-01-12', '2027-01-06'],
+  ['2027-01-08', '2027-01-02'],
   ['2026-11-01', '2027-01-02'],
-])('after a last read on %s, reads from %s', (lastReadDate, startDate) => {
-  expect(getHealthReadRange(DATE, lastReadDate)).toEqual({ startDate, endDate: DATE });
+])('after a sign-up on %s, the full read starts on %s', (signUpDate, startDate) => {
+  expect(getFullHealthReadRange(DATE, signUpDate)).toEqual({ startDate, endDate: DATE });
 });
 
 it.each([
@@ -25,6 +24,7 @@ it.each([
   ['health', 8200, 'manual', 9000, false],
   ['manual', 8200, 'health', 50, true],
   ['manual', 8200, 'manual', 0, true],
+  ['manual', 8200, 'manual', 8200, false],
 ])(
   'stored %s %d is replaced by %s %d: %s',
   (storedSource, storedSteps, source, steps, expected) => {
@@ -40,4 +40,9 @@ it.each([
 ])('after a restore on %s, 8,200 is replaced by %d: %s', (restoredOn, steps, expected) => {
   const stored = createReading('health', 8200);
   expect(shouldReplaceSteps(stored, createReading('health', steps), restoredOn)).toBe(expected);
+});
+
+it('replaces 10,000 typed steps with 8,200 measured ones on a restored day', () => {
+  const stored = createReading('manual', 10_000);
+  expect(shouldReplaceSteps(stored, createReading('health', 8200), DATE)).toBe(true);
 });

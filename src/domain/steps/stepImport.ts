@@ -1,20 +1,17 @@
-import { addDays, getTrailingRange, type DateKey, type DateRange } from '../dates';
+import { countDays, getTrailingRange, type DateKey, type DateRange } from '../dates';
 import type { StepReading } from './dailySteps';
 
 export const HEALTH_READ_DAY_COUNT = 7;
 export const MAX_HEALTH_READ_DAY_COUNT = 30;
 
 /**
- * Returns the last 7 days, extended after a gap to at most 30. The extension includes the day before
- * `lastReadDate`, because a watch can deliver the previous day's steps after a read.
+ * Returns the range of a day's first read: the last 30 days, without those more than 6 days before
+ * `signUpDate`. It always includes the last 7 days.
  */
-export function getHealthReadRange(today: DateKey, lastReadDate: DateKey | null): DateRange {
-  const defaultRange = getTrailingRange(today, HEALTH_READ_DAY_COUNT);
-  if (lastReadDate === null || lastReadDate > defaultRange.startDate) return defaultRange;
-
-  const startDate = addDays(lastReadDate, -1);
-  const maxRange = getTrailingRange(today, MAX_HEALTH_READ_DAY_COUNT);
-  return startDate < maxRange.startDate ? maxRange : { startDate, endDate: today };
+export function getFullHealthReadRange(today: DateKey, signUpDate: DateKey): DateRange {
+  const accountAgeDays = Math.max(countDays({ startDate: signUpDate, endDate: today }) - 1, 0);
+  const dayCount = Math.min(HEALTH_READ_DAY_COUNT + accountAgeDays, MAX_HEALTH_READ_DAY_COUNT);
+  return getTrailingRange(today, dayCount);
 }
 
 /**
@@ -26,11 +23,12 @@ export function shouldReplaceSteps(
   reading: StepReading,
   restoredOn: DateKey | null,
 ): boolean {
-  if (reading.source === 'manual') return stored?.source !== 'health';
+  if (reading.source === 'manual') {
+    return stored?.source !== 'health' && reading.steps !== (stored?.steps ?? 0);
+  }
   if (reading.steps === 0) return false;
-  if (stored === undefined) return true;
+  if (stored?.source !== 'health') return true;
 
   const isRestoredDay = restoredOn !== null && reading.date <= restoredOn;
-  if (isRestoredDay && reading.steps < stored.steps) return false;
-  return stored.source === 'manual' || reading.steps !== stored.steps;
+  return isRestoredDay ? reading.steps > stored.steps : reading.steps !== stored.steps;
 }

@@ -6,18 +6,18 @@ import { LocalStore } from '../storage/LocalStore';
 import { PersistedState } from '../storage/PersistedState';
 import { getUserPrefix, USER_KEYS } from '../storage/storageKeys';
 import { HistoryLoader } from '../sync/HistoryLoader';
+import { loadOutbox } from '../sync/loadOutbox';
 import { RemoteStore } from '../sync/RemoteStore';
 import { SyncEngine } from '../sync/SyncEngine';
 import { AccountSettings } from './AccountSettings';
 import type { AccountStores } from './AccountStores';
-import { coalesceCalls } from './coalesceCalls';
 
 /** Everything a signed-in feature needs. Feature services are functions that take it. */
 export interface Account extends AccountStores {
   history: HistoryLoader;
   sync: SyncEngine;
   steps: StepService;
-  /** Reads the health store, then syncs every entry. Never rejects. */
+  /** Reads the health store, also during a sync, then syncs every entry. Never rejects. */
   refresh(): Promise<void>;
 }
 
@@ -29,8 +29,8 @@ function createUserStorage({ platform }: CoreServices, userId: string): JsonStor
 
 async function refreshAccount(account: Account): Promise<void> {
   const { localStore, sync, steps, device, platform } = account;
-  // The first sync fills an empty store. Steps are compared with that history before they upload.
-  if (localStore.getData().manifest === null) await sync.syncAllEntries();
+  // A reading replaces a day only after a comparison with the downloaded value.
+  if (localStore.getData().manifest === null) await sync.downloadHistory();
   if (localStore.getData().manifest === null) return;
 
   await steps.importHealthSteps();
@@ -53,14 +53,12 @@ export async function loadAccount(services: CoreServices, user: User): Promise<A
     user: new PersistedState(storage, USER_KEYS.user, user),
     overview: new PersistedState(storage, USER_KEYS.overview, {}),
     settings: new AccountSettings(storage),
-    localStore: new LocalStore(storage),
+    localStore: new LocalStore(storage, services.platform.clock),
     remoteStore: new RemoteStore(services.backend, user.id),
   };
-  await Promise.all([
-    stores.overview.load(),
-    stores.settings.state.load(),
-    stores.localStore.load(user.tokenVersion, services.device.store.getState().today),
-  ]);
+  await Promise.all([stores.overview.load(), stores.settings.state.load()]);
+  const outbox = await loadOutbox(stores);
+  await stores.localStore.load(outbox, user.tokenVersion, services.device.store.getState().today);
 
   const history = new HistoryLoader(stores);
   const account: Account = {
@@ -68,7 +66,7 @@ export async function loadAccount(services: CoreServices, user: User): Promise<A
     history,
     sync: new SyncEngine(stores, history),
     steps: new StepService(stores),
-    refresh: coalesceCalls(() => refreshAccount(account)),
+    refresh: () => refreshAccount(account),
   };
   return account;
 }

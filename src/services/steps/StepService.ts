@@ -1,22 +1,36 @@
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { getDayRange, toDateKey, type DateKey } from '../../domain/dates';
+import {
+  getDayRange,
+  getTrailingRange,
+  isInRange,
+  toDateKey,
+  type DateKey,
+} from '../../domain/dates';
 import { getEntryDateRange } from '../../domain/entryDates';
 import {
   calculateDailySteps,
   type DailySteps,
   type StepReading,
 } from '../../domain/steps/dailySteps';
-import { getHealthReadRange, shouldReplaceSteps } from '../../domain/steps/stepImport';
+import {
+  getFullHealthReadRange,
+  HEALTH_READ_DAY_COUNT,
+  shouldReplaceSteps,
+} from '../../domain/steps/stepImport';
 import type { HealthAccess } from '../../platform/health/HealthStore';
 import type { Setting } from '../account/AccountSettings';
 import type { AccountStores } from '../account/AccountStores';
+import { coalesceCalls } from '../account/coalesceCalls';
+import type { LocalData } from '../storage/localData';
 import { selectLatestWeightKg, selectSteps } from '../storage/localDataSelectors';
 
 export type HealthStatus =
   Exclude<HealthAccess, 'granted'> | 'unknown' | 'available' | 'noData' | 'readFailed';
 
-const LAST_HEALTH_READ_DATE: Setting<DateKey | null> = {
-  key: 'lastHealthReadDate',
+/** The last date on which a read of `getFullHealthReadRange` returned steps. */
+export const FULL_HEALTH_READ_DATE: Setting<DateKey | null> = {
+  key: 'fullHealthReadDate',
   defaultValue: null,
 };
 
@@ -24,13 +38,14 @@ const LAST_HEALTH_READ_DATE: Setting<DateKey | null> = {
 export class StepService {
   readonly store = createStore<{ healthStatus: HealthStatus }>(() => ({ healthStatus: 'unknown' }));
   private readonly stores: AccountStores;
+  private readonly saveMutex = new Mutex();
 
   constructor(stores: AccountStores) {
     this.stores = stores;
   }
 
   /** Never rejects: a failure keeps the stored days and sets the status to `readFailed`. */
-  async importHealthSteps(): Promise<void> {
+  readonly importHealthSteps = coalesceCalls(async () => {
     // Health Connect refuses background reads, and a reconnect can arrive at any time.
     if (this.stores.platform.lifecycle.isInBackground()) return;
     try {
@@ -39,60 +54,71 @@ export class StepService {
       this.stores.platform.crashReporter.reportError(error);
       this.store.setState({ healthStatus: 'readFailed' });
     }
-  }
+  });
 
   /** Has no effect on a day with a health store value. */
   saveManualSteps(date: DateKey, steps: number): Promise<void> {
     return this.saveReadings([{ date, steps, source: 'manual' }]);
   }
 
+  /** Stores 0 steps, which the selectors omit, so that the day keeps its revision. */
+  removeManualSteps(date: DateKey): Promise<void> {
+    return this.saveManualSteps(date, 0);
+  }
+
   /** Call it after a weight or the height changes: distance and calories depend on them. */
   recalculateRecentDays(): Promise<void> {
-    const { localStore, device } = this.stores;
-    const range = getEntryDateRange(device.store.getState().today);
-    const changedDays = [...selectSteps(localStore.getData(), range).values()].flatMap((stored) => {
-      const day = this.calculateDay(stored);
-      return day.kcal === stored.kcal && day.distanceKm === stored.distanceKm ? [] : day;
-    });
-    return this.saveDays(changedDays);
+    const range = getEntryDateRange(this.stores.device.store.getState().today);
+    return this.saveDays((data) =>
+      [...selectSteps(data, range).values()].flatMap((stored) => {
+        const day = this.calculateDay(data, stored);
+        return day.kcal === stored.kcal && day.distanceKm === stored.distanceKm ? [] : day;
+      }),
+    );
   }
 
   private async readHealthStore(): Promise<HealthStatus> {
-    const { platform, settings } = this.stores;
+    const { platform, settings, user } = this.stores;
     const access = await platform.healthStore.getAccess();
     if (access !== 'granted') return access;
 
     const today = toDateKey(platform.clock.getTime());
-    const range = getHealthReadRange(today, settings.get(LAST_HEALTH_READ_DATE));
-    const stepCounts = await platform.healthStore.readDailySteps(range);
-    // An empty read may be a hidden denial on iOS, so it does not advance the last read date.
-    if (stepCounts.length === 0) return 'noData';
-
+    const recentRange = getTrailingRange(today, HEALTH_READ_DAY_COUNT);
+    const fullRange = getFullHealthReadRange(today, toDateKey(user.get().createdAt));
+    const isFullRead = settings.get(FULL_HEALTH_READ_DATE) !== today;
+    const stepCounts = await platform.healthStore.readDailySteps(
+      isFullRead ? fullRange : recentRange,
+    );
     await this.saveReadings(stepCounts.map((stepCount) => ({ ...stepCount, source: 'health' })));
-    await settings.set(LAST_HEALTH_READ_DATE, today);
-    return 'available';
+    // An empty read may be a hidden denial on iOS, so the next read is a full one again.
+    if (isFullRead && stepCounts.length > 0) await settings.set(FULL_HEALTH_READ_DATE, today);
+    return stepCounts.some(({ date }) => isInRange(date, recentRange)) ? 'available' : 'noData';
   }
 
-  private async saveReadings(readings: StepReading[]): Promise<void> {
-    const data = this.stores.localStore.getData();
-    const { manifest } = data;
-    if (manifest === null) throw new Error('manifest is null: the history is not loaded');
-
-    const newReadings = readings.filter((reading) => {
-      const storedDay = selectSteps(data, getDayRange(reading.date)).get(reading.date);
-      return shouldReplaceSteps(storedDay, reading, manifest.restoredOn);
+  private saveReadings(readings: StepReading[]): Promise<void> {
+    return this.saveDays((data) => {
+      const { manifest } = data;
+      if (manifest === null) throw new Error('manifest is null: the history is not loaded');
+      return readings
+        .filter((reading) => {
+          const storedDay = selectSteps(data, getDayRange(reading.date)).get(reading.date);
+          return shouldReplaceSteps(storedDay, reading, manifest.restoredOn);
+        })
+        .map((reading) => this.calculateDay(data, reading));
     });
-    await this.saveDays(newReadings.map((reading) => this.calculateDay(reading)));
   }
 
-  private calculateDay(reading: StepReading): DailySteps {
-    const { localStore, user } = this.stores;
-    const weightKg = selectLatestWeightKg(localStore.getData(), reading.date);
-    return calculateDailySteps(reading, { heightCm: user.get().heightCm, weightKg });
+  private calculateDay(data: LocalData, reading: StepReading): DailySteps {
+    const weightKg = selectLatestWeightKg(data, reading.date);
+    return calculateDailySteps(reading, { heightCm: this.stores.user.get().heightCm, weightKg });
   }
 
-  private async saveDays(days: DailySteps[]): Promise<void> {
-    if (days.length === 0) return;
-    await this.stores.localStore.saveEntries(days.map((value) => ({ kind: 'steps', value })));
+  /** Runs `listChangedDays` after earlier saves, so that it never sees an outdated day. */
+  private saveDays(listChangedDays: (data: LocalData) => DailySteps[]): Promise<void> {
+    const { localStore } = this.stores;
+    return this.saveMutex.runExclusive(() => {
+      const days = listChangedDays(localStore.getData());
+      return localStore.saveEntries(days.map((value) => ({ kind: 'steps', value })));
+    });
   }
 }

@@ -10,6 +10,16 @@ interface Envelope<Value> {
   value: Value;
 }
 
+function parseEnvelope<Value>(json: string): Envelope<Value> | null {
+  try {
+    const envelope = JSON.parse(json) as Envelope<Value> | null;
+    return typeof envelope?.formatVersion === 'number' ? envelope : null;
+  } catch {
+    // The parser's error is not passed on, because its message can quote health values.
+    return null;
+  }
+}
+
 /** Versioned JSON values under one key prefix. Writes are applied in call order. */
 export class JsonStorage {
   private readonly storage: PlainStorage;
@@ -24,11 +34,15 @@ export class JsonStorage {
     this.onMalformedValue = onMalformedValue;
   }
 
-  /** Malformed JSON counts as missing: no retry can read it, so it must not block the launch. */
+  /** A malformed value counts as missing: no retry can read it, so it must not block the launch. */
   async read<Value>(key: string): Promise<Value | null> {
     const json = await this.storage.getItem(this.prefix + key);
-    const envelope = json === null ? null : this.parseEnvelope<Value>(key, json);
-    if (envelope === null) return null;
+    if (json === null) return null;
+    const envelope = parseEnvelope<Value>(json);
+    if (envelope === null) {
+      this.onMalformedValue?.(key);
+      return null;
+    }
 
     const { formatVersion, value } = envelope;
     if (formatVersion !== FORMAT_VERSION) {
@@ -37,14 +51,16 @@ export class JsonStorage {
     return value;
   }
 
-  async write(key: string, value: unknown): Promise<void> {
-    if (this.isClosed) throw new OperationError('storage_failed', `${key} written after close`);
-    const json = JSON.stringify({ formatVersion: FORMAT_VERSION, value });
-    try {
-      await this.writeMutex.runExclusive(() => this.storage.setItem(this.prefix + key, json));
-    } catch (cause) {
-      throw new OperationError('storage_failed', `write of ${key} failed`, { cause });
-    }
+  write(key: string, value: unknown): Promise<void> {
+    return this.writeText(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value }));
+  }
+
+  /** Copies the stored text, valid or not. Returns false when `sourceKey` has none. */
+  async copy(sourceKey: string, targetKey: string): Promise<boolean> {
+    const text = await this.storage.getItem(this.prefix + sourceKey);
+    if (text === null) return false;
+    await this.writeText(targetKey, text);
+    return true;
   }
 
   remove(key: string): Promise<void> {
@@ -68,13 +84,12 @@ export class JsonStorage {
     await Promise.all((await this.listKeys()).map((key) => this.remove(key)));
   }
 
-  private parseEnvelope<Value>(key: string, json: string): Envelope<Value> | null {
+  private async writeText(key: string, text: string): Promise<void> {
+    if (this.isClosed) throw new OperationError('storage_failed', `${key} written after close`);
     try {
-      return JSON.parse(json) as Envelope<Value>;
-    } catch {
-      // The parser's error is not passed on, because its message can quote health values.
-      this.onMalformedValue?.(key);
-      return null;
+      await this.writeMutex.runExclusive(() => this.storage.setItem(this.prefix + key, text));
+    } catch (cause) {
+      throw new OperationError('storage_failed', `write of ${key} failed`, { cause });
     }
   }
 }

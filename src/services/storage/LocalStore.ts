@@ -1,12 +1,14 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { addDays, addMonths, toMonthKey, type DateKey, type MonthKey } from '../../domain/dates';
 import type { PointEntry } from '../../domain/points/pointEntry';
+import type { Clock } from '../../platform/PlatformServices';
 import type { JsonStorage } from './JsonStorage';
 import type { Entry, History, HistoryByMonth, LocalData, Manifest, OutboxEntry } from './localData';
 import { selectLatestWeightKg } from './localDataSelectors';
 import { applyEntry, applyPointEntries, groupByMonth, omitMissingMonths } from './monthlyHistory';
-import { enqueueEntry, isSameRevision, isSuperseded, requeueEntry } from './outbox';
+import { applySyncResults, enqueueEntry, rebaseOutbox } from './outbox';
 import { USER_KEYS } from './storageKeys';
 import {
   getMonthStorageKey,
@@ -28,10 +30,12 @@ export function getFirstRetainedMonth(today: DateKey): MonthKey {
 export class LocalStore {
   readonly store = createStore<LocalData>(() => ({ manifest: null, months: {}, outbox: [] }));
   private readonly storage: JsonStorage;
+  private readonly clock: Clock;
   private readonly mutex = new Mutex();
 
-  constructor(storage: JsonStorage) {
+  constructor(storage: JsonStorage, clock: Clock) {
     this.storage = storage;
+    this.clock = clock;
   }
 
   getData(): LocalData {
@@ -39,8 +43,7 @@ export class LocalStore {
   }
 
   /** Leaves `manifest` null when the months are outdated or unreadable: a sync then downloads them. */
-  async load(tokenVersion: number, today: DateKey): Promise<void> {
-    const outbox = (await this.storage.read<OutboxEntry[]>(USER_KEYS.outbox)) ?? [];
+  async load(outbox: OutboxEntry[], tokenVersion: number, today: DateKey): Promise<void> {
     const manifest = await this.storage.read<Manifest>(USER_KEYS.manifest);
     // `firstMonth` is too late when months were evicted while the phone's clock ran ahead.
     const isCurrent =
@@ -54,34 +57,30 @@ export class LocalStore {
   saveEntries(entries: Entry[]): Promise<void> {
     return this.commit((data) => ({
       outbox: entries.reduce(
-        (outbox, entry) => enqueueEntry({ ...data, outbox }, entry),
+        (outbox, entry) => enqueueEntry({ ...data, outbox }, entry, this.clock.getTime()),
         data.outbox,
       ),
     }));
   }
 
-  /** An entry that was saved again during its upload stays in the outbox. */
-  markUploaded(sentEntries: OutboxEntry[]): Promise<void> {
+  /** Moves `uploadedEntries` to their months, and stores the retry states of `failedEntries`. */
+  storeSyncResults(uploadedEntries: OutboxEntry[], failedEntries: OutboxEntry[]): Promise<void> {
     return this.commit((data) => ({
-      months: omitMissingMonths(data, sentEntries.reduce(applyEntry, data.months)),
-      outbox: data.outbox.filter(
-        (entry) => !sentEntries.some((sent) => isSameRevision(sent, entry)),
-      ),
+      months: omitMissingMonths(data, uploadedEntries.reduce(applyEntry, data.months)),
+      outbox: applySyncResults(data.outbox, uploadedEntries, failedEntries),
     }));
   }
 
-  /** Makes `sentEntry` pending again, or the later revision that has replaced it. */
-  requeueEntry(sentEntry: OutboxEntry): Promise<void> {
-    return this.commit(({ outbox }) => ({ outbox: requeueEntry(outbox, sentEntry) }));
-  }
-
-  /** Stores the retry state of each entry that has not been saved again since it was sent. */
-  updateRetryStates(sentEntries: OutboxEntry[]): Promise<void> {
-    return this.commit(({ outbox }) => ({
-      outbox: outbox.map(
-        (entry) => sentEntries.find((sent) => isSameRevision(sent, entry)) ?? entry,
-      ),
-    }));
+  /** Never rejects: when the write fails, the retry states still apply until the app exits. */
+  async updateRetryStates(failedEntries: OutboxEntry[]): Promise<void> {
+    const getChanges = ({ outbox }: LocalData): Partial<LocalData> => ({
+      outbox: applySyncResults(outbox, [], failedEntries),
+    });
+    try {
+      await this.commit(getChanges);
+    } catch {
+      await this.mutex.runExclusive(() => this.store.setState(getChanges));
+    }
   }
 
   replacePointEntries(dates: DateKey[], pointEntries: PointEntry[]): Promise<void> {
@@ -96,7 +95,7 @@ export class LocalStore {
     await this.storage.remove(USER_KEYS.manifest);
     await removeStoredMonths(this.storage, await listStoredMonths(this.storage));
     await this.commit(({ outbox }) => ({
-      outbox: outbox.filter((entry) => !isSuperseded(entry, history, manifest.restoredOn)),
+      outbox: rebaseOutbox(outbox, history, manifest.restoredOn),
     }));
     await this.commit(() => ({ manifest, months: groupByMonth(history) }));
   }
@@ -125,6 +124,7 @@ export class LocalStore {
     return this.mutex.runExclusive(async () => {
       const previous = this.getData();
       const next = { ...previous, ...getChanges(previous) };
+      if (shallow(previous, next)) return;
 
       for (const [month, history] of Object.entries(next.months)) {
         const isRetained = next.manifest !== null && month >= next.manifest.firstMonth;

@@ -7,6 +7,8 @@ export class PersistedState<State extends object> {
   readonly store: StoreApi<State>;
   private readonly storage: JsonStorage;
   private readonly key: string;
+  /** What storage holds. Null while that is unknown, as during a write. */
+  private storedState: State | null = null;
   private updateCount = 0;
   /** The value of `updateCount` after the last `update` of each field. */
   private readonly updateCountByField = new Map<string, number>();
@@ -21,6 +23,7 @@ export class PersistedState<State extends object> {
   async load(): Promise<void> {
     const storedState = await this.storage.read<State>(this.key);
     if (storedState !== null) this.store.setState(storedState);
+    this.storedState = storedState;
   }
 
   get(): State {
@@ -31,7 +34,7 @@ export class PersistedState<State extends object> {
     this.updateCount += 1;
     for (const field of Object.keys(changes)) this.updateCountByField.set(field, this.updateCount);
     this.store.setState(changes);
-    return this.storage.write(this.key, this.get());
+    return this.writeIfChanged();
   }
 
   /**
@@ -47,12 +50,21 @@ export class PersistedState<State extends object> {
       const state = { ...this.get(), ...Object.fromEntries(currentEntries) };
       // Equal values keep their identity, so an unchanged reply notifies no subscriber.
       this.store.setState(replaceEqualDeep(this.get(), state), true);
-      return this.storage.write(this.key, this.get());
+      return this.writeIfChanged();
     };
   }
 
   reset(): Promise<void> {
     this.store.setState(this.store.getInitialState(), true);
+    this.storedState = null;
     return this.storage.remove(this.key);
+  }
+
+  private async writeIfChanged(): Promise<void> {
+    const state = this.get();
+    if (replaceEqualDeep(this.storedState, state) === this.storedState) return;
+    this.storedState = null;
+    await this.storage.write(this.key, state);
+    if (state === this.get()) this.storedState = state;
   }
 }

@@ -24,20 +24,22 @@ export type OutboxEntry = Entry &
   RetryState & {
     /** The date of a steps entry, or the id of a record. */
     id: string;
-    /** Incremented by each save, so that an upload acknowledges only the value that it sent. */
+    /** Rises with each save. The rules refuse a write whose revision is below the stored one. */
     revision: number;
     /** The dates whose points the entry can change. */
     affectedDates: DateKey[];
   };
 
-/** Data that the server has confirmed. */
+/** An absent `revision` means 0. */
+export type Uploaded<Value> = Value & { revision?: number };
+
+/** Data that the server has confirmed. Deleted records and removed days stay, for their revision. */
 export interface History {
-  steps: DailySteps[];
-  records: HealthRecord[];
+  steps: Uploaded<DailySteps>[];
+  records: Uploaded<HealthRecord>[];
   pointEntries: PointEntry[];
 }
 
-/** Holds no deleted record. */
 export type HistoryByMonth = Record<MonthKey, History>;
 
 export interface Manifest {

@@ -3,6 +3,7 @@ import {
   getNextDayStart,
   isInRange,
   listMonths,
+  toMonthKey,
   type DateKey,
   type DateRange,
   type MonthKey,
@@ -13,7 +14,10 @@ import type { DailySteps } from '../../domain/steps/dailySteps';
 import type { History, LocalData, OutboxEntry, SyncStatus } from './localData';
 
 export type LocalSteps = DailySteps & SyncStatus;
-export type LocalRecord = HealthRecord & SyncStatus;
+export interface LocalRecord extends HealthRecord, SyncStatus {
+  /** True when the resident deleted the record, but the deletion could not be uploaded. */
+  isDeletionFailed?: boolean;
+}
 
 const UPLOADED_STATUS: SyncStatus = { syncState: 'uploaded', failureReason: null };
 
@@ -21,11 +25,14 @@ function getSyncStatus({ syncState, failureReason }: OutboxEntry): SyncStatus {
   return { syncState, failureReason };
 }
 
-function listHistories({ months }: LocalData, range: DateRange): History[] {
-  return listMonths(range).flatMap((month) => months[month] ?? []);
+function listHistories({ months }: LocalData, { startDate, endDate }: DateRange): History[] {
+  return Object.keys(months)
+    .filter((month) => month >= toMonthKey(startDate) && month <= toMonthKey(endDate))
+    .sort()
+    .flatMap((month) => months[month] ?? []);
 }
 
-/** Returns the stored days of `range`, by date. */
+/** Returns the days of `range` that have steps, by date. */
 export function selectSteps(data: LocalData, range: DateRange): Map<DateKey, LocalSteps> {
   const uploadedDays = listHistories(data, range)
     .flatMap(({ steps }) => steps)
@@ -33,8 +40,12 @@ export function selectSteps(data: LocalData, range: DateRange): Map<DateKey, Loc
   const queuedDays = data.outbox.flatMap((entry) =>
     entry.kind === 'steps' ? { ...entry.value, ...getSyncStatus(entry) } : [],
   );
-  const days = [...uploadedDays, ...queuedDays].filter(({ date }) => isInRange(date, range));
-  return new Map(days.map((day) => [day.date, day]));
+  const daysByDate = new Map([...uploadedDays, ...queuedDays].map((day) => [day.date, day]));
+  return new Map([...daysByDate].filter(([date, day]) => day.steps > 0 && isInRange(date, range)));
+}
+
+function isFailedDeletion({ kind, value, syncState }: OutboxEntry): boolean {
+  return kind === 'record' && value.deleted && syncState === 'failed';
 }
 
 /** Applies the outbox to `histories`, and returns the matching records, newest first. */
@@ -43,23 +54,27 @@ function mergeRecords(
   outbox: OutboxEntry[],
   isMatch: (record: HealthRecord) => boolean,
 ): LocalRecord[] {
-  const queuedIds = new Set(outbox.map(({ id }) => id));
+  const isVisible = (record: HealthRecord): boolean => !record.deleted && isMatch(record);
+  const entriesById = new Map(outbox.map((entry) => [entry.id, entry]));
   const uploadedRecords = histories
-    .flatMap(({ records }) =>
-      records.filter((record) => isMatch(record) && !queuedIds.has(record.id)),
-    )
-    .map((record) => ({ ...record, ...UPLOADED_STATUS }));
+    .flatMap(({ records }) => records.filter(isVisible))
+    .flatMap((record): LocalRecord | [] => {
+      const entry = entriesById.get(record.id);
+      if (entry === undefined) return { ...record, ...UPLOADED_STATUS };
+      if (!isFailedDeletion(entry)) return [];
+      return { ...record, ...getSyncStatus(entry), isDeletionFailed: true };
+    });
   const queuedRecords = outbox
     .flatMap((entry) =>
       entry.kind === 'record' ? { ...entry.value, ...getSyncStatus(entry) } : [],
     )
-    .filter((record) => isMatch(record) && !record.deleted);
+    .filter(isVisible);
   return [...uploadedRecords, ...queuedRecords].sort(
     (first, second) => second.recordedAt - first.recordedAt,
   );
 }
 
-/** Returns the records of `range` that are not deleted, newest first. */
+/** Returns the records of `range` that are not deleted or whose deletion failed, newest first. */
 export function selectRecords(data: LocalData, range: DateRange): LocalRecord[] {
   const startTime = getDayStart(range.startDate);
   const endTime = getNextDayStart(range.endDate);

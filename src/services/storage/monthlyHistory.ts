@@ -1,13 +1,15 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { toMonthKey, type DateKey } from '../../domain/dates';
 import type { PointEntry } from '../../domain/points/pointEntry';
 import { getRecordDate, type HealthRecord } from '../../domain/records/healthRecord';
 import type { DailySteps } from '../../domain/steps/dailySteps';
 import {
   EMPTY_HISTORY,
-  type Entry,
   type History,
   type HistoryByMonth,
   type LocalData,
+  type OutboxEntry,
+  type Uploaded,
 } from './localData';
 import { isMonthMissing } from './localDataSelectors';
 
@@ -18,9 +20,7 @@ export function groupByMonth({ steps, records, pointEntries }: History): History
   }
 
   for (const day of steps) getHistory(day.date).steps.push(day);
-  for (const record of records) {
-    if (!record.deleted) getHistory(getRecordDate(record)).records.push(record);
-  }
+  for (const record of records) getHistory(getRecordDate(record)).records.push(record);
   for (const entry of pointEntries) getHistory(entry.date).pointEntries.push(entry);
   return months;
 }
@@ -35,13 +35,13 @@ function updateMonth(
   return { ...months, [toMonthKey(date)]: { ...history, ...getChanges(history) } };
 }
 
-function applySteps(months: HistoryByMonth, day: DailySteps): HistoryByMonth {
+function applySteps(months: HistoryByMonth, day: Uploaded<DailySteps>): HistoryByMonth {
   return updateMonth(months, day.date, ({ steps }) => ({
     steps: [...steps.filter(({ date }) => date !== day.date), day],
   }));
 }
 
-function applyRecord(months: HistoryByMonth, record: HealthRecord): HistoryByMonth {
+function applyRecord(months: HistoryByMonth, record: Uploaded<HealthRecord>): HistoryByMonth {
   // An edit can move a record, so its previous version may be in any month.
   const monthsWithoutRecord = { ...months };
   for (const [month, history] of Object.entries(months)) {
@@ -50,17 +50,27 @@ function applyRecord(months: HistoryByMonth, record: HealthRecord): HistoryByMon
       monthsWithoutRecord[month] = { ...history, records };
     }
   }
-  if (record.deleted) return monthsWithoutRecord;
-
   return updateMonth(monthsWithoutRecord, getRecordDate(record), ({ records }) => ({
     records: [...records, record],
   }));
 }
 
-export function applyEntry(months: HistoryByMonth, entry: Entry): HistoryByMonth {
-  return entry.kind === 'steps'
-    ? applySteps(months, entry.value)
-    : applyRecord(months, entry.value);
+export function applyEntry(
+  months: HistoryByMonth,
+  { kind, value, revision }: OutboxEntry,
+): HistoryByMonth {
+  return kind === 'steps'
+    ? applySteps(months, { ...value, revision })
+    : applyRecord(months, { ...value, revision });
+}
+
+function compareIds(first: PointEntry, second: PointEntry): number {
+  return first.id < second.id ? -1 : 1;
+}
+
+function hasSamePointEntries(first: PointEntry[], second: PointEntry[]): boolean {
+  const sortedEntries = [...first].sort(compareIds);
+  return replaceEqualDeep(sortedEntries, [...second].sort(compareIds)) === sortedEntries;
 }
 
 /** Replaces the point entries of `dates` with those in `pointEntries`. */
@@ -71,11 +81,13 @@ export function applyPointEntries(
 ): HistoryByMonth {
   let updatedMonths = months;
   for (const date of dates) {
+    const isOnDate = (entry: PointEntry): boolean => entry.date === date;
+    const dayEntries = pointEntries.filter(isOnDate);
+    const storedEntries = months[toMonthKey(date)]?.pointEntries.filter(isOnDate) ?? [];
+    if (hasSamePointEntries(storedEntries, dayEntries)) continue;
+
     updatedMonths = updateMonth(updatedMonths, date, (history) => ({
-      pointEntries: [
-        ...history.pointEntries.filter((entry) => entry.date !== date),
-        ...pointEntries.filter((entry) => entry.date === date),
-      ],
+      pointEntries: [...history.pointEntries.filter((entry) => !isOnDate(entry)), ...dayEntries],
     }));
   }
   return updatedMonths;
@@ -83,6 +95,7 @@ export function applyPointEntries(
 
 /** A change to a month that is not loaded must not create it, because it would count as complete. */
 export function omitMissingMonths(data: LocalData, updatedMonths: HistoryByMonth): HistoryByMonth {
+  if (updatedMonths === data.months) return updatedMonths;
   return Object.fromEntries(
     Object.entries(updatedMonths).filter(([month]) => !isMonthMissing(data, month)),
   );

@@ -1,4 +1,5 @@
-import type { DateKey } from '../../domain/dates';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { DateKey, EpochMs } from '../../domain/dates';
 import { getRecordDate } from '../../domain/records/healthRecord';
 import { shouldReplaceSteps } from '../../domain/steps/stepImport';
 import type {
@@ -29,41 +30,93 @@ function listAffectedDates(months: HistoryByMonth, entry: Entry): DateKey[] {
   return [getRecordDate(entry.value), ...uploadedDates];
 }
 
+export function getEntryDate({ kind, value }: Entry): DateKey {
+  return kind === 'steps' ? value.date : getRecordDate(value);
+}
+
+function getUploadedRevision(histories: History[], { kind, value }: Entry): number {
+  const revisions = histories.map(({ steps, records }) => {
+    const uploadedValue =
+      kind === 'steps'
+        ? steps.find(({ date }) => date === value.date)
+        : records.find(({ id }) => id === value.id);
+    return uploadedValue?.revision ?? 0;
+  });
+  return Math.max(0, ...revisions);
+}
+
 /** Returns the outbox with `entry` pending, in place of any earlier revision. */
-export function enqueueEntry({ months, outbox }: LocalData, entry: Entry): OutboxEntry[] {
+export function enqueueEntry(
+  { months, outbox }: LocalData,
+  entry: Entry,
+  now: EpochMs,
+): OutboxEntry[] {
   const id = entry.kind === 'steps' ? entry.value.date : entry.value.id;
   const previousEntry = outbox.find((queuedEntry) => queuedEntry.id === id);
   const previousDates = previousEntry?.affectedDates ?? [];
+  const previousRevision =
+    previousEntry?.revision ?? getUploadedRevision(Object.values(months), entry);
   const pendingEntry: OutboxEntry = {
     ...entry,
     id,
-    revision: (previousEntry?.revision ?? 0) + 1,
+    // `now` keeps the revision rising when the phone has lost the previous one.
+    revision: Math.max(previousRevision + 1, now),
     affectedDates: [...new Set([...previousDates, ...listAffectedDates(months, entry)])],
     ...INITIAL_RETRY_STATE,
   };
   return [...outbox.filter((queuedEntry) => queuedEntry !== previousEntry), pendingEntry];
 }
 
-/** The new revision keeps a sync in progress from acknowledging the entry. */
-export function requeueEntry(outbox: OutboxEntry[], sentEntry: OutboxEntry): OutboxEntry[] {
-  const entry = outbox.find(({ id }) => id === sentEntry.id) ?? sentEntry;
-  const pendingEntry = { ...entry, ...INITIAL_RETRY_STATE, revision: entry.revision + 1 };
-  return [...outbox.filter((queuedEntry) => queuedEntry !== entry), pendingEntry];
+function getRevisionKey({ id, revision }: OutboxEntry): string {
+  return `${id}@${revision}`;
 }
 
-export function isSameRevision(first: OutboxEntry, second: OutboxEntry): boolean {
-  return first.id === second.id && first.revision === second.revision;
+/**
+ * Removes `uploadedEntries` and replaces `failedEntries`, except those saved again since they were
+ * sent. Returns `outbox` itself when nothing changes.
+ */
+export function applySyncResults(
+  outbox: OutboxEntry[],
+  uploadedEntries: OutboxEntry[],
+  failedEntries: OutboxEntry[],
+): OutboxEntry[] {
+  const uploadedKeys = new Set(uploadedEntries.map(getRevisionKey));
+  const failedEntriesByKey = new Map(failedEntries.map((entry) => [getRevisionKey(entry), entry]));
+  const remainingEntries = outbox
+    .filter((entry) => !uploadedKeys.has(getRevisionKey(entry)))
+    .map((entry) => failedEntriesByKey.get(getRevisionKey(entry)) ?? entry);
+  return shallow(outbox, remainingEntries) ? outbox : remainingEntries;
 }
 
 /** True for an entry queued before a transfer, when the other phone has since changed or deleted it. */
-export function isSuperseded(
-  { kind, value }: Entry,
+function isSuperseded(
+  { kind, value, revision }: OutboxEntry,
   { steps, records }: History,
   restoredOn: DateKey | null,
 ): boolean {
-  if (kind === 'record') {
-    return records.some(({ id, updatedAt }) => id === value.id && updatedAt > value.updatedAt);
+  if (kind === 'steps') {
+    const storedDay = steps.find(({ date }) => date === value.date);
+    if (value.source === 'manual' && (storedDay?.revision ?? 0) > revision) return true;
+    // An equal revision is this entry's own write, whose points may not be settled yet.
+    return storedDay?.revision !== revision && !shouldReplaceSteps(storedDay, value, restoredOn);
   }
-  const storedDay = steps.find(({ date }) => date === value.date);
-  return !shouldReplaceSteps(storedDay, value, restoredOn);
+  const storedRecord = records.find(({ id }) => id === value.id);
+  if (storedRecord === undefined) return false;
+  return storedRecord.revision === undefined
+    ? storedRecord.updatedAt > value.updatedAt
+    : storedRecord.revision > revision;
+}
+
+/** Drops the entries that the downloaded `history` supersedes, and raises the others above it. */
+export function rebaseOutbox(
+  outbox: OutboxEntry[],
+  history: History,
+  restoredOn: DateKey | null,
+): OutboxEntry[] {
+  return outbox
+    .filter((entry) => !isSuperseded(entry, history, restoredOn))
+    .map((entry) => ({
+      ...entry,
+      revision: Math.max(entry.revision, getUploadedRevision([history], entry) + 1),
+    }));
 }

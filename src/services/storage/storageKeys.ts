@@ -17,6 +17,7 @@ export const USER_KEYS = {
   overview: 'overview',
   settings: 'settings',
   outbox: 'outbox',
+  damagedOutboxPrefix: 'damagedOutbox/',
   manifest: 'manifest',
   monthPrefix: 'months/',
 } as const;

@@ -1,12 +1,26 @@
 import { Mutex } from 'async-mutex';
-import { getMonthRange, SUPPORTED_DATE_RANGE, toDateKey, type DateRange } from '../../domain/dates';
+import {
+  addMonths,
+  getMonthRange,
+  SUPPORTED_DATE_RANGE,
+  toDateKey,
+  type DateRange,
+  type MonthKey,
+} from '../../domain/dates';
 import { listUnsettledDates } from '../../domain/points/unsettledDates';
+import type { Setting } from '../account/AccountSettings';
 import type { AccountStores } from '../account/AccountStores';
 import { EMPTY_HISTORY } from '../storage/localData';
 import { selectMissingMonths } from '../storage/localDataSelectors';
 import { getFirstRetainedMonth } from '../storage/LocalStore';
 import { groupByMonth } from '../storage/monthlyHistory';
 import { UNSETTLED_DATES } from './settleDates';
+
+/** True when the server may hold uploads of this phone that the stored months lack. */
+export const IS_HISTORY_OUTDATED: Setting<boolean> = {
+  key: 'isHistoryOutdated',
+  defaultValue: false,
+};
 
 /** Downloads the history that the local store lacks. */
 export class HistoryLoader {
@@ -17,11 +31,11 @@ export class HistoryLoader {
     this.stores = stores;
   }
 
-  /** Fills an empty local store with the retained months. Sends no request once it is filled. */
+  /** Downloads the retained months, unless the local store has a current copy of them. */
   loadRecentMonths(): Promise<void> {
     return this.recentMonthsMutex.runExclusive(async () => {
       const { localStore, remoteStore, platform, user, settings } = this.stores;
-      if (localStore.getData().manifest !== null) return;
+      if (localStore.getData().manifest !== null && !settings.get(IS_HISTORY_OUTDATED)) return;
 
       const today = toDateKey(platform.clock.getTime());
       const firstMonth = getFirstRetainedMonth(today);
@@ -38,6 +52,7 @@ export class HistoryLoader {
         { tokenVersion: user.get().tokenVersion, firstMonth, restoredOn, priorWeightKg },
         history,
       );
+      await settings.set(IS_HISTORY_OUTDATED, false);
     });
   }
 
@@ -57,5 +72,13 @@ export class HistoryLoader {
     });
     const emptyMonths = Object.fromEntries(missingMonths.map((month) => [month, EMPTY_HISTORY]));
     await localStore.addEvictedMonths({ ...emptyMonths, ...groupByMonth(history) });
+  }
+
+  /** Downloads every month before `month` that has data into memory, in one request. */
+  async loadMonthsBefore(month: MonthKey): Promise<void> {
+    const { localStore, remoteStore } = this.stores;
+    const { endDate } = getMonthRange(addMonths(month, -1));
+    const history = await remoteStore.fetchHistory({ ...SUPPORTED_DATE_RANGE, endDate });
+    await localStore.addEvictedMonths(groupByMonth(history));
   }
 }

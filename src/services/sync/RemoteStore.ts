@@ -12,7 +12,13 @@ import {
   type CollectionReference,
   type QueryConstraint,
 } from 'firebase/firestore/lite';
-import { getDayStart, getNextDayStart, type DateKey, type DateRange } from '../../domain/dates';
+import {
+  getDayStart,
+  getNextDayStart,
+  isDateKey,
+  type DateKey,
+  type DateRange,
+} from '../../domain/dates';
 import type { PointEntry } from '../../domain/points/pointEntry';
 import {
   createRecordDocument,
@@ -21,7 +27,7 @@ import {
 } from '../../domain/records/recordDocument';
 import type { DailySteps } from '../../domain/steps/dailySteps';
 import type { Backend } from '../backend/Backend';
-import type { Entry, History } from '../storage/localData';
+import type { History, OutboxEntry } from '../storage/localData';
 
 type CollectionName = 'dailySteps' | 'records' | 'points';
 
@@ -44,24 +50,18 @@ export class RemoteStore {
     this.userId = userId;
   }
 
-  /** Has no timeout, so that the caller can also observe a write that ends after its own timeout. */
-  uploadEntry({ kind, value }: Entry): Promise<void> {
+  /** A write that times out may still arrive. The rules then refuse it if `revision` is outdated. */
+  async writeEntry({ kind, value, id, revision }: OutboxEntry): Promise<void> {
     const { userId } = this;
     if (kind === 'record') {
-      return this.writeDocument(
-        'records',
-        value.id,
-        createRecordDocument(value, userId, Timestamp),
-      );
+      const document = createRecordDocument(value, userId, Timestamp);
+      return this.writeDocument('records', id, { ...document, revision });
     }
-    return this.writeDocument('dailySteps', value.date, {
-      ...value,
-      userId,
-      uploadedAt: serverTimestamp(),
-    });
+    const uploadedAt = serverTimestamp();
+    return this.writeDocument('dailySteps', id, { ...value, userId, uploadedAt, revision });
   }
 
-  /** Includes deleted records. */
+  /** Includes deleted records and removed days. */
   async fetchHistory({ startDate, endDate }: DateRange): Promise<History> {
     const dateConstraints = [where('date', '>=', startDate), where('date', '<=', endDate)];
     const [steps, records, pointEntries] = await Promise.all([
@@ -72,7 +72,12 @@ export class RemoteStore {
       ]),
       this.fetchDocuments<PointEntry>('points', dateConstraints),
     ]);
-    return { steps: steps.map(toDailySteps), records: records.map(toHealthRecord), pointEntries };
+    return {
+      // Earlier rules accepted dates such as 2027-02-31.
+      steps: steps.filter(({ date }) => isDateKey(date)).map(toDailySteps),
+      records: records.map(toHealthRecord),
+      pointEntries,
+    };
   }
 
   async fetchLatestWeightKgBefore(date: DateKey): Promise<number | null> {
@@ -90,8 +95,8 @@ export class RemoteStore {
     return collection(this.backend.firestore, 'users', this.userId, name);
   }
 
-  private async writeDocument(name: CollectionName, id: string, fields: object): Promise<void> {
-    await setDoc(doc(this.getCollection(name), id), fields);
+  private writeDocument(name: CollectionName, id: string, fields: object): Promise<void> {
+    return this.backend.applyRequestTimeout(setDoc(doc(this.getCollection(name), id), fields));
   }
 
   private async fetchDocuments<Document>(

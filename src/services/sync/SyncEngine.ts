@@ -1,30 +1,39 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import type { EpochMs } from '../../domain/dates';
+import { MINUTE_MS, type EpochMs } from '../../domain/dates';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { Setting } from '../account/AccountSettings';
 import type { AccountStores } from '../account/AccountStores';
+import { coalesceCalls } from '../account/coalesceCalls';
 import { getFailureReason, type FailureReason } from '../backend/failure';
 import type { OutboxEntry } from '../storage/localData';
 import type { HistoryLoader } from './HistoryLoader';
 import { applyFailedAttempt, getRetryDelayMs, isDue } from './retryPolicy';
 import { settleDates } from './settleDates';
+import { uploadEntries } from './uploadEntries';
 
 export const LAST_SYNCED_AT: Setting<EpochMs | null> = { key: 'lastSyncedAt', defaultValue: null };
+
+const MAX_CLOCK_ERROR_MS = 10 * MINUTE_MS;
 
 export interface SyncActivity {
   isSyncing: boolean;
   /** Why the last run did not complete; null if it did. */
   failureReason: FailureReason | null;
+  /** Whether the phone's time differed from the server's at the last reply. */
+  isClockWrong: boolean;
 }
 
 /** Uploads the outbox and applies the awarded points. One run is active at a time. */
 export class SyncEngine {
-  readonly store = createStore<SyncActivity>(() => ({ isSyncing: false, failureReason: null }));
+  readonly store = createStore<SyncActivity>(() => ({
+    isSyncing: false,
+    failureReason: null,
+    isClockWrong: false,
+  }));
   private readonly stores: AccountStores;
   private readonly history: HistoryLoader;
   private readonly mutex = new Mutex();
-  private readonly lastSentEntries = new Map<string, OutboxEntry>();
   private cancelRetryTimer: Unsubscribe | null = null;
   private isStopped = false;
 
@@ -34,31 +43,37 @@ export class SyncEngine {
   }
 
   /** Sends every entry, failed ones included, and settles today's points. Never rejects. */
-  syncAllEntries(): Promise<void> {
-    return this.mutex.runExclusive(() => this.runSync(() => true));
-  }
+  readonly syncAllEntries = coalesceCalls(() =>
+    this.mutex.runExclusive(() => this.runTask(() => this.syncEntries(() => true))),
+  );
 
   /** Sends new entries and those whose retry is due, if there are any. Never rejects. */
   syncDueEntries(): Promise<void> {
     const { localStore, platform } = this.stores;
     const isDueNow = (entry: OutboxEntry): boolean => isDue(entry, platform.clock.getTime());
     return this.mutex.runExclusive(async () => {
-      if (localStore.getData().outbox.some(isDueNow)) await this.runSync(isDueNow);
+      const hasDueEntry = localStore.getData().outbox.some(isDueNow);
+      if (hasDueEntry) await this.runTask(() => this.syncEntries(isDueNow));
       else this.scheduleRetry();
     });
   }
+
+  /** Fills an empty local store, and sends nothing. Never rejects. */
+  readonly downloadHistory = coalesceCalls(() =>
+    this.mutex.runExclusive(() => this.runTask(() => this.loadHistory())),
+  );
 
   stop(): void {
     this.isStopped = true;
     this.cancelRetryTimer?.();
   }
 
-  private async runSync(shouldSend: (entry: OutboxEntry) => boolean): Promise<void> {
+  /** Publishes the progress and the outcome of `task` in `store`. */
+  private async runTask(task: () => Promise<void>): Promise<void> {
     if (this.isStopped) return;
     this.store.setState({ isSyncing: true });
     try {
-      await this.loadHistory();
-      await this.sendEntries(this.stores.localStore.getData().outbox.filter(shouldSend));
+      await task();
       this.store.setState({ isSyncing: false, failureReason: null });
     } catch (error) {
       const failureReason = getFailureReason(error);
@@ -80,51 +95,47 @@ export class SyncEngine {
     }
   }
 
-  private async sendEntries(entries: OutboxEntry[]): Promise<void> {
-    const { localStore, settings, platform } = this.stores;
-    const writeResults = await Promise.all(entries.map((entry) => this.writeEntry(entry)));
-    const writtenEntries = entries.filter((_, index) => writeResults[index]);
+  /** Stores the outbox once and reports at most one failure, however many entries it sends. */
+  private async syncEntries(shouldSend: (entry: OutboxEntry) => boolean): Promise<void> {
+    const { localStore, remoteStore, settings, platform } = this.stores;
+    await this.loadHistory();
+    const entries = localStore.getData().outbox.filter(shouldSend);
+    const writtenEntries: OutboxEntry[] = [];
+    const failedEntries: OutboxEntry[] = [];
+    let uploadFailureReason: FailureReason | null = null;
+    for (const { entry, failureReason } of await uploadEntries(remoteStore, entries)) {
+      if (failureReason === null) writtenEntries.push(entry);
+      else failedEntries.push(this.toFailedEntry(entry, failureReason));
+      uploadFailureReason ??= failureReason;
+    }
 
-    const dates = writtenEntries.flatMap(({ affectedDates }) => affectedDates);
     try {
-      await settleDates(this.stores, dates);
+      await this.settlePoints(writtenEntries);
+      await localStore.storeSyncResults(writtenEntries, failedEntries);
     } catch (error) {
-      await this.recordFailedAttempt(writtenEntries, getFailureReason(error));
+      const reason = getFailureReason(error);
+      const unsettledEntries = writtenEntries.map((entry) => this.toFailedEntry(entry, reason));
+      await localStore.updateRetryStates([...failedEntries, ...unsettledEntries]);
       throw error;
     }
-    if (writtenEntries.length > 0) await localStore.markUploaded(writtenEntries);
     await settings.set(LAST_SYNCED_AT, platform.clock.getTime());
+    if (uploadFailureReason !== null) this.reportFailure('upload_failed', uploadFailureReason);
   }
 
-  /** Returns whether the write succeeded, so that one refused entry blocks no other. */
-  private async writeEntry(entry: OutboxEntry): Promise<boolean> {
-    const { backend, remoteStore } = this.stores;
-    this.lastSentEntries.set(entry.id, entry);
-    try {
-      const write = remoteStore.uploadEntry(entry).finally(() => this.resendIfOverwritten(entry));
-      await backend.applyRequestTimeout(write);
-      return true;
-    } catch (error) {
-      const failureReason = getFailureReason(error);
-      this.reportFailure('upload_failed', failureReason);
-      await this.recordFailedAttempt([entry], failureReason);
-      return false;
-    }
+  private async settlePoints(entries: OutboxEntry[]): Promise<void> {
+    const { clock } = this.stores.platform;
+    const dates = entries.flatMap(({ affectedDates }) => affectedDates);
+    const requestedAt = clock.getTime();
+    const serverTime = await settleDates(this.stores, dates);
+    // Compared with both ends of the request, because the app can be suspended in between.
+    const clockErrorMs = Math.max(requestedAt - serverTime, serverTime - clock.getTime());
+    this.store.setState({ isClockWrong: clockErrorMs > MAX_CLOCK_ERROR_MS });
   }
 
-  /** A write that timed out is not aborted, so it can overwrite a later edit or deletion. */
-  private async resendIfOverwritten(writtenEntry: OutboxEntry): Promise<void> {
-    const lastSentEntry = this.lastSentEntries.get(writtenEntry.id);
-    if (lastSentEntry === undefined || lastSentEntry.value === writtenEntry.value) return;
-    await this.stores.localStore.requeueEntry(lastSentEntry);
-    void this.syncDueEntries();
-  }
-
-  private recordFailedAttempt(entries: OutboxEntry[], failureReason: FailureReason): Promise<void> {
-    const { localStore, device, platform } = this.stores;
+  private toFailedEntry(entry: OutboxEntry, failureReason: FailureReason): OutboxEntry {
+    const { device, platform } = this.stores;
     const { isConnected } = device.store.getState();
-    const attempt = { failureReason, isConnected, now: platform.clock.getTime() };
-    return localStore.updateRetryStates(entries.map((entry) => applyFailedAttempt(entry, attempt)));
+    return applyFailedAttempt(entry, { failureReason, isConnected, now: platform.clock.getTime() });
   }
 
   private reportFailure(code: string, reason: FailureReason): void {

@@ -1,17 +1,21 @@
-import type { PlatformServices } from '../../platform/PlatformServices';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
+import type { CoreServices } from '../CoreServices';
 import type { Session } from '../session/Session';
 
-/** The task only uploads the outbox: Health Connect refuses reads from the background. */
-export function startBackgroundSync(
-  { backgroundTask, crashReporter }: PlatformServices,
-  session: Session,
-  sessionResumed: Promise<void>,
-): void {
-  backgroundTask.define(async () => {
-    await sessionResumed;
-    const account = session.getAccount();
-    if (account === null || account.localStore.getData().outbox.length === 0) return;
-    await account.sync.syncAllEntries();
+/** The job only uploads the outbox: Health Connect refuses reads from the background. */
+export function startBackgroundSync({ backgroundJobs }: CoreServices, session: Session): void {
+  const hasUnsentEntries = (): boolean =>
+    (session.getAccount()?.localStore.getData().outbox.length ?? 0) > 0;
+  const setHasWork = backgroundJobs.addJob(async () => {
+    if (hasUnsentEntries()) await session.getAccount()?.sync.syncAllEntries();
   });
-  backgroundTask.register().catch((error: unknown) => crashReporter.reportError(error));
+  const reportWork = (): void => setHasWork(hasUnsentEntries());
+
+  let unsubscribeFromOutbox: Unsubscribe | undefined;
+  session.store.subscribe(({ status }) => {
+    unsubscribeFromOutbox?.();
+    unsubscribeFromOutbox = session.getAccount()?.localStore.store.subscribe(reportWork);
+    // In these states the outbox has not been read, so the registration stays as it is.
+    if (status !== 'loading' && status !== 'unavailable') reportWork();
+  });
 }

@@ -1,4 +1,4 @@
-import { applyFailedAttempt, getRetryDelayMs } from './retryPolicy';
+import { applyFailedAttempt, getRetryDelayMs, isDue } from './retryPolicy';
 
 const NEW_STATE = {
   syncState: 'pending',
@@ -39,4 +39,13 @@ describe('getRetryDelayMs', () => {
   it('returns one minute for an entry that is still due', () => {
     expect(getRetryDelayMs([NEW_STATE], 5000)).toBe(60_000);
   });
+});
+
+it.each([
+  [0, true],
+  [1, false],
+  [1_800_000, false],
+  [1_800_001, true],
+])('a pending entry whose nextAttemptAt is in %d ms is due: %s', (nextAttemptAt, expected) => {
+  expect(isDue({ ...NEW_STATE, nextAttemptAt }, 0)).toBe(expected);
 });
