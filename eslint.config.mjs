@@ -17,7 +17,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 
 const DEVICE_MODULES = {
   regex:
-    '^(expo-(?!linear-gradient|status-bar)|@kingstinct/|@sentry/|@react-native-community/|@react-native-async-storage/|react-native-(health-connect|webview))',
+    '^(expo-(?!linear-gradient|navigation-bar|status-bar)|@kingstinct/|@sentry/|@react-native-community/|@react-native-async-storage/|react-native-(health-connect|webview))',
   message: 'Only src/platform imports device-service modules.',
 };
 const BARREL_MODULES = {
@@ -27,6 +27,13 @@ const BARREL_MODULES = {
 };
 const REACT_MODULES = { regex: '^react(-native|-i18next)?$', message: 'This layer has no React.' };
 const FIREBASE_MODULES = { regex: '^firebase', message: 'Access Firebase through src/services.' };
+
+const MISSING_HERMES_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
 function restrictImports(files, patterns) {
   return {
@@ -86,6 +93,11 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...MISSING_HERMES_PROPERTIES] },
   },
   restrictImports(['src/**'], [DEVICE_MODULES, BARREL_MODULES, FIREBASE_MODULES]),
   restrictImports(['src/platform/**'], [BARREL_MODULES, FIREBASE_MODULES]),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { TFunction } from 'i18next';
-import type { Browser, Page } from 'playwright-core';
+import type { Browser, Locator, Page } from 'playwright-core';
 import type { ServerContext } from '../../functions/src/runtime/serverContext';
 import { createI18n } from '../../src/i18n/createI18n';
 import { JsonStorage } from '../../src/services/storage/JsonStorage';
@@ -14,6 +14,7 @@ import {
   type SimulatorState,
 } from '../preview/PreviewControls';
 import { seedResident, type ResidentSeed } from '../seed/seedResident';
+import { createTextPattern } from './createTextPattern';
 import { fulfillCallable, SCENE_PROJECT_ID } from './sceneBackend';
 import type { Variant } from './variants';
 
@@ -90,10 +91,13 @@ export class PreviewPhone {
       .fill(text);
   }
 
+  /** A RegExp must allow for the word joiners in Japanese text; a string needs nothing. */
+  getByText(text: string | RegExp): Locator {
+    const pattern = typeof text === 'string' ? createTextPattern(text) : text;
+    return this.page.getByText(pattern).filter({ visible: true }).first();
+  }
+
   waitForText(text: string | RegExp): Promise<void> {
-    // With large text, a centred message omits its line breaks.
-    const singleLineText = typeof text === 'string' ? text.replaceAll('\n', '') : text;
-    const matches = this.page.getByText(text).or(this.page.getByText(singleLineText));
-    return matches.filter({ visible: true }).first().waitFor();
+    return this.getByText(text).waitFor();
   }
 }

@@ -1,10 +1,12 @@
 import { createContext, useContext } from 'react';
+import type { Language } from '../domain/language';
 import type { Colors, ColorScheme } from './colors';
 
 export interface Theme {
   colorScheme: ColorScheme;
   colors: Colors;
-  /** The in-app text size, which multiplies the system font scale. */
+  language: Language;
+  /** The in-app text size multiplied by the system font scale. */
   textScale: number;
   /** True when the text is too large for side-by-side layouts: stack them instead. */
   isLargeText: boolean;

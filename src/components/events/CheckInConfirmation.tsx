@@ -1,4 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +20,7 @@ export function CheckInConfirmation({ outcome, eventTitle }: CheckInConfirmation
 
   return (
     <View style={styles.container}>
-      <EmptyState icon={CircleCheck} title={title} message={eventTitle} />
+      <EmptyState illustration="success" title={title} message={eventTitle} />
       {isNew && outcome.points > 0 && (
         <Card tint="points" hasGradient>
           <AppText variant="display" color="points" align="center">

@@ -1,6 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups/group';
@@ -23,7 +21,7 @@ export function RankingStatus({ scope, query }: RankingStatusProps): ReactNode {
     if (view === null) {
       return (
         <EmptyState
-          icon={Hourglass}
+          illustration="ranking"
           title={t('rankings.unpublished.title')}
           message={t('rankings.unpublished.message')}
         />
@@ -32,7 +30,7 @@ export function RankingStatus({ scope, query }: RankingStatusProps): ReactNode {
     if (view.rowCount > 0) return null;
     return (
       <EmptyState
-        icon={Trophy}
+        illustration="ranking"
         title={t('rankings.emptyTitle')}
         message={t(`rankings.emptyMessages.${scope}`, { minMemberCount: MIN_RANKED_MEMBER_COUNT })}
       />

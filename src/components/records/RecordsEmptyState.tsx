@@ -1,11 +1,9 @@
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_DAILY_RECORD_POINTS } from '../../domain/points/pointValues';
 import type { RecordType } from '../../domain/records/healthRecord';
 import { EmptyState } from '../ui/EmptyState';
-import { RECORD_TYPE_STYLES } from './recordTypeStyles';
 
 interface RecordsEmptyStateProps {
   typeFilter: RecordType | null;
@@ -17,7 +15,7 @@ export function RecordsEmptyState({ typeFilter, onAdd }: RecordsEmptyStateProps)
   if (typeFilter === null) {
     return (
       <EmptyState
-        icon={NotebookPen}
+        illustration="records"
         title={t('records.emptyTitle')}
         message={t('records.emptyMessage', { points: MAX_DAILY_RECORD_POINTS })}
         action={{ label: t('records.addFirst'), icon: Plus, onPress: onAdd }}
@@ -26,7 +24,7 @@ export function RecordsEmptyState({ typeFilter, onAdd }: RecordsEmptyStateProps)
   }
   return (
     <EmptyState
-      {...RECORD_TYPE_STYLES[typeFilter]}
+      illustration="records"
       title={t('records.emptyTypeTitle', { type: t(`recordTypes.${typeFilter}`) })}
       message={t('records.emptyTypeMessage')}
       action={{ label: t('recordForm.addTitle'), icon: Plus, onPress: onAdd }}

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import Share from 'lucide-react-native/icons/share';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -53,8 +52,7 @@ export function UnsentEntriesNotice({ entries, onErase }: UnsentEntriesNoticePro
         data={rows}
         ListHeaderComponent={
           <EmptyState
-            icon={Smartphone}
-            color="warning"
+            illustration="transfer"
             title={t('sessionEnd.transfer.title')}
             message={t('sessionEnd.unsentMessage')}
           />

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTypography } from '../../hooks/ui/useTypography';
+import { bindPhrases } from '../../i18n/bindPhrases';
 import type { ColorToken } from '../../theme/colors';
 import { useTheme } from '../../theme/Theme';
 import type { TextVariant } from '../../theme/typography';
@@ -19,19 +20,28 @@ export function AppText({
   align,
   maxScale,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { colors } = useTheme();
-  const { textStyle, maxFontSizeMultiplier } = useTypography(variant, maxScale);
+  const { colors, language } = useTheme();
+  const textStyle = useTypography(variant, maxScale);
+  const content = useMemo(
+    () => (language === 'ja' && typeof children === 'string' ? bindPhrases(children) : children),
+    [children, language],
+  );
   return (
     <Text
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      allowFontScaling={false}
+      // Word joiners would make a screen reader pronounce a compound one kanji at a time.
+      aria-label={content === children ? undefined : String(children)}
       // Avoids a last line with a single word or character.
       lineBreakStrategyIOS="standard"
       style={[styles.text, textStyle, { color: colors[color], textAlign: align }, style]}
       {...textProps}
-    />
+    >
+      {content}
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });

@@ -14,6 +14,7 @@ interface BannerProps {
   title: string;
   message: string;
   icon?: LucideIcon;
+  /** `warning` colours only the icon, because an amber tint turns olive or brown. */
   color?: ColorToken;
   /** Up to two buttons. */
   children?: ReactNode;
@@ -28,7 +29,7 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { isLargeText } = useTheme();
   return (
-    <Card tint={color}>
+    <Card tint={color === 'warning' ? undefined : color}>
       <View style={styles.row}>
         {!isLargeText && <Icon icon={icon} color={color} size="lg" />}
         <View style={styles.text}>

@@ -1,33 +1,25 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/dimensions';
+import type { IllustrationName } from '../../theme/illustrations';
 import { useTheme } from '../../theme/Theme';
 import { Button, type ButtonProps } from './Button';
 import { CenteredMessage } from './CenteredMessage';
-import { IconHalo } from './IconHalo';
+import { Illustration } from './Illustration';
 
 interface EmptyStateProps {
-  icon: LucideIcon;
-  color?: ColorToken;
+  illustration: IllustrationName;
   title: string;
   /** Says what to do next. */
   message: string;
   action?: ButtonProps;
 }
 
-export function EmptyState({
-  icon,
-  color = 'primary',
-  title,
-  message,
-  action,
-}: EmptyStateProps): ReactNode {
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
   const paddingHorizontal = useTheme().isLargeText ? 0 : SPACING.lg;
   return (
     <View style={[styles.container, { paddingHorizontal }]}>
-      <IconHalo icon={icon} color={color} />
+      <Illustration name={illustration} />
       <CenteredMessage title={title} message={message} />
       {action && (
         <View style={styles.action}>

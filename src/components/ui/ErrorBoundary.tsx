@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
@@ -9,8 +8,7 @@ function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
   return (
     <Screen>
       <EmptyState
-        icon={TriangleAlert}
-        color="error"
+        illustration="failure"
         title={t('crash.title')}
         message={t('crash.message')}
         action={{ label: t('common.retry'), onPress: onRetry }}

@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,8 +14,7 @@ export function ErrorState({ reason, onRetry, title }: ErrorStateProps): ReactNo
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon={CloudOff}
-      color="warning"
+      illustration="failure"
       title={title ?? t('common.loadFailed')}
       message={t(`failure.${reason}`)}
       action={{ label: t('common.retry'), icon: RotateCw, onPress: onRetry }}

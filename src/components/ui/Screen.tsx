@@ -6,13 +6,14 @@ import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
 import { SCREEN_GUTTER, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 import { ScrollArea } from './ScrollArea';
+import { ToastOutlet } from './toast/ToastOutlet';
 
 interface ScreenProps {
   /** Fixed above the content: a `StackHeader` or a `TabHeader`. */
   header?: ReactNode;
   /** Fixed below the content, and above the keyboard. */
   footer?: ReactNode;
-  /** Set it when a child, such as a FlashList, scrolls by itself. */
+  /** Set it when a child, such as a FlatList, scrolls by itself. */
   hasList?: boolean;
   /** Enables pull to refresh. With `hasList`, give `usePullToRefresh` to the list instead. */
   onRefresh?: () => Promise<unknown>;
@@ -54,6 +55,7 @@ export function Screen({
             {children}
           </ScrollArea>
         )}
+        <ToastOutlet />
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMountTransition } from '../../hooks/ui/useMountTransition';
 import { RADIUS, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
@@ -23,20 +24,28 @@ export function Sheet({ title, onClose, hasList = false, children }: SheetProps)
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const { progress, startExit } = useMountTransition();
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
+  const closeSheet = (): void => startExit(onClose);
   return (
-    <Overlay label={title} justifyContent="flex-end" onClose={onClose}>
-      <View
+    <Overlay label={title} justifyContent="flex-end" onClose={closeSheet}>
+      <Animated.View
         style={[
           styles.sheet,
           hasList && styles.listSheet,
-          { backgroundColor: colors.surface, paddingBottom: insets.bottom },
+          {
+            backgroundColor: colors.surface,
+            paddingBottom: insets.bottom,
+            transform: [{ translateY }],
+          },
         ]}
       >
         <View style={styles.header}>
           <AppText role="heading" variant="heading" maxScale={FIXED_TEXT_MAX_SCALE}>
             {title}
           </AppText>
-          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          <IconButton icon={X} label={t('common.close')} onPress={closeSheet} />
         </View>
         {hasList ? (
           children
@@ -45,7 +54,7 @@ export function Sheet({ title, onClose, hasList = false, children }: SheetProps)
             {children}
           </ScrollView>
         )}
-      </View>
+      </Animated.View>
     </Overlay>
   );
 }

@@ -22,16 +22,24 @@ function useIsMotionReduced(): boolean {
 }
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
-  const { theme: themePreference, textScale } = usePreferences();
+  const { theme: themePreference, language, textScale: inAppScale } = usePreferences();
   const { width, fontScale } = useWindowDimensions();
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const isMotionReduced = useIsMotionReduced();
 
   const colorScheme = themePreference === 'system' ? systemScheme : themePreference;
-  const isLargeText = width / (fontScale * textScale) < MIN_ROW_LAYOUT_WIDTH;
+  const textScale = inAppScale * fontScale;
+  const isLargeText = width / textScale < MIN_ROW_LAYOUT_WIDTH;
   const theme = useMemo<Theme>(
-    () => ({ colorScheme, colors: COLORS[colorScheme], textScale, isLargeText, isMotionReduced }),
-    [colorScheme, textScale, isLargeText, isMotionReduced],
+    () => ({
+      colorScheme,
+      colors: COLORS[colorScheme],
+      language,
+      textScale,
+      isLargeText,
+      isMotionReduced,
+    }),
+    [colorScheme, language, textScale, isLargeText, isMotionReduced],
   );
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -16,11 +17,21 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'ar
   children?: ReactNode;
 }
 
+/** iOS speaks the first two roles in English in a Japanese app, and has no trait for `tab`. */
+const UNSUPPORTED_IOS_ROLES = ['radio', 'checkbox', 'tab'];
+
+type RoleProps = Pick<PressableProps, 'role' | 'aria-checked' | 'aria-selected'>;
+
+function getRoleProps({ role = 'button', ...state }: RoleProps): RoleProps {
+  if (Platform.OS !== 'ios' || !UNSUPPORTED_IOS_ROLES.includes(role)) return { role };
+  const isSelected = Boolean(state['aria-checked'] ?? state['aria-selected']);
+  return { role: 'button', 'aria-checked': undefined, 'aria-selected': isSelected };
+}
+
 /** The base of every control: a required label, a role, a minimum height and pressed feedback. */
-export function Touchable({ label, role = 'button', style, ...props }: TouchableProps): ReactNode {
+export function Touchable({ label, style, ...props }: TouchableProps): ReactNode {
   return (
     <Pressable
-      role={role}
       aria-label={label}
       style={({ pressed }) => [
         styles.target,
@@ -29,6 +40,7 @@ export function Touchable({ label, role = 'button', style, ...props }: Touchable
         props.disabled && styles.disabled,
       ]}
       {...props}
+      {...getRoleProps(props)}
     />
   );
 }

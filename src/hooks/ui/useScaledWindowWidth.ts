@@ -3,6 +3,5 @@ import { useTheme } from '../../theme/Theme';
 
 /** Returns the window's width divided by the text scale, for deciding whether text fits. */
 export function useScaledWindowWidth(): number {
-  const { width, fontScale } = useWindowDimensions();
-  return width / (fontScale * useTheme().textScale);
+  return useWindowDimensions().width / useTheme().textScale;
 }

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -70,8 +69,7 @@ export function BenefitCardScreen(): ReactNode {
           <QueryView query={shopsQuery} skeleton={<Skeleton blocks={['row', 'row', 'row']} />}>
             {() => (
               <EmptyState
-                icon={Store}
-                color="points"
+                illustration="shop"
                 title={t('benefitCard.noShopsTitle')}
                 message={t('benefitCard.noShopsMessage')}
                 action={isFiltered ? showAllAction : undefined}

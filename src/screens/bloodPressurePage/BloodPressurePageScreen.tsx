@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactNode } from 'react';
@@ -57,8 +56,7 @@ export function BloodPressurePageScreen({
         />
       ) : (
         <EmptyState
-          icon={CloudOff}
-          color="warning"
+          illustration="failure"
           title={t('bloodPressurePage.loadFailed')}
           message={failureMessages[failure]}
           action={{ label: t('common.retry'), icon: RotateCw, onPress: () => setFailure(null) }}

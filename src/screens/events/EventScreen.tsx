@@ -1,4 +1,3 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckInFooter } from '../../components/events/CheckInFooter';
@@ -30,8 +29,7 @@ export function EventScreen({ route, navigation }: ScreenProps<'Event'>): ReactN
             <EventDetails event={event} />
           ) : (
             <EmptyState
-              icon={CalendarX}
-              color="warning"
+              illustration="calendar"
               title={t('events.notFound.title')}
               message={t('events.notFound.message')}
               action={{

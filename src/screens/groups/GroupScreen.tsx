@@ -1,5 +1,4 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupDetails } from '../../components/groups/GroupDetails';
@@ -34,7 +33,7 @@ export function GroupScreen({ navigation }: ScreenProps<'Group'>): ReactNode {
     return (
       <Screen header={<StackHeader title={t('groups.title')} />} footer={footer}>
         <EmptyState
-          icon={Users}
+          illustration="group"
           title={t('groups.introductionTitle')}
           message={t('groups.introduction', { minMemberCount: MIN_RANKED_MEMBER_COUNT })}
         />

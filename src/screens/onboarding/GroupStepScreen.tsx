@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +33,11 @@ export function GroupStepScreen({ navigation }: ScreenProps<'GroupStep'>): React
         description={t('groups.onboarding.joinedDescription')}
         footer={<Button label={t('common.continue')} onPress={openNextStep} />}
       >
-        <EmptyState icon={Users} title={draft.joinedGroupName} message={t('groups.joined')} />
+        <EmptyState
+          illustration="group"
+          title={draft.joinedGroupName}
+          message={t('groups.joined')}
+        />
       </OnboardingStep>
     );
   }

@@ -1,11 +1,10 @@
-import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HealthAccessExplanation } from '../../components/onboarding/HealthAccessExplanation';
 import { HealthAccessFooter } from '../../components/onboarding/HealthAccessFooter';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
-import { IconHalo } from '../../components/ui/IconHalo';
+import { Illustration } from '../../components/ui/Illustration';
 import { useHealthAccess } from '../../hooks/steps/useHealthAccess';
 import { useServices } from '../../hooks/ui/useServices';
 import { registerAccount } from '../../services/onboarding/registerAccount';
@@ -39,7 +38,7 @@ export function HealthStepScreen(): ReactNode {
       }
     >
       <View style={styles.illustration}>
-        <IconHalo icon={Footprints} color="primary" />
+        <Illustration name="steps" />
       </View>
       <HealthAccessExplanation />
     </OnboardingStep>

@@ -1,4 +1,3 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
@@ -48,7 +47,7 @@ export function MunicipalityStepScreen({ navigation }: ScreenProps<'Municipality
         {(municipalities) =>
           municipalities.length === 0 ? (
             <EmptyState
-              icon={MapPin}
+              illustration="map"
               title={t('onboarding.municipality.emptyTitle')}
               message={t('onboarding.municipality.emptyMessage')}
               action={{ label: t('common.retry'), onPress: () => void query.refetch() }}

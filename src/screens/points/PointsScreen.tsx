@@ -1,5 +1,4 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import Coins from 'lucide-react-native/icons/coins';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BalanceSummary } from '../../components/points/BalanceSummary';
@@ -46,8 +45,7 @@ export function PointsScreen(): ReactNode {
         header={<BalanceSummary />}
         emptyState={
           <EmptyState
-            icon={Coins}
-            color="points"
+            illustration="points"
             title={t('points.emptyTitle')}
             message={t('points.emptyMessage')}
             action={{ variant: 'secondary', ...guideAction }}

@@ -64,8 +64,7 @@ export function DoctorReportScreen({ route, navigation }: ScreenProps<'DoctorRep
       <HistoryView state={history} skeleton={<Skeleton blocks={['card', 'card']} />}>
         {days.length === 0 ? (
           <EmptyState
-            icon={FileHeart}
-            color="bloodPressure"
+            illustration="records"
             title={t('doctorReport.emptyTitle')}
             message={t('doctorReport.emptyMessage')}
             action={{

@@ -1,4 +1,3 @@
-import Footprints from 'lucide-react-native/icons/footprints';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CohortComparisonCard } from '../../components/steps/CohortComparisonCard';
@@ -33,7 +32,7 @@ function MonthDetails({ selectedDate, goal }: { selectedDate: DateKey; goal: num
   if (summary === null) {
     return (
       <EmptyState
-        icon={Footprints}
+        illustration="steps"
         title={t('stepHistory.emptyMonthTitle')}
         message={t('stepHistory.emptyMonthMessage')}
       />

@@ -4,7 +4,10 @@ function isHidden(props) {
 
 /** A Pressable renders a host view with `onClick`; a pressable Text keeps `onPress`. */
 function isControl({ type, props }) {
-  return type === 'TextInput' || type === 'RCTSwitch' || Boolean(props.onClick ?? props.onPress);
+  return (
+    ['TextInput', 'RCTSwitch', 'AndroidSwitch'].includes(type) ||
+    Boolean(props.onClick ?? props.onPress)
+  );
 }
 
 function hasRoleAndLabel({ type, props }) {

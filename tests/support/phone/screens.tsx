@@ -1,4 +1,5 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../../src/App';
 import { listUnlabelledControls } from '../audits/listUnlabelledControls';
@@ -37,7 +38,8 @@ function expectValidTree() {
 }
 
 /** Waits for an enabled control with this label, and presses it. */
-export async function pressControl(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, androidRole = 'button') {
+  const role = Platform.OS === 'ios' ? 'button' : androidRole;
   const options = { name, disabled: false };
   await screen.findByRole(role, options);
   expectValidTree();

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChartDayCount, ChartType } from '../../../domain/records/chartSeries';
 import { EmptyState } from '../../ui/EmptyState';
-import { RECORD_TYPE_STYLES } from '../recordTypeStyles';
 
 interface ChartEmptyStateProps {
   type: ChartType;
@@ -16,7 +15,7 @@ export function ChartEmptyState({ type, dayCount }: ChartEmptyStateProps): React
   const navigation = useNavigation();
   return (
     <EmptyState
-      {...RECORD_TYPE_STYLES[type]}
+      illustration="chart"
       title={t('recordChart.emptyTitle', { days: dayCount })}
       message={t('recordChart.emptyMessage')}
       action={{

@@ -32,7 +32,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
-  const { textStyle, maxFontSizeMultiplier } = useTypography(variant);
+  const textStyle = useTypography(variant);
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useScrollIntoView(isFocused, error);
   const inputRef = useRef<TextInput>(null);
@@ -54,7 +54,7 @@ export function TextField({
           keyboardAppearance={colorScheme}
           cursorColor={colors.primary}
           placeholderTextColor={colors.onSurfaceVariant}
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          allowFontScaling={false}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputTextStyle, { color: colors.onSurface }]}

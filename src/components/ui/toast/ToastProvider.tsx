@@ -4,6 +4,7 @@ import { SECOND_MS } from '../../../domain/dates';
 import { useServices } from '../../../hooks/ui/useServices';
 import { ToastContext, type Toast, type ToastControls } from '../../../hooks/ui/useToast';
 import { getFailureReason } from '../../../services/backend/failure';
+import { ToastElementContext } from './ToastOutlet';
 import { ToastView } from './ToastView';
 
 const SHORT_DURATION_MS = 6 * SECOND_MS;
@@ -14,7 +15,7 @@ function getDurationMs({ tone, action }: Toast): number {
   return action !== undefined || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
 }
 
-/** Shows one toast at a time above every screen. A new toast replaces the current one. */
+/** Holds the toast that `ToastOutlet` shows. A new toast replaces the current one. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const { platform, i18n } = useServices();
   const [toast, setToast] = useState<Toast | null>(null);
@@ -41,8 +42,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={controls}>
-      {children}
-      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      <ToastElementContext
+        value={toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      >
+        {children}
+      </ToastElementContext>
     </ToastContext>
   );
 }

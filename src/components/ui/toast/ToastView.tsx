@@ -6,11 +6,11 @@ import Info from 'lucide-react-native/icons/info';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Animated, StyleSheet, View } from 'react-native';
+import { useMountTransition } from '../../../hooks/ui/useMountTransition';
 import type { Toast } from '../../../hooks/ui/useToast';
-import { applyOpacity, OPACITY, type ColorToken } from '../../../theme/colors';
-import { RADIUS, SPACING } from '../../../theme/dimensions';
+import type { ColorToken } from '../../../theme/colors';
+import { SCREEN_GUTTER, SPACING } from '../../../theme/dimensions';
 import { useTheme } from '../../../theme/Theme';
 import { FIXED_TEXT_MAX_SCALE } from '../../../theme/typography';
 import { AppText } from '../AppText';
@@ -19,11 +19,14 @@ import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
-const TONE_STYLES: Record<Toast['tone'], { color: ColorToken; icon: LucideIcon }> = {
-  success: { color: 'primary', icon: CircleCheck },
-  points: { color: 'points', icon: Coins },
-  info: { color: 'info', icon: Info },
-  error: { color: 'error', icon: CircleAlert },
+const TONE_STYLES: Record<
+  Toast['tone'],
+  { color: ColorToken; tint: ColorToken; icon: LucideIcon }
+> = {
+  success: { color: 'primary', tint: 'primary', icon: CircleCheck },
+  points: { color: 'points', tint: 'primary', icon: Coins },
+  info: { color: 'info', tint: 'info', icon: Info },
+  error: { color: 'error', tint: 'error', icon: CircleAlert },
 };
 
 interface ToastViewProps {
@@ -36,10 +39,10 @@ export function ToastView({
   onDismiss,
 }: ToastViewProps): ReactNode {
   const { t } = useTranslation();
-  const { colors, isLargeText } = useTheme();
-  const top = useSafeAreaInsets().top + SPACING.xs;
-  const { color, icon } = TONE_STYLES[tone];
-  const boxShadow = `0 ${SPACING.sm}px ${SPACING.xl}px ${applyOpacity(colors.scrim, OPACITY.shadow)}`;
+  const { isLargeText } = useTheme();
+  const { progress } = useMountTransition();
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SPACING.md, 0] });
+  const { color, tint, icon } = TONE_STYLES[tone];
   const actionButton = action && (
     <Button
       variant="secondary"
@@ -52,8 +55,11 @@ export function ToastView({
   );
 
   return (
-    <View role="alert" style={[styles.container, { top, boxShadow }]}>
-      <Card tint={color} style={styles.card}>
+    <Animated.View
+      role="alert"
+      style={[styles.container, { opacity: progress, transform: [{ translateY }] }]}
+    >
+      <Card tint={tint} style={styles.card}>
         <View style={styles.row}>
           {!isLargeText && (
             <View style={styles.icon}>
@@ -73,17 +79,12 @@ export function ToastView({
         </View>
         {isLargeText && actionButton}
       </Card>
-    </View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
-    borderRadius: RADIUS.card,
-  },
+  container: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.xs },
   card: { gap: 0, padding: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   icon: { paddingLeft: SPACING.md },
