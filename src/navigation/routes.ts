@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { HelpTopic } from '../components/menu/helpTopics';
-import type { MonthKey } from '../domain/dates';
+import type { DateKey, MonthKey } from '../domain/dates';
 import type { LegalDocumentId } from '../domain/legal/legalDocuments';
 import type { RankingKey } from '../domain/rankings/ranking';
 import type { ChartDayCount, ChartType } from '../domain/records/chartSeries';
@@ -61,7 +61,7 @@ export type StackParams = Record<OnboardingStepName, undefined> & {
   DoctorReport: { dayCount: ChartDayCount };
   DataExport: undefined;
 
-  ManualSteps: undefined;
+  ManualSteps: { date: DateKey } | undefined;
   StepGoal: undefined;
   StepHistory: undefined;
 

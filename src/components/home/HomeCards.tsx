@@ -4,6 +4,7 @@ import { useStepGoal } from '../../hooks/steps/useStepGoal';
 import { NextTierCard } from '../benefits/NextTierCard';
 import { MilestonePresenter } from '../milestones/MilestonePresenter';
 import { RankCard } from '../rankings/RankCard';
+import { SyncBanners } from '../sync/SyncBanners';
 import { SyncStatusLine } from '../sync/SyncStatusLine';
 import { Columns } from '../ui/Columns';
 import { CommunityRows } from './CommunityRows';
@@ -17,6 +18,7 @@ export function HomeCards(): ReactNode {
   const navigation = useNavigation();
   return (
     <>
+      <SyncBanners />
       <HealthBanner />
       <TodayCard />
       <SyncStatusLine />

@@ -2,17 +2,24 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { MAX_ENTRY_AGE_DAYS } from '../../domain/entryDates';
 import { useAccount, useSetting } from '../../hooks/account/useAccount';
 import { useLocalData } from '../../hooks/sync/useLocalData';
-import { useIsConnected } from '../../hooks/ui/useDeviceStatus';
+import { useIsConnected, useToday } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
+import { hasExpiringPoints } from '../../services/sync/hasExpiringPoints';
 import { LAST_SYNCED_AT } from '../../services/sync/SyncEngine';
+import { SPACING } from '../../theme/dimensions';
+import { Button } from '../ui/Button';
 import { StatusLine } from '../ui/StatusLine';
 
-export function SyncStatusLine(): ReactNode {
+function UploadStatusLine(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const isConnected = useIsConnected();
@@ -47,3 +54,39 @@ export function SyncStatusLine(): ReactNode {
   const time = formatter.formatTimestamp(lastSyncedAt);
   return <StatusLine icon={CloudCheck} message={t('sync.uploadedAt', { time })} />;
 }
+
+export function SyncStatusLine(): ReactNode {
+  const { t } = useTranslation();
+  const { sync } = useAccount();
+  const { isSyncing } = useStore(sync.store);
+  const { outbox } = useLocalData();
+  const today = useToday();
+  const isConnected = useIsConnected();
+  const hasFailedEntry = outbox.some(({ syncState }) => syncState === 'failed');
+
+  return (
+    <View style={styles.lines}>
+      <UploadStatusLine />
+      {!isSyncing && hasExpiringPoints(outbox, today) && (
+        <StatusLine
+          icon={Hourglass}
+          color="warning"
+          message={t('sync.pointsExpiring', { days: MAX_ENTRY_AGE_DAYS })}
+        />
+      )}
+      {hasFailedEntry && isConnected && (
+        <Button
+          variant="text"
+          icon={RotateCw}
+          label={t('common.retry')}
+          isBusy={isSyncing}
+          onPress={() => void sync.syncAllEntries()}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { gap: SPACING.sm },
+});

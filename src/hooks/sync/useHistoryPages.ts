@@ -1,12 +1,7 @@
 import { useState } from 'react';
-import {
-  addDays,
-  addMonths,
-  getMonthRange,
-  type DateRange,
-  type MonthKey,
-} from '../../domain/dates';
+import { addMonths, getMonthRange, type DateRange, type MonthKey } from '../../domain/dates';
 import { getFirstEntryDate } from '../../domain/entryDates';
+import { selectLastDate } from '../../services/storage/localDataSelectors';
 import { getFirstRetainedMonth } from '../../services/storage/LocalStore';
 import { useUser } from '../account/useAccount';
 import { useToday } from '../ui/useDeviceStatus';
@@ -28,11 +23,7 @@ export function useHistoryPages(): HistoryPages {
   const today = useToday();
   const { createdAt } = useUser();
   const [firstMonth, setFirstMonth] = useState(() => getFirstRetainedMonth(today));
-  // The server's date is a day ahead around midnight when the phone's clock is slow. A queued
-  // entry can be later still, if it was saved while the clock was fast.
-  const endDate = useLocalData()
-    .outbox.flatMap(({ affectedDates }) => affectedDates)
-    .reduce((latestDate, date) => (date > latestDate ? date : latestDate), addDays(today, 1));
+  const endDate = selectLastDate(useLocalData(), today);
   const range = { startDate: getMonthRange(firstMonth).startDate, endDate };
   return {
     range,

@@ -85,5 +85,8 @@ export const manualSteps = {
   notice: 'Steps you type in earn no points and are not ranked',
   replacementHint: 'If your phone later reports steps for that day, they replace these.',
   saved: 'Steps saved',
+  remove: 'Remove the {{steps, number}} you entered',
+  removed: 'Steps removed',
+  undo: 'Undo',
   alreadyMeasured: 'Your phone measured steps on this day. Choose another day.',
 };

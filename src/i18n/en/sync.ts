@@ -9,4 +9,16 @@ export const sync = {
   pendingEntries_other: '{{count}} entries are waiting. We will try again shortly.',
   failedEntries_one: '{{count}} entry was not uploaded. {{reason}}',
   failedEntries_other: '{{count}} entries were not uploaded. {{reason}}',
+  pointsExpiring:
+    'Entries from over three weeks ago are not uploaded. They earn no points once they are over {{days}} days old.',
+  wrongClock: {
+    title: 'Your phone’s clock is wrong',
+    message:
+      'New entries will get the wrong time. Turn on automatic date and time in your phone’s settings.',
+  },
+  lostEntries: {
+    title: 'Some unsent entries could not be read',
+    message:
+      'Measured steps are read again automatically. Check your recent records and typed steps, and enter any missing ones again.',
+  },
 };

@@ -84,5 +84,8 @@ export const manualSteps = {
   notice: '手入力の歩数は、ポイントとランキングの対象外です',
   replacementHint: 'あとでスマホから歩数を読み取れた日は、その歩数に置き換わります。',
   saved: '歩数を保存しました',
+  remove: '入力した{{steps, number}}歩を削除',
+  removed: '歩数を削除しました',
+  undo: '元に戻す',
   alreadyMeasured: 'この日はスマホで測った歩数があります。別の日を選んでください。',
 };

@@ -11,10 +11,11 @@ const MANUAL = 3;
 function createRecord({
   count,
   recordingMethod,
+  dataOrigin = 'phone',
   startTime = '2026-06-10T01:00:00Z',
   endTime = '2026-06-10T02:00:00Z',
 }) {
-  return { count, startTime, endTime, metadata: { recordingMethod } };
+  return { count, startTime, endTime, metadata: { recordingMethod, dataOrigin } };
 }
 
 function mockRecordPage(records, pageToken = null) {
@@ -148,4 +149,29 @@ it('rejects when the manual records cannot be read', async () => {
   readRecords.mockRejectedValue(new Error('quota exceeded'));
 
   await expect(readHealthConnectSteps(ONE_DAY)).rejects.toThrow('quota exceeded');
+});
+
+it('returns the largest measured origin when the aggregate already lacks the manual steps', async () => {
+  mockRecordPage([
+    createRecord({ count: 8200, recordingMethod: AUTOMATIC }),
+    createRecord({ count: 7900, recordingMethod: AUTOMATIC, dataOrigin: 'watch' }),
+    createRecord({ count: 5000, recordingMethod: MANUAL }),
+  ]);
+  mockDailyTotal(8200);
+
+  expect(await readHealthConnectSteps(ONE_DAY)).toEqual([{ date: '2026-06-10', steps: 8200 }]);
+});
+
+it('keeps manual steps only on the day of a zero-length record', async () => {
+  readRecords.mockImplementation(async (_, { timeRangeFilter }) => {
+    const includesFirstDay = timeRangeFilter.startTime === '2026-06-08T15:00:00.000Z';
+    if (includesFirstDay) throw Object.assign(new Error(), { code: 'ARGUMENT_VALIDATION_ERROR' });
+    return { records: [createRecord({ count: 1000, recordingMethod: MANUAL })] };
+  });
+  mockDailyTotal(5000);
+
+  expect(await readHealthConnectSteps(TWO_DAYS)).toEqual([
+    { date: '2026-06-09', steps: 5000 },
+    { date: '2026-06-10', steps: 4000 },
+  ]);
 });

@@ -22,7 +22,7 @@ import { useFailureMessage } from '../../hooks/ui/useFailureMessage';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { useToast } from '../../hooks/ui/useToast';
 import {
-  getLoadedRange,
+  getLoadedStartDate,
   loadFullHistory,
   shareLoadedHistory,
 } from '../../services/reports/exportHistory';
@@ -71,7 +71,7 @@ export function DataExportScreen(): ReactNode {
             <Button
               variant="secondary"
               label={t('dataExport.exportLoaded', {
-                month: formatter.formatDate(getLoadedRange(account).startDate, 'yearMonth'),
+                month: formatter.formatDate(getLoadedStartDate(account), 'yearMonth'),
               })}
               isDisabled={share.isPending}
               onPress={share.mutate}

@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,40 +10,34 @@ import { SelectField } from '../../components/ui/form/SelectField';
 import { UnsavedChangesGuard } from '../../components/ui/form/UnsavedChangesGuard';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
-import { listDates } from '../../domain/dates';
+import { getDayRange, listDates } from '../../domain/dates';
 import { getEntryDateRange } from '../../domain/entryDates';
 import { MANUAL_STEP_BOUNDS, manualStepsSchema } from '../../domain/steps/manualSteps';
-import { useAccount } from '../../hooks/account/useAccount';
+import { useRemoveManualSteps, useSaveManualSteps } from '../../hooks/steps/useManualSteps';
 import { useSteps } from '../../hooks/sync/useLocalData';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
-import { useToast } from '../../hooks/ui/useToast';
+import type { ScreenProps } from '../../navigation/routes';
 
-export function ManualStepsScreen(): ReactNode {
+export function ManualStepsScreen({ route }: ScreenProps<'ManualSteps'>): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const account = useAccount();
-  const { showToast, showError } = useToast();
   const today = useToday();
-  const [date, setDate] = useState(today);
-  const dateRange = getEntryDateRange(today);
-  const storedDay = useSteps(dateRange).get(date);
+  const initialDate = route.params?.date ?? today;
+  const [date, setDate] = useState(initialDate);
+  const storedDay = useSteps(getDayRange(date)).get(date);
   const isMeasured = storedDay?.source === 'health';
-  const dateOptions = listDates(dateRange)
+  // `initialDate` can be older than the range, so that any typed day can be corrected.
+  const dateOptions = [...new Set([initialDate, ...listDates(getEntryDateRange(today))])]
+    .sort()
     .reverse()
     .map((value) => ({ value, label: formatter.formatRelativeDate(value) }));
 
   const form = useSchemaForm(manualStepsSchema, { steps: '' });
-  const save = useMutation({
-    mutationFn: (steps: number) => account.steps.saveManualSteps(date, steps),
-    onSuccess: () => {
-      showToast({ tone: 'success', message: t('manualSteps.saved') });
-      void account.sync.syncDueEntries();
-    },
-    onError: showError,
-  });
-  const submitForm = form.handleSubmit(({ steps }) => save.mutate(steps));
+  const save = useSaveManualSteps();
+  const removal = useRemoveManualSteps();
+  const submitForm = form.handleSubmit(({ steps }) => save.mutate({ date, steps }));
 
   return (
     <Screen
@@ -80,13 +74,25 @@ export function ManualStepsScreen(): ReactNode {
         value={date}
         onChange={setDate}
       />
+      {storedDay?.source === 'manual' && (
+        <Button
+          variant="secondary"
+          icon={Trash}
+          label={t('manualSteps.remove', { steps: storedDay.steps })}
+          isBusy={removal.isPending}
+          onPress={() => removal.mutate(storedDay)}
+        />
+      )}
       <Banner
         icon={Info}
         color="info"
         title={t('manualSteps.notice')}
         message={t('manualSteps.replacementHint')}
       />
-      <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
+      <UnsavedChangesGuard
+        isDirty={form.formState.isDirty}
+        isSaved={save.isSuccess || removal.isSuccess}
+      />
     </Screen>
   );
 }

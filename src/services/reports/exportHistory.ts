@@ -1,5 +1,12 @@
 import type { TFunction } from 'i18next';
-import { addDays, getMonthRange, type DateRange } from '../../domain/dates';
+import {
+  addMonths,
+  getMonthRange,
+  SUPPORTED_DATE_RANGE,
+  toMonthKey,
+  type DateKey,
+  type MonthKey,
+} from '../../domain/dates';
 import { getFirstEntryDate } from '../../domain/entryDates';
 import type { Formatter } from '../../i18n/Formatter';
 import type { Account } from '../account/Account';
@@ -14,33 +21,36 @@ import { formatHistoryCsv } from './historyCsv';
 /** Keeps each request small enough to finish within the request timeout. */
 const DOWNLOAD_BATCH_MONTH_COUNT = 6;
 
-function getAccountRange({ user, device }: Account): DateRange {
-  return {
-    startDate: getFirstEntryDate(user.get().createdAt),
-    // The server dates points by its own clock, which can be past midnight before the phone's.
-    endDate: addDays(device.store.getState().today, 1),
-  };
+/** Returns the months since sign-up that the phone has evicted, oldest first. */
+function listMissingMonths({ user, device, localStore }: Account): MonthKey[] {
+  const data = localStore.getData();
+  const lastMonth = data.manifest?.firstMonth ?? toMonthKey(device.store.getState().today);
+  const startDate = getFirstEntryDate(user.get().createdAt);
+  return selectMissingMonths(data, { ...getMonthRange(lastMonth), startDate });
 }
 
-/** Returns the latest part of the account's history that the phone holds without a gap. */
-export function getLoadedRange(account: Account): DateRange {
-  const range = getAccountRange(account);
-  const lastMissingMonth = selectMissingMonths(account.localStore.getData(), range).at(-1);
-  if (lastMissingMonth === undefined) return range;
-  return { ...range, startDate: addDays(getMonthRange(lastMissingMonth).endDate, 1) };
+/** Returns the date from which the phone holds the account's history without a gap. */
+export function getLoadedStartDate(account: Account): DateKey {
+  const lastMissingMonth = listMissingMonths(account).at(-1);
+  if (lastMissingMonth === undefined) return getFirstEntryDate(account.user.get().createdAt);
+  return getMonthRange(addMonths(lastMissingMonth, 1)).startDate;
 }
 
 /** Downloads every evicted month, newest first. A retry continues where a failure stopped. */
 export async function loadFullHistory(account: Account): Promise<void> {
-  const missingMonths = selectMissingMonths(account.localStore.getData(), getAccountRange(account));
-  const [firstMonth] = missingMonths.slice(-DOWNLOAD_BATCH_MONTH_COUNT);
-  if (firstMonth === undefined) return;
+  const { history, user, device } = account;
+  await history.loadRecentMonths();
+  const missingMonths = listMissingMonths(account);
+  while (missingMonths.length > 0) {
+    await history.loadMonths(missingMonths.splice(-DOWNLOAD_BATCH_MONTH_COUNT));
+  }
 
-  await account.history.loadRange({
-    ...getAccountRange(account),
-    startDate: getMonthRange(firstMonth).startDate,
-  });
-  await loadFullHistory(account);
+  try {
+    await history.loadMonthsBefore(toMonthKey(getFirstEntryDate(user.get().createdAt)));
+  } catch (error) {
+    // Only a wrong clock dates an entry that early, so an offline phone exports without the check.
+    if (device.store.getState().isConnected) throw error;
+  }
 }
 
 /** Shares the loaded range as CSV, including entries that are not uploaded yet. */
@@ -51,13 +61,16 @@ export function shareLoadedHistory(
 ): Promise<void> {
   const { localStore, user, device, platform } = account;
   const data = localStore.getData();
-  const range = getLoadedRange(account);
+  const startDate = getLoadedStartDate(account);
+  // A wrong clock dates entries before the sign-up or after today, so neither bounds the range.
+  const hasGap = listMissingMonths(account).length > 0;
+  const range = hasGap ? { ...SUPPORTED_DATE_RANGE, startDate } : SUPPORTED_DATE_RANGE;
   const history = {
     steps: [...selectSteps(data, range).values()],
     records: selectRecords(data, range),
     pointEntries: selectPointEntries(data, range),
   };
-  const fileName = `sanpoint-data_${range.startDate}_${device.store.getState().today}.csv`;
+  const fileName = `sanpoint-data_${startDate}_${device.store.getState().today}.csv`;
   const csv = formatHistoryCsv(history, user.get().nickname, t, formatter);
   return platform.sharing.shareCsv(fileName, csv);
 }

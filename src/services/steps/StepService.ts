@@ -56,14 +56,9 @@ export class StepService {
     }
   });
 
-  /** Has no effect on a day with a health store value. */
+  /** 0 `steps` removes the day. Has no effect on a day with a health store value. */
   saveManualSteps(date: DateKey, steps: number): Promise<void> {
     return this.saveReadings([{ date, steps, source: 'manual' }]);
-  }
-
-  /** Stores 0 steps, which the selectors omit, so that the day keeps its revision. */
-  removeManualSteps(date: DateKey): Promise<void> {
-    return this.saveManualSteps(date, 0);
   }
 
   /** Call it after a weight or the height changes: distance and calories depend on them. */

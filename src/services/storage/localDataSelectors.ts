@@ -1,5 +1,6 @@
 import {
   getDayStart,
+  getMonthRange,
   getNextDayStart,
   isInRange,
   listMonths,
@@ -12,6 +13,7 @@ import type { PointEntry } from '../../domain/points/pointEntry';
 import type { HealthRecord } from '../../domain/records/healthRecord';
 import type { DailySteps } from '../../domain/steps/dailySteps';
 import type { History, LocalData, OutboxEntry, SyncStatus } from './localData';
+import { getEntryDate } from './outbox';
 
 export type LocalSteps = DailySteps & SyncStatus;
 export interface LocalRecord extends HealthRecord, SyncStatus {
@@ -104,6 +106,15 @@ export function selectLatestWeightKg(data: LocalData, date: DateKey): number | n
     ({ type, recordedAt }) => type === 'weight' && recordedAt >= startTime && recordedAt < endTime,
   );
   return latestRecord?.weightKg ?? manifest.priorWeightKg;
+}
+
+/** Returns a date on or after `today` and all stored data, which a wrong clock puts after `today`. */
+export function selectLastDate({ months, outbox }: LocalData, today: DateKey): DateKey {
+  const monthEndDates = Object.keys(months).map((month) => getMonthRange(month).endDate);
+  return [...monthEndDates, ...outbox.map(getEntryDate)].reduce(
+    (lastDate, date) => (date > lastDate ? date : lastDate),
+    today,
+  );
 }
 
 export function isMonthMissing({ manifest, months }: LocalData, month: MonthKey): boolean {

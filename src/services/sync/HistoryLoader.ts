@@ -58,10 +58,13 @@ export class HistoryLoader {
 
   /** Makes the local store complete for `range`, downloading evicted months into memory. */
   async loadRange(range: DateRange): Promise<void> {
-    const { localStore, remoteStore } = this.stores;
     await this.loadRecentMonths();
+    await this.loadMonths(selectMissingMonths(this.stores.localStore.getData(), range));
+  }
 
-    const missingMonths = selectMissingMonths(localStore.getData(), range);
+  /** Downloads `missingMonths`, which are in ascending order, into memory. */
+  async loadMonths(missingMonths: MonthKey[]): Promise<void> {
+    const { localStore, remoteStore } = this.stores;
     const firstMonth = missingMonths.at(0);
     const lastMonth = missingMonths.at(-1);
     if (firstMonth === undefined || lastMonth === undefined) return;

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { MINUTE_MS, type EpochMs } from '../../domain/dates';
+import type { EpochMs } from '../../domain/dates';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { Setting } from '../account/AccountSettings';
 import type { AccountStores } from '../account/AccountStores';
@@ -14,14 +14,12 @@ import { uploadEntries } from './uploadEntries';
 
 export const LAST_SYNCED_AT: Setting<EpochMs | null> = { key: 'lastSyncedAt', defaultValue: null };
 
-const MAX_CLOCK_ERROR_MS = 10 * MINUTE_MS;
-
 export interface SyncActivity {
   isSyncing: boolean;
   /** Why the last run did not complete; null if it did. */
   failureReason: FailureReason | null;
-  /** Whether the phone's time differed from the server's at the last reply. */
-  isClockWrong: boolean;
+  /** The server's time minus the phone's, at the last reply. 0 before the first. */
+  clockOffsetMs: number;
 }
 
 /** Uploads the outbox and applies the awarded points. One run is active at a time. */
@@ -29,7 +27,7 @@ export class SyncEngine {
   readonly store = createStore<SyncActivity>(() => ({
     isSyncing: false,
     failureReason: null,
-    isClockWrong: false,
+    clockOffsetMs: 0,
   }));
   private readonly stores: AccountStores;
   private readonly history: HistoryLoader;
@@ -127,9 +125,9 @@ export class SyncEngine {
     const dates = entries.flatMap(({ affectedDates }) => affectedDates);
     const requestedAt = clock.getTime();
     const serverTime = await settleDates(this.stores, dates);
-    // Compared with both ends of the request, because the app can be suspended in between.
-    const clockErrorMs = Math.max(requestedAt - serverTime, serverTime - clock.getTime());
-    this.store.setState({ isClockWrong: clockErrorMs > MAX_CLOCK_ERROR_MS });
+    // The server read its clock at some point of the request, which a suspension can prolong.
+    const nearestPhoneTime = Math.min(Math.max(serverTime, requestedAt), clock.getTime());
+    this.store.setState({ clockOffsetMs: serverTime - nearestPhoneTime });
   }
 
   private toFailedEntry(entry: OutboxEntry, failureReason: FailureReason): OutboxEntry {
