@@ -24,7 +24,8 @@ const WEIGHT_FILTERS = { type: 'EQUAL', deleted: 'EQUAL' };
 
 it.each([
   ['a range on one field', createQuery('points', { date: 'LESS_THAN' })],
-  ['two equalities', createQuery('records', WEIGHT_FILTERS)],
+  ['two equalities', createQuery('points', { date: 'EQUAL', refId: 'EQUAL' })],
+  ['any field of a collection without a wildcard', createQuery('groups', { joinCode: 'EQUAL' })],
   ['a declared composite', createQuery('records', WEIGHT_FILTERS, { recordedAt: 'DESCENDING' })],
 ])('accepts %s', (_, query) => {
   expect(isQueryIndexed(indexFile, query)).toBe(true);
@@ -33,7 +34,8 @@ it.each([
 it.each([
   ['an equality with a range', createQuery('points', { reason: 'EQUAL', date: 'LESS_THAN' })],
   ['the opposite direction', createQuery('records', WEIGHT_FILTERS, { recordedAt: 'ASCENDING' })],
-  ['an exempted field', createQuery('users', { 'stepTotals.week': 'GREATER_THAN' })],
+  ['an exempted field', createQuery('pages', { rows: 'ARRAY_CONTAINS' })],
+  ['a field that the wildcard exempts', createQuery('dailySteps', { steps: 'GREATER_THAN' })],
   ['an undeclared collection group', createQuery('points', { date: 'EQUAL' }, {}, true)],
   ['descending document ids', createQuery('points', {}, { __name__: 'DESCENDING' })],
 ])('rejects %s', (_, query) => {

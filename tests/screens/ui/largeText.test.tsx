@@ -16,7 +16,7 @@ it.each([
 
   await pressControl('記録', 'tab');
 
-  expect((await screen.findByText(/^血圧・体重・食事を/)).props.children).toBe(expected);
+  expect((await screen.findByLabelText(/^血圧・体重・食事を/)).props['aria-label']).toBe(expected);
 });
 
 it('shows the unit in both stacked blood pressure fields', async () => {

@@ -1,3 +1,5 @@
+import { findFieldOverride } from '../../../dev/emulators/indexFile';
+
 const DOCUMENT_ID_FIELD = '__name__';
 const EQUALITY_OPERATORS = ['EQUAL', 'IN', 'IS_NULL'];
 const ARRAY_OPERATORS = ['ARRAY_CONTAINS', 'ARRAY_CONTAINS_ANY'];
@@ -54,10 +56,7 @@ export function isQueryIndexed(indexFile, structuredQuery, summedPaths = []) {
   const fields = [...matchedFields, ...scannedFields];
 
   function hasSingleFieldIndex({ path, mode }) {
-    const override = indexFile.fieldOverrides.find(
-      ({ collectionGroup, fieldPath }) =>
-        collectionGroup === collectionId && fieldPath === path.split('.')[0],
-    );
+    const override = findFieldOverride(indexFile, collectionId, path);
     if (override === undefined) return scope === 'COLLECTION' && path !== DOCUMENT_ID_FIELD;
     return override.indexes.some((index) => index.queryScope === scope && hasMode(index, mode));
   }
