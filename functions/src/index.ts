@@ -1,6 +1,7 @@
 export * from './account';
 export * from './events';
 export * from './groups';
+export * from './notices';
 export * from './points';
 export * from './publicNames';
 export * from './rankings';

@@ -4,9 +4,11 @@ import { documentIdSchema } from '../../../src/domain/validation';
 import { defineOwnerCallable, defineSignedInCallable } from '../runtime/callable';
 import { knownVersionSchema } from '../runtime/versionedResult';
 import { handleCheckIn } from './checkIn';
+import { handleGetEvent } from './getEvent';
 import { handleListEvents } from './listEvents';
 
 const MONTH_KEY_PATTERN = /^[12]\d{3}-(0[1-9]|1[0-2])$/;
+const LIST_EVENTS_COST = 100;
 
 export const listEvents = defineOwnerCallable(
   object({
@@ -14,7 +16,10 @@ export const listEvents = defineOwnerCallable(
     knownVersion: knownVersionSchema,
   }),
   handleListEvents,
+  { estimateCost: () => LIST_EVENTS_COST },
 );
+
+export const getEvent = defineOwnerCallable(object({ eventId: documentIdSchema }), handleGetEvent);
 
 export const checkIn = defineSignedInCallable(
   checkInFormSchema.shape({ eventId: documentIdSchema }),

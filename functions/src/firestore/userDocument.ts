@@ -27,6 +27,8 @@ export interface UserDocument extends Omit<User, 'createdAt'> {
   pointsRevision: number;
   /** The dates whose point entries changed after the last revision that the phone confirmed. */
   unconfirmedPointDates: DateKey[];
+  /** The id of the latest private message. */
+  lastMessageId?: string;
   /** The times of recent wrong join and check-in codes. */
   failedCodeAttempts: Timestamp[];
   deleted: boolean;

@@ -1,6 +1,8 @@
 import { error as logError } from 'firebase-functions/logger';
 import type { Overview } from '../../../src/domain/home/overview';
+import { readEventVersions, readNextEvent } from '../events/eventOverview';
 import { readGroupOverview } from '../groups/readGroupOverview';
+import { readNoticesRevision } from '../notices/listNotices';
 import type { OwnerContext } from '../runtime/callable';
 
 type OverviewReaders = {
@@ -10,6 +12,9 @@ type OverviewReaders = {
 /** Each reader runs at every sync, so it must cache whatever residents have in common. */
 const OVERVIEW_READERS: OverviewReaders = {
   group: readGroupOverview,
+  nextEvent: readNextEvent,
+  eventVersions: readEventVersions,
+  noticesRevision: readNoticesRevision,
 };
 
 /** Omits the field of a reader that fails. The phone then keeps its previous value. */

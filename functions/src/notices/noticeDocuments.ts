@@ -1,6 +1,9 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { boolean, object, string } from 'yup';
 import { httpsUrlSchema } from '../../../src/domain/links';
+import type { Notice } from '../../../src/domain/notices/notice';
 import { documentIdSchema } from '../../../src/domain/validation';
+import { parseStaffSnapshots } from '../firestore/parseStaffSnapshots';
 import { endTimestampSchema, timestampSchema } from '../firestore/timestampSchemas';
 
 const MAX_TITLE_LENGTH = 200;
@@ -22,3 +25,17 @@ export const noticeDocumentSchema = noticeContentSchema.shape({
   url: httpsUrlSchema,
   municipalityId: string().nullable(),
 });
+
+/** Returns the valid notices, without the fields that staff added for themselves. */
+export function parseNotices(snapshots: DocumentSnapshot[]): Notice[] {
+  return parseStaffSnapshots('notices', snapshots, noticeDocumentSchema).map((document) => {
+    const { startsAt, endsAt, ...fields } = noticeDocumentSchema.cast(document, {
+      stripUnknown: true,
+    });
+    return {
+      ...fields,
+      startsAt: startsAt.toMillis(),
+      ...(endsAt && { endsAt: endsAt.toMillis() }),
+    };
+  });
+}

@@ -16,6 +16,7 @@ const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
   event_not_found: 'not-found',
   event_not_started: 'failed-precondition',
   event_ended: 'failed-precondition',
+  event_cancelled: 'failed-precondition',
   already_checked_in: 'already-exists',
   invalid_credentials: 'permission-denied',
   code_locked: 'permission-denied',

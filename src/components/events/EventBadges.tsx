@@ -11,6 +11,7 @@ import { Badge } from '../ui/Badge';
 const STATUS_STYLES = {
   running: { color: 'primary', icon: Radio },
   checkedIn: { color: 'primary', icon: CircleCheck },
+  cancelled: { color: 'error' },
   ended: { color: 'onSurfaceVariant' },
 } as const;
 

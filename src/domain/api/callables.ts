@@ -2,6 +2,7 @@ import type { AccountCallables } from './account';
 import type { BenefitCallables } from './benefits';
 import type { EventCallables } from './events';
 import type { GroupCallables } from './groups';
+import type { NoticeCallables } from './notices';
 import type { PointsCallables } from './points';
 import type { PublicNameCallables } from './publicNames';
 import type { TransferCallables } from './transfer';
@@ -13,6 +14,7 @@ type Callables = AccountCallables &
   BenefitCallables &
   EventCallables &
   GroupCallables &
+  NoticeCallables &
   PointsCallables &
   PublicNameCallables &
   TransferCallables;

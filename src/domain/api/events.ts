@@ -9,6 +9,15 @@ export interface ListEventsInput extends VersionedInput {
 /** `events` holds the events that overlap the month, by start time. */
 export type ListEventsResult = VersionedResult<{ events: HealthEvent[] }>;
 
+export interface GetEventInput {
+  eventId: string;
+}
+
+export interface GetEventResult {
+  /** Null if the event was deleted or is malformed. */
+  event: HealthEvent | null;
+}
+
 export interface CheckInInput {
   eventId: string;
   code: string;
@@ -21,5 +30,6 @@ export interface CheckInResult {
 
 export interface EventCallables {
   listEvents: { input: ListEventsInput; result: ListEventsResult };
+  getEvent: { input: GetEventInput; result: GetEventResult };
   checkIn: { input: CheckInInput; result: CheckInResult };
 }

@@ -14,6 +14,7 @@ export const REFUSAL_REASONS = [
   'event_not_found',
   'event_not_started',
   'event_ended',
+  'event_cancelled',
   'already_checked_in',
   'invalid_credentials',
   'code_locked',

@@ -2,9 +2,11 @@ import {
   getDayStart,
   getNextDayStart,
   toDateKey,
+  toMonthKey,
   type DateKey,
   type DateRange,
   type EpochMs,
+  type MonthKey,
 } from '../dates';
 import { getLocalizedName, type Language } from '../language';
 
@@ -39,11 +41,32 @@ export interface HealthEvent extends EventWindow {
   cancellationReason?: string | null;
 }
 
-export type EventPhase = 'upcoming' | 'running' | 'ended';
+/** The fields that a row on Home shows. */
+export type EventSummary = EventWindow &
+  Pick<HealthEvent, 'id' | 'title' | 'titleEn' | 'venue' | 'venueEn' | 'category'>;
 
-export function getEventPhase({ startsAt, endsAt }: EventWindow, now: EpochMs): EventPhase {
+export type EventPhase = 'upcoming' | 'running' | 'ended' | 'cancelled';
+
+export function getEventPhase(
+  { startsAt, endsAt, cancelledAt }: EventWindow & Pick<HealthEvent, 'cancelledAt'>,
+  now: EpochMs,
+): EventPhase {
+  if (cancelledAt !== undefined) return 'cancelled';
   if (now < startsAt) return 'upcoming';
   return now <= endsAt ? 'running' : 'ended';
+}
+
+/** A prefecture-wide event is in every area, and a null `municipalityId` selects all areas. */
+export function isEventInArea(event: HealthEvent, municipalityId: string | null): boolean {
+  return (
+    municipalityId === null ||
+    event.municipalityId === null ||
+    event.municipalityId === municipalityId
+  );
+}
+
+export function getEventMonth({ startsAt }: EventWindow): MonthKey {
+  return toMonthKey(toDateKey(startsAt));
 }
 
 /** An event that ends exactly at midnight does not include the day that starts then. */
@@ -64,9 +87,9 @@ export function filterEventsByDate(events: HealthEvent[], date: DateKey): Health
 }
 
 export function getEventText(
-  event: HealthEvent,
+  event: EventSummary & Partial<HealthEvent>,
   field: 'title' | 'description' | 'venue',
   language: Language,
 ): string {
-  return getLocalizedName({ name: event[field], nameEn: event[`${field}En`] }, language);
+  return getLocalizedName({ name: event[field] ?? '', nameEn: event[`${field}En`] }, language);
 }
