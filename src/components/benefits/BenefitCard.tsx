@@ -1,52 +1,58 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Tier } from '../../domain/benefits/tier';
 import { getLocalizedName } from '../../domain/language';
 import { useTierStatus } from '../../hooks/benefits/useTierStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
-import { AppText } from '../ui/AppText';
+import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
-import { CenteredMessage } from '../ui/CenteredMessage';
-import { IconHalo } from '../ui/IconHalo';
-import { CardFace } from './CardFace';
+import { EmptyState } from '../ui/EmptyState';
+import { CardFace, SampleCardFace } from './CardFace';
+import { CardProgress } from './CardProgress';
+import { ExpiryWarning } from './ExpiryWarning';
 import { LiveClock } from './LiveClock';
-import { TierProgressBar } from './TierProgressBar';
 
 /** The resident's card, or the reason that there is none. */
-export function BenefitCard({ tiers }: { tiers: Tier[] }): ReactNode {
+export function BenefitCard(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { currentTier, expiredTier, progress } = useTierStatus(tiers);
+  const { currentTier, expiredTier, progress } = useTierStatus();
 
   if (currentTier) {
     return (
       <>
         <CardFace tier={currentTier} />
         <LiveClock />
+        <ExpiryWarning />
       </>
     );
   }
-
-  const title = t(expiredTier ? 'benefitCard.expiredTitle' : 'benefitCard.notReachedTitle');
-  const message = expiredTier
-    ? t('benefitCard.expiredMessage', {
-        name: getLocalizedName(expiredTier, formatter.language),
-        date: formatter.formatDate(expiredTier.validUntil, 'yearMonthDay'),
-      })
-    : t('benefitCard.notReachedMessage');
   return (
-    <Card>
-      <IconHalo icon={expiredTier ? CalendarX : Lock} color="points" />
-      <CenteredMessage title={title} titleVariant="heading" message={message} />
-      {progress ? (
-        <TierProgressBar progress={progress} />
-      ) : (
-        <AppText color="onSurfaceVariant" align="center">
-          {t('benefitCard.noTiersMessage')}
-        </AppText>
+    <>
+      {expiredTier && (
+        <Banner
+          icon={CalendarX}
+          title={t('benefitCard.expiredTitle')}
+          message={t('benefitCard.expiredMessage', {
+            name: getLocalizedName(expiredTier, formatter.language),
+            date: formatter.formatDate(expiredTier.validUntil, 'yearMonthDay'),
+          })}
+        />
       )}
-    </Card>
+      <Card>
+        {progress ? (
+          <>
+            <SampleCardFace tier={progress.nextTier} />
+            <CardProgress progress={progress} />
+          </>
+        ) : (
+          <EmptyState
+            illustration="points"
+            title={t('benefitCard.noTiersTitle')}
+            message={t('benefitCard.noTiersMessage')}
+          />
+        )}
+      </Card>
+    </>
   );
 }

@@ -1,5 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,28 +6,61 @@ import { formatCode } from '../../domain/input';
 import { getLocalizedName } from '../../domain/language';
 import { useUser } from '../../hooks/account/useAccount';
 import { useFormatter } from '../../hooks/ui/useFormatter';
-import { OPACITY } from '../../theme/colors';
-import { ICON_SIZE, RADIUS, SPACING } from '../../theme/dimensions';
-import { CARD_TEXT_COLOR, getTierColors } from '../../theme/tierColors';
+import { useServices } from '../../hooks/ui/useServices';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/dimensions';
+import { CARD_TEXT_COLOR, getTierColors, SAMPLE_TEXT_COLOR } from '../../theme/tierColors';
 import type { TextVariant } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { HeaderRow } from '../ui/HeaderRow';
+import { CardMotif } from './CardMotif';
+import { TierGradient } from './TierGradient';
 
-const MIN_CARD_HEIGHT = 220;
-const WATERMARK_SIZE = 180;
+const MIN_NAME_ROW_HEIGHT = 92;
 /** Keeps the card and the clock below it on one small screen, because staff check both. */
 const MAX_TEXT_SCALE = 1.25;
 
-function CardText(props: { variant: TextVariant; children: string }): ReactNode {
-  return <AppText maxScale={MAX_TEXT_SCALE} style={styles.text} {...props} />;
+interface CardTextProps {
+  variant: TextVariant;
+  color?: string;
+  children: string;
+}
+
+function CardText({ color = CARD_TEXT_COLOR, ...props }: CardTextProps): ReactNode {
+  const maxScale = props.variant === 'display' ? 1 : MAX_TEXT_SCALE;
+  return <AppText maxScale={maxScale} style={{ color }} {...props} />;
 }
 
 function CardDetail({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View accessible style={styles.detail}>
       <CardText variant="caption">{label}</CardText>
-      <CardText variant="heading">{value}</CardText>
+      <CardText variant="bodyStrong">{value}</CardText>
     </View>
+  );
+}
+
+function CardHeading({ tier, color }: { tier: Tier; color?: string }): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useFormatter();
+  const { nickname } = useUser();
+  const prefecture = getLocalizedName(useServices().config.prefecture, language);
+  return (
+    <>
+      <HeaderRow>
+        <CardText variant="bodyStrong" color={color}>
+          {t('benefitCard.issuer', { prefecture })}
+        </CardText>
+        <CardText variant="bodyStrong" color={color}>
+          {nickname}
+        </CardText>
+      </HeaderRow>
+      <View style={styles.nameRow}>
+        <CardMotif />
+        <CardText variant="display" color={color}>
+          {getLocalizedName(tier, language)}
+        </CardText>
+      </View>
+    </>
   );
 }
 
@@ -37,27 +68,11 @@ function CardDetail({ label, value }: { label: string; value: string }): ReactNo
 export function CardFace({ tier }: { tier: Tier }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { nickname, cardNumber } = useUser();
-  const { light, shade } = getTierColors(tier.id);
+  const { cardNumber } = useUser();
   return (
-    <LinearGradient
-      colors={[light, shade, light, shade]}
-      locations={[0, 0.42, 0.58, 1]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.card}
-    >
-      <View aria-hidden style={styles.watermark}>
-        <Footprints color={CARD_TEXT_COLOR} size={WATERMARK_SIZE} />
-      </View>
-      <HeaderRow>
-        <View style={styles.brand}>
-          <Footprints aria-hidden color={CARD_TEXT_COLOR} size={ICON_SIZE.lg} />
-          <CardText variant="heading">{t('common.appName')}</CardText>
-        </View>
-        <CardText variant="bodyStrong">{nickname}</CardText>
-      </HeaderRow>
-      <CardText variant="display">{getLocalizedName(tier, formatter.language)}</CardText>
+    <View style={styles.card}>
+      <TierGradient tier={tier} />
+      <CardHeading tier={tier} />
       <HeaderRow>
         <CardDetail label={t('benefitCard.cardNumber')} value={formatCode(cardNumber)} />
         <CardDetail
@@ -65,26 +80,48 @@ export function CardFace({ tier }: { tier: Tier }): ReactNode {
           value={formatter.formatDate(tier.validUntil, 'yearMonthDay')}
         />
       </HeaderRow>
-    </LinearGradient>
+    </View>
+  );
+}
+
+/** Has no gradient, number or expiry, so that shop staff cannot mistake it for a card. */
+export function SampleCardFace({ tier }: { tier: Tier }): ReactNode {
+  const { t } = useTranslation();
+  const { light, shade } = getTierColors(tier);
+  return (
+    <View style={[styles.card, styles.sample, { backgroundColor: light, borderColor: shade }]}>
+      <CardHeading tier={tier} color={SAMPLE_TEXT_COLOR} />
+      <View accessible style={styles.sampleNotice}>
+        <View style={styles.sampleLabel}>
+          <CardText variant="heading" color={light}>
+            {t('benefitCard.sample')}
+          </CardText>
+        </View>
+        <View style={styles.detail}>
+          <CardText variant="captionStrong">{t('benefitCard.notReachedTitle')}</CardText>
+          <CardText variant="caption">{t('benefitCard.sampleNotice')}</CardText>
+        </View>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    justifyContent: 'space-between',
-    gap: SPACING.md,
-    minHeight: MIN_CARD_HEIGHT,
+    alignSelf: 'stretch',
+    gap: SPACING.sm,
     padding: SPACING.lg,
     borderRadius: RADIUS.pill,
     overflow: 'hidden',
   },
-  watermark: {
-    position: 'absolute',
-    top: SPACING.xxl,
-    right: -SPACING.lg,
-    opacity: OPACITY.tintFill,
-  },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  nameRow: { justifyContent: 'center', minHeight: MIN_NAME_ROW_HEIGHT },
   detail: { maxWidth: '100%' },
-  text: { color: CARD_TEXT_COLOR },
+  sample: { borderWidth: 2 * BORDER_WIDTH, borderStyle: 'dashed' },
+  sampleNotice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  sampleLabel: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.control,
+    backgroundColor: CARD_TEXT_COLOR,
+  },
 });

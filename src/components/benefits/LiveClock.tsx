@@ -1,4 +1,3 @@
-import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,9 +5,10 @@ import { SECOND_MS, toDateKey } from '../../domain/dates';
 import { useNow } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { SPACING } from '../../theme/dimensions';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { StatusLine } from '../ui/StatusLine';
+import { HeaderRow } from '../ui/HeaderRow';
 
 /** Its running seconds let shop staff tell the card from a screenshot. */
 export function LiveClock(): ReactNode {
@@ -19,15 +19,24 @@ export function LiveClock(): ReactNode {
   const seconds = String(new Date(now).getUTCSeconds()).padStart(2, '0');
   return (
     <Card tint="primary" style={styles.card}>
-      <StatusLine icon={Radio} color="primary" message={t('benefitCard.showToStaff')} />
-      <AppText variant="value" color="primary" align="center" style={styles.time}>
-        {`${date} ${formatter.formatTime(now)}:${seconds}`}
-      </AppText>
+      <HeaderRow>
+        <AppText variant="caption" color="primary" maxScale={FIXED_TEXT_MAX_SCALE}>
+          {t('benefitCard.showToStaff')}
+        </AppText>
+        <AppText
+          variant="heading"
+          color="primary"
+          maxScale={FIXED_TEXT_MAX_SCALE}
+          style={styles.time}
+        >
+          {`${date} ${formatter.formatTime(now)}:${seconds}`}
+        </AppText>
+      </HeaderRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: SPACING.sm },
+  card: { padding: SPACING.md },
   time: { fontVariant: ['tabular-nums'] },
 });

@@ -1,35 +1,73 @@
-import Store from 'lucide-react-native/icons/store';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Shop } from '../../domain/benefits/shop';
+import { useShopBenefit } from '../../hooks/benefits/useShopBenefit';
 import { getLocalizedName } from '../../domain/language';
 import { usePreferences } from '../../hooks/ui/usePreferences';
 import { useMunicipalityName } from '../../hooks/useMunicipalities';
-import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
+import { SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { ShopIcon } from './ShopIcon';
 
 interface ShopRowProps {
   shop: Shop;
-  hasMunicipalityName: boolean;
+  hasMunicipalityName?: boolean;
+  onPress: (shop: Shop) => void;
 }
 
-export function ShopRow({ shop, hasMunicipalityName }: ShopRowProps): ReactNode {
-  const { language } = usePreferences();
-  const municipalityName = useMunicipalityName(
-    hasMunicipalityName ? (shop.municipalityId ?? null) : null,
-  );
-  const benefit = getLocalizedName(
-    { name: shop.benefitText, nameEn: shop.benefitTextEn },
-    language,
-  );
+/** Memoised, because each keystroke in the search field renders the list. */
+export const ShopRow = memo(function ShopRow({
+  shop,
+  hasMunicipalityName = false,
+  onPress,
+}: ShopRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const name = getLocalizedName(shop, usePreferences().language);
+  const { benefit, upgrade } = useShopBenefit(shop);
+  const municipalityName = useMunicipalityName(shop.municipalityId ?? null);
+  const area = shop.municipalityId
+    ? hasMunicipalityName && municipalityName
+    : t('shops.wholePrefecture');
+  const detail = (upgrade ? [area, upgrade] : [area || shop.address, shop.hoursText])
+    .filter(Boolean)
+    .join(' · ');
+
   return (
-    <View accessible>
-      <ListRow
-        title={getLocalizedName(shop, language)}
-        subtitle={municipalityName ? `${municipalityName} · ${benefit}` : benefit}
-        subtitleVariant="body"
-        leading={<IconTile icon={Store} color="points" />}
-      />
-    </View>
+    <Touchable
+      label={[name, benefit, detail].filter(Boolean).join(', ')}
+      onPress={() => onPress(shop)}
+      style={styles.row}
+    >
+      {!isLargeText && <ShopIcon shop={shop} />}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{name}</AppText>
+        <AppText variant="bodyStrong" color="primary">
+          {benefit}
+        </AppText>
+        {detail !== '' && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      <Icon icon={ChevronRight} color="onSurfaceVariant" />
+    </Touchable>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    paddingLeft: SPACING.lg,
+  },
+  text: { flex: 1 },
+});

@@ -1,85 +1,104 @@
-import Award from 'lucide-react-native/icons/award';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isTierReached, listValidTiers, type Tier } from '../../domain/benefits/tier';
+import { getTierPoints, isTierReached, type Tier } from '../../domain/benefits/tier';
 import { getLocalizedName } from '../../domain/language';
 import { useUser } from '../../hooks/account/useAccount';
 import { useTierStatus } from '../../hooks/benefits/useTierStatus';
-import { useToday } from '../../hooks/ui/useDeviceStatus';
-import { usePreferences } from '../../hooks/ui/usePreferences';
-import { applyOpacity, OPACITY } from '../../theme/colors';
-import { ICON_SIZE, RADIUS, SPACING } from '../../theme/dimensions';
+import { useFormatter } from '../../hooks/ui/useFormatter';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
-import { CARD_TEXT_COLOR, getTierColors } from '../../theme/tierColors';
+import { CARD_TEXT_COLOR } from '../../theme/tierColors';
 import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { TierProgressBar } from './TierProgressBar';
+import { HeaderRow } from '../ui/HeaderRow';
+import { ProgressBar } from '../ui/ProgressBar';
+import { TierGradient } from './TierGradient';
 
-function TierMedal({ tier }: { tier: Tier }): ReactNode {
+function TierTile({ tier, isNext }: { tier: Tier; isNext: boolean }): ReactNode {
   const { t } = useTranslation();
   const { colors, isLargeText } = useTheme();
   const isReached = isTierReached(tier, useUser());
-  const name = getLocalizedName(tier, usePreferences().language);
+  const name = getLocalizedName(tier, useFormatter().language);
   const threshold = t('units.pointAmount', { points: tier.minPoints });
-  const backgroundColor = isReached
-    ? getTierColors(tier.id).shade
-    : applyOpacity(colors.onSurfaceVariant, OPACITY.track);
-  const align = isLargeText ? undefined : 'center';
+  const textStyle = isReached && styles.reachedText;
+  const borderColor = isNext ? colors.points : colors.outline;
   return (
     <View
       accessible
       role="img"
       aria-label={`${name}, ${threshold}, ${t(isReached ? 'tiers.reached' : 'tiers.notReached')}`}
-      style={isLargeText ? styles.tierRow : styles.tierColumn}
+      style={[
+        styles.tile,
+        isLargeText && styles.wideTile,
+        !isReached && [styles.unreachedTile, { borderColor }],
+      ]}
     >
-      <View style={[styles.medal, { backgroundColor }]}>
-        {isReached ? (
-          <Award color={CARD_TEXT_COLOR} size={ICON_SIZE.lg} />
-        ) : (
-          <Icon icon={Lock} color="onSurfaceVariant" size="lg" />
-        )}
-      </View>
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" align={align}>
-          {name}
-        </AppText>
-        <AppText variant="caption" color="onSurfaceVariant" align={align}>
-          {threshold}
-        </AppText>
-      </View>
+      {isReached && <TierGradient tier={tier} />}
+      <AppText variant="bodyStrong" style={textStyle}>
+        {name}
+      </AppText>
+      <AppText variant="caption" style={textStyle}>
+        {isReached ? t('tiers.reached') : threshold}
+      </AppText>
     </View>
   );
 }
 
-/** The progress to the next tier, and every tier that has not expired. */
-export function TierOverview({ tiers }: { tiers: Tier[] }): ReactNode {
+/** The tiers that today's points count towards, and the progress to the next of them. */
+export function TierOverview(): ReactNode {
   const { t } = useTranslation();
-  const { progress } = useTierStatus(tiers);
-  const validTiers = listValidTiers(tiers, useToday());
-  if (validTiers.length === 0) return null;
+  const formatter = useFormatter();
+  const user = useUser();
+  const { openTiers, currentTier, progress } = useTierStatus();
+  const yearlyTier = openTiers.find(({ fiscalYear }) => fiscalYear);
 
   return (
     <>
-      {progress ? (
-        <TierProgressBar progress={progress} />
-      ) : (
-        <AppText color="onSurfaceVariant">{t('tiers.allReached')}</AppText>
+      {yearlyTier && (
+        <View accessible>
+          <HeaderRow>
+            <AppText color="onSurfaceVariant">
+              {t('tiers.yearPoints', { year: yearlyTier.fiscalYear })}
+            </AppText>
+            <AppText variant="heading">
+              {t('units.pointAmount', { points: getTierPoints(yearlyTier, user) })}
+            </AppText>
+          </HeaderRow>
+        </View>
       )}
-      <View style={styles.tiers}>
-        {validTiers.map((tier) => (
-          <TierMedal key={tier.id} tier={tier} />
-        ))}
-      </View>
+      {progress && <ProgressBar progress={progress.fraction} color="points" />}
+      {openTiers.length > 0 && (
+        <View style={styles.tiles}>
+          {openTiers.map((tier) => (
+            <TierTile key={tier.id} tier={tier} isNext={tier === progress?.nextTier} />
+          ))}
+        </View>
+      )}
+      {currentTier && !openTiers.includes(currentTier) && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('tiers.earlierCard', {
+            year: currentTier.fiscalYear,
+            name: getLocalizedName(currentTier, formatter.language),
+            date: formatter.formatDate(currentTier.validUntil, 'yearMonthDay'),
+          })}
+        </AppText>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  tiers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tierColumn: { flexGrow: 1, flexBasis: '30%', alignItems: 'center', gap: SPACING.xs },
-  tierRow: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  medal: { padding: SPACING.md, borderRadius: RADIUS.round },
-  text: { flexShrink: 1 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    justifyContent: 'center',
+    paddingLeft: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
+  wideTile: { flexBasis: '100%' },
+  unreachedTile: { borderWidth: BORDER_WIDTH, borderStyle: 'dashed' },
+  reachedText: { color: CARD_TEXT_COLOR },
 });

@@ -1,4 +1,5 @@
 import { mixed, object, string, type InferType } from 'yup';
+import { webUrlSchema } from '../links';
 
 /** The categories that have their own icon. A shop with any other `category` is still listed. */
 export const SHOP_CATEGORIES = ['food', 'shopping', 'bath', 'sports', 'health', 'leisure'] as const;
@@ -21,7 +22,7 @@ export const shopSchema = object({
   address: string().nullable(),
   phone: string().nullable(),
   hoursText: string().nullable(),
-  url: string().nullable(),
+  url: webUrlSchema,
   benefitText: string().required(),
   benefitTextEn: string().nullable(),
   /** Keyed by the tier's `name`. A benefit also applies to the higher tiers that have none. */

@@ -1,4 +1,4 @@
-import { getExpiryWarningDayCount, getTierStatus, tierSchema } from './tier';
+import { getEarningDeadline, getTierStatus, tierSchema } from './tier';
 
 const GOLD = { id: 'gold', name: 'Gold', minPoints: 2000, validUntil: '2027-01-31' };
 const BRONZE = { id: 'bronze', name: 'Bronze', minPoints: 300, validUntil: '2027-03-31' };
@@ -76,11 +76,20 @@ describe('tiers with fiscalYear', () => {
 });
 
 it.each([
-  ['2027-02-28', null],
-  ['2027-03-01', 30],
-  ['2027-03-31', 0],
-])('getExpiryWarningDayCount on %s is %s for validUntil 2027-03-31', (today, expected) => {
-  expect(getExpiryWarningDayCount(BRONZE, today)).toBe(expected);
+  ['2027-02-28', false],
+  ['2027-03-01', true],
+  ['2027-03-31', true],
+  ['2027-04-01', false],
+])('isExpiringSoon on %s is %s for validUntil 2027-03-31', (today, expected) => {
+  expect(getTierStatus([BRONZE], { pointsBalance: 300 }, today).isExpiringSoon).toBe(expected);
+});
+
+it.each([
+  [{ validUntil: '2027-06-30' }, '2027-06-30'],
+  [{ validUntil: '2027-06-30', fiscalYear: 2026 }, '2027-03-31'],
+  [{ validUntil: '2027-02-28', fiscalYear: 2026 }, '2027-02-28'],
+])('getEarningDeadline of %j is %s', (fields, expected) => {
+  expect(getEarningDeadline({ ...BRONZE, ...fields })).toBe(expected);
 });
 
 it.each([

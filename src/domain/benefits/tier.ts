@@ -1,5 +1,5 @@
 import { number, object, string, type InferType } from 'yup';
-import { countDays, getFiscalYear, isDateKey, type DateKey } from '../dates';
+import { addDays, getFiscalYear, isDateKey, type DateKey } from '../dates';
 import type { PointTotals } from '../points/pointTotals';
 
 const EXPIRY_WARNING_DAY_COUNT = 30;
@@ -27,9 +27,13 @@ export interface TierProgress {
 export interface TierStatus {
   /** The highest tier that is reached and not expired. */
   currentTier: Tier | null;
+  /** True from 30 days before `currentTier.validUntil`. */
+  isExpiringSoon: boolean;
   /** The highest of the reached tiers that expired last. */
   expiredTier: Tier | null;
-  /** The tiers that today's points count towards, lowest first. */
+  /** The tiers that have started and not expired, lowest first. */
+  validTiers: Tier[];
+  /** The valid tiers that today's points count towards. */
   openTiers: Tier[];
   /** Null when every open tier is reached. */
   progress: TierProgress | null;
@@ -72,23 +76,28 @@ function calculateProgress(openTiers: Tier[], totals: PointTotals): TierProgress
 }
 
 export function getTierStatus(tiers: Tier[], totals: PointTotals, today: DateKey): TierStatus {
-  const reachedTiers = listStartedTiers(tiers, today).filter((tier) => isTierReached(tier, totals));
-  const expiredTiers = reachedTiers
-    .filter(({ validUntil }) => validUntil < today)
+  const expiredTiers = listStartedTiers(tiers, today)
+    .filter((tier) => tier.validUntil < today && isTierReached(tier, totals))
     .sort((first, second) => first.validUntil.localeCompare(second.validUntil));
-  const openTiers = listValidTiers(tiers, today).filter(
+  const validTiers = listValidTiers(tiers, today);
+  const currentTier = validTiers.findLast((tier) => isTierReached(tier, totals)) ?? null;
+  const openTiers = validTiers.filter(
     ({ fiscalYear }) => !fiscalYear || fiscalYear === getFiscalYear(today),
   );
   return {
-    currentTier: reachedTiers.findLast(({ validUntil }) => validUntil >= today) ?? null,
+    currentTier,
+    isExpiringSoon:
+      currentTier !== null && currentTier.validUntil <= addDays(today, EXPIRY_WARNING_DAY_COUNT),
     expiredTier: expiredTiers.at(-1) ?? null,
+    validTiers,
     openTiers,
     progress: calculateProgress(openTiers, totals),
   };
 }
 
-/** Returns the days from `today` to `validUntil`, or null while there are more than 30. */
-export function getExpiryWarningDayCount({ validUntil }: Tier, today: DateKey): number | null {
-  const dayCount = countDays({ startDate: today, endDate: validUntil }) - 1;
-  return dayCount <= EXPIRY_WARNING_DAY_COUNT ? dayCount : null;
+/** Returns the last day on which points count towards `tier`. */
+export function getEarningDeadline({ fiscalYear, validUntil }: Tier): DateKey {
+  return fiscalYear && getFiscalYear(validUntil) > fiscalYear
+    ? `${fiscalYear + 1}-03-31`
+    : validUntil;
 }

@@ -1,13 +1,22 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import type { Shop } from '../../domain/benefits/shop';
+import { createShopIndex, searchShops, type ShopFilter } from '../../domain/benefits/shopSearch';
 import { getShopsQuery } from '../../services/benefits/benefitQueries';
 import { useServices } from '../ui/useServices';
 
-export function useShops(): UseQueryResult<Shop[]> {
-  return useQuery(getShopsQuery(useServices()));
+interface ShopSearch {
+  query: UseQueryResult<Shop[]>;
+  /** The matches of the filter. */
+  shops: Shop[];
 }
 
-/** Downloads the shops once, for offline use. Only a screen that shows them refetches them. */
-export function useShopsPrefetch(): void {
-  useQuery({ ...getShopsQuery(useServices()), staleTime: Infinity });
+export function useShops({ municipalityId, searchText }: ShopFilter): ShopSearch {
+  const query = useQuery(getShopsQuery(useServices()));
+  const index = useMemo(() => createShopIndex(query.data ?? []), [query.data]);
+  const shops = useMemo(
+    () => searchShops(index, { municipalityId, searchText }),
+    [index, municipalityId, searchText],
+  );
+  return { query, shops };
 }

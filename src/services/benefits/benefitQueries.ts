@@ -9,7 +9,6 @@ import type { CoreServices } from '../CoreServices';
 import { PERMANENT_QUERY_META } from '../queryCache';
 
 const TIERS_STALE_TIME_MS = 3 * DAY_MS;
-const SHOPS_STALE_TIME_MS = 7 * DAY_MS;
 
 export function getTiersQuery(services: CoreServices): UseQueryOptions<Tier[]> {
   return {
@@ -34,7 +33,7 @@ export function getShopsQuery({
         backend.callFunction('listShops', input),
       ),
     select: ({ shops }) => shops,
-    staleTime: SHOPS_STALE_TIME_MS,
+    staleTime: HOUR_MS,
     meta: PERMANENT_QUERY_META,
   };
 }

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import WalletCards from 'lucide-react-native/icons/wallet-cards';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+
+export function BenefitCardMenuRow(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      leading={<IconTile icon={WalletCards} color="points" />}
+      title={t('benefitCard.title')}
+      subtitle={t('benefitCard.menuSubtitle')}
+      onPress={() => navigation.navigate('BenefitCard')}
+    />
+  );
+}
