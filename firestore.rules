@@ -212,10 +212,6 @@ service cloud.firestore {
       allow read: if isSignedIn();
     }
 
-    match /shops/{shopId} {
-      allow read: if isSignedIn();
-    }
-
     match /rankings/{rankingId} {
       allow read: if isSignedIn();
 

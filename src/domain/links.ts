@@ -1,6 +1,8 @@
 import { string } from 'yup';
+import { normalizeText } from './input';
 
 const MAX_URL_LENGTH = 2000;
+const PHONE_NUMBER = /\+?\d(?:[ ()\-\u2010-\u2015\u2212\u30fc]{0,2}\d){5,11}(?!\d)/;
 
 /** An optional link that opens in the browser. Many municipal and shop sites have no https. */
 export const webUrlSchema = string()
@@ -12,3 +14,9 @@ export const httpsUrlSchema = webUrlSchema.matches(/^https:/i, {
   name: 'httpsUrl',
   excludeEmptyString: true,
 });
+
+/** Returns a `tel:` URL for the first phone number in free text, or null if it has none. */
+export function createPhoneUrl(text: string): string | null {
+  const phoneNumber = PHONE_NUMBER.exec(normalizeText(text))?.[0];
+  return phoneNumber === undefined ? null : `tel:${phoneNumber.replace(/[^+\d]/g, '')}`;
+}

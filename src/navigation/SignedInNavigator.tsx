@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useAccountRefresh } from '../hooks/account/useAccountRefresh';
+import { useBenefitPrefetch } from '../hooks/benefits/useBenefitPrefetch';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { BenefitCardScreen } from '../screens/benefits/BenefitCardScreen';
+import { ShopsScreen } from '../screens/benefits/ShopsScreen';
 import { BloodPressurePageScreen } from '../screens/bloodPressurePage/BloodPressurePageScreen';
 import { CheckInScreen } from '../screens/events/CheckInScreen';
 import { EventScreen } from '../screens/events/EventScreen';
@@ -36,6 +38,7 @@ import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 export function SignedInNavigator(): ReactNode {
   const [isReady, setIsReady] = useState(false);
   useAccountRefresh();
+  useBenefitPrefetch();
   return (
     <ThemedNavigationContainer onReady={() => setIsReady(true)}>
       <Stack.Navigator
@@ -51,6 +54,7 @@ export function SignedInNavigator(): ReactNode {
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="BenefitCard" component={BenefitCardScreen} />
+        <Stack.Screen name="Shops" component={ShopsScreen} />
         <Stack.Screen name="BloodPressurePage" component={BloodPressurePageScreen} />
         <Stack.Screen name="Event" component={EventScreen} />
         <Stack.Screen name="CheckIn" component={CheckInScreen} options={FORM_OPTIONS} />

@@ -26,6 +26,7 @@ export type StackParams = Record<OnboardingStepName, undefined> & {
   DeleteAccount: undefined;
 
   BenefitCard: undefined;
+  Shops: { municipalityId: string };
 
   BloodPressurePage: undefined;
 

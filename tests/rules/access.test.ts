@@ -25,7 +25,7 @@ describe.each([
   ...OWNER_PATHS.map((path) => [path, ['owner']]),
   ['municipalities/35204', ACTORS],
   ['tiers/gold', SIGNED_IN_ACTORS],
-  ['shops/bakery', SIGNED_IN_ACTORS],
+  ['shops/bakery', []],
   ['rankings/individual_week_2027-01-04', SIGNED_IN_ACTORS],
   ['rankings/individual_week_2027-01-04/pages/page', SIGNED_IN_ACTORS],
   ['events/walk', []],

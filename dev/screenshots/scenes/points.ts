@@ -23,7 +23,7 @@ export const showBenefitCardNotReached: Scene = async (phone, capture) => {
   await openPoints(phone);
   await capture('points-empty');
   await phone.pressControl(t('benefitCard.show'));
-  await phone.waitForText(t('benefitCard.noShopsTitle'));
+  await phone.waitForText(t('benefitCard.sampleNotice'));
   await capture('benefit-card-not-reached');
 };
 

@@ -1,35 +1,35 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getDayRange } from '../../domain/dates';
 import type { PointEntry } from '../../domain/points/pointEntry';
-import { RECORD_POINTS } from '../../domain/points/pointValues';
-import { STEP_POINT_THRESHOLDS } from '../../domain/points/stepPoints';
-import { describeDietItems } from '../../i18n/describeRecord';
+import { useUser } from '../../hooks/account/useAccount';
+import { useSteps } from '../../hooks/sync/useLocalData';
+import { useFormatter } from '../../hooks/ui/useFormatter';
+import { describePointEntry, formatSignedPoints } from '../../i18n/describePointEntry';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Quantity } from '../ui/Quantity';
 import { POINT_REASON_STYLES } from './pointReasonStyles';
 
-function describeEntry({ reason, points, dietItems = [] }: PointEntry, t: TFunction): string {
-  if (reason === 'diet') return describeDietItems(dietItems, t);
-  if (reason === 'checkup')
-    return t('points.entryDetails.checkup', { points: RECORD_POINTS.checkup });
-  if (reason !== 'steps') return t(`points.entryDetails.${reason}`);
-
-  const threshold = STEP_POINT_THRESHOLDS.find((candidate) => candidate.points === points);
-  return t('points.entryDetails.steps', { steps: threshold?.minSteps });
-}
-
 export function PointEntryRow({ entry }: { entry: PointEntry }): ReactNode {
   const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { date, reason, points } = entry;
+  const claims = useUser().checkupClaims;
+  const stepCount = useSteps(getDayRange(date)).get(date)?.steps ?? 0;
   return (
     <View accessible>
       <ListRow
-        title={t(`pointReasons.${entry.reason}`)}
-        subtitle={describeEntry(entry, t)}
-        leading={<IconTile {...POINT_REASON_STYLES[entry.reason]} />}
-        trailing={<Quantity variant="heading" color="points" value={`+${entry.points}`} />}
+        {...describePointEntry(entry, { t, language: formatter.language, claims, stepCount })}
+        leading={<IconTile {...(POINT_REASON_STYLES[reason] ?? POINT_REASON_STYLES.adjustment)} />}
+        trailing={
+          <Quantity
+            variant="heading"
+            color={points < 0 ? 'onSurface' : 'points'}
+            value={formatSignedPoints(points, formatter)}
+          />
+        }
       />
     </View>
   );

@@ -13,6 +13,8 @@ import { Overlay } from './Overlay';
 
 interface SheetProps {
   title: string;
+  /** A decorative tile before the title. */
+  leading?: ReactNode;
   onClose: () => void;
   /** Gives the sheet a fixed height for a child that scrolls by itself. */
   hasList?: boolean;
@@ -20,7 +22,13 @@ interface SheetProps {
 }
 
 /** A bottom sheet. It is open while it is mounted. */
-export function Sheet({ title, onClose, hasList = false, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  leading,
+  onClose,
+  hasList = false,
+  children,
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -42,7 +50,13 @@ export function Sheet({ title, onClose, hasList = false, children }: SheetProps)
         ]}
       >
         <View style={styles.header}>
-          <AppText role="heading" variant="heading" maxScale={FIXED_TEXT_MAX_SCALE}>
+          {leading}
+          <AppText
+            role="heading"
+            variant="heading"
+            maxScale={FIXED_TEXT_MAX_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton icon={X} label={t('common.close')} onPress={closeSheet} />
@@ -70,9 +84,10 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: SPACING.md,
     padding: SPACING.sm,
     paddingLeft: SPACING.lg,
   },
+  title: { flexGrow: 1 },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: 0 },
 });

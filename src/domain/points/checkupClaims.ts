@@ -1,11 +1,26 @@
 import { getFiscalYear, isInRange, type DateKey } from '../dates';
-import { getRecordDate, listActiveRecords, type HealthRecord } from '../records/healthRecord';
+import {
+  CHECKUP_KINDS,
+  getRecordDate,
+  listActiveRecords,
+  type CheckupKind,
+  type HealthRecord,
+} from '../records/healthRecord';
 import type { CheckupClaim, CheckupClaims } from './pointEntry';
 import { RECORD_POINTS } from './pointValues';
 import { isSameDayDeletion } from './sameDayDeletion';
 
 function getClaimKey(record: HealthRecord): string {
   return `${getFiscalYear(getRecordDate(record))}_${record.checkupKind}`;
+}
+
+/** A deleted record has no kind, but the key of its claim still does. */
+export function findClaimedKind(
+  claims: CheckupClaims,
+  recordId: string | null,
+): CheckupKind | undefined {
+  const claimKey = Object.keys(claims).find((key) => claims[key]?.refId === recordId);
+  return CHECKUP_KINDS.find((kind) => claimKey?.endsWith(kind));
 }
 
 export function findClaim(claims: CheckupClaims, recordId: string): CheckupClaim | undefined {

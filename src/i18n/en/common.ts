@@ -20,6 +20,7 @@ export const common = {
   nextMonth: 'Next month',
   cachedOffline: 'Offline. Showing the copy from {{time}}.',
   cachedAfterFailure: 'Could not refresh. Showing the copy from {{time}}.',
+  clearSearch: 'Clear the search',
   copy: 'Copy',
   copied: 'Code copied',
 };

@@ -5,12 +5,13 @@ export const pointReasons = {
   steps: 'Steps',
   event: 'Event',
   adjustment: 'Adjustment by staff',
+  other: 'Other',
 };
 
 export const points = {
   title: 'Points',
   balance: 'Balance',
-  earnedToday: '+{{points}} today',
+  capReached: 'The daily limit of {{cap}} pt was reached.',
   deferredTitle: '{{points}} pt still to come',
   deferredMessage:
     'The rest of your check-up points: up to {{limit}} pt on each day that you open the app.',
@@ -20,9 +21,8 @@ export const points = {
     steps: '{{steps, number}} steps or more',
     bp: 'First reading of the day',
     weight: 'First entry of the day',
-    checkup: 'Part of its {{points}} pt',
-    event: 'Checked in at the venue',
-    adjustment: 'Adjustment by staff',
+    checkup: '{{points}} of its {{total}} pt',
+    event: 'Event, outside the daily limit',
   },
 };
 

@@ -20,6 +20,7 @@ export const common = {
   nextMonth: '次の月',
   cachedOffline: 'オフラインです。{{time}} 時点の内容です。',
   cachedAfterFailure: '更新できませんでした。{{time}} 時点の内容です。',
+  clearSearch: '入力を消す',
   copy: 'コピー',
   copied: 'コードをコピーしました',
 };

@@ -5,12 +5,13 @@ export const pointReasons = {
   steps: '歩数',
   event: 'イベント',
   adjustment: '事務局による調整',
+  other: 'その他',
 };
 
 export const points = {
   title: 'ポイント',
   balance: '現在のポイント',
-  earnedToday: '今日 +{{points}}',
+  capReached: '1日の上限 {{cap}} pt に達しました。',
   deferredTitle: 'あと{{points}}ポイント加算されます',
   deferredMessage:
     '健診のポイントの残りです。アプリを開いた日に、1日最大{{limit}}ポイントずつ加算されます。',
@@ -20,9 +21,8 @@ export const points = {
     steps: '{{steps, number}}歩以上',
     bp: 'その日の最初の記録',
     weight: 'その日の最初の記録',
-    checkup: '{{points}} pt のうち、この日の分',
-    event: '会場でチェックイン',
-    adjustment: '事務局による調整',
+    checkup: '{{total}} pt のうち {{points}} pt',
+    event: 'イベント（上限とは別）',
   },
 };
 

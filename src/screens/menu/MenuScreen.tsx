@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountLinks } from '../../components/account/AccountLinks';
 import { ProfileMenuRow } from '../../components/account/ProfileMenuRow';
+import { BenefitCardMenuRow } from '../../components/benefits/BenefitCardMenuRow';
 import { BloodPressurePageMenuCard } from '../../components/bloodPressurePage/BloodPressurePageMenuCard';
 import { GroupMenuRow } from '../../components/groups/GroupMenuRow';
 import { LegalLinks } from '../../components/menu/LegalLinks';
@@ -30,6 +31,7 @@ export function MenuScreen(): ReactNode {
     <Screen header={<TabHeader title={t('tabs.Menu')} />}>
       <ListGroup>
         <ProfileMenuRow />
+        <BenefitCardMenuRow />
       </ListGroup>
       <BloodPressurePageMenuCard />
       <SectionLabel>{t('menu.settings')}</SectionLabel>

@@ -7,14 +7,13 @@ import {
   type DateRange,
   type MonthKey,
 } from '../../domain/dates';
-import { listUnsettledDates } from '../../domain/points/unsettledDates';
 import type { Setting } from '../account/AccountSettings';
 import type { AccountStores } from '../account/AccountStores';
 import { EMPTY_HISTORY } from '../storage/localData';
 import { selectMissingMonths } from '../storage/localDataSelectors';
 import { getFirstRetainedMonth } from '../storage/LocalStore';
 import { groupByMonth } from '../storage/monthlyHistory';
-import { UNSETTLED_DATES } from './settleDates';
+import { POINTS_REVISION } from './settleDates';
 
 /** True when the server may hold uploads of this phone that the stored months lack. */
 export const IS_HISTORY_OUTDATED: Setting<boolean> = {
@@ -46,7 +45,7 @@ export class HistoryLoader {
         remoteStore.fetchLatestWeightKgBefore(startDate),
       ]);
       // Stored before the manifest, after which the download is not repeated.
-      await settings.set(UNSETTLED_DATES, listUnsettledDates(history, user.get(), today));
+      await settings.set(POINTS_REVISION, null);
       const restoredOn = history.steps.length > 0 ? today : null;
       await localStore.replaceHistory(
         { tokenVersion: user.get().tokenVersion, firstMonth, restoredOn, priorWeightKg },

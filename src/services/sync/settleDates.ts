@@ -1,22 +1,43 @@
-import { MAX_AWARD_DATE_COUNT, type AwardPointsResult } from '../../domain/api/points';
-import type { DateKey, EpochMs } from '../../domain/dates';
+import {
+  MAX_AWARD_DATE_COUNT,
+  type AwardPointsInput,
+  type AwardPointsResult,
+} from '../../domain/api/points';
+import { isDateKey, listDates, toDateKey, type DateKey, type EpochMs } from '../../domain/dates';
+import { getEntryDateRange, getFirstEntryDate } from '../../domain/entryDates';
+import { hasCurrentClaim } from '../../domain/points/checkupClaims';
+import { getRecordDate } from '../../domain/records/healthRecord';
 import type { Setting } from '../account/AccountSettings';
 import type { AccountStores } from '../account/AccountStores';
+import { selectRecords } from '../storage/localDataSelectors';
 
-/** Dates that need an `awardPoints` call although no outbox entry names them. */
-export const UNSETTLED_DATES: Setting<DateKey[]> = { key: 'unsettledDates', defaultValue: [] };
-const POINTS_REVISION: Setting<number> = { key: 'pointsRevision', defaultValue: 0 };
+/** The revision of the last stored reply. Null from a download of the history until the next reply. */
+export const POINTS_REVISION: Setting<number | null> = {
+  key: 'pointsRevision',
+  defaultValue: null,
+};
+
+/**
+ * Returns every date that can still earn: the last 30 days, and each check-up without a claim. The
+ * previous installation may have stopped between an upload and its `awardPoints` call.
+ */
+function listOpenDates({ localStore, user, platform }: AccountStores): DateKey[] {
+  const today = toDateKey(platform.clock.getTime());
+  const { createdAt, checkupClaims } = user.get();
+  const accountRange = { startDate: getFirstEntryDate(createdAt), endDate: today };
+  const unclaimedCheckups = selectRecords(localStore.getData(), accountRange).filter(
+    (record) => record.type === 'checkup' && !hasCurrentClaim(checkupClaims, record),
+  );
+  return [...listDates(getEntryDateRange(today)), ...unclaimedCheckups.map(getRecordDate)];
+}
 
 async function settleBatch(
-  { backend, localStore, user, overview, settings }: AccountStores,
-  dates: DateKey[],
+  { backend, localStore, user, overview }: AccountStores,
+  input: AwardPointsInput,
 ): Promise<AwardPointsResult> {
   const storeUser = user.beginRefresh();
   const storeOverview = overview.beginRefresh();
-  const result = await backend.callFunction('awardPoints', {
-    dates,
-    confirmedRevision: settings.get(POINTS_REVISION),
-  });
+  const result = await backend.callFunction('awardPoints', input);
   const {
     settledDates,
     pointEntries,
@@ -27,8 +48,6 @@ async function settleBatch(
   } = result;
   await localStore.replacePointEntries(settledDates, pointEntries);
   await Promise.all([storeUser(serverUser), storeOverview(serverOverview)]);
-  // Stored last: until then, the server repeats the dates that this call changed.
-  await settings.set(POINTS_REVISION, pointsRevision);
   return result;
 }
 
@@ -38,18 +57,19 @@ async function settleBatch(
  */
 export async function settleDates(stores: AccountStores, dates: DateKey[]): Promise<EpochMs> {
   const { settings } = stores;
-  const unsettledDates = settings.get(UNSETTLED_DATES);
-  const remainingDates = [...new Set([...dates, ...unsettledDates])].sort();
-  const skippedDates: DateKey[] = [];
-  let result: AwardPointsResult;
+  const storedRevision = settings.get(POINTS_REVISION);
+  const openDates = storedRevision === null ? listOpenDates(stores) : [];
+  // One impossible date, which the rules once accepted, would make the server refuse the call.
+  const remainingDates = [...new Set([...dates, ...openDates])].filter(isDateKey).sort();
+  let result: AwardPointsResult | undefined;
   do {
-    const batch = remainingDates.splice(0, MAX_AWARD_DATE_COUNT);
-    result = await settleBatch(stores, batch);
-    skippedDates.push(...batch.filter((date) => !result.settledDates.includes(date)));
+    result = await settleBatch(stores, {
+      dates: remainingDates.splice(0, MAX_AWARD_DATE_COUNT),
+      confirmedRevision: result?.pointsRevision ?? storedRevision ?? 0,
+    });
   } while (remainingDates.length > 0);
 
-  if (unsettledDates.length > 0 || skippedDates.length > 0) {
-    await settings.set(UNSETTLED_DATES, skippedDates);
-  }
+  // Stored last: until then, the server repeats the dates that it changed.
+  await settings.set(POINTS_REVISION, result.pointsRevision);
   return result.serverTime;
 }

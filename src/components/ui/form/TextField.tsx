@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useScrollIntoView } from '../../../hooks/ui/useScrollIntoView';
 import { useTypography } from '../../../hooks/ui/useTypography';
-import { SPACING } from '../../../theme/dimensions';
 import { useTheme } from '../../../theme/Theme';
 import { AppText } from '../AppText';
 import { Field, type FieldProps } from './Field';
-import { getInputBoxStyle } from './inputBoxStyle';
+import { getInputBoxStyle, INPUT_STYLE } from './inputBoxStyle';
 
 /** It has no `maxLength`: a limit would cut text while a Japanese keyboard is composing it. */
 export interface TextFieldProps
@@ -57,7 +56,7 @@ export function TextField({
           allowFontScaling={false}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, inputTextStyle, { color: colors.onSurface }]}
+          style={[INPUT_STYLE, inputTextStyle, { color: colors.onSurface }]}
           {...inputProps}
         />
         {suffix !== undefined && (
@@ -79,15 +78,5 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  // The box's border shows the focus, so the input has no outline of its own.
-  input: {
-    flex: 1,
-    alignSelf: 'stretch',
-    minWidth: 0,
-    paddingVertical: SPACING.md,
-    paddingHorizontal: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
   suffix: { alignSelf: 'stretch', justifyContent: 'center' },
 });
