@@ -48,7 +48,49 @@ service cloud.firestore {
         || (hasExactFields(target, ['systolic', 'diastolic']) && isValidPressure(target));
     }
 
+    function isDateKey(value) {
+      return value is string && value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
+    }
+
+    function isValidStepGoal(goal) {
+      return goal == null || isIntegerBetween(goal, 1000, 30000);
+    }
+
+    // The list is append-only, so that a change of goal rewrites no past day.
+    function isValidGoalAppend(goals, storedGoals) {
+      let entry = goals[goals.size() - 1];
+      return goals.size() <= 1000
+        && goals == storedGoals.concat([entry])
+        && hasExactFields(entry, ['endDate', 'goal'])
+        && isDateKey(entry.endDate)
+        && isValidStepGoal(entry.goal);
+    }
+
+    function isValidStampDates(dates) {
+      return dates is map
+        && dates.keys().join('').size() <= 10000
+        && dates.values().join('').matches('([0-9]{4}-[0-9]{2}-[0-9]{2})*');
+    }
+
+    // A checkpoint is final, so it must end long before the days that can still change.
+    function isValidCheckpoint(totals) {
+      let endDate = totals.endDate;
+      return hasExactFields(totals, ['endDate', 'steps', 'distanceKm', 'kcal', 'yenSaved',
+          'firstStampDates', 'lastStampDates'])
+        && isDateKey(endDate)
+        && timestamp.date(int(endDate[0:4]), int(endDate[5:7]), int(endDate[8:10]))
+          < request.time - duration.value(90, 'd')
+        && isIntegerBetween(totals.steps, 0, 10000000000)
+        && isNumberBetween(totals.distanceKm, 0, 10000000000)
+        && isNumberBetween(totals.kcal, 0, 10000000000)
+        && isNumberBetween(totals.yenSaved, 0, 10000000000)
+        && isValidStampDates(totals.firstStampDates)
+        && isValidStampDates(totals.lastStampDates);
+    }
+
     function isValidProfile(user) {
+      let goals = user.get('pastStepGoals', []);
+      let storedGoals = resource.data.get('pastStepGoals', []);
       return user.nickname is string
         && user.nickname.matches('[^\\p{Cc}]{2,12}')
         && user.nickname == user.nickname.trim()
@@ -58,8 +100,10 @@ service cloud.firestore {
         && user.municipalityId is string
         && (user.municipalityId == resource.data.municipalityId
           || exists(/databases/$(database)/documents/municipalities/$(user.municipalityId)))
-        && (user.dailyStepGoal == null || isIntegerBetween(user.dailyStepGoal, 1000, 30000))
+        && isValidStepGoal(user.dailyStepGoal)
         && isValidBloodPressureTarget(user.get('bloodPressureTarget', null))
+        && (goals == storedGoals || isValidGoalAppend(goals, storedGoals))
+        && isIntegerBetween(user.get('seenStampCount', 0), 0, 1000000)
         && user.seenMilestoneIds is list
         && user.seenMilestoneIds.size() <= 200
         && user.seenMilestoneIds.join('').size() <= 10000;
@@ -174,7 +218,7 @@ service cloud.firestore {
         && hasCurrentSession(resource.data)
         && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['nickname',
           'birthYear', 'sex', 'heightCm', 'municipalityId', 'dailyStepGoal', 'seenMilestoneIds',
-          'bloodPressureTarget'])
+          'pastStepGoals', 'seenStampCount', 'bloodPressureTarget'])
         && isValidProfile(request.resource.data);
 
       match /dailySteps/{date} {
@@ -189,6 +233,11 @@ service cloud.firestore {
         allow update: if isOwner(userId)
           && isValidRecord(request.resource.data, userId, recordId)
           && request.resource.data.type == resource.data.type;
+      }
+
+      match /checkpoints/course {
+        allow get: if isOwner(userId);
+        allow create, update: if isOwner(userId) && isValidCheckpoint(request.resource.data);
       }
 
       match /points/{entryId} {

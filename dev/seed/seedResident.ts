@@ -3,6 +3,7 @@ import { createUserDocument, type UserDocument } from '../../functions/src/fires
 import { handleAwardPoints } from '../../functions/src/points/awardPoints';
 import type { CallerContext, ServerContext } from '../../functions/src/runtime/serverContext';
 import { TERMS_VERSION } from '../../src/domain/account/user';
+import { countArrivals, createRoute } from '../../src/domain/course/route';
 import {
   addDays,
   DAY_MS,
@@ -12,6 +13,7 @@ import {
   toDateKey,
   type DateKey,
 } from '../../src/domain/dates';
+import { readCourse } from '../../src/platform/prefectureFiles';
 import { generateHistoryDay, writeHistoryDay } from './historyDay';
 
 const SYNC_INTERVAL_DAYS = 28;
@@ -34,6 +36,11 @@ const SEEN_MILESTONE_IDS = [
   'tier_silver',
   'tier_gold',
 ];
+
+/** Keeps stamp dialogs from opening. */
+const SEEN_STAMP_COUNT = 10_000;
+/** More than the preview's default steps for today. */
+const TODAY_MARGIN_KM = 10;
 
 export interface ResidentSeed extends Partial<UserDocument> {
   id: string;
@@ -62,6 +69,7 @@ export async function seedResident(
   const user = {
     ...createUserDocument(fields.id, { ...ACCOUNT_INPUT, birthYear }, createdAt),
     seenMilestoneIds: SEEN_MILESTONE_IDS,
+    seenStampCount: SEEN_STAMP_COUNT,
     ...fields,
   };
   await context.auth.createUser({ uid: user.id });
@@ -75,4 +83,18 @@ export async function seedResident(
     const caller = { ...context, now, userId: user.id, tokenVersion: user.tokenVersion };
     await syncDays(caller, dates, today);
   }
+}
+
+/** Returns the `seenStampCount` with which only steps added in the simulator give a new stamp. */
+export function countSeededStamps(today: DateKey, historyDayCount: number): number {
+  const course = readCourse();
+  if (course === null) return 0;
+  const route = createRoute(course, ACCOUNT_INPUT.municipalityId);
+  const distanceKm = listDates(getTrailingRange(addDays(today, -1), historyDayCount))
+    .map((date) => generateHistoryDay(date, today, ACCOUNT_INPUT.heightCm).steps)
+    .reduce((sum, day) => sum + day.distanceKm, TODAY_MARGIN_KM);
+  return route.stampWaypoints.reduce(
+    (sum, waypoint) => sum + countArrivals(route, waypoint, distanceKm),
+    0,
+  );
 }

@@ -6,12 +6,16 @@ import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { BenefitCardScreen } from '../screens/benefits/BenefitCardScreen';
 import { ShopsScreen } from '../screens/benefits/ShopsScreen';
 import { BloodPressurePageScreen } from '../screens/bloodPressurePage/BloodPressurePageScreen';
+import { CourseScreen } from '../screens/course/CourseScreen';
+import { StampBookScreen } from '../screens/course/StampBookScreen';
+import { StampScreen } from '../screens/course/StampScreen';
 import { CheckInScreen } from '../screens/events/CheckInScreen';
 import { EventScreen } from '../screens/events/EventScreen';
 import { GroupNameScreen } from '../screens/groups/GroupNameScreen';
 import { GroupScreen } from '../screens/groups/GroupScreen';
 import { GroupSettingsScreen } from '../screens/groups/GroupSettingsScreen';
 import { JoinGroupScreen } from '../screens/groups/JoinGroupScreen';
+import { WeeklySummaryScreen } from '../screens/home/WeeklySummaryScreen';
 import { DisplayScreen } from '../screens/menu/DisplayScreen';
 import { HelpScreen } from '../screens/menu/HelpScreen';
 import { HelpTopicScreen } from '../screens/menu/HelpTopicScreen';
@@ -56,12 +60,16 @@ export function SignedInNavigator(): ReactNode {
         <Stack.Screen name="BenefitCard" component={BenefitCardScreen} />
         <Stack.Screen name="Shops" component={ShopsScreen} />
         <Stack.Screen name="BloodPressurePage" component={BloodPressurePageScreen} />
+        <Stack.Screen name="Course" component={CourseScreen} />
+        <Stack.Screen name="StampBook" component={StampBookScreen} />
+        <Stack.Screen name="Stamp" component={StampScreen} />
         <Stack.Screen name="Event" component={EventScreen} />
         <Stack.Screen name="CheckIn" component={CheckInScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="Group" component={GroupScreen} />
         <Stack.Screen name="GroupSettings" component={GroupSettingsScreen} />
         <Stack.Screen name="GroupName" component={GroupNameScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="JoinGroup" component={JoinGroupScreen} options={FORM_OPTIONS} />
+        <Stack.Screen name="WeeklySummary" component={WeeklySummaryScreen} />
         <Stack.Screen name="Display" component={DisplayScreen} />
         <Stack.Screen name="Help" component={HelpScreen} />
         <Stack.Screen name="HelpTopic" component={HelpTopicScreen} />

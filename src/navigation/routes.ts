@@ -30,6 +30,10 @@ export type StackParams = Record<OnboardingStepName, undefined> & {
 
   BloodPressurePage: undefined;
 
+  Course: undefined;
+  StampBook: undefined;
+  Stamp: { municipalityId: string };
+
   /** `month` is any month that the event overlaps. */
   Event: { eventId: string; month: MonthKey };
   CheckIn: { eventId: string; eventTitle: string };
@@ -38,6 +42,8 @@ export type StackParams = Record<OnboardingStepName, undefined> & {
   GroupSettings: undefined;
   GroupName: { currentName?: string };
   JoinGroup: undefined;
+
+  WeeklySummary: undefined;
 
   Display: undefined;
   Help: undefined;

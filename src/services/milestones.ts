@@ -1,6 +1,7 @@
-import type { Account } from './account/Account';
+import { mergeSeenMilestones } from '../domain/milestones/milestones';
 import type { Setting } from './account/AccountSettings';
-import { updateUser } from './account/userDocument';
+import type { AccountStores } from './account/AccountStores';
+import { hasUserFields, updateUser } from './account/userDocument';
 import { getFailureReason } from './backend/failure';
 
 /** The milestones dismissed on this phone. `seenMilestoneIds` lacks them until they are uploaded. */
@@ -9,19 +10,23 @@ export const DISMISSED_MILESTONE_IDS: Setting<string[]> = {
   defaultValue: [],
 };
 
-function mergeIds(firstIds: string[], secondIds: string[]): string[] {
-  return [...new Set([...firstIds, ...secondIds])];
-}
+/** The ordinal of the last stamp dismissed on this phone, uploaded as `seenStampCount`. */
+export const DISMISSED_STAMP_COUNT: Setting<number> = {
+  key: 'dismissedStampCount',
+  defaultValue: 0,
+};
 
-/** Sends no request when the server has every id. Never rejects: the next call retries. */
-export async function uploadDismissedMilestones(account: Account): Promise<void> {
+/** Sends no request when the server has every dismissal. Never rejects: the next call retries. */
+export async function uploadSeenMilestones(account: AccountStores): Promise<void> {
   const { settings, user, device, platform } = account;
-  const { seenMilestoneIds } = user.get();
-  const dismissedIds = settings.get(DISMISSED_MILESTONE_IDS);
-  if (dismissedIds.every((id) => seenMilestoneIds.includes(id))) return;
+  const fields = mergeSeenMilestones(user.get(), {
+    seenMilestoneIds: settings.get(DISMISSED_MILESTONE_IDS),
+    seenStampCount: settings.get(DISMISSED_STAMP_COUNT),
+  });
+  if (hasUserFields({ seenStampCount: 0, ...user.get() }, fields)) return;
 
   try {
-    await updateUser(account, { seenMilestoneIds: mergeIds(seenMilestoneIds, dismissedIds) });
+    await updateUser(account, fields);
   } catch (error) {
     if (!device.store.getState().isConnected) return;
     const reason = getFailureReason(error);
@@ -29,8 +34,15 @@ export async function uploadDismissedMilestones(account: Account): Promise<void>
   }
 }
 
-export async function dismissMilestones(account: Account, ids: string[]): Promise<void> {
+export async function dismissMilestones(account: AccountStores, ids: string[]): Promise<void> {
   const { settings } = account;
-  await settings.set(DISMISSED_MILESTONE_IDS, mergeIds(settings.get(DISMISSED_MILESTONE_IDS), ids));
-  await uploadDismissedMilestones(account);
+  const dismissedIds = new Set([...settings.get(DISMISSED_MILESTONE_IDS), ...ids]);
+  await settings.set(DISMISSED_MILESTONE_IDS, [...dismissedIds]);
+  await uploadSeenMilestones(account);
+}
+
+/** Marks the stamps up to `ordinal` as seen. */
+export async function dismissStamps(account: AccountStores, ordinal: number): Promise<void> {
+  await account.settings.set(DISMISSED_STAMP_COUNT, ordinal);
+  await uploadSeenMilestones(account);
 }

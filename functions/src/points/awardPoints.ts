@@ -51,6 +51,7 @@ function runSettlement(context: CallerContext, input: AwardPointsInput): Promise
         checkupClaims: claims,
         ...calculateRankedSteps(user, days, today),
         lastActiveDate: today,
+        courseStartMunicipalityId: user.courseStartMunicipalityId ?? user.municipalityId,
       },
     });
     return { user: updatedUser, settledDates: days.map(({ date }) => date), pointEntries: entries };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useStepGoal } from '../../hooks/steps/useStepGoal';
 import { NextTierCard } from '../benefits/NextTierCard';
+import { CourseCard } from '../course/CourseCard';
 import { MilestonePresenter } from '../milestones/MilestonePresenter';
 import { RankCard } from '../rankings/RankCard';
 import { SyncBanners } from '../sync/SyncBanners';
@@ -9,7 +9,7 @@ import { SyncStatusLine } from '../sync/SyncStatusLine';
 import { Columns } from '../ui/Columns';
 import { CommunityRows } from './CommunityRows';
 import { HealthBanner } from './HealthBanner';
-import { HomePrompt } from './HomePrompt';
+import { HomePrompt, WelcomePrompt } from './HomePrompt';
 import { TodayCard } from './TodayCard';
 import { TodayPoints } from './TodayPoints';
 import { WeekChartCard } from './WeekChartCard';
@@ -22,12 +22,11 @@ export function HomeCards(): ReactNode {
       <HealthBanner />
       <TodayCard />
       <SyncStatusLine />
-      <HomePrompt />
+      <WelcomePrompt />
+      <CourseCard />
       <TodayPoints />
-      <WeekChartCard
-        goal={useStepGoal()}
-        onOpenHistory={() => navigation.navigate('StepHistory')}
-      />
+      <HomePrompt />
+      <WeekChartCard onOpenHistory={() => navigation.navigate('StepHistory')} />
       <Columns>
         <RankCard />
         <NextTierCard />

@@ -5,11 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getDayRange } from '../../domain/dates';
-import { RECORD_POINTS } from '../../domain/points/pointValues';
+import { sumCappedPoints } from '../../domain/points/pointEntry';
+import { DAILY_POINT_CAP, RECORD_POINTS } from '../../domain/points/pointValues';
 import type { RecordType } from '../../domain/records/healthRecord';
 import { useTodayPoints } from '../../hooks/points/useTodayPoints';
 import { useRecordedDayParts } from '../../hooks/records/useRecordedDayParts';
-import { useRecords } from '../../hooks/sync/useLocalData';
+import { usePointEntries, useRecords } from '../../hooks/sync/useLocalData';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { usePreferences } from '../../hooks/ui/usePreferences';
 import { describeRecord } from '../../i18n/describeRecord';
@@ -40,8 +41,10 @@ function EarnedPoints({ points }: { points: number }): ReactNode {
 export function RecordTile({ type }: { type: RecordType }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const latestRecord = useRecords(getDayRange(useToday())).find((record) => record.type === type);
+  const todayRange = getDayRange(useToday());
+  const latestRecord = useRecords(todayRange).find((record) => record.type === type);
   const points = useTodayPoints(type);
+  const isCapReached = sumCappedPoints(usePointEntries(todayRange)) >= DAILY_POINT_CAP;
   const recordedDayParts = useRecordedDayParts();
   // Only the two-character Japanese titles leave room for the status in their row.
   const isStatusBesideTitle = usePreferences().language === 'ja';
@@ -56,6 +59,8 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
     }
     if (latestRecord) return describeRecord(latestRecord, t).valueWithUnit;
     if (type === 'checkup' && points > 0) return t('recordTiles.earlierCheckup');
+    // A check-up still earns at the cap, as deferred points.
+    if (isCapReached) return t(type === 'checkup' ? 'home.capReachedCheckup' : 'home.capReached');
     return t(`recordTiles.hints.${type}`, { points: RECORD_POINTS[type] });
   }
 

@@ -4,34 +4,40 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getTrailingRange, listDates } from '../../domain/dates';
-import { countGoalDays } from '../../domain/steps/stepGoal';
+import { changeGoal, countGoalDays, getGoalOnDate, isGoalDay } from '../../domain/steps/stepGoal';
+import { useUser } from '../../hooks/account/useAccount';
 import { useSteps } from '../../hooks/sync/useLocalData';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { SPACING } from '../../theme/dimensions';
+import { StepBarChart } from '../steps/StepBarChart';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { HeaderRow } from '../ui/HeaderRow';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-import { StepBarChart } from './StepBarChart';
 
 const DAY_COUNT = 7;
 
 interface WeekChartCardProps {
-  goal: number;
+  /** Previews the chart as it would be after saving this goal. */
+  draftGoal?: number;
   onOpenHistory?: () => void;
 }
 
-export function WeekChartCard({ goal, onOpenHistory }: WeekChartCardProps): ReactNode {
+export function WeekChartCard({ draftGoal, onOpenHistory }: WeekChartCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const range = getTrailingRange(useToday(), DAY_COUNT);
+  const user = useUser();
+  const today = useToday();
+  const range = getTrailingRange(today, DAY_COUNT);
   const storedDays = useSteps(range);
 
   const days = listDates(range).map((date) => ({ date, steps: storedDays.get(date)?.steps ?? 0 }));
-  const goalDayCount = countGoalDays(days, goal);
+  const owner = draftGoal === undefined ? user : { ...user, ...changeGoal(user, draftGoal, today) };
+  const goal = getGoalOnDate(owner, today);
+  const goalDayCount = countGoalDays(days, owner);
   const goalDaysText = t('home.goalDays', { count: goalDayCount });
   const summary = days
     .map(
@@ -39,7 +45,12 @@ export function WeekChartCard({ goal, onOpenHistory }: WeekChartCardProps): Reac
         `${formatter.formatRelativeDate(date)} ${t('units.stepCount', { count: steps })}`,
     )
     .join('; ');
-  const chart = <StepBarChart days={days} goal={goal} />;
+  const bars = days.map((day) => ({
+    label: day.date === today ? t('common.today') : formatter.formatDate(day.date, 'weekday'),
+    steps: day.steps,
+    isHighlighted: isGoalDay(day, owner),
+  }));
+  const chart = <StepBarChart bars={bars} referenceSteps={goal} />;
 
   return (
     <Card>

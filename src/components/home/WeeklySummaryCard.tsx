@@ -1,61 +1,51 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Period } from '../../domain/periods';
-import { sumPoints } from '../../domain/points/pointEntry';
-import { getStepTrend } from '../../domain/steps/stepSummary';
-import { useOwnRank } from '../../hooks/rankings/useOwnRank';
-import { usePointEntries } from '../../hooks/sync/useLocalData';
+import { getPreviousPeriod, type Period } from '../../domain/periods';
+import { getStepTrend, summarizeSteps } from '../../domain/steps/stepSummary';
+import { useCourseText } from '../../hooks/course/useCourseText';
+import { usePassedWaypoints } from '../../hooks/course/usePassedWaypoints';
+import type { LastWeek } from '../../hooks/home/useLastWeek';
+import { useSteps } from '../../hooks/sync/useLocalData';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { SPACING } from '../../theme/dimensions';
-import { MetricRow, type Metric } from '../steps/MetricRow';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { IconButton } from '../ui/IconButton';
 import { Quantity } from '../ui/Quantity';
+import { DismissButton } from './DismissButton';
+import { WeeklyMetrics } from './WeeklyMetrics';
 
-interface WeeklySummaryCardProps {
-  week: Period;
-  averageSteps: number;
-  /** Undefined when the week before has no steps. */
-  previousAverageSteps: number | undefined;
-  goalDayCount: number;
-  onDismiss: () => void;
+const MAX_NAMED_WAYPOINT_COUNT = 4;
+
+function PassedWaypoints({ period }: { period: Period }): ReactNode {
+  const { t } = useTranslation();
+  const names = usePassedWaypoints(period).map(useCourseText().getWaypointName);
+  if (names.length === 0) return null;
+  return (
+    <AppText>
+      {names.length > MAX_NAMED_WAYPOINT_COUNT
+        ? t('weeklySummary.manyPlaces', {
+            first: names[0],
+            last: names.at(-1),
+            placeCount: names.length,
+          })
+        : t('weeklySummary.places', { names: names.join(t('weeklySummary.placeSeparator')) })}
+    </AppText>
+  );
 }
 
-export function WeeklySummaryCard({
-  week,
-  averageSteps,
-  previousAverageSteps,
-  goalDayCount,
-  onDismiss,
-}: WeeklySummaryCardProps): ReactNode {
+interface WeeklySummaryCardProps {
+  week: LastWeek;
+  onDismiss?: () => void;
+}
+
+export function WeeklySummaryCard({ week, onDismiss }: WeeklySummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const points = sumPoints(usePointEntries(week));
-  const { data: ownRank } = useOwnRank(week);
-
-  const metrics: Metric[] = [
-    {
-      label: t('weeklySummary.goalDays'),
-      value: String(goalDayCount),
-      unit: t('weeklySummary.goalDaysUnit'),
-    },
-    {
-      label: t('weeklySummary.points'),
-      value: `+${formatter.formatNumber(points)}`,
-      unit: t('units.points'),
-      color: 'points',
-    },
-  ];
-  if (ownRank) {
-    const { rank, rowCount } = ownRank;
-    metrics.push({
-      label: t('weeklySummary.rank', { rowCount }),
-      value: t('weeklySummary.rankValue', { rank }),
-    });
-  }
+  const { period, totals, averageSteps } = week;
+  const previousDays = [...useSteps(getPreviousPeriod(period)).values()];
+  const previousAverageSteps = summarizeSteps(previousDays, useToday())?.averageSteps;
 
   function describeTrend(): string {
     if (previousAverageSteps === undefined) return t('weeklySummary.noComparison');
@@ -71,17 +61,17 @@ export function WeeklySummaryCard({
             {t('weeklySummary.title')}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant">
-            {formatter.formatDateRange(week, 'monthDay')}
+            {formatter.formatDateRange(period, 'monthDay')}
           </AppText>
         </View>
-        <View style={styles.dismissButton}>
-          <IconButton
-            icon={X}
-            color="onSurfaceVariant"
-            label={t('weeklySummary.dismiss')}
-            onPress={onDismiss}
-          />
-        </View>
+        {onDismiss && <DismissButton label={t('weeklySummary.dismiss')} onPress={onDismiss} />}
+      </View>
+      <View>
+        <Quantity
+          value={formatter.formatNumber(totals.distanceKm, 1)}
+          unit={t('weeklySummary.distanceUnit')}
+        />
+        <PassedWaypoints period={period} />
       </View>
       <View>
         <Quantity
@@ -90,13 +80,12 @@ export function WeeklySummaryCard({
         />
         <AppText>{describeTrend()}</AppText>
       </View>
-      <MetricRow metrics={metrics} />
+      <WeeklyMetrics week={week} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  header: { flexDirection: 'row', gap: SPACING.md },
   title: { flex: 1 },
-  dismissButton: { marginTop: -SPACING.md, marginRight: -SPACING.md },
 });

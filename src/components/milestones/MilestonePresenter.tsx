@@ -1,40 +1,53 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { selectNewStamps } from '../../domain/course/courseProgress';
 import { selectNewMilestones } from '../../domain/milestones/milestones';
-import { useAccount, useSetting, useUser } from '../../hooks/account/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useCourseProgress } from '../../hooks/course/useCourseProgress';
 import { useReachedMilestones } from '../../hooks/milestones/useReachedMilestones';
+import { useSeenMilestones } from '../../hooks/milestones/useSeenMilestones';
 import { useToast } from '../../hooks/ui/useToast';
-import {
-  DISMISSED_MILESTONE_IDS,
-  dismissMilestones,
-  uploadDismissedMilestones,
-} from '../../services/milestones';
-import { MilestoneDialog } from './MilestoneDialog';
+import { dismissMilestones, dismissStamps } from '../../services/milestones';
+import { NewStampCard } from '../course/NewStampCard';
+import { Overlay } from '../ui/Overlay';
+import { MilestoneCard } from './MilestoneCard';
 
-/** Opens one dialog for all new milestones, while its screen is focused. */
+/**
+ * While its screen is focused, presents all new milestones and then all new stamps. Both use one
+ * `Overlay` instance, because iOS cannot present a modal while it dismisses another.
+ */
 export function MilestonePresenter(): ReactNode {
+  const { t } = useTranslation();
   const account = useAccount();
   const { showError } = useToast();
   const isFocused = useIsFocused();
-  const { seenMilestoneIds } = useUser();
-  const dismissedIds = useSetting(DISMISSED_MILESTONE_IDS);
+  const { seenMilestoneIds, seenStampCount } = useSeenMilestones();
   const reachedMilestones = useReachedMilestones();
+  const stamps = useCourseProgress()?.stamps ?? [];
+  if (!isFocused) return null;
 
-  useEffect(() => {
-    void uploadDismissedMilestones(account);
-    return account.device.subscribeToActivation(() => void uploadDismissedMilestones(account));
-  }, [account]);
+  const [milestone, ...otherMilestones] = selectNewMilestones(reachedMilestones, seenMilestoneIds);
+  if (milestone !== undefined) {
+    const reachedIds = reachedMilestones.map(({ id }) => id);
+    const closeCard = (): void => void dismissMilestones(account, reachedIds).catch(showError);
+    return (
+      <Overlay label={t('milestones.title')} justifyContent="center" onClose={closeCard}>
+        <MilestoneCard
+          milestone={milestone}
+          otherMilestones={otherMilestones}
+          onClose={closeCard}
+        />
+      </Overlay>
+    );
+  }
 
-  const seenIds = [...seenMilestoneIds, ...dismissedIds];
-  const [milestone, ...otherMilestones] = selectNewMilestones(reachedMilestones, seenIds);
-  if (!isFocused || milestone === undefined) return null;
-
-  const reachedIds = reachedMilestones.map(({ id }) => id);
+  const [stamp, ...otherStamps] = selectNewStamps(stamps, seenStampCount);
+  if (stamp === undefined) return null;
+  const closeCard = (): void => void dismissStamps(account, stamp.ordinal).catch(showError);
   return (
-    <MilestoneDialog
-      milestone={milestone}
-      otherMilestones={otherMilestones}
-      onClose={() => void dismissMilestones(account, reachedIds).catch(showError)}
-    />
+    <Overlay label={t('newStamp.label')} justifyContent="center" onClose={closeCard}>
+      <NewStampCard stamp={stamp} otherStamps={otherStamps} onClose={closeCard} />
+    </Overlay>
   );
 }

@@ -1,9 +1,8 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getSuggestedGoal, STEP_GUIDELINE } from '../../domain/steps/stepGoal';
-import { useUser } from '../../hooks/account/useAccount';
-import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { STEP_GUIDELINE } from '../../domain/steps/stepGoal';
+import { useGoalSuggestion, useRecentAverageSteps } from '../../hooks/steps/useStepGoal';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
@@ -14,13 +13,19 @@ interface GoalSuggestionProps {
 
 export function GoalSuggestion({ draftGoal, onSelect }: GoalSuggestionProps): ReactNode {
   const { t } = useTranslation();
-  const goal = getSuggestedGoal(useUser().birthYear, useToday());
+  const { goal } = useGoalSuggestion();
+  const averageSteps = useRecentAverageSteps();
+  const guideline = t('stepGoal.guideline', STEP_GUIDELINE);
   return (
     <Banner
       icon={Lightbulb}
       color="primary"
       title={t('stepGoal.suggestion', { goal })}
-      message={t('stepGoal.guideline', STEP_GUIDELINE)}
+      message={
+        averageSteps === null
+          ? guideline
+          : t('stepGoal.averageAndGuideline', { averageSteps, guideline })
+      }
     >
       {draftGoal !== goal && (
         <Button

@@ -29,15 +29,11 @@ export function MetricRow({ metrics }: { metrics: Metric[] }): ReactNode {
 
   return (
     <View style={isLargeText ? styles.stack : styles.row}>
-      {metrics.map(({ label, value, unit, color }, index) => (
+      {metrics.map(({ label, value, unit, color }) => (
         <View
           key={label}
           accessible
-          style={
-            isLargeText
-              ? [styles.stackedItem, dividerColor]
-              : [styles.column, index > 0 && styles.dividedColumn, dividerColor]
-          }
+          style={isLargeText ? [styles.stackedItem, dividerColor] : styles.column}
         >
           <Quantity variant={variant} value={value} unit={unit} color={color} />
           <AppText
@@ -58,5 +54,4 @@ const styles = StyleSheet.create({
   stack: { gap: SPACING.sm },
   stackedItem: { borderTopWidth: BORDER_WIDTH, paddingTop: SPACING.sm },
   column: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
-  dividedColumn: { borderLeftWidth: BORDER_WIDTH },
 });

@@ -2,30 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isRecoveryCodeDue } from '../../domain/transfer/transfer';
-import { useAccount, useSetting, useUser } from '../../hooks/account/useAccount';
-import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { useAccount, useUser } from '../../hooks/account/useAccount';
 import { useToast } from '../../hooks/ui/useToast';
 import { DISMISSED_RECOVERY_STATUS } from '../../services/transfer/transferSettings';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
-/** Stays on Home until the resident issues a recovery code or dismisses it. */
 export function RecoveryCodeSuggestion(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { settings } = useAccount();
   const { showError } = useToast();
-  const user = useUser();
-  const isDue = isRecoveryCodeDue(user, useToday());
-  const dismissedStatus = useSetting(DISMISSED_RECOVERY_STATUS);
-  const status = user.recoveryCodeStatus;
-  if (!isDue || status === dismissedStatus) return null;
+  const status = useUser().recoveryCodeStatus;
 
   return (
     <Banner
       icon={KeyRound}
-      color="points"
+      color="info"
       title={t(`recoveryCode.statuses.${status}.title`)}
       message={t(`recoveryCode.statuses.${status}.message`)}
     >

@@ -1,16 +1,15 @@
 import type { EpochMs } from '../dates';
+import type { SeenMilestones } from '../milestones/milestones';
 import type { CheckupClaims } from '../points/pointEntry';
 import type { PointTotals } from '../points/pointTotals';
 import type { BloodPressure } from '../records/bloodPressure';
+import type { StepGoalFields } from '../steps/stepGoal';
 import type { Profile } from './profile';
 
 export const TERMS_VERSION = 1;
 
 /** The fields that the security rules let the owner update. */
-export interface OwnerWritableFields extends Profile {
-  /** Null until the resident chooses a goal. */
-  dailyStepGoal: number | null;
-  seenMilestoneIds: string[];
+export interface OwnerWritableFields extends Profile, StepGoalFields, SeenMilestones {
   /** The doctor's target for readings at home. Absent or null when there is none. */
   bloodPressureTarget?: BloodPressure | null;
 }
@@ -28,6 +27,8 @@ export interface User extends OwnerWritableFields, PointTotals {
   /** Set by staff to remove the resident from rankings, averages and contests. */
   isExcludedFromRankings?: boolean;
   recoveryCodeStatus: RecoveryCodeStatus;
+  /** The resident's municipality at their first sync. */
+  courseStartMunicipalityId?: string;
   cardNumber: string;
   tokenVersion: number;
   /** True when the resident chose to appear in rankings without a nickname. */

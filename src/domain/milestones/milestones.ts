@@ -1,4 +1,8 @@
 import type { Tier } from '../benefits/tier';
+import { addDays } from '../dates';
+import { getRecordDate, type HealthRecord } from '../records/healthRecord';
+import type { StepReading } from '../steps/dailySteps';
+import { isGoalDay, type GoalOwner } from '../steps/stepGoal';
 
 export type Milestone = { id: string } & (
   | { kind: 'tier'; tier: Tier }
@@ -10,24 +14,55 @@ export interface Achievements {
   /** The tiers that are reached and not expired, lowest first. */
   tiers: Tier[];
   bloodPressureDayCount: number;
-  goalDayCount: number;
+  hasGoalDay: boolean;
+}
+
+/** What has been presented to the resident, on any phone. */
+export interface SeenMilestones {
+  seenMilestoneIds: string[];
+  seenStampCount?: number;
 }
 
 const BLOOD_PRESSURE_DAY_COUNTS = [7, 30];
 const KINDS_BY_PRIORITY = ['tier', 'bloodPressureDays', 'firstGoalDay'] as const;
 
-/** Milestones of one kind are listed lowest first. */
-export function listReachedMilestones(achievements: Achievements): Milestone[] {
+export function mergeSeenMilestones(
+  first: SeenMilestones,
+  second: SeenMilestones,
+): Required<SeenMilestones> {
+  return {
+    seenMilestoneIds: [...new Set([...first.seenMilestoneIds, ...second.seenMilestoneIds])],
+    seenStampCount: Math.max(first.seenStampCount ?? 0, second.seenStampCount ?? 0),
+  };
+}
+
+export function countRecordDays(records: HealthRecord[]): number {
+  return new Set(records.map(getRecordDate)).size;
+}
+
+/** Also requires the previous day's goal, so that lowering the goal reaches no milestone. */
+export function isMilestoneGoalDay(day: StepReading, owner: GoalOwner): boolean {
+  return isGoalDay(day, owner) && isGoalDay({ ...day, date: addDays(day.date, -1) }, owner);
+}
+
+/**
+ * Lists each kind lowest first. Except for a tier, a milestone in `seenIds` stays reached after
+ * its days have left the counted range.
+ */
+export function listReachedMilestones(achievements: Achievements, seenIds: string[]): Milestone[] {
   const milestones: Milestone[] = [];
   for (const tier of achievements.tiers) {
     milestones.push({ id: `tier_${tier.id}`, kind: 'tier', tier });
   }
   for (const dayCount of BLOOD_PRESSURE_DAY_COUNTS) {
-    if (achievements.bloodPressureDayCount >= dayCount) {
-      milestones.push({ id: `bloodPressureDays${dayCount}`, kind: 'bloodPressureDays', dayCount });
+    const id = `bloodPressureDays${dayCount}`;
+    if (achievements.bloodPressureDayCount >= dayCount || seenIds.includes(id)) {
+      milestones.push({ id, kind: 'bloodPressureDays', dayCount });
     }
   }
-  if (achievements.goalDayCount > 0) milestones.push({ id: 'firstGoalDay', kind: 'firstGoalDay' });
+  if (achievements.hasGoalDay || seenIds.includes('firstGoalDay')) {
+    milestones.push({ id: 'firstGoalDay', kind: 'firstGoalDay' });
+  }
   return milestones;
 }
 

@@ -30,11 +30,15 @@ const CM_PER_KM = 100_000;
 const KCAL_PER_KG_KM = 1.05;
 const DEFAULT_WEIGHT_KG = 60;
 
+export function calculateDistanceKm(steps: number, heightCm: number): number {
+  return (steps * heightCm * STRIDE_TO_HEIGHT_RATIO) / CM_PER_KM;
+}
+
 export function calculateDailySteps(
   { date, steps, source }: StepReading,
   { heightCm, weightKg }: BodyMeasurements,
 ): DailySteps {
-  const distanceKm = (steps * heightCm * STRIDE_TO_HEIGHT_RATIO) / CM_PER_KM;
+  const distanceKm = calculateDistanceKm(steps, heightCm);
   return {
     date,
     steps,

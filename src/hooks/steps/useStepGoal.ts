@@ -1,10 +1,24 @@
-import { getSuggestedGoal } from '../../domain/steps/stepGoal';
+import { getTrailingRange } from '../../domain/dates';
+import { getGoalOnDate, suggestGoal, type GoalSuggestion } from '../../domain/steps/stepGoal';
+import { summarizeSteps } from '../../domain/steps/stepSummary';
 import { useUser } from '../account/useAccount';
+import { useSteps } from '../sync/useLocalData';
 import { useToday } from '../ui/useDeviceStatus';
 
-/** Returns the resident's daily goal, or the suggested one until they choose. */
+const RECENT_DAY_COUNT = 28;
+
 export function useStepGoal(): number {
-  const { dailyStepGoal, birthYear } = useUser();
+  return getGoalOnDate(useUser(), useToday());
+}
+
+/** Returns null when no recent day has steps. Days above the step limit are left out. */
+export function useRecentAverageSteps(): number | null {
   const today = useToday();
-  return dailyStepGoal ?? getSuggestedGoal(birthYear, today);
+  const days = [...useSteps(getTrailingRange(today, RECENT_DAY_COUNT)).values()];
+  const plausibleDays = days.filter(({ exceedsStepLimit }) => !exceedsStepLimit);
+  return summarizeSteps(plausibleDays, today)?.averageSteps ?? null;
+}
+
+export function useGoalSuggestion(): GoalSuggestion {
+  return suggestGoal(useRecentAverageSteps(), useUser().birthYear, useToday());
 }

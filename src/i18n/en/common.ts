@@ -45,6 +45,8 @@ export const datePatterns = {
   yearMonth: 'MMMM yyyy',
   monthDayWeekday: 'EEEE, d MMMM',
   monthDay: 'd MMM',
+  month: 'MMM',
+  narrowMonth: 'MMMMM',
   weekday: 'EEE',
 };
 

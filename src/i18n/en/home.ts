@@ -23,6 +23,8 @@ export const home = {
   saving: 'Est. saving',
   todayPoints: 'Today’s points',
   todayPointsLabel: 'Today’s points: {{points}} pt',
+  capReached: 'Today’s point limit reached',
+  capReachedCheckup: 'Earns from tomorrow',
   lastSevenDays: 'Last 7 days',
   goalDays_one: 'Goal met on {{count}} of 7 days',
   goalDays_other: 'Goal met on {{count}} of 7 days',
@@ -38,9 +40,47 @@ export const weeklySummary = {
     down: 'The week before was {{previousAverageSteps, number}}. Quieter weeks happen, and every step still counts.',
   },
   noComparison: 'A good start. Keep walking at your own pace.',
+  screenTitle: 'Last week',
+  emptyTitle: 'No summary for last week',
+  emptyMessage: 'This week’s walks will be here next Monday.',
+  distanceUnit: 'km walked',
+  places: 'You passed {{names}}.',
+  placeSeparator: ', ',
+  manyPlaces: 'You passed {{placeCount}} places, from {{first}} to {{last}}.',
+  walkingDays: 'Walked',
+  recordDays: 'Kept a record',
   goalDays: 'Goal met',
-  goalDaysUnit: 'of 7 days',
+  dayUnit_one: 'day',
+  dayUnit_other: 'days',
   points: 'Points',
   rank: 'of {{rowCount, number}} ranked',
   rankValue: 'No. {{rank, number}}',
+};
+
+export const welcomeCard = {
+  title: 'Welcome, {{nickname}}',
+  courseMessage:
+    'Here is your first stamp. From {{start}}, every step takes you further around {{prefecture}}.',
+  message: 'Start at your own pace.',
+  dismiss: 'Dismiss the welcome',
+  points: 'You already have {{points}}\u00a0pt',
+  pointsDetail: 'For your steps in the week up to sign-up',
+  noPoints: 'Walking earns points',
+  noPointsDetail: '{{minSteps, number}} steps in a day earn {{points}}\u00a0pt',
+  goal: 'Daily goal: try {{goal, number}} steps',
+  goalBases: {
+    average: 'About {{steps}} more than your recent average',
+    guideline: 'The national guide for your age',
+    minimum: 'A gentle start',
+  },
+  reminder: 'Remind me to measure my blood pressure',
+  reminderOn: 'On',
+  reminderOff: 'Off',
+};
+
+export const goalPrompt = {
+  title: 'Try a goal of {{goal, number}} steps?',
+  message:
+    'You have averaged {{averageSteps, number}} steps a day lately. Your goal is {{currentGoal, number}}.',
+  dismiss: 'Keep my goal',
 };

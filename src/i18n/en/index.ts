@@ -3,6 +3,7 @@ import * as account from './account';
 import * as benefits from './benefits';
 import * as bloodPressurePage from './bloodPressurePage';
 import * as common from './common';
+import * as course from './course';
 import * as events from './events';
 import * as failure from './failure';
 import * as groups from './groups';
@@ -26,6 +27,7 @@ export const en: typeof ja = {
   ...benefits,
   ...bloodPressurePage,
   ...common,
+  ...course,
   ...events,
   ...failure,
   ...groups,

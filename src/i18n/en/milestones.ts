@@ -1,4 +1,6 @@
 export const milestones = {
+  title: 'Milestones',
+  empty: 'Meet your goal, log your blood pressure or earn a card, and it will appear here.',
   tier: {
     title: '{{name}} card unlocked',
     message: 'You reached {{points, number}} points. Your points stay yours when you use the card.',

@@ -2,12 +2,14 @@ export const stepGoal = {
   title: 'Daily goal',
   notChosen: '{{goal, number}} steps suggested. Choose your own',
   field: 'Steps a day',
-  hint: 'Your goal does not change how you earn points.',
+  hint: 'It applies from today, and does not change how you earn points.',
   decrease: 'Lower',
   increase: 'Raise',
   suggestion: 'We suggest {{goal, number}} steps',
   guideline:
     'Japan’s 2023 physical activity guide recommends {{adultSteps, number}} steps a day, or {{seniorSteps, number}} from age {{seniorAge}}. Choose what suits your health.',
+  averageAndGuideline:
+    'You have averaged {{averageSteps, number}} steps a day lately. {{guideline}}',
   useSuggestion: 'Use {{goal, number}} steps',
   saved: 'Goal saved',
 };
@@ -16,6 +18,7 @@ export const stepHistory = {
   title: 'Step history',
   goalMet: 'Goal met',
   legend: 'Goal of {{goal, number}} steps met',
+  changedGoalLegend: 'That day’s goal met',
   goalPercent: '{{percent}}% of goal',
   exceedsLimit: 'A day above {{limit, number}} steps is not ranked.',
   emptyDay: 'No steps on this day.',
@@ -24,7 +27,13 @@ export const stepHistory = {
   monthTotal: 'Month total',
   goalDays_one: '{{count}} goal day',
   goalDays_other: '{{count}} goal days',
-  average: 'Average of recorded days',
+  yearTitle: 'Last 12 months',
+  yearCaption: 'Average of days with steps. The dashed line is the overall average.',
+  yearAverage: 'Overall average',
+  bestMonth: 'Best month ({{month}})',
+  lifetimeTitle: 'Total so far',
+  lifetimeCaption: 'Since you joined on {{date}}',
+  average: 'Average of days with steps',
   bestDay: 'Best day ({{date}})',
 };
 
@@ -43,7 +52,7 @@ export const cohortComparison = {
     steady: 'You are right around the average.',
     down: 'The average is {{steps, number}} more steps a day. Go at your own pace.',
   },
-  method: 'Daily averages for this month. A day without steps counts as 0.',
+  method: 'Averaged as in the rankings: today is included, and a day without steps counts as 0.',
 };
 
 export const health = {

@@ -45,6 +45,8 @@ export const datePatterns = {
   yearMonth: 'yyyy年M月',
   monthDayWeekday: 'M月d日（E）',
   monthDay: 'M月d日',
+  month: 'M月',
+  narrowMonth: 'M',
   weekday: 'E',
 };
 

@@ -23,6 +23,8 @@ export const home = {
   saving: '医療費削減の目安',
   todayPoints: '今日のポイント',
   todayPointsLabel: '今日のポイント {{points}} pt',
+  capReached: 'ポイントは今日の上限です',
+  capReachedCheckup: 'ポイントは明日以降に加算',
   lastSevenDays: '最近7日間',
   goalDays_one: '目標達成 {{count}}日',
   goalDays_other: '目標達成 {{count}}日',
@@ -38,9 +40,47 @@ export const weeklySummary = {
     down: '前の週は{{previousAverageSteps, number}}歩でした。今週も無理のないペースで歩きましょう。',
   },
   noComparison: 'よいスタートです。今週もご自分のペースで歩きましょう。',
+  screenTitle: '週のふり返り',
+  emptyTitle: '先週のまとめはありません',
+  emptyMessage: '今週歩いた分は、来週の月曜日にここでふり返れます。',
+  distanceUnit: 'km 歩きました',
+  places: '{{names}}を通りました。',
+  placeSeparator: '、',
+  manyPlaces: '{{first}}から{{last}}まで、{{placeCount}}か所を通りました。',
+  walkingDays: '歩いた日',
+  recordDays: '記録をつけた日',
   goalDays: '目標達成',
-  goalDaysUnit: '/ 7日',
+  dayUnit_one: '日',
+  dayUnit_other: '日',
   points: 'ポイント',
   rank: '{{rowCount, number}}人中',
   rankValue: '{{rank, number}}位',
+};
+
+export const welcomeCard = {
+  title: 'ようこそ、{{nickname}}さん',
+  courseMessage:
+    '最初のスタンプです。{{start}}から{{prefecture}}を一周します。歩いた分だけ進みます。',
+  message: 'ご自分のペースで始めましょう。',
+  dismiss: 'はじめの案内を非表示にする',
+  points: 'もう {{points}}\u00a0pt たまりました',
+  pointsDetail: '登録日までの1週間の歩数の分です',
+  noPoints: '歩くとポイントがたまります',
+  noPointsDetail: '1日{{minSteps, number}}歩で {{points}}\u00a0pt です',
+  goal: '目標は {{goal, number}}歩 がおすすめ',
+  goalBases: {
+    average: '最近の平均より{{steps}}歩ほど多めです',
+    guideline: '年齢に合わせた国の目安です',
+    minimum: 'まずは無理のない歩数から',
+  },
+  reminder: '血圧を測る時間に通知',
+  reminderOn: 'オン',
+  reminderOff: 'オフ',
+};
+
+export const goalPrompt = {
+  title: '目標を{{goal, number}}歩にしませんか？',
+  message:
+    '最近は1日平均{{averageSteps, number}}歩です。いまの目標は{{currentGoal, number}}歩です。',
+  dismiss: '変えない',
 };

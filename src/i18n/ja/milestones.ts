@@ -1,4 +1,6 @@
 export const milestones = {
+  title: '達成したこと',
+  empty: '目標の達成や血圧の記録、特典カードの獲得がここに並びます。',
   tier: {
     title: '{{name}}カード獲得',
     message: '{{points, number}}ポイント達成です。\nカードを使っても減りません。',

@@ -2,12 +2,13 @@ export const stepGoal = {
   title: '1日の目標',
   notChosen: '{{goal, number}}歩（変更できます）',
   field: '目標歩数',
-  hint: '目標を変えても、ポイントのたまり方は変わりません。',
+  hint: '今日からの目標になります。ポイントのたまり方は変わりません。',
   decrease: '減らす',
   increase: '増やす',
   suggestion: 'おすすめは{{goal, number}}歩です',
   guideline:
     '国の身体活動・運動ガイド2023の目安は1日{{adultSteps, number}}歩、{{seniorAge}}歳以上は{{seniorSteps, number}}歩です。体調に合わせて、無理のない歩数を選びましょう。',
+  averageAndGuideline: '最近は1日平均{{averageSteps, number}}歩です。{{guideline}}',
   useSuggestion: '{{goal, number}}歩にする',
   saved: '目標を保存しました',
 };
@@ -16,6 +17,7 @@ export const stepHistory = {
   title: '歩数の履歴',
   goalMet: '目標達成',
   legend: '目標の{{goal, number}}歩を達成した日',
+  changedGoalLegend: 'その日の目標を達成した日',
   goalPercent: '目標の{{percent}}%',
   exceedsLimit: '{{limit, number}}歩を超えた日は、ランキングの対象になりません。',
   emptyDay: 'この日の歩数はありません。',
@@ -24,7 +26,13 @@ export const stepHistory = {
   monthTotal: 'この月の合計',
   goalDays_one: '目標達成 {{count}}日',
   goalDays_other: '目標達成 {{count}}日',
-  average: '記録のある日の平均',
+  yearTitle: 'この12か月',
+  yearCaption: '歩いた日の1日平均です。点線は全体の平均です。',
+  yearAverage: '全体の平均',
+  bestMonth: '最高の月（{{month}}）',
+  lifetimeTitle: 'これまでの合計',
+  lifetimeCaption: '{{date}}の登録から',
+  average: '歩いた日の平均',
   bestDay: 'いちばん歩いた日（{{date}}）',
 };
 
@@ -39,7 +47,7 @@ export const cohortComparison = {
     steady: '平均とほぼ同じ歩数です。',
     down: '平均まで、1日あたりあと{{steps, number}}歩です。ご自分のペースで歩きましょう。',
   },
-  method: 'この月の1日平均です。歩数のない日は0歩として数えます。',
+  method: 'ランキングと同じ計算の1日平均です。今日を含め、歩数のない日は0歩として数えます。',
 };
 
 export const health = {

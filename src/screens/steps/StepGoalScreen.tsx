@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -21,25 +20,19 @@ import {
   stepGoalSchema,
 } from '../../domain/steps/stepGoal';
 import { useAccount } from '../../hooks/account/useAccount';
+import { useSaveStepGoal } from '../../hooks/steps/useSaveStepGoal';
 import { useStepGoal } from '../../hooks/steps/useStepGoal';
 import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
-import { useToast } from '../../hooks/ui/useToast';
-import { updateUser } from '../../services/account/userDocument';
 
 export function StepGoalScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const { showToast, showError } = useToast();
   const currentGoal = useStepGoal();
 
   const form = useSchemaForm(stepGoalSchema, { dailyStepGoal: String(currentGoal) });
   const typedGoal = parseInteger(useWatch({ control: form.control, name: 'dailyStepGoal' }));
   const draftGoal = Number.isNaN(typedGoal) ? currentGoal : clampGoal(typedGoal);
-  const save = useMutation({
-    mutationFn: (dailyStepGoal: number) => updateUser(account, { dailyStepGoal }),
-    onSuccess: () => showToast({ tone: 'success', message: t('stepGoal.saved') }),
-    onError: showError,
-  });
+  const save = useSaveStepGoal();
   const submitForm = form.handleSubmit(({ dailyStepGoal }) => save.mutate(dailyStepGoal));
 
   function setDraftGoal(goal: number): void {
@@ -85,8 +78,8 @@ export function StepGoalScreen(): ReactNode {
           onPress={() => setDraftGoal(draftGoal + STEP_GOAL_INCREMENT)}
         />
       </Columns>
-      <WeekChartCard goal={draftGoal} />
       <GoalSuggestion draftGoal={typedGoal} onSelect={setDraftGoal} />
+      <WeekChartCard draftGoal={draftGoal} />
       <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
     </Screen>
   );

@@ -2,10 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CohortComparisonCard } from '../../components/steps/CohortComparisonCard';
 import { GoalMenuRow } from '../../components/steps/GoalMenuRow';
+import { LifetimeTotalsCard } from '../../components/steps/LifetimeTotalsCard';
 import { MonthSummary } from '../../components/steps/MonthSummary';
 import { SelectedDayCard } from '../../components/steps/SelectedDayCard';
 import { StepCalendarDay } from '../../components/steps/StepCalendarDay';
 import { StepCalendarLegend } from '../../components/steps/StepCalendarLegend';
+import { YearChartCard } from '../../components/steps/YearChartCard';
 import { HistoryView } from '../../components/sync/HistoryView';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListGroup } from '../../components/ui/ListGroup';
@@ -15,20 +17,20 @@ import { Skeleton } from '../../components/ui/Skeleton';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { getMonthRange, toMonthKey, type DateKey, type MonthKey } from '../../domain/dates';
 import { getFirstEntryDate } from '../../domain/entryDates';
-import { countGoalDays } from '../../domain/steps/stepGoal';
+import { countGoalDays, getGoalOnDate } from '../../domain/steps/stepGoal';
 import { summarizeSteps } from '../../domain/steps/stepSummary';
 import { useAccount, useUser } from '../../hooks/account/useAccount';
-import { useStepGoal } from '../../hooks/steps/useStepGoal';
 import { useHistoryRange } from '../../hooks/sync/useHistoryRange';
 import { useSteps } from '../../hooks/sync/useLocalData';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 
-function MonthDetails({ selectedDate, goal }: { selectedDate: DateKey; goal: number }): ReactNode {
+function MonthDetails({ selectedDate }: { selectedDate: DateKey }): ReactNode {
   const { t } = useTranslation();
+  const user = useUser();
   const month = toMonthKey(selectedDate);
   const daysByDate = useSteps(getMonthRange(month));
   const days = [...daysByDate.values()];
-  const summary = summarizeSteps(days);
+  const summary = summarizeSteps(days, useToday());
   if (summary === null) {
     return (
       <EmptyState
@@ -40,8 +42,12 @@ function MonthDetails({ selectedDate, goal }: { selectedDate: DateKey; goal: num
   }
   return (
     <>
-      <SelectedDayCard date={selectedDate} day={daysByDate.get(selectedDate)} goal={goal} />
-      <MonthSummary summary={summary} goalDayCount={countGoalDays(days, goal)} />
+      <SelectedDayCard
+        date={selectedDate}
+        day={daysByDate.get(selectedDate)}
+        goal={getGoalOnDate(user, selectedDate)}
+      />
+      <MonthSummary summary={summary} goalDayCount={countGoalDays(days, user)} />
       <CohortComparisonCard month={month} totalSteps={summary.totals.steps} />
     </>
   );
@@ -50,9 +56,8 @@ function MonthDetails({ selectedDate, goal }: { selectedDate: DateKey; goal: num
 export function StepHistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
-  const { createdAt } = useUser();
+  const user = useUser();
   const today = useToday();
-  const goal = useStepGoal();
   const [selectedDate, setSelectedDate] = useState(today);
   const month = toMonthKey(selectedDate);
   const range = getMonthRange(month);
@@ -72,23 +77,25 @@ export function StepHistoryScreen(): ReactNode {
     <Screen header={<StackHeader title={t('stepHistory.title')} />} onRefresh={account.refresh}>
       <MonthCalendar
         month={month}
-        minMonth={toMonthKey(getFirstEntryDate(createdAt))}
+        minMonth={toMonthKey(getFirstEntryDate(user.createdAt))}
         maxMonth={toMonthKey(today)}
         onMonthChange={selectMonth}
-        legend={<StepCalendarLegend goal={goal} />}
+        legend={<StepCalendarLegend range={range} />}
         renderDay={(date) => (
           <StepCalendarDay
             date={date}
             steps={daysByDate.get(date)?.steps}
-            goal={goal}
+            goal={getGoalOnDate(user, date)}
             isSelected={date === selectedDate}
             onSelect={selectDate}
           />
         )}
       />
       <HistoryView state={history} skeleton={<Skeleton blocks={['card', 'card']} />}>
-        <MonthDetails selectedDate={selectedDate} goal={goal} />
+        <MonthDetails selectedDate={selectedDate} />
       </HistoryView>
+      <YearChartCard />
+      <LifetimeTotalsCard />
       <ListGroup>
         <GoalMenuRow />
       </ListGroup>

@@ -1,5 +1,7 @@
 import type { User } from '../../domain/account/user';
 import type { CoreServices } from '../CoreServices';
+import { CourseCheckpoint } from '../course/CourseCheckpoint';
+import { uploadSeenMilestones } from '../milestones';
 import { StepService } from '../steps/StepService';
 import { JsonStorage } from '../storage/JsonStorage';
 import { LocalStore } from '../storage/LocalStore';
@@ -17,6 +19,7 @@ export interface Account extends AccountStores {
   history: HistoryLoader;
   sync: SyncEngine;
   steps: StepService;
+  courseCheckpoint: CourseCheckpoint;
   /** Reads the health store, also during a sync, then syncs every entry. Never rejects. */
   refresh(): Promise<void>;
 }
@@ -35,6 +38,7 @@ async function refreshAccount(account: Account): Promise<void> {
 
   await steps.importHealthSteps();
   await sync.syncAllEntries();
+  await Promise.all([account.courseCheckpoint.update(), uploadSeenMilestones(account)]);
   await localStore
     .evictOldMonths(device.store.getState().today)
     .catch((error: unknown) => platform.crashReporter.reportError(error));
@@ -66,6 +70,7 @@ export async function loadAccount(services: CoreServices, user: User): Promise<A
     history,
     sync: new SyncEngine(stores, history),
     steps: new StepService(stores),
+    courseCheckpoint: new CourseCheckpoint(stores),
     refresh: () => refreshAccount(account),
   };
   return account;

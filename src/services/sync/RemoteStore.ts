@@ -40,6 +40,10 @@ function toDailySteps({ userId, uploadedAt, ...day }: StepsDocument): DailySteps
   return day;
 }
 
+function createDateConstraints({ startDate, endDate }: DateRange): QueryConstraint[] {
+  return [where('date', '>=', startDate), where('date', '<=', endDate)];
+}
+
 /** One account's steps, records and points in Firestore. */
 export class RemoteStore {
   private readonly backend: Backend;
@@ -61,23 +65,28 @@ export class RemoteStore {
     return this.writeDocument('dailySteps', id, { ...value, userId, uploadedAt, revision });
   }
 
+  /** Includes removed days. */
+  async fetchSteps(range: DateRange): Promise<DailySteps[]> {
+    const days = await this.fetchDocuments<StepsDocument>(
+      'dailySteps',
+      createDateConstraints(range),
+    );
+    // Earlier rules accepted dates such as 2027-02-31.
+    return days.filter(({ date }) => isDateKey(date)).map(toDailySteps);
+  }
+
   /** Includes deleted records and removed days. */
-  async fetchHistory({ startDate, endDate }: DateRange): Promise<History> {
-    const dateConstraints = [where('date', '>=', startDate), where('date', '<=', endDate)];
+  async fetchHistory(range: DateRange): Promise<History> {
+    const { startDate, endDate } = range;
     const [steps, records, pointEntries] = await Promise.all([
-      this.fetchDocuments<StepsDocument>('dailySteps', dateConstraints),
+      this.fetchSteps(range),
       this.fetchDocuments<RecordDocument<Timestamp>>('records', [
         where('recordedAt', '>=', Timestamp.fromMillis(getDayStart(startDate))),
         where('recordedAt', '<', Timestamp.fromMillis(getNextDayStart(endDate))),
       ]),
-      this.fetchDocuments<PointEntry>('points', dateConstraints),
+      this.fetchDocuments<PointEntry>('points', createDateConstraints(range)),
     ]);
-    return {
-      // Earlier rules accepted dates such as 2027-02-31.
-      steps: steps.filter(({ date }) => isDateKey(date)).map(toDailySteps),
-      records: records.map(toHealthRecord),
-      pointEntries,
-    };
+    return { steps, records: records.map(toHealthRecord), pointEntries };
   }
 
   async fetchLatestWeightKgBefore(date: DateKey): Promise<number | null> {

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import type { DailySteps } from '../../domain/steps/dailySteps';
 import { applyOpacity, OPACITY } from '../../theme/colors';
 import { SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
@@ -9,25 +8,27 @@ import { StepBarLabels } from './StepBarLabels';
 
 const CHART_HEIGHT = 112;
 const BAR_TO_COLUMN_RATIO = 0.66;
+const BAR_RADIUS_RATIO = 0.25;
 const MIN_BAR_HEIGHT = 3;
 
 interface StepBarChartProps {
-  days: Pick<DailySteps, 'date' | 'steps'>[];
-  goal: number;
+  bars: { label: string; steps: number; isHighlighted: boolean }[];
+  /** The height of the dashed line. */
+  referenceSteps: number;
 }
 
 /** Hidden from screen readers: the parent supplies a text summary. */
-export function StepBarChart({ days, goal }: StepBarChartProps): ReactNode {
+export function StepBarChart({ bars, referenceSteps }: StepBarChartProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
 
-  const columnWidth = width / days.length;
+  const columnWidth = width / bars.length;
   const barWidth = columnWidth * BAR_TO_COLUMN_RATIO;
   const barGap = columnWidth - barWidth;
-  const belowGoalColor = applyOpacity(colors.primary, OPACITY.disabled);
-  const bars = days.map(({ steps }) => ({
+  const dimmedColor = applyOpacity(colors.primary, OPACITY.disabled);
+  const barData = bars.map(({ steps, isHighlighted }) => ({
     value: steps,
-    frontColor: steps >= goal ? colors.primary : belowGoalColor,
+    frontColor: isHighlighted ? colors.primary : dimmedColor,
   }));
 
   return (
@@ -35,13 +36,13 @@ export function StepBarChart({ days, goal }: StepBarChartProps): ReactNode {
       <View style={[styles.plot, { paddingLeft: barGap / 2 }]}>
         {width > 0 && (
           <BarChart
-            data={bars}
+            data={barData}
             width={width}
             height={CHART_HEIGHT}
-            maxValue={Math.max(goal, ...days.map(({ steps }) => steps))}
+            maxValue={Math.max(referenceSteps, ...bars.map(({ steps }) => steps))}
             minHeight={MIN_BAR_HEIGHT}
             barWidth={barWidth}
-            barBorderRadius={SPACING.sm}
+            barBorderRadius={barWidth * BAR_RADIUS_RATIO}
             spacing={barGap}
             initialSpacing={0}
             endSpacing={0}
@@ -54,7 +55,7 @@ export function StepBarChart({ days, goal }: StepBarChartProps): ReactNode {
             disableScroll
             disablePress
             showReferenceLine1
-            referenceLine1Position={goal}
+            referenceLine1Position={referenceSteps}
             referenceLine1Config={{
               color: colors.onSurfaceVariant,
               width: width - barGap,
@@ -64,7 +65,7 @@ export function StepBarChart({ days, goal }: StepBarChartProps): ReactNode {
           />
         )}
       </View>
-      <StepBarLabels days={days} columnWidth={columnWidth} />
+      <StepBarLabels bars={bars} columnWidth={columnWidth} />
     </View>
   );
 }

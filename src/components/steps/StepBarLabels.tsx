@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { DailySteps } from '../../domain/steps/dailySteps';
-import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { SPACING } from '../../theme/dimensions';
 import { AppText } from '../ui/AppText';
@@ -11,27 +8,26 @@ import { AppText } from '../ui/AppText';
 const CHARACTER_WIDTH = 7;
 
 interface StepBarLabelsProps {
-  days: Pick<DailySteps, 'date' | 'steps'>[];
+  /** The last one is the current period. */
+  bars: { label: string; steps: number }[];
   columnWidth: number;
 }
 
-/** Each bar's weekday, and its step count when every count fits in `columnWidth`. */
-export function StepBarLabels({ days, columnWidth }: StepBarLabelsProps): ReactNode {
-  const { t } = useTranslation();
+/** Each bar's label, and its step count when every count fits in `columnWidth`. */
+export function StepBarLabels({ bars, columnWidth }: StepBarLabelsProps): ReactNode {
   const formatter = useFormatter();
-  const today = useToday();
-  const showsStepCounts = days.every(
+  const showsStepCounts = bars.every(
     ({ steps }) => formatter.formatNumber(steps).length * CHARACTER_WIDTH <= columnWidth,
   );
 
   return (
     <View style={styles.row}>
-      {days.map(({ date, steps }) => {
-        const color = date === today ? 'onSurface' : 'onSurfaceVariant';
+      {bars.map(({ label, steps }, index) => {
+        const color = index === bars.length - 1 ? 'onSurface' : 'onSurfaceVariant';
         return (
-          <View key={date} style={styles.column}>
+          <View key={index} style={styles.column}>
             <AppText variant="captionStrong" color={color} maxScale={1}>
-              {date === today ? t('common.today') : formatter.formatDate(date, 'weekday')}
+              {label}
             </AppText>
             {showsStepCounts && (
               <AppText variant="caption" color={color} maxScale={1}>

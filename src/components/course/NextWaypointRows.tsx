@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CourseProgress } from '../../domain/course/courseProgress';
+import { estimateDayCount, estimateStepCount } from '../../domain/course/estimates';
+import { useUser } from '../../hooks/account/useAccount';
+import { useCourseText } from '../../hooks/course/useCourseText';
+import { useRecentAverageSteps } from '../../hooks/steps/useStepGoal';
+import { IconTile } from '../ui/IconTile';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { StampPicture } from './StampPicture';
+
+const STAMP_SIZE = 40;
+
+export function NextWaypointRows({ progress }: { progress: CourseProgress }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { heightCm } = useUser();
+  const averageSteps = useRecentAverageSteps();
+  const { getWaypointName, formatRemainingKm } = useCourseText();
+  const { nextWaypoint, nextWaypointKm, nextStamp } = progress;
+  const { waypoint, remainingKm } = nextStamp;
+
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon={MapPin} color="primary" />}
+        title={t('course.nextWaypoint', {
+          name: getWaypointName(nextWaypoint),
+          distance: formatRemainingKm(nextWaypointKm),
+        })}
+        subtitle={t('course.stepEstimate', { steps: estimateStepCount(nextWaypointKm, heightCm) })}
+      />
+      <ListRow
+        leading={<StampPicture stamp={nextStamp} size={STAMP_SIZE} isColored={false} />}
+        title={t('course.nextStampDistance', {
+          name: getWaypointName(waypoint),
+          distance: formatRemainingKm(remainingKm),
+        })}
+        subtitle={
+          averageSteps === null
+            ? t('course.noPace')
+            : t('course.dayEstimate', {
+                count: estimateDayCount(remainingKm, averageSteps, heightCm),
+              })
+        }
+        onPress={() => navigation.navigate('Stamp', { municipalityId: waypoint.municipalityId })}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { sumPoints } from '../../domain/points/pointEntry';
+import { countRecordDays } from '../../domain/milestones/milestones';
+import { countGoalDays } from '../../domain/steps/stepGoal';
+import { useUser } from '../../hooks/account/useAccount';
+import type { LastWeek } from '../../hooks/home/useLastWeek';
+import { useOwnRank } from '../../hooks/rankings/useOwnRank';
+import { usePointEntries, useRecords } from '../../hooks/sync/useLocalData';
+import { useFormatter } from '../../hooks/ui/useFormatter';
+import { MetricRow, type Metric } from '../steps/MetricRow';
+
+const MAX_ROW_METRIC_COUNT = 3;
+
+/** Leaves out every figure that is zero. */
+export function WeeklyMetrics({ week }: { week: LastWeek }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const points = sumPoints(usePointEntries(week.period));
+  const { data: ownRank } = useOwnRank(week.period);
+  const dayCounts = [
+    { label: t('weeklySummary.walkingDays'), count: week.days.length },
+    { label: t('weeklySummary.recordDays'), count: countRecordDays(useRecords(week.period)) },
+    { label: t('weeklySummary.goalDays'), count: countGoalDays(week.days, useUser()) },
+  ];
+
+  const metrics: Metric[] = dayCounts
+    .filter(({ count }) => count > 0)
+    .map(({ label, count }) => ({
+      label,
+      value: String(count),
+      unit: t('weeklySummary.dayUnit', { count }),
+    }));
+  if (points > 0) {
+    metrics.push({
+      label: t('weeklySummary.points'),
+      value: `+${formatter.formatNumber(points)}`,
+      unit: t('units.points'),
+      color: 'points',
+    });
+  }
+  if (ownRank) {
+    const { rank, rowCount } = ownRank;
+    metrics.push({
+      label: t('weeklySummary.rank', { rowCount }),
+      value: t('weeklySummary.rankValue', { rank }),
+    });
+  }
+
+  if (metrics.length <= MAX_ROW_METRIC_COUNT) return <MetricRow metrics={metrics} />;
+  const firstRowCount = Math.ceil(metrics.length / 2);
+  return (
+    <>
+      <MetricRow metrics={metrics.slice(0, firstRowCount)} />
+      <MetricRow metrics={metrics.slice(firstRowCount)} />
+    </>
+  );
+}
