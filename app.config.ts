@@ -61,7 +61,14 @@ const config: ExpoConfig = {
       { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
     ],
     'expo-background-task',
-    ['expo-build-properties', { android: { minSdkVersion: HEALTH_CONNECT_MIN_SDK_VERSION } }],
+    [
+      'expo-build-properties',
+      {
+        android: { minSdkVersion: HEALTH_CONNECT_MIN_SDK_VERSION },
+        // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-camera',
       {

@@ -45,6 +45,7 @@ const platform: PlatformServices = {
   sharing: browserSharing,
   views: browserViews,
   playHaptic: (effect) => console.debug(`haptic: ${effect}`),
+  setColorScheme: (colorScheme) => console.debug(`colour scheme: ${colorScheme}`),
   createUuid: () => crypto.randomUUID(),
   getDeviceLanguageCode: () => new Intl.Locale(navigator.language).language,
 };

@@ -1,4 +1,5 @@
 import type { EpochMs } from '../domain/dates';
+import type { ColorScheme } from '../theme/colors';
 import type { HealthStore } from './health/HealthStore';
 import type { Notifications } from './notifications/Notifications';
 import type { Unsubscribe } from './Unsubscribe';
@@ -88,6 +89,8 @@ export interface PlatformServices {
   sharing: Sharing;
   views: NativeViews;
   playHaptic(effect: HapticEffect): void;
+  /** Themes what the system draws, such as Android's date dialogs. */
+  setColorScheme(colorScheme: ColorScheme | 'system'): void;
   createUuid(): string;
   /** Returns an ISO 639 code such as `ja`. */
   getDeviceLanguageCode(): string | null;

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { setColorScheme } from './appearance';
 import { createAppLifecycle } from './appLifecycle';
 import { backgroundTask } from './backgroundTask';
 import { playHaptic } from './haptics';
@@ -30,6 +31,7 @@ export function createNativeServices(crashReporter: CrashReporter): PlatformServ
     sharing,
     views: createNativeViews(),
     playHaptic,
+    setColorScheme,
     createUuid: randomUUID,
     getDeviceLanguageCode: () => getLocales()[0].languageCode,
   };

@@ -100,6 +100,11 @@ describe('iOS', () => {
     .filter((key) => key.endsWith('UsageDescription'))
     .sort();
 
+  it('declares the scene life cycle', () => {
+    const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);
+  });
+
   it('holds only the HealthKit and notification entitlements', () => {
     expect(ios.entitlements).toEqual({
       'aps-environment': 'development',

@@ -1,7 +1,9 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, useColorScheme, useWindowDimensions } from 'react-native';
 import { usePreferences } from '../../hooks/ui/usePreferences';
+import { useServices } from '../../hooks/ui/useServices';
 import { COLORS } from '../../theme/colors';
 import { ThemeContext, type Theme } from '../../theme/Theme';
 
@@ -26,6 +28,8 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const { width, fontScale } = useWindowDimensions();
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const isMotionReduced = useIsMotionReduced();
+  const { platform } = useServices();
+  useEffect(() => platform.setColorScheme(themePreference), [platform, themePreference]);
 
   const colorScheme = themePreference === 'system' ? systemScheme : themePreference;
   const textScale = inAppScale * fontScale;
@@ -45,6 +49,7 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ThemeContext value={theme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <NavigationBar style="auto" />
       {children}
     </ThemeContext>
   );

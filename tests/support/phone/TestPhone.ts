@@ -40,6 +40,7 @@ export class TestPhone {
   readonly clock = new FakeClock();
   readonly crashReporter = { reportError: jest.fn(), reportFailure: jest.fn() };
   readonly playHaptic = jest.fn();
+  readonly setColorScheme = jest.fn();
   readonly links = {
     openAppSettings: createAsyncMock(),
     openUrl: createAsyncMock(),
@@ -93,6 +94,7 @@ export class TestPhone {
       sharing: this.sharing,
       views: testViews,
       playHaptic: this.playHaptic,
+      setColorScheme: this.setColorScheme,
       createUuid: randomUUID,
       getDeviceLanguageCode: () => this.languageCode,
     });
