@@ -12,9 +12,10 @@ service cloud.firestore {
     }
 
     // A transfer increments tokenVersion, which invalidates the previous phone's unexpired ID token.
+    // The claim exceeds the stored value only after a backup has been restored.
     function hasCurrentSession(user) {
       return user.deleted == false
-        && request.auth.token.get('tokenVersion', 0) == user.tokenVersion;
+        && request.auth.token.get('tokenVersion', 0) >= user.tokenVersion;
     }
 
     function hasUid(userId) {

@@ -56,6 +56,7 @@ describe.each(OWNER_PATHS)('session check on %s', (path) => {
     ['an absent tokenVersion claim after a transfer', { tokenVersion: 1 }, {}, false],
     ['an outdated tokenVersion claim', { tokenVersion: 2 }, { tokenVersion: 1 }, false],
     ['the current tokenVersion claim', { tokenVersion: 2 }, { tokenVersion: 2 }, true],
+    ['a newer tokenVersion claim', { tokenVersion: 1 }, { tokenVersion: 2 }, true],
     ['a deleted user', { deleted: true }, {}, false],
   ])('decides a read with %s', async (_, fields, claims, expected) => {
     await seedUser('owner', { groupId: 'ownersGroup', ...fields });

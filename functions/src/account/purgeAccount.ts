@@ -6,6 +6,7 @@ import { deleteQueryResults } from '../rankings/writeInBatches';
 import { ignoreMissingAuthUser } from '../runtime/authErrors';
 import type { Caller, ServerContext } from '../runtime/serverContext';
 import { getUserCodesQuery } from '../transfer/transferCodes';
+import { startDueDeletions } from './scheduleDeletion';
 
 /** Removes all data of a user who is marked `deleted`. Every step is idempotent. */
 export async function purgeAccount(context: ServerContext & Caller): Promise<void> {
@@ -30,8 +31,9 @@ export async function purgeAccount(context: ServerContext & Caller): Promise<voi
   await userRef.withConverter(null).set(tombstone);
 }
 
-/** Finishes the deletions that stopped halfway. One failure does not block the other accounts. */
+/** Runs the deletions that are due or were interrupted. One failure blocks no other account. */
 export async function handleFinishDeletions(context: ServerContext): Promise<void> {
+  await startDueDeletions(context);
   const { docs } = await getUsersCollection(context.firestore)
     .where('deleted', '==', true)
     .where('isDeletionPending', '==', true)

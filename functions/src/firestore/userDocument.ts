@@ -8,9 +8,11 @@ import { generateCode } from '../codes/generateCode';
 const CARD_NUMBER_LENGTH = 12;
 
 /** Check `deleted` first: a deleted user's document has none of the profile fields. */
-export interface UserDocument extends Omit<User, 'createdAt'> {
+export interface UserDocument extends Omit<User, 'createdAt' | 'deletionDueAt'> {
   authUid: string;
   termsVersion: number;
+  /** Absent when `termsVersion` was accepted at `createdAt`. */
+  termsAcceptedAt?: Timestamp;
   createdAt: Timestamp;
   restoredAt: Timestamp | null;
   /** Identifies the redemption that may be repeated; null once the new phone has called. */
@@ -31,6 +33,7 @@ export interface UserDocument extends Omit<User, 'createdAt'> {
   lastMessageId?: string;
   /** The times of recent wrong join and check-in codes. */
   failedCodeAttempts: Timestamp[];
+  deletionDueAt?: Timestamp;
   deleted: boolean;
   /** Present from the start of a deletion until its last step. */
   isDeletionPending?: true;
@@ -97,5 +100,7 @@ export function toUser(document: UserDocument): User {
     tokenVersion: document.tokenVersion,
     isAnonymous: document.isAnonymous,
     createdAt: document.createdAt.toMillis(),
+    termsVersion: document.termsVersion,
+    deletionDueAt: document.deletionDueAt?.toMillis() ?? null,
   };
 }

@@ -1,12 +1,18 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import type { JoinCodePayload, JoinGroupResult } from '../../../src/domain/api/groups';
-import { MAX_GROUP_MEMBER_COUNT } from '../../../src/domain/groups/group';
+import { MAX_GROUP_MEMBER_COUNT, type Group } from '../../../src/domain/groups/group';
 import { normalizeCode } from '../../../src/domain/input';
 import { runCodeAttempt } from '../codes/runCodeAttempt';
 import { getUserRef } from '../firestore/collections';
 import { createRefusal } from '../runtime/refusal';
 import type { CallerContext } from '../runtime/serverContext';
 import { findGroupByJoinCode, getGroupRef } from './groupDocuments';
+
+export function assertGroupNotFull({ memberCount }: Group): void {
+  if (memberCount >= MAX_GROUP_MEMBER_COUNT) {
+    throw createRefusal('group_full', `memberCount is ${memberCount}`);
+  }
+}
 
 export function handleJoinGroup(
   context: CallerContext,
@@ -18,9 +24,7 @@ export function handleJoinGroup(
 
     const group = await findGroupByJoinCode(firestore, transaction, normalizeCode(joinCode));
     if (group === undefined) return null;
-    if (group.memberCount >= MAX_GROUP_MEMBER_COUNT) {
-      throw createRefusal('group_full', `memberCount is ${group.memberCount}`);
-    }
+    assertGroupNotFull(group);
 
     transaction.update(getGroupRef(firestore, group.id), { memberCount: group.memberCount + 1 });
     transaction.update(getUserRef(firestore, userId), {

@@ -1,5 +1,6 @@
 import { error as logError } from 'firebase-functions/logger';
 import type { Overview } from '../../../src/domain/home/overview';
+import { readMinimumVersion } from '../account/readMinimumVersion';
 import { readEventVersions, readNextEvent } from '../events/eventOverview';
 import { readGroupOverview } from '../groups/readGroupOverview';
 import { readNoticesRevision } from '../notices/listNotices';
@@ -12,6 +13,7 @@ type OverviewReaders = {
 /** Each reader runs at every sync, so it must cache whatever residents have in common. */
 const OVERVIEW_READERS: OverviewReaders = {
   group: readGroupOverview,
+  minimumVersion: readMinimumVersion,
   nextEvent: readNextEvent,
   eventVersions: readEventVersions,
   noticesRevision: readNoticesRevision,

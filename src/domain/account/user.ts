@@ -6,7 +6,11 @@ import type { BloodPressure } from '../records/bloodPressure';
 import type { StepGoalFields } from '../steps/stepGoal';
 import type { Profile } from './profile';
 
+/** Raise it together with an entry in `TERMS_REVISIONS`. Every resident is then asked to accept. */
 export const TERMS_VERSION = 1;
+
+/** A deletion that was requested by email waits this long, because the sender is not verified. */
+export const DELETION_DELAY_DAYS = 14;
 
 /** The fields that the security rules let the owner update. */
 export interface OwnerWritableFields extends Profile, StepGoalFields, SeenMilestones {
@@ -34,4 +38,8 @@ export interface User extends OwnerWritableFields, PointTotals {
   /** True when the resident chose to appear in rankings without a nickname. */
   isAnonymous: boolean;
   createdAt: EpochMs;
+  /** The accepted version of the terms. Absent in a copy that was stored with version 1. */
+  termsVersion?: number;
+  /** The time of a deletion that staff have scheduled, and that the resident can cancel. */
+  deletionDueAt?: EpochMs | null;
 }

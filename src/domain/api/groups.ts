@@ -10,6 +10,10 @@ export interface JoinCodePayload {
   joinCode: string;
 }
 
+export interface CheckJoinCodeResult {
+  name: string;
+}
+
 export interface JoinGroupResult {
   groupId: string;
 }
@@ -28,6 +32,7 @@ export interface RemoveGroupMemberInput {
 
 export interface GroupCallables {
   createGroup: { input: GroupNameInput; result: CreateGroupResult };
+  checkJoinCode: { input: JoinCodePayload; result: CheckJoinCodeResult };
   joinGroup: { input: JoinCodePayload; result: JoinGroupResult };
   leaveGroup: { input: EmptyPayload; result: EmptyPayload };
   listGroupMembers: { input: EmptyPayload; result: ListGroupMembersResult };

@@ -11,4 +11,6 @@ export interface Overview {
   eventVersions: Record<MonthKey, string>;
   /** Changes with the resident's notices and messages; null while there are none. */
   noticesRevision: string | null;
+  /** The oldest release of the app that may be used. */
+  minimumVersion: string | null;
 }

@@ -3,8 +3,11 @@ import { TEST_ACCOUNT_INPUT } from '../account/testUsers';
 import { PIN } from '../transfer/transferCodes';
 
 export const AUTHENTICATED_INPUTS = {
+  acceptTerms: { termsVersion: 1 },
   awardPoints: { dates: ['2027-01-08'], confirmedRevision: 0 },
+  cancelDeletion: {},
   checkIn: { eventId: 'walk', code: 'ABCD' },
+  checkJoinCode: { joinCode: 'AAAAAAAA' },
   confirmRecoveryCode: { code: 'AAAAAAAAAAAA' },
   createAccount: TEST_ACCOUNT_INPUT,
   createGroup: { name: 'Walkers' },

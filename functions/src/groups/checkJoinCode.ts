@@ -1,0 +1,23 @@
+import type { CheckJoinCodeResult, JoinCodePayload } from '../../../src/domain/api/groups';
+import { normalizeCode } from '../../../src/domain/input';
+import { runCodeAttempt } from '../codes/runCodeAttempt';
+import type { CallerContext } from '../runtime/serverContext';
+import { findGroupByJoinCode } from './groupDocuments';
+import { assertGroupNotFull } from './joinGroup';
+
+/** Returns the group's name without joining it. Wrong codes count as they do in `joinGroup`. */
+export function handleCheckJoinCode(
+  context: CallerContext,
+  { joinCode }: JoinCodePayload,
+): Promise<CheckJoinCodeResult> {
+  return runCodeAttempt(context, async (transaction) => {
+    const group = await findGroupByJoinCode(
+      context.firestore,
+      transaction,
+      normalizeCode(joinCode),
+    );
+    if (group === undefined) return null;
+    assertGroupNotFull(group);
+    return { name: group.name };
+  });
+}
