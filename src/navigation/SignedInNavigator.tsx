@@ -20,6 +20,7 @@ import { DisplayScreen } from '../screens/menu/DisplayScreen';
 import { HelpScreen } from '../screens/menu/HelpScreen';
 import { HelpTopicScreen } from '../screens/menu/HelpTopicScreen';
 import { LegalDocumentScreen } from '../screens/menu/LegalDocumentScreen';
+import { SourcesScreen } from '../screens/menu/SourcesScreen';
 import { PointsScreen } from '../screens/points/PointsScreen';
 import { PublicNameScreen } from '../screens/publicNames/PublicNameScreen';
 import { NearbyRanksScreen } from '../screens/rankings/NearbyRanksScreen';
@@ -74,6 +75,7 @@ export function SignedInNavigator(): ReactNode {
         <Stack.Screen name="Help" component={HelpScreen} />
         <Stack.Screen name="HelpTopic" component={HelpTopicScreen} />
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
+        <Stack.Screen name="Sources" component={SourcesScreen} />
         <Stack.Screen name="Points" component={PointsScreen} />
         <Stack.Screen name="PublicName" component={PublicNameScreen} />
         <Stack.Screen name="NearbyRanks" component={NearbyRanksScreen} />

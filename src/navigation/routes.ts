@@ -6,6 +6,7 @@ import type { LegalDocumentId } from '../domain/legal/legalDocuments';
 import type { RankingKey } from '../domain/rankings/ranking';
 import type { ChartDayCount, ChartType } from '../domain/records/chartSeries';
 import type { HealthRecord, RecordType } from '../domain/records/healthRecord';
+import type { SourceTopic } from '../domain/sources';
 
 export const ONBOARDING_STEPS = [
   'TermsStep',
@@ -49,6 +50,7 @@ export type StackParams = Record<OnboardingStepName, undefined> & {
   Help: undefined;
   HelpTopic: { topic: HelpTopic };
   LegalDocument: { documentId: LegalDocumentId };
+  Sources: { topic?: SourceTopic };
 
   Welcome: undefined;
 

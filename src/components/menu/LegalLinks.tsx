@@ -10,7 +10,8 @@ import { ListRow } from '../ui/ListRow';
 
 const ICONS = { terms: FileText, privacy: ShieldCheck };
 
-export function LegalLinks(): ReactNode {
+/** `children` are further rows. */
+export function LegalLinks({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -23,6 +24,7 @@ export function LegalLinks(): ReactNode {
           onPress={() => navigation.navigate('LegalDocument', { documentId })}
         />
       ))}
+      {children}
     </ListGroup>
   );
 }

@@ -18,6 +18,7 @@ import * as rankings from './rankings';
 import * as records from './records';
 import * as reminders from './reminders';
 import * as reports from './reports';
+import * as sources from './sources';
 import * as steps from './steps';
 import * as sync from './sync';
 import * as transfer from './transfer';
@@ -42,6 +43,7 @@ export const en: typeof ja = {
   ...records,
   ...reminders,
   ...reports,
+  ...sources,
   ...steps,
   ...sync,
   ...transfer,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +51,13 @@ export function MenuScreen(): ReactNode {
       <SectionLabel>{t('menu.accountAndHelp')}</SectionLabel>
       <AccountLinks />
       <SectionLabel>{t('menu.about')}</SectionLabel>
-      <LegalLinks />
+      <LegalLinks>
+        <ListRow
+          leading={<IconTile icon={BookOpen} color="onSurfaceVariant" />}
+          title={t('sources.title')}
+          onPress={() => navigation.navigate('Sources', {})}
+        />
+      </LegalLinks>
       <AppText variant="caption" color="onSurfaceVariant" align="center">
         {t('menu.version', { version: config.appVersion })}
       </AppText>

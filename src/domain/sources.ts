@@ -1,0 +1,23 @@
+/** The publications behind each health figure and piece of advice in the app. */
+export const SOURCE_URLS = {
+  bloodPressureThreshold: 'https://www.jpnsh.jp/guideline.html',
+  bloodPressureMethod: 'https://www.jpnsh.jp/data/selfmonitoring.pdf',
+  bloodPressureAdvice:
+    'https://www.heart.org/en/health-topics/high-blood-pressure/understanding-blood-pressure-readings/hypertensive-crisis-when-you-should-call-911-for-high-blood-pressure',
+  bmi: 'https://kennet.mhlw.go.jp/information/information/dictionary/metabolic/ym-002.html',
+  stepGuide:
+    'https://www.mhlw.go.jp/stf/seisakunitsuite/bunya/kenkou_iryou/kenkou/undou/index.html',
+  calories: 'https://www.mhlw.go.jp/shingi/2006/07/dl/s0725-9f-4.pdf',
+  medicalCost: 'https://www.mlit.go.jp/report/press/toshi07_hh_000107.html',
+};
+
+export type SourceId = keyof typeof SOURCE_URLS;
+
+export const SOURCE_IDS_BY_TOPIC = {
+  bloodPressure: ['bloodPressureThreshold', 'bloodPressureMethod', 'bloodPressureAdvice'],
+  weight: ['bmi'],
+  stepGoal: ['stepGuide'],
+  estimates: ['calories', 'medicalCost'],
+} satisfies Record<string, SourceId[]>;
+
+export type SourceTopic = keyof typeof SOURCE_IDS_BY_TOPIC;
