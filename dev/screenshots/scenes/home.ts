@@ -15,9 +15,25 @@ export const showHome: Scene = async (phone, capture) => {
   await capture('home-week-chart');
 };
 
+export const showHomePrompts: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signInAsNewResident();
+  await scrollToText(phone, t('welcomeCard.title', { nickname: 'はる' }));
+  await capture('home-welcome');
+
+  await phone.signInAsNewResident({
+    historyDayCount: 8,
+    dailyStepGoal: 4000,
+    recoveryCodeStatus: 'active',
+  });
+  await phone.pressControl(t('weeklySummary.dismiss'));
+  await scrollToText(phone, t('home.todayPoints'));
+  await capture('home-goal-prompt');
+};
+
 export const showHomeWithLargeFigures: Scene = async (phone, capture) => {
   await phone.updateSimulator({ todaySteps: 123_456 });
-  await phone.signInAsNewResident({ pointsBalance: 123_456 });
+  await phone.signInAsNewResident({ pointsBalance: 123_456, nickname: 'やまぐちのさんぽだいすき' });
   await capture('home-large-figures');
 };
 

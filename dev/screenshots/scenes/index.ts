@@ -1,5 +1,6 @@
 import type { Scene } from '../Scene';
 import * as account from './account';
+import * as course from './course';
 import * as events from './events';
 import * as groups from './groups';
 import * as history from './history';
@@ -15,6 +16,7 @@ import * as reminders from './reminders';
 export const SCENES: Record<string, Scene> = {
   ...onboarding,
   ...home,
+  ...course,
   ...records,
   ...points,
   ...history,

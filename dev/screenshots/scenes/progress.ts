@@ -14,6 +14,8 @@ export const showStepHistoryAndGoal: Scene = async (phone, capture) => {
   await phone.pressControl(t('common.previousMonth'));
   await scrollToText(phone, t('stepHistory.average'));
   await capture('step-history-previous-month');
+  await scrollToText(phone, t('stepHistory.yearTitle'));
+  await capture('step-history-year');
 
   await phone.pressControl(t('stepGoal.title'));
   await capture('step-goal');

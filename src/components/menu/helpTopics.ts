@@ -1,7 +1,9 @@
 import Coins from 'lucide-react-native/icons/coins';
 import Footprints from 'lucide-react-native/icons/footprints';
 import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
+import MapIcon from 'lucide-react-native/icons/map';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Target from 'lucide-react-native/icons/target';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { MAX_ENTRY_AGE_DAYS } from '../../domain/entryDates';
 import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups/group';
@@ -19,6 +21,8 @@ export const HELP_TOPICS = [
   { topic: 'points', icon: Coins, color: 'points' },
   { topic: 'rankings', icon: Trophy, color: 'purple' },
   { topic: 'steps', icon: Footprints, color: 'primary' },
+  { topic: 'course', icon: MapIcon, color: 'pink' },
+  { topic: 'goals', icon: Target, color: 'primary' },
   { topic: 'transfer', icon: Smartphone, color: 'blue' },
   { topic: 'estimates', icon: JapaneseYen, color: 'cyan' },
 ] as const;

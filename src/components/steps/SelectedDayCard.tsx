@@ -1,11 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DateKey } from '../../domain/dates';
+import { isInRange, type DateKey } from '../../domain/dates';
+import { getEntryDateRange } from '../../domain/entryDates';
 import { DAILY_STEP_LIMIT, type DailySteps } from '../../domain/steps/dailySteps';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { HeaderRow } from '../ui/HeaderRow';
 import { Quantity } from '../ui/Quantity';
@@ -20,6 +24,8 @@ interface SelectedDayCardProps {
 export function SelectedDayCard({ date, day, goal }: SelectedDayCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const navigation = useNavigation();
+  const isEditable = isInRange(date, getEntryDateRange(useToday())) && day?.source === 'manual';
   const heading = (
     <AppText role="heading" variant="heading">
       {formatter.formatRelativeDate(date)}
@@ -56,6 +62,13 @@ export function SelectedDayCard({ date, day, goal }: SelectedDayCardProps): Reac
         <AppText variant="caption" color="onSurfaceVariant">
           {t('home.manualSteps')}
         </AppText>
+      )}
+      {isEditable && (
+        <Button
+          variant="secondary"
+          label={t('stepHistory.editManualSteps')}
+          onPress={() => navigation.navigate('ManualSteps', { date })}
+        />
       )}
       {day.exceedsStepLimit && (
         <AppText variant="caption" color="onSurfaceVariant">

@@ -66,6 +66,34 @@ export const help = {
         },
       ],
     },
+    course: {
+      title: 'The course and stamps',
+      summary: 'How your steps take you around the prefecture',
+      sections: [
+        {
+          heading: 'Every step counts',
+          body: 'You start in your own municipality on the day you join, and move as far as you walk. Steps you type in count too; days with more than {{stepLimit, number}} steps do not. Moving house does not move your start.',
+        },
+        {
+          heading: 'Stamps',
+          body: 'Each municipality gives you a stamp when you arrive, and again on every later lap. Stamps earn no points. They move with you to a new phone.',
+        },
+      ],
+    },
+    goals: {
+      title: 'Your goal and weekly summary',
+      summary: 'Finding a pace that suits you',
+      sections: [
+        {
+          heading: 'Your daily goal',
+          body: 'We suggest a little more than your recent average, up to the national guide for your age. If your goal stops fitting, Home suggests another, at most once a month. A new goal applies from that day, and earlier goal days stay.',
+        },
+        {
+          heading: 'Last week',
+          body: 'From Monday, Home looks back on your week. You can turn on a reminder for it in Menu, under Notifications.',
+        },
+      ],
+    },
     transfer: {
       title: 'Changing phones',
       summary: 'Transfer, and lost or broken phones',

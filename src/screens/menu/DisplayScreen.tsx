@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TextSizeField } from '../../components/menu/TextSizeField';
 import { Field } from '../../components/ui/form/Field';
 import { SegmentedControl } from '../../components/ui/form/SegmentedControl';
 import { Screen } from '../../components/ui/Screen';
@@ -9,12 +10,6 @@ import { usePreferences } from '../../hooks/ui/usePreferences';
 import { useServices } from '../../hooks/ui/useServices';
 import { useToast } from '../../hooks/ui/useToast';
 import { THEME_PREFERENCES, type DisplayPreferences } from '../../services/displayPreferences';
-
-const TEXT_SIZES = [
-  { name: 'standard', scale: 1 },
-  { name: 'large', scale: 1.2 },
-  { name: 'extraLarge', scale: 1.5 },
-] as const;
 
 export function DisplayScreen(): ReactNode {
   const { t } = useTranslation();
@@ -39,17 +34,7 @@ export function DisplayScreen(): ReactNode {
           onChange={(value) => updatePreferences({ theme: value })}
         />
       </Field>
-      <Field label={t('display.textSize')} hint={t('display.textSizeHint')}>
-        <SegmentedControl<number>
-          label={t('display.textSize')}
-          options={TEXT_SIZES.map(({ name, scale }) => ({
-            value: scale,
-            label: t(`display.textSizes.${name}`),
-          }))}
-          value={textScale}
-          onChange={(value) => updatePreferences({ textScale: value })}
-        />
-      </Field>
+      <TextSizeField hint={t('display.textSizeHint')} />
       <Field label={t('display.language')}>
         <SegmentedControl
           label={t('display.language')}

@@ -7,14 +7,17 @@ import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
+import { useServices } from '../../hooks/ui/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactNode {
   const { t } = useTranslation();
+  const { course } = useServices().config;
+  const topics = HELP_TOPICS.filter(({ topic }) => topic !== 'course' || course !== null);
   return (
     <Screen header={<StackHeader title={t('menu.help')} />}>
       <ListGroup>
-        {HELP_TOPICS.map(({ topic, icon, color }) => (
+        {topics.map(({ topic, icon, color }) => (
           <ListRow
             key={topic}
             leading={<IconTile icon={icon} color={color} />}

@@ -5,6 +5,7 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { TextSizeField } from '../../components/menu/TextSizeField';
 import { SessionEndBanner } from '../../components/transfer/SessionEndBanner';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -24,7 +25,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { SCREEN_GUTTER, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 
-const LANDSCAPE_HEIGHT = 210;
+const LANDSCAPE_HEIGHT = 150;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
@@ -61,6 +62,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         </HeaderRow>
       </View>
       <SessionEndBanner />
+      <TextSizeField />
       {!isLargeText && <Landscape height={LANDSCAPE_HEIGHT} />}
       <View style={styles.headline}>
         <AppText variant="captionStrong" color="primary">
