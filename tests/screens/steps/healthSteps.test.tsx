@@ -79,6 +79,17 @@ describe('manual entry', () => {
     await expectText('Enter the day’s total. It replaces the 4,200 you entered.');
   });
 
+  it('removes a typed day', async () => {
+    await submitSteps('4200');
+    await screen.findByText('Typed in, so no points');
+    await pressControl('Enter steps');
+
+    await pressControl('Remove the 4,200 you entered');
+
+    await expectText('Steps removed');
+    expect(screen.queryByText('Typed in, so no points')).toBeNull();
+  });
+
   it('earns no points', async () => {
     await submitSteps('9000');
     await screen.findByText('Typed in, so no points');

@@ -1,7 +1,8 @@
 import { DAY_MS } from '../../../src/domain/dates';
+import { createEstablishedPhone } from '../../support/phone/establishedPhone';
+import { reinstallApp } from '../../support/phone/reinstallApp';
 import { createSignedInPhone } from '../../support/phone/TestPhone';
 import { createTestRecord } from '../../support/records/testRecords';
-import { setServerClock } from '../../support/server/serverClock';
 import { readDailySteps } from '../../support/steps/storedSteps';
 
 let phone;
@@ -36,16 +37,61 @@ it('keeps 8,200 steps when the next read throws', async () => {
   expect(await readDailySteps(phone.server)).toMatchObject([{ steps: 8200 }]);
 });
 
-it('earns for all 10 days since the last launch', async () => {
-  const now = phone.clock.getTime();
-  setServerClock(phone.clock);
-  phone.clock.setTime(now - 10 * DAY_MS);
-  await importSteps([100]);
-  phone.clock.setTime(now);
+describe('on an established account', () => {
+  beforeEach(async () => {
+    phone = await createEstablishedPhone();
+  });
 
-  await importSteps(Array(10).fill(8000));
+  it('earns for all 10 days since the last launch', async () => {
+    await importSteps(Array(10).fill(8000));
+    expect(phone.account.user.get().pointsBalance).toBe(100);
+  });
 
-  expect(phone.account.user.get().pointsBalance).toBe(100);
+  it('reads 19 days back when access is granted later on the same day', async () => {
+    phone.healthStore.access = 'denied';
+    await importSteps([]);
+    phone.healthStore.access = 'granted';
+
+    await importSteps([...Array(19).fill(0), 8000]);
+
+    expect(await readDailySteps(phone.server)).toMatchObject([{ date: phone.getDate(-19) }]);
+  });
+
+  it('earns for a day that a watch delivers nine days late', async () => {
+    phone.clock.setTime(Date.now() - DAY_MS);
+    await importSteps([100]);
+    phone.clock.setTime(Date.now());
+
+    await importSteps([0, 100, ...Array(7).fill(0), 9000]);
+
+    expect(phone.account.user.get().pointsBalance).toBe(10);
+  });
+
+  it('reads only 7 days after the day’s first read', async () => {
+    await importSteps([100]);
+    const healthRead = jest.spyOn(phone.healthStore, 'readDailySteps');
+
+    await importSteps([200]);
+
+    expect(healthRead.mock.calls).toEqual([
+      [{ startDate: phone.getDate(-6), endDate: phone.getDate() }],
+    ]);
+  });
+
+  it('reports noData when only days before the last 7 have steps', async () => {
+    await importSteps([...Array(7).fill(0), 8000]);
+    expect(phone.account.steps.store.getState().healthStatus).toBe('noData');
+  });
+});
+
+it('earns for 8,200 measured steps that replace 10,000 typed ones after a restore', async () => {
+  await phone.account.steps.saveManualSteps(phone.getDate(), 10_000);
+  await phone.account.sync.syncAllEntries();
+  phone.healthStore.stepsByDate = { [phone.getDate()]: 8200 };
+
+  await reinstallApp(phone);
+
+  expect(phone.account.user.get().pointsBalance).toBe(10);
 });
 
 it('replaces a manual value with a health value', async () => {

@@ -1,5 +1,8 @@
 import { getDayRange, toMonthKey } from '../../../src/domain/dates';
 import { selectSteps } from '../../../src/services/storage/localDataSelectors';
+import { HAS_LOST_ENTRIES } from '../../../src/services/sync/loadOutbox';
+import { createEstablishedPhone } from '../../support/phone/establishedPhone';
+import { dropReplies, dropRequests, isFirestoreWrite, network } from '../../support/phone/network';
 import { createSignedInPhone } from '../../support/phone/TestPhone';
 
 let phone;
@@ -46,6 +49,55 @@ it('reports a malformed value without its content', async () => {
   expect(phone.crashReporter.reportFailure.mock.calls).toEqual([
     ['malformed_stored_value', { key: 'outbox' }],
   ]);
+});
+
+describe.each([
+  ['truncated JSON', '{"formatVersion":1,"value":[{"kind":"rec'],
+  ['no envelope', '{}'],
+  ['an entry without a value', '{"formatVersion":1,"value":[{"kind":"record"}]}'],
+])('an outbox with %s', (_name, damagedText) => {
+  beforeEach(async () => {
+    phone.plainStorage.items.set(`${userPrefix}outbox`, damagedText);
+    await startAndRefresh();
+  });
+
+  it('is kept under another key', () => {
+    const copies = [...phone.plainStorage.items].filter(([key]) => key.includes('damagedOutbox'));
+    expect(copies.map(([, text]) => text)).toEqual([damagedText]);
+  });
+
+  it('sets hasLostEntries, also for the next launch', async () => {
+    await phone.startApp();
+    expect(phone.account.settings.get(HAS_LOST_ENTRIES)).toBe(true);
+  });
+});
+
+describe('after the loss of the outbox', () => {
+  async function loseOutbox() {
+    truncateValue(`users/${phone.server.userId}/outbox`);
+    network.interceptor = null;
+    await startAndRefresh();
+  }
+
+  it('reads 30 days of steps again', async () => {
+    phone = await createEstablishedPhone();
+    phone.healthStore.stepsByDate = { [phone.getDate(-20)]: 8200 };
+    dropRequests(isFirestoreWrite);
+    await phone.account.refresh();
+
+    await loseOutbox();
+
+    expect(getLocalSteps(-20)).toBe(8200);
+  });
+
+  it('downloads an entry whose write had reached the server', async () => {
+    dropReplies(isFirestoreWrite);
+    await startAndRefresh();
+
+    await loseOutbox();
+
+    expect(getLocalSteps(-1)).toBe(3100);
+  });
 });
 
 describe('a malformed month', () => {

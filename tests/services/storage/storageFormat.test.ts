@@ -8,6 +8,7 @@ import {
 import { parseJapanTime } from '../../support/parseJapanTime';
 import { network } from '../../support/phone/network';
 import { createSignedInPhone, type TestPhone } from '../../support/phone/TestPhone';
+import { readRecords, storeRecord } from '../../support/records/storedRecords';
 import storageVersion1 from './fixtures/storageVersion1.json';
 
 async function startOfflineWithStorage(fixture: object) {
@@ -57,4 +58,18 @@ it('opens all data that format version 1 stored', async () => {
       { type: 'diet', deleted: true },
     ],
   });
+});
+
+it('uploads the entries that format version 1 left unsent', async () => {
+  const phone = await startOfflineWithStorage(storageVersion1);
+  const [, uploadedDiet] = storageVersion1['users/fixture-user/months/2027-01'].value.records;
+  await storeRecord(phone.server, uploadedDiet);
+  network.setConnected(true);
+
+  await phone.account.refresh();
+
+  expect(await readRecords(phone.server)).toMatchObject([
+    { type: 'diet', deleted: true },
+    { type: 'weight', weightKg: 64.2 },
+  ]);
 });

@@ -1,4 +1,6 @@
-import { MINUTE_MS } from '../../../src/domain/dates';
+import { getDayRange, MINUTE_MS } from '../../../src/domain/dates';
+import { deleteRecord } from '../../../src/services/records/recordService';
+import { selectRecords } from '../../../src/services/storage/localDataSelectors';
 import {
   dropReplies,
   dropRequests,
@@ -8,7 +10,10 @@ import {
   replyWithError,
 } from '../../support/phone/network';
 import { createSignedInPhone } from '../../support/phone/TestPhone';
+import { uploadRecord } from '../../support/records/phoneRecords';
+import { WEIGHT } from '../../support/records/testRecords';
 import { readDailySteps } from '../../support/steps/storedSteps';
+import { waitUntil } from '../../support/waitUntil';
 
 let phone;
 
@@ -105,7 +110,7 @@ describe('when the server replies 503', () => {
 
   it('marks the entry failed after the third retry', async () => {
     await listRetryMinutes(36);
-    expect(getOutbox()).toMatchObject([{ syncState: 'failed', failureReason: 'unreachable' }]);
+    expect(getOutbox()).toMatchObject([{ syncState: 'failed', failureReason: 'server_error' }]);
   });
 
   it('uploads the failed entry at the next refresh', async () => {
@@ -125,15 +130,56 @@ it('sends 40 dates in batches of 31', async () => {
   expect(calls.map(({ body }) => JSON.parse(body).data.dates.length)).toEqual([31, 9]);
 });
 
-it('uploads from the background task without any screen', async () => {
-  dropRequests(isFirestoreWrite);
-  await saveAndSync(4200);
-  network.interceptor = null;
-  await phone.startApp();
+describe('the background task', () => {
+  beforeEach(async () => {
+    dropRequests(isFirestoreWrite);
+    await saveAndSync(4200);
+    network.interceptor = null;
+    await phone.startApp();
+  });
 
-  await phone.backgroundTask.runTask();
+  it('uploads without any screen', async () => {
+    await phone.backgroundTask.runTask();
+    expect(await readDailySteps(phone.server)).toMatchObject([{ steps: 4200 }]);
+  });
 
-  expect(await readDailySteps(phone.server)).toMatchObject([{ steps: 4200 }]);
+  it('is unregistered once the outbox is empty', async () => {
+    await phone.backgroundTask.runTask();
+    await waitUntil(() => expect(phone.backgroundTask.isRegistered).toBe(false));
+  });
+});
+
+it('retries after 1, 5 and 30 minutes when storage is full', async () => {
+  await saveSteps(4200);
+  phone.plainStorage.shouldFailWrite = () => true;
+  await phone.account.sync.syncDueEntries();
+
+  expect(await listRetryMinutes(70)).toEqual([1, 6, 36]);
+});
+
+describe('a deletion that the server refuses', () => {
+  function listTodayRecords() {
+    return selectRecords(phone.account.localStore.getData(), getDayRange(phone.getDate()));
+  }
+
+  beforeEach(async () => {
+    const record = await uploadRecord(phone, WEIGHT);
+    replyWithError(isFirestoreWrite, 403, 'PERMISSION_DENIED');
+    await deleteRecord(phone.account, record);
+    await phone.account.sync.syncDueEntries();
+  });
+
+  it('lists the record again, as failed', () => {
+    expect(listTodayRecords()).toMatchObject([
+      { weightKg: 64.2, syncState: 'failed', isDeletionFailed: true },
+    ]);
+  });
+
+  it('is completed by a retry', async () => {
+    network.interceptor = null;
+    await phone.account.sync.syncAllEntries();
+    expect(listTodayRecords()).toEqual([]);
+  });
 });
 
 it('rejects a save that storage cannot write', async () => {

@@ -4,6 +4,7 @@ import { getFirstEntryDate } from '../../../../src/domain/entryDates';
 import { sumPoints } from '../../../../src/domain/points/pointEntry';
 import { parseJapanTime } from '../../../support/parseJapanTime';
 import { createSignedInPhone } from '../../../support/phone/TestPhone';
+import { setServerClock } from '../../../support/server/serverClock';
 import { FaultSimulation } from './FaultSimulation';
 import { WEIGHTED_OPERATIONS } from './operations';
 import { readCheckpoint } from './readCheckpoint';
@@ -23,6 +24,7 @@ beforeAll(async () => {
   const { firestore, userId } = phone.server;
   await getUserRef(firestore, userId).update({ createdAt: Timestamp.fromMillis(START_TIME) });
   phone.clock.setTime(START_TIME);
+  setServerClock(phone.clock);
   await phone.startApp();
   await phone.account.refresh();
 
@@ -40,6 +42,14 @@ beforeAll(async () => {
 
 function listEntries({ server }, reasons) {
   return Object.values(server.pointEntries).filter(({ reason }) => reasons.includes(reason));
+}
+
+function listDailyTotals(checkpoint, reasons) {
+  const totalsByDate = {};
+  for (const { date, points } of listEntries(checkpoint, reasons)) {
+    totalsByDate[date] = (totalsByDate[date] ?? 0) + points;
+  }
+  return Object.values(totalsByDate);
 }
 
 it('injects every kind of fault', () => {
@@ -88,11 +98,8 @@ describe('at every checkpoint', () => {
     [['diet'], 3],
     [['steps', 'weight', 'bp', 'diet', 'checkup'], 30],
   ])('no day pays more for %j than %d points', (reasons, limit) => {
-    for (const checkpoint of checkpoints) {
-      const totals = {};
-      for (const { date, points } of listEntries(checkpoint, reasons))
-        totals[date] = (totals[date] ?? 0) + points;
-      expect(Math.max(...Object.values(totals))).toBeLessThanOrEqual(limit);
-    }
+    const dailyTotals = checkpoints.flatMap((checkpoint) => listDailyTotals(checkpoint, reasons));
+    expect(dailyTotals).not.toEqual([]);
+    expect(dailyTotals.filter((total) => total > limit)).toEqual([]);
   });
 });

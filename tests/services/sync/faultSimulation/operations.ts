@@ -60,7 +60,8 @@ async function removeRecord(simulation: FaultSimulation) {
 
 async function enterManualSteps(simulation: FaultSimulation) {
   const date = simulation.phone.getDate(-simulation.getRandomInteger(0, 6));
-  const steps = simulation.getRandomInteger(0, 12_000);
+  const isRemoval = simulation.getRandomInteger(1, 4) === 1;
+  const steps = isRemoval ? 0 : simulation.getRandomInteger(1, 12_000);
   await simulation.phone.account.steps
     .saveManualSteps(date, steps)
     .then(() => (simulation.savedManualSteps[date] = steps), ignoreStorageFailure);
@@ -82,8 +83,8 @@ function enterForeground({ phone }: FaultSimulation) {
   return phone.account.refresh();
 }
 
-function restartApp({ phone }: FaultSimulation) {
-  return phone.startApp();
+function restartApp(simulation: FaultSimulation) {
+  return simulation.restartApp();
 }
 
 function advanceDay({ phone }: FaultSimulation) {

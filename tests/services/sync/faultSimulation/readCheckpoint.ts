@@ -16,6 +16,14 @@ function indexById(values) {
   return Object.fromEntries(values.map((value) => [value.id, value]));
 }
 
+function indexRecords(records) {
+  return indexById(records.map(({ syncState, failureReason, revision, ...record }) => record));
+}
+
+function omitRemovedDays(stepsByDate) {
+  return Object.fromEntries(Object.entries(stepsByDate).filter(([, steps]) => steps > 0));
+}
+
 function indexStepsByDate(days) {
   return Object.fromEntries(days.map(({ date, steps }) => [date, steps]));
 }
@@ -24,9 +32,7 @@ async function readPhoneState({ account }: TestPhone, range) {
   await account.history.loadRange(range);
   const data = account.localStore.getData();
   return {
-    records: indexById(
-      selectRecords(data, range).map(({ syncState, failureReason, ...record }) => record),
-    ),
+    records: indexRecords(selectRecords(data, range)),
     steps: indexStepsByDate([...selectSteps(data, range).values()]),
     pointEntries: indexById(selectPointEntries(data, range)),
     pointsBalance: account.user.get().pointsBalance,
@@ -38,27 +44,31 @@ async function readServerState({ server }: TestPhone) {
   const { pointsBalance, checkupClaims } = await readUser(server);
   const records = (await readRecords(server)).filter(({ deleted }) => !deleted).map(toHealthRecord);
   return {
-    records: indexById(records),
-    steps: indexStepsByDate(await readDailySteps(server)),
+    records: indexRecords(records),
+    steps: omitRemovedDays(indexStepsByDate(await readDailySteps(server))),
     pointEntries: indexById(await readPointEntries(server)),
     pointsBalance,
     checkupClaims,
   };
 }
 
-/** Syncs once without faults, and returns what the model, the phone and the server then hold. */
+/**
+ * Syncs once without faults, then delivers every delayed request, and returns what the model, the
+ * phone and the server hold.
+ */
 export async function readCheckpoint(simulation: FaultSimulation, startDate: string) {
   const { phone, savedRecords, savedManualSteps } = simulation;
   simulation.areFaultsEnabled = false;
-  await waitForIdleNetwork();
   await phone.account.refresh();
+  await simulation.deliverDelayedRequests(Infinity);
+  await waitForIdleNetwork();
 
   const healthSteps = { ...phone.healthStore.stepsByDate };
   const checkpoint = {
     healthSteps,
     saved: {
       records: Object.fromEntries(savedRecords),
-      steps: { ...savedManualSteps, ...healthSteps },
+      steps: omitRemovedDays({ ...savedManualSteps, ...healthSteps }),
     },
     outbox: phone.account.localStore.getData().outbox,
     phone: await readPhoneState(phone, { startDate, endDate: phone.getDate() }),
