@@ -88,6 +88,8 @@ export default defineConfig(
               from: ['./dev', './staff', './tests'],
             },
             { target: './src', from: './functions' },
+            { target: './staff', from: ['./dev', './tests'] },
+            { target: './staff', from: './src', except: ['./domain', './i18n', './theme'] },
             { target: './functions', from: './src', except: ['./domain', './theme/colors.ts'] },
           ],
         },

@@ -19,7 +19,7 @@ const UNBREAKABLE_WORDS = /さんポイント|あと|しくみ|おすすめ|や�
 
 const parser = new Parser(jaModel);
 
-function splitPhrases(text: string): string[] {
+export function splitPhrases(text: string): string[] {
   const words = [...text.matchAll(UNBREAKABLE_WORDS)];
   const boundaries = parser.parseBoundaries(text).filter((boundary) => {
     const isInWord = words.some(

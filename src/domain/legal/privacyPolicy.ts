@@ -1,3 +1,4 @@
+import { DELETION_DELAY_DAYS } from '../account/user';
 import type { Language } from '../language';
 import type { LegalSection } from './LegalSection';
 
@@ -30,11 +31,11 @@ export function getPrivacyPolicy(
       },
       {
         heading: '6. 保存期間、書き出しと削除',
-        body: '情報は、アカウントを削除するまで保管します。メニューから、データの書き出し、プロフィールの訂正、アカウントの削除ができます。削除すると、歩数、健康記録、ポイントは消去され、ランキングから名前がなくなります。バックアップ内の写しは、その保存期間が終わると消去されます。',
+        body: '情報は、アカウントを削除するまで保管します。メニューから、データの書き出し、プロフィールの訂正、アカウントの削除ができます。削除すると、歩数、健康記録、ポイントは消去され、ランキングから名前がなくなります。バックアップ内の写しは、その保存期間が終わると消去されます。事務局が行った操作の記録（カード番号、操作の内容と理由）は、削除後も残ります。',
       },
       {
         heading: '7. お問い合わせと削除の依頼',
-        body: `開示、訂正、削除のご依頼は ${contactEmail} へお送りください。アプリを使えない場合は、ニックネームとカード番号をお知らせください。`,
+        body: `開示、訂正、削除のご相談は ${contactEmail} へお送りください。カード番号はお店の人も目にするため、ご本人の証明にはなりません。カード番号だけで記録をお伝えすることはありません。メールでの削除のご依頼は、アプリにお知らせを送り、${DELETION_DELAY_DAYS}日後に実行します。それまでは、アプリから取り消せます。`,
       },
     ],
     en: [
@@ -60,11 +61,11 @@ export function getPrivacyPolicy(
       },
       {
         heading: '6. Retention, export and deletion',
-        body: 'We keep your information until you delete your account. From the Menu you can export your data, correct your profile and delete your account. Deletion erases your steps, health records and points, and removes your name from rankings. Copies in backups are erased when those backups expire.',
+        body: 'We keep your information until you delete your account. From the Menu you can export your data, correct your profile and delete your account. Deletion erases your steps, health records and points, and removes your name from rankings. Copies in backups are erased when those backups expire. The log of changes made by the programme office (card number, change and reason) is kept.',
       },
       {
         heading: '7. Contact and deletion requests',
-        body: `Send requests for access, correction or deletion to ${contactEmail}. If you cannot use the app, include your nickname and card number.`,
+        body: `Send questions about access, correction or deletion to ${contactEmail}. Shop staff see your card number, so it is no proof of identity, and we never disclose records on that alone. If deletion is requested by email, we send a message to the app and delete the account ${DELETION_DELAY_DAYS} days later. Until then, you can cancel it in the app.`,
       },
     ],
   };

@@ -15,7 +15,7 @@ import { DAILY_POINT_CAP } from './pointValues';
 import { calculateStepPoints } from './stepPoints';
 
 /** The first health read covers the 7 days that end on the sign-up date. */
-const STEP_DAY_COUNT_BEFORE_SIGN_UP = 6;
+export const STEP_DAY_COUNT_BEFORE_SIGN_UP = 6;
 
 /** Everything that the server stores for one user and date. */
 export interface StoredDay {
