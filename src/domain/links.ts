@@ -2,7 +2,8 @@ import { string } from 'yup';
 import { normalizeText } from './input';
 
 const MAX_URL_LENGTH = 2000;
-const PHONE_NUMBER = /\+?\d(?:[ ()\-\u2010-\u2015\u2212\u30fc]{0,2}\d){5,11}(?!\d)/;
+/** The shortest match of 10 to 12 digits, so that a following number or time is not included. */
+const PHONE_NUMBER = /\+?\d(?:[ ()\-\u2010-\u2015\u2212\u30fc]{0,2}\d){9,11}?(?!\d)/;
 
 /** An optional link that opens in the browser. Many municipal and shop sites have no https. */
 export const webUrlSchema = string()

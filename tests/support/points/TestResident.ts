@@ -1,4 +1,8 @@
+import { randomUUID } from 'node:crypto';
+import { Timestamp } from 'firebase-admin/firestore';
 import { handleAwardPoints } from '../../../functions/src/points/awardPoints';
+import { addPointEntry } from '../../../functions/src/points/writePointChanges';
+import { readCurrentUser } from '../../../functions/src/runtime/currentUser';
 import type { CallerContext } from '../../../functions/src/runtime/serverContext';
 import { DAY_MS, toDateKey } from '../../../src/domain/dates';
 import { getRecordDate, toDeletedRecord } from '../../../src/domain/records/healthRecord';
@@ -9,6 +13,14 @@ import { createIsolatedContext } from '../server/contexts';
 import { storeDailySteps } from '../steps/storedSteps';
 import { readPointEntries } from './readPointEntries';
 
+/** Adds an entry outside the cap, as a check-in or a staff command does. */
+export function storePointEntry(context: CallerContext, fields) {
+  return context.firestore.runTransaction(async (transaction) => {
+    const user = await readCurrentUser(context, transaction);
+    return addPointEntry(context, transaction, user, { id: randomUUID(), refId: null, ...fields });
+  });
+}
+
 /** Writes documents as a phone does, and calls `awardPoints` in-process at a controlled time. */
 export class TestResident {
   readonly context: CallerContext;
@@ -17,8 +29,10 @@ export class TestResident {
     this.context = context;
   }
 
-  static async create(dateTime = '2027-01-08T12:00') {
-    return new TestResident(await createTestUser(createIsolatedContext(parseJapanTime(dateTime))));
+  static async create(dateTime = '2027-01-08T12:00', { accountAgeDays = 100 } = {}) {
+    const now = parseJapanTime(dateTime);
+    const createdAt = Timestamp.fromMillis(now - accountAgeDays * DAY_MS);
+    return new TestResident(await createTestUser(createIsolatedContext(now), { createdAt }));
   }
 
   getTime(dayOffset = 0) {
@@ -31,6 +45,17 @@ export class TestResident {
 
   awardPoints(dates = [], confirmedRevision?) {
     return handleAwardPoints(this.context, { dates, confirmedRevision });
+  }
+
+  async syncDaily(dayCount: number) {
+    for (let index = 0; index < dayCount; index++) {
+      this.advanceDays(1);
+      await this.awardPoints();
+    }
+  }
+
+  addAdjustment(points: number, date = toDateKey(this.getTime())) {
+    return storePointEntry(this.context, { reason: 'adjustment', points, date });
   }
 
   async syncSteps(steps: number, dayOffset = 0, source?) {
