@@ -35,11 +35,22 @@ describe.each(SEEDS)('random operations from 30 March with %s', (seed) => {
     expect(balances).toEqual(states.map(({ entries }) => sumPoints(entries)));
   });
 
-  it('never pay more than 30 for a day', () => {
+  it.each([2026, 2027])(
+    'keep the total of fiscal year %d equal to the sum of its entries',
+    (year) => {
+      expect(states.map(({ user }) => user.pointsByFiscalYear[year] ?? 0)).toEqual(
+        states.map(({ entries }) =>
+          sumPoints(entries.filter(({ date }) => getFiscalYear(date) === year)),
+        ),
+      );
+    },
+  );
+
+  it('reach but never exceed 30 points for a day', () => {
     const dayTotals = states.flatMap(({ entries }) =>
       entries.map(({ date }) => sumPoints(entries.filter((entry) => entry.date === date))),
     );
-    expect(Math.max(...dayTotals)).toBeLessThanOrEqual(30);
+    expect(Math.max(...dayTotals)).toBe(30);
   });
 
   it('never store an entry without points', () => {
@@ -47,9 +58,9 @@ describe.each(SEEDS)('random operations from 30 March with %s', (seed) => {
     expect(entries.filter(({ points }) => points <= 0)).toEqual([]);
   });
 
-  it('never pay more than 50 for a check-up kind and fiscal year', () => {
+  it('reach but never exceed 50 points for a check-up kind and fiscal year', () => {
     const totals = states.flatMap((state) => Object.values(sumCheckupPoints(state)));
-    expect(Math.max(...totals)).toBeLessThanOrEqual(50);
+    expect(Math.max(...totals)).toBe(50);
   });
 
   it('pay exactly 50 for each check-up kind and fiscal year in the end', () => {

@@ -3,10 +3,11 @@ import { DAY_MS, getDayRange } from '../../../src/domain/dates';
 import { toDeletedRecord } from '../../../src/domain/records/healthRecord';
 import { selectPointEntries } from '../../../src/services/storage/localDataSelectors';
 import { readUser } from '../../support/account/testUsers';
+import { createEstablishedPhone } from '../../support/phone/establishedPhone';
 import { dropRequests, isCallTo, network } from '../../support/phone/network';
 import { reinstallApp } from '../../support/phone/reinstallApp';
-import { createSignedInPhone } from '../../support/phone/TestPhone';
 import { readPointEntries } from '../../support/points/readPointEntries';
+import { storePointEntry } from '../../support/points/TestResident';
 import { uploadRecord } from '../../support/records/phoneRecords';
 import { storeRecord } from '../../support/records/storedRecords';
 import { DENTAL_CHECKUP, WEIGHT } from '../../support/records/testRecords';
@@ -15,7 +16,8 @@ import { storeDailySteps } from '../../support/steps/storedSteps';
 let phone;
 
 beforeEach(async () => {
-  phone = await createSignedInPhone();
+  phone = await createEstablishedPhone();
+  await phone.account.sync.syncAllEntries();
 });
 
 it('receives the points that a call with a lost reply paid on the previous day', async () => {
@@ -30,6 +32,16 @@ it('receives the points that a call with a lost reply paid on the previous day',
     getDayRange(phone.getDate(-1)),
   );
   expect(entries).toMatchObject([{ reason: 'checkup', points: 30 }]);
+});
+
+it('receives an adjustment that staff made on an earlier day', async () => {
+  const date = phone.getDate(-3);
+  await storePointEntry(phone.server, { reason: 'adjustment', points: 20, title: 'Fair', date });
+
+  await phone.account.sync.syncAllEntries();
+
+  const entries = selectPointEntries(phone.account.localStore.getData(), getDayRange(date));
+  expect(entries).toMatchObject([{ points: 20, title: 'Fair' }]);
 });
 
 it('pays a record that was dated after the date of the server once that date has passed', async () => {
