@@ -3,10 +3,14 @@ import { SECOND_MS } from '../../src/domain/dates';
 import type { LocalNotification } from '../../src/platform/notifications/Notifications';
 import type { PreviewControls } from '../preview/PreviewControls';
 
+const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
 function describeTrigger(trigger: LocalNotification['trigger']): string {
-  return trigger.type === 'daily'
-    ? `Daily at ${trigger.hour}:${String(trigger.minute).padStart(2, '0')}`
-    : new Date(trigger.time).toLocaleString('en-GB', { timeZone: 'Asia/Tokyo' });
+  if (trigger.type === 'once') {
+    return new Date(trigger.time).toLocaleString('en-GB', { timeZone: 'Asia/Tokyo' });
+  }
+  const days = trigger.type === 'daily' ? 'Daily' : `Every ${WEEKDAY_NAMES[trigger.weekday]}`;
+  return `${days} at ${trigger.hour}:${String(trigger.minute).padStart(2, '0')}`;
 }
 
 /** Lists the pending notifications. A click acts as a tap on the delivered notification. */

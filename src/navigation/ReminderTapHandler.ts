@@ -28,6 +28,7 @@ export function ReminderTapHandler(): null {
 
   const openTarget = useEffectEvent((target: NotificationTarget) => {
     if (target.type === 'bloodPressure') return openBloodPressureForm();
+    if (target.type === 'weeklySummary') return navigation.navigate('WeeklySummary');
     const { eventId, month } = target;
     navigation.dispatch(
       StackActions.push('Event', { eventId, month } satisfies StackParams['Event']),

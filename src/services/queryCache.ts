@@ -26,9 +26,9 @@ export async function startQueryCache({
   platform,
   device,
 }: CoreServices): Promise<void> {
-  device.subscribeToActivation(() => {
-    void queryClient.refetchQueries({ type: 'active', stale: true });
-  });
+  // `onFocus` compares each observed query's age. The `stale` filter of `refetchQueries` depends on a
+  // timer, which does not run while the app is suspended.
+  device.subscribeToActivation(() => queryClient.getQueryCache().onFocus());
 
   const [, restoration] = persistQueryClient({
     queryClient,

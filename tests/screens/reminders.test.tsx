@@ -35,17 +35,17 @@ beforeEach(async () => {
 });
 
 describe('the Notifications screen', () => {
-  it('schedules the daily reminder at the chosen time', async () => {
+  it('schedules the morning reminder at the chosen time', async () => {
     await openNotifications();
-    await enableSwitch('Daily reminder');
-    await pressControl('Reminder time, 7:00');
+    await enableSwitch('Morning reminder');
+    await pressControl('Morning time, 7:00');
     fireEvent(screen.getByTestId('DateTimePicker'), 'change', parseJapanTime('2027-01-08T06:30'));
     await expectTriggers([{ type: 'daily', hour: 6, minute: 30 }]);
   });
 
   it('shows both times in the Menu', async () => {
     await openNotifications();
-    await enableSwitch('Daily reminder');
+    await enableSwitch('Morning reminder');
     await enableSwitch('Evening reminder');
     await pressControl('Back');
     await expectText('Blood pressure at 7:00 and 21:00');
@@ -62,9 +62,9 @@ describe('the Notifications screen', () => {
     async (promptResult) => {
       phone.notifications.promptResult = promptResult;
       await openNotifications();
-      await enableSwitch('Daily reminder');
+      await enableSwitch('Morning reminder');
       await expectText('Notifications are not allowed');
-      expect(listDisabledFlags()).toEqual([true, true]);
+      expect(listDisabledFlags()).toEqual([true, true, true, true]);
     },
   );
 
@@ -78,7 +78,7 @@ describe('the Notifications screen', () => {
 
     phone.lifecycle.enterForeground();
 
-    await waitFor(() => expect(listDisabledFlags()).toEqual([false, false]));
+    await waitFor(() => expect(listDisabledFlags()).toEqual([false, false, false, false]));
   });
 });
 

@@ -5,8 +5,8 @@ export const showReminders: Scene = async (phone, capture) => {
   await phone.signInAsNewResident();
   await phone.pressControl(t('tabs.Menu'), 'tab');
   await phone.pressControl(t('reminders.title'));
-  await phone.pressControl(t('reminders.slots.first.title'), 'switch');
-  await phone.pressControl(t('reminders.slots.evening.title'), 'switch');
+  await phone.pressControl(t('reminders.dayParts.morning.title'), 'switch');
+  await phone.pressControl(t('reminders.dayParts.evening.title'), 'switch');
   await phone.pressControl(t('reminders.municipalityEvents'), 'switch');
   await phone.waitForText(t('reminders.remindedEvents'));
   await capture('reminders');

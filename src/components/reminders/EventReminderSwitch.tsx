@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MINUTE_MS, toDateKey } from '../../domain/dates';
 import type { HealthEvent } from '../../domain/events/healthEvent';
-import { applyEventOverride, getEventReminderTime, hasEventReminder } from '../../domain/reminders';
+import {
+  applyEventOverride,
+  createEventOverride,
+  getEventReminderTime,
+  hasEventReminder,
+} from '../../domain/reminders/eventReminders';
 import { useUser } from '../../hooks/account/useAccount';
 import { useReminders } from '../../hooks/reminders/useReminders';
 import { useNow } from '../../hooks/ui/useDeviceStatus';
@@ -36,7 +41,10 @@ export function EventReminderSwitch({ event }: { event: HealthEvent }): ReactNod
           isOn={hasEventReminder(preferences, event, municipalityId)}
           onChange={(isOn) =>
             updatePreferences({
-              eventOverrides: applyEventOverride(preferences.eventOverrides, event, isOn),
+              eventOverrides: applyEventOverride(
+                preferences.eventOverrides,
+                createEventOverride(event, isOn),
+              ),
             })
           }
         />

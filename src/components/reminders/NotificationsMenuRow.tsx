@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listActiveSlots } from '../../domain/reminders';
+import { listRemindedDayParts } from '../../domain/reminders/reminderPreferences';
 import { useReminders } from '../../hooks/reminders/useReminders';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { IconTile } from '../ui/IconTile';
@@ -15,12 +15,13 @@ function useReminderSummary(): string {
   if (permission === 'denied') return t('reminders.summary.denied');
   if (permission === 'undetermined') return t('reminders.summary.off');
 
-  const times = listActiveSlots(preferences)
-    .map((slot) => formatter.formatTimeOfDay(preferences[slot].time))
+  const times = listRemindedDayParts(preferences)
+    .map((dayPart) => formatter.formatTimeOfDay(preferences[dayPart].time))
     .join(t('reminders.summary.timeSeparator'));
   const parts: string[] = [];
   if (times !== '') parts.push(t('reminders.summary.bloodPressure', { times }));
   if (preferences.hasMunicipalityEvents || remindedEvents.length > 0) parts.push(t('tabs.Events'));
+  if (preferences.hasWeeklySummary) parts.push(t('reminders.weeklySummary'));
   return parts.length > 0 ? parts.join(' · ') : t('reminders.summary.off');
 }
 

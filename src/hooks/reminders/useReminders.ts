@@ -1,9 +1,10 @@
 import { useStore } from 'zustand';
-import type { ReminderPreferences } from '../../domain/reminders';
 import {
-  REMINDER_PREFERENCES,
-  type ReminderStatus,
-} from '../../services/reminders/ReminderScheduler';
+  migrateReminderPreferences,
+  type ReminderPreferences,
+} from '../../domain/reminders/reminderPreferences';
+import type { ReminderStatus } from '../../services/reminders/ReminderScheduler';
+import { REMINDER_PREFERENCES } from '../../services/reminders/reminderSettings';
 import { useAccount, useSetting } from '../account/useAccount';
 import { useServices } from '../ui/useServices';
 import { useToast } from '../ui/useToast';
@@ -19,7 +20,7 @@ export function useReminders(): ReminderControls {
   const { showError } = useToast();
   return {
     ...useStore(reminders.store),
-    preferences: useSetting(REMINDER_PREFERENCES),
+    preferences: migrateReminderPreferences(useSetting(REMINDER_PREFERENCES)),
     updatePreferences: (changes) => {
       reminders.updatePreferences(account, changes).catch(showError);
     },

@@ -1,12 +1,18 @@
 export const reminders = {
   title: 'Notifications',
-  channelName: 'Blood pressure and event reminders',
+  channelName: 'Reminders',
   bloodPressure: 'Blood pressure',
-  slots: {
-    first: { title: 'Daily reminder', hint: 'Before breakfast is best', time: 'Reminder time' },
-    evening: { title: 'Evening reminder', hint: 'Measure again before bed', time: 'Evening time' },
+  dayParts: {
+    morning: { title: 'Morning reminder', hint: 'Before breakfast is best', time: 'Morning time' },
+    evening: { title: 'Evening reminder', hint: 'Before bed is best', time: 'Evening time' },
   },
-  delayHint: 'Your phone may deliver a reminder a little late.',
+  delayHint:
+    'There is no reminder if you have already recorded that morning or evening. Your phone may deliver one a little late.',
+  walking: 'Walking',
+  weeklySummary: 'Weekly summary',
+  weeklySummaryHint: 'Mondays, at about {{time}}',
+  weeklySummaryTitle: 'Look back on last week',
+  weeklySummaryBody: 'See your steps and how far you walked.',
   municipalityEvents: 'Events in my area',
   municipalityEventsHint: 'The day before, at about {{time}}',
   markEvent: 'Remind me the day before',

@@ -1,12 +1,18 @@
 export const reminders = {
   title: '通知',
-  channelName: '血圧とイベントの通知',
+  channelName: '血圧・歩数・イベントの通知',
   bloodPressure: '血圧',
-  slots: {
-    first: { title: '毎日の通知', hint: '朝食の前がおすすめです', time: '通知する時刻' },
-    evening: { title: '夜の通知', hint: '寝る前にも測りましょう', time: '夜に通知する時刻' },
+  dayParts: {
+    morning: { title: '朝の通知', hint: '朝食の前がおすすめです', time: '朝に通知する時刻' },
+    evening: { title: '晩の通知', hint: '寝る前がおすすめです', time: '晩に通知する時刻' },
   },
-  delayHint: 'スマホの状態により、通知が少し遅れることがあります。',
+  delayHint:
+    'その朝・晩の血圧を記録済みなら、通知しません。スマホの状態により、通知が少し遅れることがあります。',
+  walking: '歩数',
+  weeklySummary: '1週間のふりかえり',
+  weeklySummaryHint: '月曜日の {{time}} ごろに通知',
+  weeklySummaryTitle: '先週をふりかえりましょう',
+  weeklySummaryBody: '先週の歩数と、歩いた距離を確認できます。',
   municipalityEvents: '地元のイベント',
   municipalityEventsHint: '前日の {{time}} ごろに通知',
   markEvent: '前日に通知する',

@@ -5,15 +5,20 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 /** The screen that a tap on the notification opens. */
 export type NotificationTarget =
-  { type: 'bloodPressure' } | { type: 'event'; eventId: string; month: MonthKey };
+  | { type: 'bloodPressure' }
+  | { type: 'weeklySummary' }
+  | { type: 'event'; eventId: string; month: MonthKey };
 
 export interface LocalNotification {
   /** Scheduling an existing id replaces that notification. */
   id: string;
   title: string;
   body: string;
-  /** A daily trigger uses the phone's time zone. */
-  trigger: ({ type: 'daily' } & TimeOfDay) | { type: 'once'; time: EpochMs };
+  /** A repeating trigger uses the phone's time zone. `weekday` is 0 for Sunday. */
+  trigger:
+    | ({ type: 'daily' } & TimeOfDay)
+    | ({ type: 'weekly'; weekday: number } & TimeOfDay)
+    | { type: 'once'; time: EpochMs };
   target: NotificationTarget;
 }
 

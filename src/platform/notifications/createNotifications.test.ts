@@ -86,6 +86,15 @@ describe('scheduling', () => {
     });
   });
 
+  it('converts weekday 1 to Monday, which the library numbers 2', async () => {
+    const trigger = { type: 'weekly', weekday: 1, hour: 9, minute: 0 };
+
+    await createNotifications().schedule({ ...REMINDER, trigger });
+
+    const [request] = ExpoNotifications.scheduleNotificationAsync.mock.lastCall;
+    expect(request.trigger).toEqual({ ...trigger, weekday: 2, channelId: 'reminders' });
+  });
+
   it('lists the identifiers of scheduled requests', async () => {
     ExpoNotifications.getAllScheduledNotificationsAsync.mockResolvedValue([
       { identifier: 'morning' },
@@ -105,13 +114,16 @@ describe('subscribeToTaps', () => {
     handleResponse(createResponse(data));
   }
 
-  it.each([{ type: 'bloodPressure' }, EVENT_TARGET])('delivers the target %j', (target) => {
-    createNotifications().subscribeToTaps(listener);
+  it.each([{ type: 'bloodPressure' }, { type: 'weeklySummary' }, EVENT_TARGET])(
+    'delivers the target %j',
+    (target) => {
+      createNotifications().subscribeToTaps(listener);
 
-    emitTap(target);
+      emitTap(target);
 
-    expect(listener).toHaveBeenCalledWith(target);
-  });
+      expect(listener).toHaveBeenCalledWith(target);
+    },
+  );
 
   it.each([undefined, null, { type: 'unknown' }, { type: 'event' }])(
     'ignores the data %j',

@@ -27,15 +27,18 @@ function toPermission({
 function toTriggerInput(
   trigger: LocalNotification['trigger'],
 ): ExpoNotifications.SchedulableNotificationTriggerInput {
-  const { DAILY, DATE } = ExpoNotifications.SchedulableTriggerInputTypes;
+  const { DAILY, DATE, WEEKLY } = ExpoNotifications.SchedulableTriggerInputTypes;
   if (trigger.type === 'once') return { type: DATE, date: trigger.time, channelId: CHANNEL_ID };
-  return { type: DAILY, hour: trigger.hour, minute: trigger.minute, channelId: CHANNEL_ID };
+  const fields = { hour: trigger.hour, minute: trigger.minute, channelId: CHANNEL_ID };
+  if (trigger.type === 'daily') return { type: DAILY, ...fields };
+  // expo-notifications numbers Sunday as 1.
+  return { type: WEEKLY, weekday: trigger.weekday + 1, ...fields };
 }
 
 /** Scheduled notifications survive app updates, so `data` may come from another version. */
 function parseTarget(data: Record<string, unknown> | undefined): NotificationTarget | null {
   const { type, eventId, month } = data ?? {};
-  if (type === 'bloodPressure') return { type };
+  if (type === 'bloodPressure' || type === 'weeklySummary') return { type };
   if (type === 'event' && typeof eventId === 'string' && typeof month === 'string') {
     return { type, eventId, month };
   }

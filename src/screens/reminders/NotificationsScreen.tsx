@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DailyReminderGroup } from '../../components/reminders/DailyReminderGroup';
@@ -11,33 +12,49 @@ import { ListGroup } from '../../components/ui/ListGroup';
 import { Screen } from '../../components/ui/Screen';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { StackHeader } from '../../components/ui/StackHeader';
-import { EVENT_REMINDER_TIME } from '../../domain/reminders';
+import { DAY_PARTS } from '../../domain/records/recordTime';
+import { EVENT_REMINDER_TIME } from '../../domain/reminders/eventReminders';
 import { useReminders } from '../../hooks/reminders/useReminders';
 import { useFormatter } from '../../hooks/ui/useFormatter';
+import { WEEKLY_SUMMARY_TIME } from '../../services/reminders/recurringNotifications';
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
-  const eventReminderTime = useFormatter().formatTimeOfDay(EVENT_REMINDER_TIME);
-  const { permission, preferences, updatePreferences } = useReminders();
+  const formatter = useFormatter();
+  const { preferences, updatePreferences } = useReminders();
 
   return (
     <Screen header={<StackHeader title={t('reminders.title')} />}>
       <NotificationsDeniedBanner />
       <SectionLabel>{t('reminders.bloodPressure')}</SectionLabel>
-      <DailyReminderGroup slot="first" />
-      {preferences.first.isEnabled && permission === 'granted' && (
-        <DailyReminderGroup slot="evening" />
-      )}
+      {DAY_PARTS.map((dayPart) => (
+        <DailyReminderGroup key={dayPart} dayPart={dayPart} />
+      ))}
       <AppText variant="caption" color="onSurfaceVariant">
         {t('reminders.delayHint')}
       </AppText>
+
+      <SectionLabel>{t('reminders.walking')}</SectionLabel>
+      <ListGroup>
+        <ReminderSwitchRow
+          leading={<IconTile icon={Footprints} color="cyan" />}
+          title={t('reminders.weeklySummary')}
+          subtitle={t('reminders.weeklySummaryHint', {
+            time: formatter.formatTimeOfDay(WEEKLY_SUMMARY_TIME),
+          })}
+          isOn={preferences.hasWeeklySummary}
+          onChange={(hasWeeklySummary) => updatePreferences({ hasWeeklySummary })}
+        />
+      </ListGroup>
 
       <SectionLabel>{t('tabs.Events')}</SectionLabel>
       <ListGroup>
         <ReminderSwitchRow
           leading={<IconTile icon={CalendarDays} color="primary" />}
           title={t('reminders.municipalityEvents')}
-          subtitle={t('reminders.municipalityEventsHint', { time: eventReminderTime })}
+          subtitle={t('reminders.municipalityEventsHint', {
+            time: formatter.formatTimeOfDay(EVENT_REMINDER_TIME),
+          })}
           isOn={preferences.hasMunicipalityEvents}
           onChange={(hasMunicipalityEvents) => updatePreferences({ hasMunicipalityEvents })}
         />

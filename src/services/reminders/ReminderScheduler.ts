@@ -2,31 +2,23 @@ import type { i18n as I18n } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import type { HealthEvent } from '../../domain/events/healthEvent';
 import type { Language } from '../../domain/language';
-import {
-  DEFAULT_REMINDER_PREFERENCES,
-  listReminderMonths,
-  type ReminderPreferences,
-} from '../../domain/reminders';
+import type { ReminderPreferences } from '../../domain/reminders/reminderPreferences';
 import { Formatter } from '../../i18n/Formatter';
 import type { NotificationPermission } from '../../platform/notifications/Notifications';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { Account } from '../account/Account';
-import type { Setting } from '../account/AccountSettings';
 import { coalesceCalls } from '../account/coalesceCalls';
 import type { CoreServices } from '../CoreServices';
-import { EVENTS_QUERY_NAME, listCachedEvents, prefetchOutdatedMonths } from '../events/eventsQuery';
+import { EVENTS_QUERY_NAME } from '../events/eventsQuery';
 import type { Session } from '../session/Session';
+import { createEventNotification, listRemindedEvents } from './eventNotifications';
 import { PendingNotifications } from './PendingNotifications';
-import {
-  createDailyNotifications,
-  createEventNotification,
-  selectRemindedEvents,
-} from './planReminders';
+import { createRecurringNotifications } from './recurringNotifications';
+import { refreshRemindedEvents } from './refreshRemindedEvents';
+import { storeReminderPreferences } from './reminderSettings';
 
-export const REMINDER_PREFERENCES: Setting<ReminderPreferences> = {
-  key: 'reminderPreferences',
-  defaultValue: DEFAULT_REMINDER_PREFERENCES,
-};
+/** iOS keeps only 64 pending notifications. */
+const MAX_PENDING_COUNT = 60;
 
 export interface ReminderStatus {
   permission: NotificationPermission;
@@ -34,7 +26,22 @@ export interface ReminderStatus {
   remindedEvents: HealthEvent[];
 }
 
-/** Keeps the pending notifications consistent with the session, preferences, events and language. */
+function subscribeToAccount(
+  { user, overview, localStore }: Account,
+  listener: () => void,
+): Unsubscribe[] {
+  return [
+    user.store.subscribe(({ municipalityId }, previous) => {
+      if (municipalityId !== previous.municipalityId) listener();
+    }),
+    overview.store.subscribe(({ eventVersions }, previous) => {
+      if (eventVersions !== previous.eventVersions) listener();
+    }),
+    localStore.store.subscribe(listener),
+  ];
+}
+
+/** Keeps the notifications consistent with the session, preferences, readings, events and language. */
 export class ReminderScheduler {
   readonly store = createStore<ReminderStatus>(() => ({
     permission: 'undetermined',
@@ -44,7 +51,8 @@ export class ReminderScheduler {
   private readonly session: Session;
   private readonly i18n: I18n;
   private readonly pendingNotifications: PendingNotifications;
-  private unsubscribeFromUser: Unsubscribe | undefined;
+  private readonly setHasBackgroundWork: (hasWork: boolean) => void;
+  private accountSubscriptions: Unsubscribe[] = [];
   private wasPromptRefused = false;
 
   /** Runs serially, and never rejects. */
@@ -59,6 +67,7 @@ export class ReminderScheduler {
     this.session = session;
     this.i18n = i18n;
     this.pendingNotifications = new PendingNotifications(services.platform.notifications);
+    this.setHasBackgroundWork = services.backgroundJobs.addJob(() => this.runBackgroundJob());
     this.subscribeToChanges(() => void this.reconcileReminders());
   }
 
@@ -75,8 +84,7 @@ export class ReminderScheduler {
     { settings }: Account,
     changes: Partial<ReminderPreferences>,
   ): Promise<void> {
-    const preferences = { ...settings.get(REMINDER_PREFERENCES), ...changes };
-    await settings.set(REMINDER_PREFERENCES, preferences).finally(this.reconcileReminders);
+    await storeReminderPreferences(settings, changes).finally(this.reconcileReminders);
   }
 
   private subscribeToChanges(listener: () => void): void {
@@ -88,14 +96,20 @@ export class ReminderScheduler {
       if (hasNewData && event.query.queryKey[0] === EVENTS_QUERY_NAME) listener();
     });
     this.session.store.subscribe(() => {
-      this.unsubscribeFromUser?.();
-      this.unsubscribeFromUser = this.session
-        .getAccount()
-        ?.user.store.subscribe((user, previous) => {
-          if (user.municipalityId !== previous.municipalityId) listener();
-        });
+      for (const unsubscribe of this.accountSubscriptions) unsubscribe();
+      const account = this.session.getAccount();
+      this.accountSubscriptions = account === null ? [] : subscribeToAccount(account, listener);
       listener();
     });
+  }
+
+  private async runBackgroundJob(): Promise<void> {
+    await this.reconcileReminders();
+    const account = this.session.getAccount();
+    const { remindedEvents } = this.store.getState();
+    if (account === null || remindedEvents.length === 0) return;
+    await refreshRemindedEvents(account, remindedEvents);
+    await this.reconcileReminders();
   }
 
   private async applySessionState(): Promise<void> {
@@ -110,7 +124,7 @@ export class ReminderScheduler {
       return;
     }
     await this.pendingNotifications.replaceAll([]);
-    this.store.setState({ remindedEvents: [] });
+    this.setRemindedEvents([]);
   }
 
   private async readPermission(): Promise<NotificationPermission> {
@@ -121,26 +135,29 @@ export class ReminderScheduler {
 
   /** Uses the cached events without waiting for the network. Each reply starts another run. */
   private async scheduleReminders(account: Account): Promise<void> {
-    const { settings, user, device, platform } = account;
-    const { today } = device.store.getState();
-    const preferences = settings.get(REMINDER_PREFERENCES);
-    const months = listReminderMonths(preferences, today);
-    prefetchOutdatedMonths(account, months);
-
     await this.updateChannelName();
-    const remindedEvents = selectRemindedEvents(
-      listCachedEvents(account, months),
-      preferences,
-      user.get().municipalityId,
-      platform.clock.getTime(),
-    );
     const { t, language } = this.i18n;
-    const formatter = new Formatter(language as Language, t, today);
+    const formatter = new Formatter(language as Language, t, account.device.store.getState().today);
+    const recurringNotifications = createRecurringNotifications(account, t);
+    const events = listRemindedEvents(account).slice(
+      0,
+      MAX_PENDING_COUNT - recurringNotifications.length,
+    );
+
+    // The previous events include any that the latest reply has removed from their month.
+    refreshRemindedEvents(account, [...this.store.getState().remindedEvents, ...events]).catch(
+      (error: unknown) => account.platform.crashReporter.reportError(error),
+    );
     await this.pendingNotifications.replaceAll([
-      ...createDailyNotifications(preferences, t),
-      ...remindedEvents.map((event) => createEventNotification(event, t, formatter)),
+      ...recurringNotifications,
+      ...events.map((event) => createEventNotification(event, t, formatter)),
     ]);
+    this.setRemindedEvents(events);
+  }
+
+  private setRemindedEvents(remindedEvents: HealthEvent[]): void {
     this.store.setState({ remindedEvents });
+    this.setHasBackgroundWork(remindedEvents.length > 0);
   }
 
   private updateChannelName(): Promise<void> {

@@ -57,7 +57,7 @@ describe('Delete account', () => {
   it('cancels the reminders', async () => {
     phone.notifications.permission = 'granted';
     await phone.services.reminders.updatePreferences(phone.account, {
-      first: { isEnabled: true, time: { hour: 7, minute: 0 } },
+      morning: { isEnabled: true, time: { hour: 7, minute: 0 } },
     });
     expect(phone.notifications.scheduled.size).toBe(1);
     await confirmDeletion();

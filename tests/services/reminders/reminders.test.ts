@@ -4,8 +4,10 @@ import { createPhoneWithIsolatedEvents, getTwoHourWindow } from '../../support/e
 import { storeEvent } from '../../support/events/storeEvent';
 import { parseJapanTime } from '../../support/parseJapanTime';
 import { isCallTo, network, waitForIdleNetwork } from '../../support/phone/network';
+import { BLOOD_PRESSURE, createTestRecord } from '../../support/records/testRecords';
 import { waitUntil } from '../../support/waitUntil';
 
+const AT_7 = { isEnabled: true, time: { hour: 7, minute: 0 } };
 const AT_18 = { isEnabled: true, time: { hour: 18, minute: 0 } };
 const AT_21 = { isEnabled: true, time: { hour: 21, minute: 0 } };
 
@@ -32,8 +34,12 @@ function enterForegroundAt(dateTime) {
   phone.lifecycle.enterForeground();
 }
 
-function storeWalk(start = '2027-01-20T09:00') {
-  return storeEvent(staff, { id: 'walk', ...getTwoHourWindow(start) });
+function countEventRequests() {
+  return network.requests.filter(isCallTo('listEvents')).length;
+}
+
+function storeWalk(start = '2027-01-20T09:00', fields = {}) {
+  return storeEvent(staff, { id: 'walk', ...getTwoHourWindow(start), ...fields });
 }
 
 beforeEach(async () => {
@@ -45,11 +51,11 @@ it('schedules nothing and fetches no events by default', async () => {
   await storeWalk();
   phone.lifecycle.enterForeground();
   expect(await listPending()).toEqual([]);
-  expect(network.requests.filter(isCallTo('listEvents'))).toEqual([]);
+  expect(countEventRequests()).toBe(0);
 });
 
 describe('a daily reminder at 18:00', () => {
-  beforeEach(() => updatePreferences({ first: AT_18 }));
+  beforeEach(() => updatePreferences({ morning: AT_18 }));
 
   it('stays one reminder at 18:00 when the phone is off until 19:00', async () => {
     await phone.killApp();
@@ -63,7 +69,11 @@ describe('a daily reminder at 18:00', () => {
   it.each([
     ['an evening reminder', { evening: AT_21 }, [18, 21]],
     ['an evening reminder at the same time', { evening: AT_18 }, [18]],
-    ['only the evening reminder on', { first: { ...AT_18, isEnabled: false }, evening: AT_21 }, []],
+    [
+      'only the evening reminder on',
+      { morning: { ...AT_18, isEnabled: false }, evening: AT_21 },
+      [21],
+    ],
   ])('with %s', async (_, changes, expectedHours) => {
     await updatePreferences(changes);
     expect((await listPending()).map(({ trigger }) => trigger.hour)).toEqual(expectedHours);
@@ -83,7 +93,7 @@ describe('a daily reminder at 18:00', () => {
 
   it('is scheduled at the next foreground after a failure', async () => {
     jest.spyOn(phone.notifications, 'schedule').mockRejectedValueOnce(new Error('schedule failed'));
-    await updatePreferences({ first: AT_21 });
+    await updatePreferences({ morning: AT_21 });
     phone.lifecycle.enterForeground();
     expect(await listPending()).toMatchObject([{ trigger: { hour: 21 } }]);
   });
@@ -105,6 +115,65 @@ describe('a daily reminder at 18:00', () => {
     await phone.startApp();
     expect(await listPending()).toEqual([]);
   });
+});
+
+describe('a morning reminder at 7:00', () => {
+  const DAILY_TRIGGER = { type: 'daily', hour: 7, minute: 0 };
+
+  async function saveReadingAt(dateTime) {
+    enterForegroundAt(dateTime);
+    const { utcOffsetMinutes } = phone.clock;
+    const value = createTestRecord(phone.clock.getTime(), { ...BLOOD_PRESSURE, utcOffsetMinutes });
+    await phone.account.localStore.saveEntries([{ kind: 'record', value }]);
+  }
+
+  async function listTriggers() {
+    return (await listPending()).map(({ trigger }) => trigger);
+  }
+
+  beforeEach(() => updatePreferences({ morning: AT_7 }));
+
+  it('skips only Saturday 9 January after a reading at 6:30 on that day', async () => {
+    await saveReadingAt('2027-01-09T06:30');
+    expect(await listTriggers()).toEqual([
+      ...[0, 1, 2, 3, 4, 5].map((weekday) => ({ type: 'weekly', weekday, hour: 7, minute: 0 })),
+      { type: 'once', time: parseJapanTime('2027-01-16T07:00') },
+    ]);
+  });
+
+  it('skips Friday after a reading at 6:30 on Friday in Honolulu', async () => {
+    phone.clock.utcOffsetMinutes = -600;
+    await saveReadingAt('2027-01-09T01:30');
+    expect((await listTriggers())[5]).toEqual({
+      type: 'once',
+      time: parseJapanTime('2027-01-16T02:00'),
+    });
+  });
+
+  it('is daily again at the first foreground after the skipped time', async () => {
+    await saveReadingAt('2027-01-09T06:30');
+    await waitForIdleNetwork();
+    enterForegroundAt('2027-01-09T07:01');
+    expect(await listTriggers()).toEqual([DAILY_TRIGGER]);
+  });
+
+  it.each(['2027-01-08T21:00', '2027-01-09T00:30', '2027-01-09T07:30'])(
+    'stays daily after a reading at %s',
+    async (dateTime) => {
+      await saveReadingAt(dateTime);
+      expect(await listTriggers()).toEqual([DAILY_TRIGGER]);
+    },
+  );
+});
+
+it('schedules the weekly summary for Monday at 9:00', async () => {
+  await updatePreferences({ hasWeeklySummary: true });
+  expect(await listPending()).toMatchObject([
+    {
+      trigger: { type: 'weekly', weekday: 1, hour: 9, minute: 0 },
+      target: { type: 'weeklySummary' },
+    },
+  ]);
 });
 
 describe('event reminders', () => {
@@ -162,6 +231,65 @@ describe('event reminders', () => {
     ]);
   });
 
+  it('follow an event that moved four months ahead', async () => {
+    await storeWalk('2027-05-05T09:00');
+    enterForegroundAt('2027-01-09T08:00');
+    expect(await listPending()).toMatchObject([
+      { trigger: { time: parseJapanTime('2027-05-04T18:00') } },
+    ]);
+  });
+
+  it('follow a marked event that is moved after its month has ended', async () => {
+    await updatePreferences({
+      hasMunicipalityEvents: false,
+      eventOverrides: [{ eventId: 'walk', month: '2027-01', isEnabled: true }],
+    });
+    enterForegroundAt('2027-02-01T08:00');
+    await waitForIdleNetwork();
+    await storeWalk('2027-05-05T09:00');
+
+    enterForegroundAt('2027-02-02T08:00');
+
+    expect(await listPending()).toMatchObject([{ target: { eventId: 'walk', month: '2027-05' } }]);
+  });
+
+  it('include a prefecture-wide event', async () => {
+    await storeWalk('2027-01-22T09:00', { id: 'fair', municipalityId: undefined });
+    enterForegroundAt('2027-01-09T08:00');
+    expect(await listPendingIds()).toEqual(['event_walk', 'event_fair']);
+  });
+
+  it('omit a cancelled event after a sync five minutes later', async () => {
+    await storeWalk(undefined, { cancelledAt: staff.now });
+    enterForegroundAt('2027-01-08T12:05');
+    await phone.account.sync.syncAllEntries();
+    expect(await listPending()).toEqual([]);
+  });
+
+  describe('when the background task starts the app on the day of a cancelled event’s reminder', () => {
+    beforeEach(async () => {
+      await waitUntil(() => expect(phone.plainStorage.items.get('queryCache')).toContain('"walk"'));
+      await storeWalk(undefined, { cancelledAt: staff.now });
+      phone.clock.setTime(parseJapanTime('2027-01-19T15:00'));
+      await phone.startApp();
+      await phone.backgroundTask.runTask();
+    });
+
+    it('are cancelled before the task ends', () => {
+      expect(phone.notifications.scheduled.size).toBe(0);
+    });
+
+    it('no longer keep the task registered', async () => {
+      await waitUntil(() => expect(phone.backgroundTask.isRegistered).toBe(false));
+    });
+  });
+
+  it('send no request from the background task while the copy is recent and none is near', async () => {
+    phone.clock.setTime(parseJapanTime('2027-01-08T18:00'));
+    await phone.backgroundTask.runTask();
+    expect(countEventRequests()).toBe(2);
+  });
+
   it('omit a removed event', async () => {
     await staff.firestore.doc('events/walk').delete();
     enterForegroundAt('2027-01-09T08:00');
@@ -184,14 +312,14 @@ describe('event reminders', () => {
     expect(await listPendingIds()).toEqual(['event_walk']);
   });
 
-  it('fetch each of two months once a day', async () => {
+  it('fetch each of two months once within 12 hours', async () => {
     enterForegroundAt('2027-01-08T23:00');
     await waitForIdleNetwork();
-    expect(network.requests.filter(isCallTo('listEvents'))).toHaveLength(2);
+    expect(countEventRequests()).toBe(2);
   });
 
   it('are limited to the soonest that fit into 60 notifications', async () => {
-    await updatePreferences({ first: AT_18, evening: AT_21 });
+    await updatePreferences({ morning: AT_18, evening: AT_21 });
     const eventIds = await Promise.all(
       Array.from({ length: 70 }, (_, index) => {
         const startsAt = parseJapanTime('2027-01-12T00:00') + index * HOUR_MS;
@@ -202,7 +330,7 @@ describe('event reminders', () => {
     enterForegroundAt('2027-01-09T08:00');
 
     expect(await listPendingIds()).toEqual([
-      'bloodPressure_first',
+      'bloodPressure_morning',
       'bloodPressure_evening',
       ...eventIds.slice(0, 58).map((id) => `event_${id}`),
     ]);

@@ -1,5 +1,5 @@
 import { getDayRange } from '../../../src/domain/dates';
-import { REMINDER_PREFERENCES } from '../../../src/services/reminders/ReminderScheduler';
+import { getReminderPreferences } from '../../../src/services/reminders/reminderSettings';
 import {
   selectPointEntries,
   selectRecords,
@@ -31,7 +31,7 @@ function readVisibleData({ account, services }: TestPhone) {
   return {
     preferences: services.preferences.get(),
     user: account.user.get(),
-    reminders: account.settings.get(REMINDER_PREFERENCES),
+    reminders: getReminderPreferences(account.settings),
     steps: [...selectSteps(data, range).values()],
     records: selectRecords(data, range),
     pointEntries: selectPointEntries(data, range),
@@ -46,7 +46,7 @@ it('opens all data that format version 1 stored', async () => {
   expect(readVisibleData(phone)).toMatchObject({
     preferences: { theme: 'light', language: 'ja' },
     user: { nickname: 'はる', pointsBalance: 10, dailyStepGoal: 7000, cardNumber: '123456789012' },
-    reminders: { first: { isEnabled: true, time: { hour: 6, minute: 30 } } },
+    reminders: { morning: { isEnabled: true, time: { hour: 6, minute: 30 } } },
     steps: [{ steps: 8200, source: 'health', syncState: 'uploaded' }],
     records: [
       { type: 'weight', weightKg: 64.2, syncState: 'pending' },

@@ -1,26 +1,40 @@
-import { handleListEvents } from '../../../functions/src/events/listEvents';
+import { randomUUID } from 'node:crypto';
+import { InstanceCache } from '../../../functions/src/runtime/InstanceCache';
 import { HOUR_MS } from '../../../src/domain/dates';
 import { parseJapanTime } from '../parseJapanTime';
-import { isCallTo, network } from '../phone/network';
 import { createSignedInPhone } from '../phone/TestPhone';
-import { createIsolatedContext } from '../server/contexts';
+import { createTestContext } from '../server/contexts';
+import { setServerClock } from '../server/serverClock';
+
+const { getValue } = InstanceCache.prototype;
+
+/** Tests of one file share a server and a time, so each needs its own cache keys. */
+function emptyServerCaches() {
+  const keyPrefix = randomUUID();
+  jest.spyOn(InstanceCache.prototype, 'getValue').mockImplementation(function (
+    context,
+    key,
+    ...rest
+  ) {
+    return getValue.call(this, context, keyPrefix + key, ...rest);
+  });
+}
 
 /**
- * Returns a phone whose clock shows 12:00 on Friday 8 January 2027. Its `listEvents` calls read the
- * empty project of `staff`, so the events of other tests do not appear.
+ * Returns a phone whose clock, which the server follows, shows 12:00 on Friday 8 January 2027. The
+ * events and notices of earlier tests are deleted.
  */
 export async function createPhoneWithIsolatedEvents() {
-  const staff = createIsolatedContext();
-  let requestCount = 0;
-  network.interceptor = async (request, send) => {
-    if (!isCallTo('listEvents')(request)) return send();
-    requestCount += 1;
-    const context = { ...staff, now: staff.now + requestCount * HOUR_MS };
-    const result = await handleListEvents(context, JSON.parse(request.body).data);
-    return new Response(JSON.stringify({ result }));
-  };
+  const staff = { ...createTestContext(), now: parseJapanTime('2027-01-08T12:00') };
+  for (const collectionName of ['events', 'notices']) {
+    const { docs } = await staff.firestore.collection(collectionName).get();
+    await Promise.all(docs.map(({ ref }) => ref.delete()));
+  }
+  emptyServerCaches();
   const phone = await createSignedInPhone();
+  emptyServerCaches();
   phone.clock.setTime(staff.now);
+  setServerClock(phone.clock);
   phone.lifecycle.enterForeground();
   return { phone, staff };
 }

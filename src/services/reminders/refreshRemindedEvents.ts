@@ -1,0 +1,83 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, type MonthKey } from '../../domain/dates';
+import { getEventMonth, type HealthEvent } from '../../domain/events/healthEvent';
+import {
+  applyEventOverride,
+  createEventOverride,
+  getEventReminderTime,
+  hasEventReminder,
+  listReminderMonths,
+} from '../../domain/reminders/eventReminders';
+import type { EventOverride } from '../../domain/reminders/reminderPreferences';
+import type { Account } from '../account/Account';
+import {
+  EVENTS_STALE_TIME_MS,
+  getCachedMonth,
+  getEventByIdQuery,
+  getEventsQuery,
+} from '../events/eventsQuery';
+import { getReminderPreferences, storeReminderPreferences } from './reminderSettings';
+
+const MAX_AGE_MS = 12 * HOUR_MS;
+
+function isMonthOutdated(account: Account, month: MonthKey, maxAgeMs: number): boolean {
+  const { version, fetchedAt = 0 } = getCachedMonth(account, month) ?? {};
+  const syncedVersion = account.overview.get().eventVersions?.[month] ?? version;
+  const ageMs = Math.abs(account.platform.clock.getTime() - fetchedAt);
+  // A copy can be newer than the last sync. Without a minimum age, it would be refetched in a loop.
+  return ageMs >= (version === syncedVersion ? maxAgeMs : MINUTE_MS);
+}
+
+/** Moves the override to the event's new month, or removes it if the event was deleted. */
+async function relocateEvent(account: Account, { eventId, month }: EventOverride): Promise<void> {
+  const { queryClient, settings } = account;
+  const query = { ...getEventByIdQuery(account, eventId), staleTime: MINUTE_MS };
+  // After a failure the override is unchanged, so the next refresh repeats the request.
+  const event = await queryClient.fetchQuery(query).catch(() => undefined);
+  const { eventOverrides } = getReminderPreferences(settings);
+  if (event === null) {
+    await storeReminderPreferences(settings, {
+      eventOverrides: eventOverrides.filter((override) => override.eventId !== eventId),
+    });
+  } else if (event !== undefined && getEventMonth(event) !== month) {
+    await storeReminderPreferences(settings, {
+      eventOverrides: applyEventOverride(eventOverrides, createEventOverride(event, true)),
+    });
+    await queryClient.prefetchQuery({
+      ...getEventsQuery(account, getEventMonth(event)),
+      staleTime: 0,
+    });
+  }
+}
+
+/**
+ * Refetches the outdated months that can have reminders, then finds the events that have left their
+ * month. A failed request keeps the cached copy.
+ */
+export async function refreshRemindedEvents(
+  account: Account,
+  remindedEvents: HealthEvent[],
+): Promise<void> {
+  const { queryClient, settings, user, platform } = account;
+  const now = platform.clock.getTime();
+  const months = listReminderMonths(getReminderPreferences(settings), now);
+  const isReminderNear = remindedEvents.some((event) => getEventReminderTime(event) < now + DAY_MS);
+  const maxAgeMs = isReminderNear ? EVENTS_STALE_TIME_MS : MAX_AGE_MS;
+  await Promise.all(
+    months
+      .filter((month) => isMonthOutdated(account, month, maxAgeMs))
+      .map((month) =>
+        queryClient.prefetchQuery({ ...getEventsQuery(account, month), staleTime: 0 }),
+      ),
+  );
+
+  const preferences = getReminderPreferences(settings);
+  const missingEvents = remindedEvents
+    .filter((event) => hasEventReminder(preferences, event, user.get().municipalityId))
+    .map((event) => createEventOverride(event, true))
+    .reduce(applyEventOverride, preferences.eventOverrides)
+    .filter(({ isEnabled, month }) => isEnabled && months.includes(month))
+    .filter(({ eventId, month }) =>
+      getCachedMonth(account, month)?.events.every(({ id }) => id !== eventId),
+    );
+  await Promise.all(missingEvents.map((override) => relocateEvent(account, override)));
+}
