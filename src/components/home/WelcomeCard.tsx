@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { getTrailingRange, toDateKey } from '../../domain/dates';
 import { sumPoints } from '../../domain/points/pointEntry';
 import { STEP_POINT_THRESHOLDS } from '../../domain/points/stepPoints';
-import { listActiveSlots } from '../../domain/reminders';
+import { listRemindedDayParts } from '../../domain/reminders/reminderPreferences';
 import { STEP_GOAL_INCREMENT } from '../../domain/steps/stepGoal';
 import { HEALTH_READ_DAY_COUNT } from '../../domain/steps/stepImport';
 import { useUser } from '../../hooks/account/useAccount';
@@ -57,7 +57,7 @@ function SuggestedGoalRow(): ReactNode {
 function ReminderRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isEnabled = listActiveSlots(useReminders().preferences).length > 0;
+  const isEnabled = listRemindedDayParts(useReminders().preferences).length > 0;
   return (
     <ListRow
       leading={<IconTile icon={Bell} color="bloodPressure" />}
