@@ -17,3 +17,16 @@ export async function seedBenefits({ firestore, now }: ServerContext): Promise<v
   for (const { id, ...shop } of listDemoShops()) batch.set(firestore.doc(`shops/${id}`), shop);
   await batch.commit();
 }
+
+/** Adds tiers that count one fiscal year's points, and whose cards last until the following June. */
+export async function seedYearlyTiers(
+  { firestore }: ServerContext,
+  fiscalYear: number,
+): Promise<void> {
+  const fields = { fiscalYear, validUntil: `${fiscalYear + 1}-06-30` };
+  await Promise.all(
+    Object.entries(TIERS).map(([id, tier]) =>
+      firestore.doc(`tiers/${id}${fiscalYear}`).set({ ...tier, ...fields }),
+    ),
+  );
+}

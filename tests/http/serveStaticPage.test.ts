@@ -50,10 +50,13 @@ describe('serveStaticPage', () => {
     expect(new Set(html.match(/color-scheme: \w+/g))).toEqual(new Set(['color-scheme: light']));
   });
 
-  it('ignores invalid parameters', async () => {
-    const html = await readPage('privacy?lang=<b>&theme[]=dark&scale=1e9');
-    expect(html).toBe(await readPage('privacy'));
-  });
+  it.each(['lang=<b>&theme[]=dark&scale=1e9', 'scale[toString]=1'])(
+    'ignores the invalid parameters %s',
+    async (query) => {
+      const html = await readPage(`privacy?${query}`);
+      expect(html).toBe(await readPage('privacy'));
+    },
+  );
 
   it('allows no script', async () => {
     const { headers } = await requestPage('blood-pressure');

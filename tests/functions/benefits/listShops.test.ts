@@ -1,5 +1,6 @@
 import { Query } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
+import { seedBenefits } from '../../../dev/seed/seedBenefits';
 import { handleListShops } from '../../../functions/src/benefits/listShops';
 import { MINUTE_MS } from '../../../src/domain/dates';
 import { createIsolatedContext } from '../../support/server/contexts';
@@ -28,6 +29,27 @@ afterEach(() => jest.restoreAllMocks());
 it('omits a field that staff added', async () => {
   await storeShop('bakery', { contractNote: 'Renew in April' });
   expect(await listShops()).toEqual([{ id: 'bakery', ...BAKERY }]);
+});
+
+it('returns the optional fields of a shop without a municipality', async () => {
+  const fields = {
+    name: 'Spa',
+    benefitText: '¥100 off',
+    category: 'any text',
+    address: '1-2-3',
+    phone: '000-000-0000',
+    hoursText: '9–17',
+    url: 'https://spa.example/',
+    benefitsByTier: { ゴールド: '¥300 off' },
+  };
+  await context.firestore.doc('shops/bakery').set(fields);
+  expect(await listShops()).toEqual([{ id: 'bakery', ...fields }]);
+});
+
+it('returns a shop for every municipality of the demo seed', async () => {
+  await seedBenefits(context);
+  const municipalityIds = (await listShops()).flatMap(({ municipalityId }) => municipalityId ?? []);
+  expect(new Set(municipalityIds).size).toBe(19);
 });
 
 it('omits the shops when knownVersion is current', async () => {
