@@ -25,6 +25,10 @@ export function getPeriod(type: PeriodType, date: DateKey): Period {
   return { type, ...(type === 'week' ? getWeekRange(date) : getMonthRange(toMonthKey(date))) };
 }
 
+export function listCurrentPeriods(today: DateKey): Period[] {
+  return PERIOD_TYPES.map((type) => getPeriod(type, today));
+}
+
 export function getPreviousPeriod({ type, startDate }: Period): Period {
   return getPeriod(type, addDays(startDate, -1));
 }

@@ -1,5 +1,6 @@
 import { number, string, type NumberSchema, type StringSchema } from 'yup';
 import { countCodePoints, normalizeText, parseDecimal, parseInteger } from './input';
+import { countVisibleCharacters, hasValidCharacters } from './publicNames/nameCharacters';
 
 /** Inclusive limits. */
 export interface Bounds {
@@ -44,16 +45,17 @@ export function createIntegerSchema(bounds: Bounds): NumberSchema<number | null 
   return createNumberSchema(bounds, parseInteger).typeError('notInteger').integer('notInteger');
 }
 
-/** A single-line public name whose length is counted in code points. */
+/** A single-line public name of at least `min` visible characters and at most `max` code points. */
 export function createNameSchema({ min, max }: Bounds): StringSchema<string> {
   return string()
     .trim('invalidCharacters')
     .required('required')
-    .test('length', 'invalidLength', (name = '') => {
-      const length = countCodePoints(name);
-      return length >= min && length <= max;
-    })
-    .matches(/^\P{Cc}*$/u, 'invalidCharacters');
+    .test('characters', 'invalidCharacters', (name = '') => hasValidCharacters(name))
+    .test(
+      'length',
+      'invalidLength',
+      (name = '') => countCodePoints(name) <= max && countVisibleCharacters(name) >= min,
+    );
 }
 
 /** A string that Firestore accepts as one path segment. */

@@ -1,8 +1,10 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { EmptyPayload } from '../../../src/domain/api/emptyPayload';
 import { getUserRef } from '../firestore/collections';
+import type { UserDocument } from '../firestore/userDocument';
 import type { CallerContext, ServerContext } from '../runtime/serverContext';
 import { getGroupRef, getMembersQuery } from './groupDocuments';
+import { recordDeparture, recordGroupDeletion } from './groupHistory';
 import { getMemberListRef, invalidateMemberList } from './memberListCache';
 
 /** Returns the owner after `leavingUserId` has left, or undefined when no member remains. */
@@ -21,18 +23,23 @@ async function findNextOwnerId(
 
 /** Passes ownership to the member who joined first, and deletes a group that becomes empty. */
 export async function removeMembership(
-  firestore: Firestore,
+  context: ServerContext,
   transaction: Transaction,
-  { userId, groupId }: { userId: string; groupId: string },
+  user: UserDocument,
 ): Promise<void> {
+  const { firestore } = context;
+  const { id: userId, groupId } = user;
+  if (!groupId) return;
   const groupRef = getGroupRef(firestore, groupId);
   const group = (await transaction.get(groupRef)).data();
   const ownerUserId = group && (await findNextOwnerId(firestore, transaction, group, userId));
 
   transaction.update(getUserRef(firestore, userId), { groupId: null, groupJoinedAt: null });
+  recordDeparture(context, transaction, user);
   if (group === undefined || ownerUserId === undefined) {
     transaction.delete(groupRef);
     transaction.delete(getMemberListRef(firestore, groupId));
+    if (group !== undefined) recordGroupDeletion(context, transaction, group);
   } else {
     transaction.update(groupRef, { ownerUserId, memberCount: group.memberCount - 1 });
     invalidateMemberList(firestore, transaction, groupId);
@@ -40,10 +47,11 @@ export async function removeMembership(
 }
 
 /** Idempotent. Accepts a deleted user whose document still has `groupId` and `groupJoinedAt`. */
-export function removeUserFromGroup({ firestore }: ServerContext, userId: string): Promise<void> {
+export function removeUserFromGroup(context: ServerContext, userId: string): Promise<void> {
+  const { firestore } = context;
   return firestore.runTransaction(async (transaction) => {
-    const groupId = (await transaction.get(getUserRef(firestore, userId))).data()?.groupId;
-    if (groupId) await removeMembership(firestore, transaction, { userId, groupId });
+    const user = (await transaction.get(getUserRef(firestore, userId))).data();
+    if (user !== undefined) await removeMembership(context, transaction, user);
   });
 }
 

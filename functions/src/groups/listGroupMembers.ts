@@ -12,6 +12,7 @@ import { readCurrentUser } from '../runtime/currentUser';
 import { createRefusal } from '../runtime/refusal';
 import type { CallerContext, ServerContext } from '../runtime/serverContext';
 import { getGroupRef, getMembersQuery } from './groupDocuments';
+import { getMemberAlias } from './memberAliases';
 import { readCachedMemberList, type MemberList } from './memberListCache';
 
 /** A computed list costs one read per member, so the members of a larger group share a cached one. */
@@ -21,11 +22,15 @@ function toWeekEntries(users: UserDocument[], now: EpochMs): RankingEntry[] {
   const today = toDateKey(now);
   const week = getPeriod('week', today);
   const dayCount = countElapsedDays(week, today);
-  return users.map((user) => ({
-    targetId: user.id,
-    label: getPublicNickname(user),
-    avgSteps: calculateAverageSteps(user.stepTotals[getPeriodKey(week)] ?? 0, dayCount),
-  }));
+  return users.map((user) => {
+    const label = getPublicNickname(user);
+    const totalSteps = user.isExcludedFromRankings ? 0 : user.stepTotals[getPeriodKey(week)];
+    return {
+      targetId: label === null ? getMemberAlias(user) : user.id,
+      label,
+      avgSteps: calculateAverageSteps(totalSteps ?? 0, dayCount),
+    };
+  });
 }
 
 async function computeMemberList(
@@ -51,7 +56,10 @@ export async function handleListGroupMembers(
       : await computeList();
 
   // A cached list may predate the caller's joining or latest steps.
-  const otherEntries = entries.filter(({ targetId }) => targetId !== user.id);
-  const members = rankEntries([...otherEntries, ...toWeekEntries([user], context.now)]);
+  const ownIds = [user.id, getMemberAlias(user)];
+  const members = rankEntries([
+    ...entries.filter(({ targetId }) => !ownIds.includes(targetId)),
+    ...toWeekEntries([user], context.now).map((entry) => ({ ...entry, targetId: user.id })),
+  ]);
   return { members, computedAt };
 }

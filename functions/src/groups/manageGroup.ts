@@ -5,18 +5,18 @@ import type {
   JoinCodePayload,
   RemoveGroupMemberInput,
 } from '../../../src/domain/api/groups';
-import { getUserRef } from '../firestore/collections';
 import { assertNameAllowed } from '../publicNames/assertNameAllowed';
 import { readCurrentUser } from '../runtime/currentUser';
 import { createRefusal } from '../runtime/refusal';
 import type { CallerContext } from '../runtime/serverContext';
-import { generateUnusedJoinCode, getGroupRef } from './groupDocuments';
+import { generateUnusedJoinCode, getGroupRef, type GroupDocument } from './groupDocuments';
 import { removeMembership } from './leaveGroup';
+import { findMember } from './memberAliases';
 
 /** Runs `updateGroup` on the caller's group, and refuses a caller who is not its owner. */
-function runOwnerTransaction<Result>(
+export function runOwnerTransaction<Result>(
   context: CallerContext,
-  updateGroup: (transaction: Transaction, groupId: string) => Promise<Result>,
+  updateGroup: (transaction: Transaction, group: GroupDocument) => Promise<Result>,
 ): Promise<Result> {
   const { firestore, userId } = context;
   return firestore.runTransaction(async (transaction) => {
@@ -27,7 +27,7 @@ function runOwnerTransaction<Result>(
     if (group?.ownerUserId !== userId) {
       throw createRefusal('not_group_owner', 'group.ownerUserId is not the caller');
     }
-    return updateGroup(transaction, groupId);
+    return updateGroup(transaction, group);
   });
 }
 
@@ -35,7 +35,7 @@ export function handleRenameGroup(
   context: CallerContext,
   { name }: GroupNameInput,
 ): Promise<EmptyPayload> {
-  return runOwnerTransaction(context, async (transaction, groupId) => {
+  return runOwnerTransaction(context, async (transaction, { id: groupId }) => {
     assertNameAllowed(name);
     transaction.update(getGroupRef(context.firestore, groupId), { name });
     return {};
@@ -43,7 +43,7 @@ export function handleRenameGroup(
 }
 
 export function handleRotateJoinCode(context: CallerContext): Promise<JoinCodePayload> {
-  return runOwnerTransaction(context, async (transaction, groupId) => {
+  return runOwnerTransaction(context, async (transaction, { id: groupId }) => {
     const joinCode = await generateUnusedJoinCode(context.firestore, transaction);
     transaction.update(getGroupRef(context.firestore, groupId), { joinCode });
     return { joinCode };
@@ -55,12 +55,9 @@ export function handleRemoveGroupMember(
   context: CallerContext,
   { userId }: RemoveGroupMemberInput,
 ): Promise<EmptyPayload> {
-  const { firestore } = context;
-  return runOwnerTransaction(context, async (transaction, groupId) => {
-    const member = (await transaction.get(getUserRef(firestore, userId))).data();
-    if (member?.groupId === groupId) {
-      await removeMembership(firestore, transaction, { userId, groupId });
-    }
+  return runOwnerTransaction(context, async (transaction, { id: groupId }) => {
+    const member = await findMember(context.firestore, transaction, groupId, userId);
+    if (member !== undefined) await removeMembership(context, transaction, member);
     return {};
   });
 }

@@ -1,16 +1,19 @@
-import { isInRange, type DateKey } from '../../../src/domain/dates';
+import { CONTEST_HISTORY_DAY_COUNT } from '../../../src/domain/contests/contest';
+import { getTrailingRange, isInRange, type DateKey } from '../../../src/domain/dates';
 import {
-  getPeriod,
   getPeriodKey,
   getPreviousPeriod,
-  PERIOD_TYPES,
+  listCurrentPeriods,
   type StepTotals,
 } from '../../../src/domain/periods';
 import type { StoredDay } from '../../../src/domain/points/settlement';
 import { DAILY_STEP_LIMIT } from '../../../src/domain/steps/dailySteps';
 import type { UserDocument } from '../firestore/userDocument';
 
-type RankedSteps = Pick<UserDocument, 'rankedStepsByDate' | 'stepTotals'>;
+type RankedSteps = Pick<
+  UserDocument,
+  'rankedStepsByDate' | 'stepTotals' | 'municipalityIdsByPeriod'
+>;
 
 function getRankedStepCount({ steps: reading }: StoredDay): number {
   return reading?.source === 'health' && reading.steps <= DAILY_STEP_LIMIT ? reading.steps : 0;
@@ -18,28 +21,34 @@ function getRankedStepCount({ steps: reading }: StoredDay): number {
 
 /**
  * Applies `days` to the user's copy of the daily counts, and sums each period that contains one of
- * them again. Keeps only the current and previous week and month.
+ * them again. Keeps the totals of the current and previous week and month.
  */
 export function calculateRankedSteps(
-  stored: RankedSteps,
+  stored: RankedSteps & Pick<UserDocument, 'municipalityId'>,
   days: StoredDay[],
   today: DateKey,
 ): RankedSteps {
-  const currentPeriods = PERIOD_TYPES.map((type) => getPeriod(type, today));
-  const periods = [...currentPeriods, ...currentPeriods.map(getPreviousPeriod)];
+  const keptRange = getTrailingRange(today, CONTEST_HISTORY_DAY_COUNT);
   const rankedDays = Object.entries({
     ...stored.rankedStepsByDate,
     ...Object.fromEntries(days.map((day) => [day.date, getRankedStepCount(day)])),
-  }).filter(([date, steps]) => steps > 0 && periods.some((period) => isInRange(date, period)));
+  }).filter(([date, steps]) => steps > 0 && isInRange(date, keptRange));
 
+  const currentPeriods = listCurrentPeriods(today);
   const stepTotals: StepTotals = {};
-  for (const period of periods) {
+  const municipalityIdsByPeriod: Record<string, string> = {};
+  for (const period of [...currentPeriods, ...currentPeriods.map(getPreviousPeriod)]) {
     const key = getPeriodKey(period);
     const periodDays = rankedDays.filter(([date]) => isInRange(date, period));
     const total = days.some(({ date }) => isInRange(date, period))
       ? periodDays.reduce((sum, [, steps]) => sum + steps, 0)
       : (stored.stepTotals[key] ?? 0);
-    if (isInRange(today, period) || total > 0 || key in stored.stepTotals) stepTotals[key] = total;
+    const hasEnded = period.endDate < today;
+    if (hasEnded && total === 0 && !(key in stored.stepTotals)) continue;
+
+    stepTotals[key] = total;
+    const finalMunicipalityId = hasEnded ? stored.municipalityIdsByPeriod?.[key] : undefined;
+    municipalityIdsByPeriod[key] = finalMunicipalityId ?? stored.municipalityId;
   }
-  return { rankedStepsByDate: Object.fromEntries(rankedDays), stepTotals };
+  return { rankedStepsByDate: Object.fromEntries(rankedDays), stepTotals, municipalityIdsByPeriod };
 }

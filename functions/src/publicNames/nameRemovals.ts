@@ -1,10 +1,11 @@
-import type { Firestore, Timestamp } from 'firebase-admin/firestore';
+import { Filter, type Firestore, type Timestamp } from 'firebase-admin/firestore';
 import { HOUR_MS } from '../../../src/domain/dates';
-import type { RankingRow } from '../../../src/domain/rankings/ranking';
+import { removeUserFromTeams } from '../contests/contestDocuments';
 import { getCollection, getUsersCollection, type Collection } from '../firestore/collections';
 import { getGroupsCollection } from '../groups/groupDocuments';
-import { getTargetPagesQuery } from '../rankings/rankingDocuments';
+import { getDeletedGroupsCollection } from '../groups/groupHistory';
 import type { ServerContext } from '../runtime/serverContext';
+import { setRowLabels, updateRankingRows } from './updateRankingRows';
 
 /** Longer than the ranking job's timeout, so that every run in progress sees a removal. */
 const REMOVAL_RETENTION_MS = HOUR_MS;
@@ -20,35 +21,17 @@ export function getNameRemovalsCollection(firestore: Firestore): Collection<Name
   return getCollection(firestore, 'nameRemovals');
 }
 
-/** Removes the name of `targetId` from every stored page, and also the id of a deleted user. */
-export async function redactRankingRows(
-  firestore: Firestore,
-  targetId: string,
-  { isUserDeleted } = { isUserDeleted: false },
-): Promise<void> {
-  const redaction = { label: null, targetId: isUserDeleted ? null : targetId };
-  const needsRedaction = (row: RankingRow): boolean =>
-    row.targetId === targetId && (isUserDeleted || row.label !== null);
-
-  const { docs: pages } = await getTargetPagesQuery(firestore, targetId).get();
-  const affectedPages = pages.filter((page) => page.data().rows.some(needsRedaction));
-  await Promise.all(
-    affectedPages.map(({ ref }) =>
-      // Reads the page again, because another redaction or a run's clean-up may have changed it.
-      firestore.runTransaction(async (transaction) => {
-        const page = (await transaction.get(ref)).data();
-        if (page === undefined) return;
-        const rows = page.rows.map((row) => (needsRedaction(row) ? { ...row, ...redaction } : row));
-        transaction.update(ref, { rows, targetIds: rows.flatMap((row) => row.targetId ?? []) });
-      }),
-    ),
-  );
+/** Removes the name and the id of `userId` from every stored page and team. */
+export async function redactDeletedUser(firestore: Firestore, userId: string): Promise<void> {
+  await updateRankingRows(firestore, userId, () => ({ label: null, targetId: null }));
+  await removeUserFromTeams(firestore, userId);
 }
 
 async function applyRecordedRemovals({ firestore, now }: ServerContext): Promise<void> {
   const removals = getNameRemovalsCollection(firestore);
   for (const removal of (await removals.get()).docs) {
-    await redactRankingRows(firestore, removal.id, removal.data());
+    if (removal.data().isUserDeleted) await redactDeletedUser(firestore, removal.id);
+    else await setRowLabels(firestore, removal.id, null);
   }
 
   const expiredRemovals = removals.where('removedAt', '<', new Date(now - REMOVAL_RETENTION_MS));
@@ -57,11 +40,20 @@ async function applyRecordedRemovals({ firestore, now }: ServerContext): Promise
   });
 }
 
-/** Staff edit `isNameHidden` in the console, where no function observes the change. */
+/** Staff can set the flags in the console, where no function observes the change. */
 async function applyStaffRemovals({ firestore }: ServerContext): Promise<void> {
-  for (const collection of [getUsersCollection(firestore), getGroupsCollection(firestore)]) {
-    const { docs } = await collection.where('isNameHidden', '==', true).select().get();
-    for (const { id } of docs) await redactRankingRows(firestore, id);
+  const filter = Filter.or(
+    Filter.where('isNameHidden', '==', true),
+    Filter.where('isExcludedFromRankings', '==', true),
+  );
+  const collections = [
+    getUsersCollection(firestore),
+    getGroupsCollection(firestore),
+    getDeletedGroupsCollection(firestore),
+  ];
+  for (const collection of collections) {
+    const { docs } = await collection.where(filter).select().get();
+    for (const { id } of docs) await setRowLabels(firestore, id, null);
   }
 }
 

@@ -1,17 +1,18 @@
-import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import type { EmptyPayload } from '../../../src/domain/api/emptyPayload';
-import type { ReportNameInput } from '../../../src/domain/api/publicNames';
+import type { NameTarget, ReportNameInput } from '../../../src/domain/api/publicNames';
 import { HOUR_MS } from '../../../src/domain/dates';
-import { getCollection, getUserRef, type Collection } from '../firestore/collections';
-import { getGroupRef } from '../groups/groupDocuments';
+import { getCollection, type Collection } from '../firestore/collections';
+import { getTargetPagesQuery } from '../rankings/rankingDocuments';
 import { readCurrentUser } from '../runtime/currentUser';
 import { createRefusal } from '../runtime/refusal';
 import type { CallerContext } from '../runtime/serverContext';
+import { findModeratedTarget } from './moderation';
 
 const MAX_REPORTS_PER_HOUR = 10;
 
-interface NameReportDocument extends ReportNameInput {
-  /** The name at the time of the report. */
+interface NameReportDocument extends NameTarget {
+  /** The name that the reporter saw. */
   name: string;
   reporterId: string;
   reportedAt: Timestamp;
@@ -21,23 +22,21 @@ export function getNameReportsCollection(firestore: Firestore): Collection<NameR
   return getCollection(firestore, 'nameReports');
 }
 
-/** Reads in the transaction, so that no report is stored after the deletion of its target. */
-async function findTargetName(
+/** A ranking shows a former name until the next run. */
+async function isLabelPublished(
   firestore: Firestore,
-  transaction: Transaction,
-  { scope, targetId }: ReportNameInput,
-): Promise<string | undefined> {
-  if (scope === 'group') {
-    return (await transaction.get(getGroupRef(firestore, targetId))).data()?.name;
-  }
-  const user = (await transaction.get(getUserRef(firestore, targetId))).data();
-  return user?.deleted ? undefined : user?.nickname;
+  targetId: string,
+  label: string,
+): Promise<boolean> {
+  const { docs: pages } = await getTargetPagesQuery(firestore, targetId).get();
+  const rows = pages.flatMap((page) => page.data().rows);
+  return rows.some((row) => row.targetId === targetId && row.label === label);
 }
 
 /** Stores one report per reporter and target. A target that no longer exists is ignored. */
 export function handleReportName(
   context: CallerContext,
-  input: ReportNameInput,
+  { scope, targetId, label }: ReportNameInput,
 ): Promise<EmptyPayload> {
   const { firestore, userId, now } = context;
   const reports = getNameReportsCollection(firestore);
@@ -52,11 +51,21 @@ export function handleReportName(
       throw createRefusal('rate_limited', `${count} name reports in the last hour`);
     }
 
-    const name = await findTargetName(firestore, transaction, input);
-    if (name !== undefined) {
-      const report = { ...input, name, reporterId: userId, reportedAt: Timestamp.fromMillis(now) };
-      transaction.set(reports.doc(`${input.targetId}_${userId}`), report);
-    }
+    // Reading in the transaction prevents a report from being stored after its target's deletion.
+    const target = await findModeratedTarget(firestore, { scope, targetId }, transaction);
+    if (target === undefined) return {};
+
+    const isFormerName =
+      label !== undefined &&
+      label !== target.name &&
+      (await isLabelPublished(firestore, targetId, label));
+    transaction.set(reports.doc(`${targetId}_${userId}`), {
+      scope,
+      targetId,
+      name: isFormerName ? label : target.name,
+      reporterId: userId,
+      reportedAt: Timestamp.fromMillis(now),
+    });
     return {};
   });
 }

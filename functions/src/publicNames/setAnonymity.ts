@@ -5,7 +5,8 @@ import { getUserRef } from '../firestore/collections';
 import { invalidateMemberList } from '../groups/memberListCache';
 import { readCurrentUser } from '../runtime/currentUser';
 import type { CallerContext } from '../runtime/serverContext';
-import { getNameRemovalsCollection, redactRankingRows } from './nameRemovals';
+import { getNameRemovalsCollection } from './nameRemovals';
+import { setRowLabels } from './updateRankingRows';
 
 /** The name leaves every ranking at once. It returns when a ranking is next computed. */
 export async function handleSetAnonymity(
@@ -28,6 +29,6 @@ export async function handleSetAnonymity(
     }
   });
 
-  if (isAnonymous) await redactRankingRows(firestore, userId);
+  if (isAnonymous) await setRowLabels(firestore, userId, null);
   return {};
 }

@@ -1,4 +1,5 @@
 import { getYear, type DateKey } from '../../../src/domain/dates';
+import { MIN_RANKED_MEMBER_COUNT } from '../../../src/domain/groups/group';
 import { countElapsedDays, getPeriodKey, type Period } from '../../../src/domain/periods';
 import {
   getCohort,
@@ -13,9 +14,9 @@ import {
   type RankingEntry,
 } from '../../../src/domain/rankings/rankEntries';
 import type { RankingKey, RankingScope } from '../../../src/domain/rankings/ranking';
-import type { Population, Resident } from './population';
+import type { Population, RankedGroup, Resident } from './population';
 
-export interface CalculatedRanking {
+interface CalculatedRanking {
   rows: RankedEntry[];
   cohortAverages: CohortAverages;
 }
@@ -55,12 +56,16 @@ const listIndividualEntries: EntryLister = ({ residents }, periodKey, dayCount) 
     avgSteps: calculateAverageSteps(stepTotals[periodKey] ?? 0, dayCount),
   }));
 
+function isGroupListed({ isExcluded, memberCount, countedMemberCount }: RankedGroup): boolean {
+  return !isExcluded && memberCount >= MIN_RANKED_MEMBER_COUNT && countedMemberCount > 0;
+}
+
 const listGroupEntries: EntryLister = ({ residents, groups }, periodKey, dayCount) => {
   const sums = sumStepsBy(residents, periodKey, ({ groupId }) => groupId);
-  return groups.map(({ id, name, isNameHidden, memberCount }) => ({
+  return groups.filter(isGroupListed).map(({ id, label, countedMemberCount }) => ({
     targetId: id,
-    label: isNameHidden ? null : name,
-    avgSteps: calculateAverageSteps(sums.get(id)?.totalSteps ?? 0, dayCount, memberCount),
+    label,
+    avgSteps: calculateAverageSteps(sums.get(id)?.totalSteps ?? 0, dayCount, countedMemberCount),
   }));
 };
 

@@ -1,7 +1,17 @@
 import { onSchedule } from 'firebase-functions/scheduler';
+import { object } from 'yup';
 import { FUNCTIONS_REGION } from '../../../src/domain/api/callables';
+import { documentIdSchema } from '../../../src/domain/validation';
+import { defineOwnerCallable } from '../runtime/callable';
 import { createServerContext } from '../runtime/serverContext';
 import { handleComputeRankings, RANKING_JOB_TIMEOUT_SECONDS } from './computeRankings';
+import { handleGetRanking } from './getRanking';
+import { pageIndexSchema } from './pageIndexSchema';
+
+export const getRanking = defineOwnerCallable(
+  object({ rankingId: documentIdSchema, pageIndex: pageIndexSchema }),
+  handleGetRanking,
+);
 
 export const computeRankings = onSchedule(
   {

@@ -1,65 +1,71 @@
-import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import type { DateKey } from '../../../src/domain/dates';
-import { MIN_RANKED_MEMBER_COUNT, type Group } from '../../../src/domain/groups/group';
-import { municipalitySchema, type Municipality } from '../../../src/domain/municipality';
-import { getPublicNickname } from '../../../src/domain/publicNames/publicNames';
-import { getMunicipalitiesCollection, getUsersCollection } from '../firestore/collections';
-import { parseStaffSnapshots } from '../firestore/parseStaffSnapshots';
-import type { UserDocument } from '../firestore/userDocument';
-import { getGroupsCollection } from '../groups/groupDocuments';
+import type { Profile } from '../../../src/domain/account/profile';
+import { getNextDayStart, type EpochMs } from '../../../src/domain/dates';
+import type { Municipality } from '../../../src/domain/municipality';
+import { getPeriodKey, type Period, type StepTotals } from '../../../src/domain/periods';
+import type { Rosters } from './rosters';
 
-const RESIDENT_FIELDS = ['birthYear', 'sex', 'municipalityId', 'groupId', 'stepTotals'] as const;
-const NAME_FIELDS = ['nickname', 'isAnonymous', 'isNameHidden'] as const;
-
-export interface Resident extends Pick<UserDocument, (typeof RESIDENT_FIELDS)[number]> {
+export interface Resident extends Pick<Profile, 'birthYear' | 'sex' | 'municipalityId'> {
   id: string;
   label: string | null;
+  groupId: string | null;
+  createdAt: EpochMs;
+  /** Also holds the capped total of each contest, by its ranking id. */
+  stepTotals: StepTotals;
+  /** By period key. Present only for a resident who has moved since a period ended. */
+  municipalityIdsByPeriod?: Record<string, string>;
 }
 
-/** Everything that one run ranks. */
+export interface RankedGroup {
+  id: string;
+  label: string | null;
+  isExcluded: boolean;
+  /** Decides whether the group is listed. */
+  memberCount: number;
+  /** The divisor of its average: `memberCount` without the excluded and deleted members. */
+  countedMemberCount: number;
+}
+
+/** The input of one run. */
 export interface Population {
+  /** Omits excluded residents, and those who have not synced in a due period or contest. */
   residents: Resident[];
-  groups: Group[];
+  excludedUserIds: Set<string>;
+  groups: RankedGroup[];
   municipalities: Municipality[];
 }
 
-/** Streams one query, so the residents are a consistent snapshot and no raw document is retained. */
-async function readResidents(firestore: Firestore, activeSince: DateKey): Promise<Resident[]> {
-  const stream = getUsersCollection(firestore)
-    .where('lastActiveDate', '>=', activeSince)
-    // The SDK resumes an interrupted stream from the last document's `lastActiveDate`.
-    .select(...RESIDENT_FIELDS, ...NAME_FIELDS, 'deleted', 'lastActiveDate')
-    .stream() as AsyncIterable<unknown> as AsyncIterable<QueryDocumentSnapshot<UserDocument>>;
-
-  const residents: Resident[] = [];
-  for await (const snapshot of stream) {
-    const user = snapshot.data();
-    if (user.deleted) continue;
-    const { birthYear, sex, municipalityId, groupId, stepTotals } = user;
-    const label = getPublicNickname(user);
-    residents.push({ id: snapshot.id, label, birthYear, sex, municipalityId, groupId, stepTotals });
-  }
-  return residents;
+export function listCountedMemberIds(
+  { excludedUserIds }: Population,
+  memberIds: (string | null)[],
+): string[] {
+  return memberIds.filter((id) => id !== null).filter((id) => !excludedUserIds.has(id));
 }
 
-async function readRankedGroups(firestore: Firestore): Promise<Group[]> {
-  const query = getGroupsCollection(firestore).where('memberCount', '>=', MIN_RANKED_MEMBER_COUNT);
-  return (await query.get()).docs.map((document) => document.data());
-}
+/** Returns the accounts, groups and municipalities as they were when `period` ended. */
+export function getPopulationAtEnd(
+  population: Population,
+  period: Period,
+  rosters: Rosters,
+): Population {
+  const endedAt = getNextDayStart(period.endDate);
+  const periodKey = getPeriodKey(period);
+  const groupIdsByUserId = new Map<string | null, string>();
+  rosters.forEach((roster, groupId) => roster.forEach((id) => groupIdsByUserId.set(id, groupId)));
 
-async function readMunicipalities(firestore: Firestore): Promise<Municipality[]> {
-  const { docs } = await getMunicipalitiesCollection(firestore).get();
-  return parseStaffSnapshots('municipalities', docs, municipalitySchema);
-}
-
-export async function readPopulation(
-  firestore: Firestore,
-  activeSince: DateKey,
-): Promise<Population> {
-  const [residents, groups, municipalities] = await Promise.all([
-    readResidents(firestore, activeSince),
-    readRankedGroups(firestore),
-    readMunicipalities(firestore),
-  ]);
-  return { residents, groups, municipalities };
+  const residents = population.residents
+    .filter(({ createdAt }) => createdAt < endedAt)
+    .map((resident) => {
+      const groupId = groupIdsByUserId.get(resident.id) ?? null;
+      const municipalityId =
+        resident.municipalityIdsByPeriod?.[periodKey] ?? resident.municipalityId;
+      // Sharing the unchanged objects keeps a second copy of the population out of memory.
+      const isChanged = groupId !== resident.groupId || municipalityId !== resident.municipalityId;
+      return isChanged ? { ...resident, groupId, municipalityId } : resident;
+    });
+  const groups = population.groups.map((group) => {
+    const roster = rosters.get(group.id) ?? [];
+    const countedMemberCount = listCountedMemberIds(population, roster).length;
+    return { ...group, memberCount: roster.length, countedMemberCount };
+  });
+  return { ...population, residents, groups };
 }

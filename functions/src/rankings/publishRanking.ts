@@ -1,21 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import type { EpochMs } from '../../../src/domain/dates';
-import { paginateRows } from '../../../src/domain/rankings/rankEntries';
-import { getPageId, getRankingId, type RankingKey } from '../../../src/domain/rankings/ranking';
+import type { RankedEntry } from '../../../src/domain/rankings/rankEntries';
+import { getRankingId, type RankingKey } from '../../../src/domain/rankings/ranking';
 import type { ServerContext } from '../runtime/serverContext';
-import type { CalculatedRanking } from './calculateRanking';
 import {
   getPagesCollection,
   getRankingsCollection,
   type RankingDocument,
 } from './rankingDocuments';
+import { getPageId, paginateRows } from './rankingPages';
 import { deleteQueryResults, writeInBatches } from './writeInBatches';
 
 /** A ranking whose pages are all stored, but to which no reader is directed yet. */
 export interface StagedRanking {
   rankingId: string;
   document: RankingDocument;
+}
+
+interface RankingContent extends Pick<
+  RankingDocument,
+  'cohortAverages' | 'contestId' | 'exclusionHash'
+> {
+  rows: RankedEntry[];
 }
 
 /** Makes run ids sort by start time. */
@@ -26,7 +33,7 @@ function getRunIdPrefix(startedAt: EpochMs): string {
 export async function stageRanking(
   { firestore, now }: ServerContext,
   key: RankingKey,
-  { rows, cohortAverages }: CalculatedRanking,
+  { rows, ...fields }: RankingContent,
 ): Promise<StagedRanking> {
   const runId = `${getRunIdPrefix(now)}-${randomUUID().slice(0, 8)}`;
   const rankingId = getRankingId(key);
@@ -36,12 +43,11 @@ export async function stageRanking(
   );
 
   const document = {
+    ...fields,
     scope: key.scope,
-    period: key.period.type,
     runId,
     computedAt: Timestamp.fromMillis(now),
     rowCount: rows.length,
-    cohortAverages,
   };
   return { rankingId, document };
 }

@@ -1,17 +1,28 @@
 import type { Firestore, Query, Timestamp } from 'firebase-admin/firestore';
-import type { PeriodType } from '../../../src/domain/periods';
-import type {
-  RankingPage,
-  RankingScope,
-  RankingSummary,
-} from '../../../src/domain/rankings/ranking';
+import type { CohortAverages } from '../../../src/domain/rankings/cohorts';
+import type { RankingScope } from '../../../src/domain/rankings/ranking';
 import { getCollection, type Collection } from '../firestore/collections';
+import type { RankingPage } from './rankingPages';
 
-export interface RankingDocument extends Omit<RankingSummary, 'computedAt'> {
+export interface RankingDocument {
   scope: RankingScope;
-  period: PeriodType;
+  /** Present in a contest's ranking. */
+  contestId?: string;
+  /** Selects the pages that are published. */
+  runId: string;
   /** The time at which the run started. */
   computedAt: Timestamp;
+  rowCount: number;
+  /** Empty except in a month's individual ranking. */
+  cohortAverages: CohortAverages;
+  /** The `Exclusions.hash` that the run applied. */
+  exclusionHash?: string;
+  /** Incremented when a name changes in a stored page, which invalidates the cached pages. */
+  labelRevision?: number;
+}
+
+export interface PublishedRanking extends RankingDocument {
+  id: string;
 }
 
 export function getRankingsCollection(firestore: Firestore): Collection<RankingDocument> {
@@ -32,4 +43,18 @@ export function getTargetPagesQuery(
 ): Query<RankingPage, RankingPage> {
   const query = firestore.collectionGroup('pages').where('targetIds', 'array-contains', targetId);
   return query as Query<RankingPage, RankingPage>;
+}
+
+/** Returns null when no run has published the ranking. */
+export async function findPublishedRanking(
+  firestore: Firestore,
+  id: string,
+): Promise<PublishedRanking | null> {
+  const document = (await getRankingsCollection(firestore).doc(id).get()).data();
+  return document === undefined ? null : { ...document, id };
+}
+
+export async function listPublishedRankings(firestore: Firestore): Promise<PublishedRanking[]> {
+  const { docs } = await getRankingsCollection(firestore).get();
+  return docs.map((document) => ({ ...document.data(), id: document.id }));
 }

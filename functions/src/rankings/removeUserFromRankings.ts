@@ -1,12 +1,14 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { getNameRemovalsCollection, redactRankingRows } from '../publicNames/nameRemovals';
+import { removeUserFromDepartures } from '../groups/groupHistory';
+import { getNameRemovalsCollection, redactDeletedUser } from '../publicNames/nameRemovals';
 import { getNameReportsCollection } from '../publicNames/reportName';
 import type { ServerContext } from '../runtime/serverContext';
 import { deleteQueryResults } from './writeInBatches';
 
 /**
  * Removes the name and id of a user, who must already be marked `deleted`, from every stored
- * ranking page, and deletes the name reports by and about them. Idempotent.
+ * ranking page, team and past membership, and deletes the name reports by and about them.
+ * Idempotent.
  */
 export async function removeUserFromRankings(
   { firestore, now }: ServerContext,
@@ -14,7 +16,8 @@ export async function removeUserFromRankings(
 ): Promise<void> {
   const removal = { isUserDeleted: true, removedAt: Timestamp.fromMillis(now) };
   await getNameRemovalsCollection(firestore).doc(userId).set(removal);
-  await redactRankingRows(firestore, userId, removal);
+  await redactDeletedUser(firestore, userId);
+  await removeUserFromDepartures(firestore, userId);
 
   const reports = getNameReportsCollection(firestore);
   await deleteQueryResults(reports.where('targetId', '==', userId));

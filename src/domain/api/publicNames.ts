@@ -5,9 +5,14 @@ export interface SetAnonymityInput {
   isAnonymous: boolean;
 }
 
-export interface ReportNameInput {
+export interface NameTarget {
   scope: NameScope;
   targetId: string;
+}
+
+export interface ReportNameInput extends NameTarget {
+  /** The name in the reported row. It is stored only if a ranking still has it for the target. */
+  label?: string;
 }
 
 export interface PublicNameCallables {

@@ -1,11 +1,15 @@
 import { number, object, ref, string, type InferType } from 'yup';
-import { countDays, isDateKey, type DateKey, type DateRange } from '../dates';
+import { addDays, countDays, isDateKey, isInRange, type DateKey, type DateRange } from '../dates';
 import { MAX_GROUP_MEMBER_COUNT } from '../groups/group';
 import { getLocalizedName, type Language } from '../language';
-import { getLastUploadDate } from '../periods';
+import { getLastUploadDate, LATE_UPLOAD_DAY_COUNT } from '../periods';
 import { DAILY_STEP_LIMIT } from '../steps/dailySteps';
 
 export const MAX_CONTEST_DAY_COUNT = 92;
+/** How long daily counts and past memberships are kept. The last 7 days cover a failing job. */
+export const CONTEST_HISTORY_DAY_COUNT = MAX_CONTEST_DAY_COUNT + LATE_UPLOAD_DAY_COUNT + 7;
+/** How long a final result is listed among the current contests. */
+const RECENT_RESULT_DAY_COUNT = 14;
 
 const dateKeySchema = string().required().test('dateKey', isDateKey);
 
@@ -34,8 +38,9 @@ export const contestSchema = object({
 
 export type Contest = InferType<typeof contestSchema>;
 
-/** `counting` is the time after `endDate` in which late uploads still count. */
-export type ContestPhase = 'announced' | 'running' | 'counting' | 'final';
+/** In display order. `counting` is the time after `endDate` in which late uploads still count. */
+const CONTEST_PHASES = ['running', 'counting', 'announced', 'final'] as const;
+export type ContestPhase = (typeof CONTEST_PHASES)[number];
 
 export function getContestPhase(contest: DateRange, today: DateKey): ContestPhase {
   if (today < contest.startDate) return 'announced';
@@ -43,8 +48,27 @@ export function getContestPhase(contest: DateRange, today: DateKey): ContestPhas
   return today <= getLastUploadDate(contest) ? 'counting' : 'final';
 }
 
+/** Returns the contests that are not final or became final recently, in display order. */
+export function selectCurrentContests(contests: Contest[], today: DateKey): Contest[] {
+  const getPhaseIndex = (contest: Contest): number =>
+    CONTEST_PHASES.indexOf(getContestPhase(contest, today));
+  return contests
+    .filter((contest) => today <= addDays(getLastUploadDate(contest), RECENT_RESULT_DAY_COUNT))
+    .sort(
+      (first, second) =>
+        getPhaseIndex(first) - getPhaseIndex(second) ||
+        first.startDate.localeCompare(second.startDate),
+    );
+}
+
 export function isTeamSizeAllowed(contest: Contest, memberCount: number): boolean {
   return memberCount >= contest.minMemberCount && memberCount <= contest.maxMemberCount;
+}
+
+export function sumCappedSteps(contest: Contest, stepsByDate: Record<DateKey, number>): number {
+  return Object.entries(stepsByDate)
+    .filter(([date]) => isInRange(date, contest))
+    .reduce((sum, [, steps]) => sum + Math.min(steps, contest.dailyStepCap), 0);
 }
 
 export function getContestTitle(

@@ -15,6 +15,8 @@ export interface Group {
   memberCount: number;
   /** Set by staff to remove the name from rankings. */
   isNameHidden: boolean;
+  /** Set by staff to remove the group from rankings and contests. */
+  isExcludedFromRankings?: boolean;
 }
 
 export const groupNameSchema = object({ name: createNameSchema(GROUP_NAME_LENGTH_BOUNDS) });

@@ -1,4 +1,4 @@
-import { countPages, RANKING_PAGE_SIZE, type RankedAverage, type RankingPage } from './ranking';
+import type { RankedAverage } from './ranking';
 
 export interface RankingEntry {
   targetId: string;
@@ -17,10 +17,15 @@ export function calculateAverageSteps(
 }
 
 function compareEntries(first: RankingEntry, second: RankingEntry): number {
-  return second.avgSteps - first.avgSteps || (first.targetId < second.targetId ? -1 : 1);
+  return (
+    second.avgSteps - first.avgSteps ||
+    // Among ties in id order, the position of an unnamed row would reveal the range of its id.
+    Number(first.label === null) - Number(second.label === null) ||
+    (first.targetId < second.targetId ? -1 : 1)
+  );
 }
 
-/** Sorts by descending average. Equal averages share a rank (1, 1, 3) and are ordered by id. */
+/** Sorts by descending average. Equal averages share a rank (1, 1, 3). */
 export function rankEntries(entries: RankingEntry[]): RankedEntry[] {
   const rows: RankedEntry[] = [];
   for (const { targetId, label, avgSteps } of [...entries].sort(compareEntries)) {
@@ -29,25 +34,4 @@ export function rankEntries(entries: RankingEntry[]): RankedEntry[] {
     rows.push({ targetId, label, avgSteps, rank });
   }
   return rows;
-}
-
-function findNextHigher(rows: RankedEntry[], rowIndex: number): RankedAverage | null {
-  // A rank is one more than the number of rows with a higher average.
-  const higherRowCount = (rows[rowIndex]?.rank ?? 1) - 1;
-  const row = rows[higherRowCount - 1];
-  return row === undefined ? null : { rank: row.rank, avgSteps: row.avgSteps };
-}
-
-export function paginateRows(rows: RankedEntry[], runId: string): RankingPage[] {
-  return Array.from({ length: countPages(rows.length) }, (_, pageIndex) => {
-    const startIndex = pageIndex * RANKING_PAGE_SIZE;
-    const pageRows = rows.slice(startIndex, startIndex + RANKING_PAGE_SIZE);
-    return {
-      runId,
-      pageIndex,
-      targetIds: pageRows.map(({ targetId }) => targetId),
-      rows: pageRows,
-      nextHigher: findNextHigher(rows, startIndex),
-    };
-  });
 }

@@ -5,12 +5,18 @@ import type { CohortAverages } from './cohorts';
 export const RANKING_SCOPES = ['individual', 'group', 'municipality'] as const;
 export type RankingScope = (typeof RANKING_SCOPES)[number];
 
-export const RANKING_PAGE_SIZE = 100;
-
-export interface RankingKey {
+export interface PeriodRankingKey {
   scope: RankingScope;
   period: Period;
 }
+
+export interface ContestRankingKey {
+  /** `group` ranks the contest's teams, and `individual` the members of the viewer's team. */
+  scope: 'group' | 'individual';
+  contestId: string;
+}
+
+export type RankingKey = PeriodRankingKey | ContestRankingKey;
 
 export interface RankedAverage {
   rank: number;
@@ -18,40 +24,45 @@ export interface RankedAverage {
 }
 
 export interface RankingRow extends RankedAverage {
-  /** The id of a user, group or municipality. Null once the user is deleted. */
+  /** The id of a user, group or municipality. Null for a deleted user, and after `toPublicRow`. */
   targetId: string | null;
   /** Null when the name is not public. */
   label: string | null;
 }
 
-export interface RankingSummary {
-  /** Selects the pages that are published. */
-  runId: string;
+export interface OwnRank extends RankingRow {
+  /** The next rank to reach, or null at rank 1. */
+  nextHigher: RankedAverage | null;
+}
+
+export interface RankPosition {
+  rank: number;
+  rowCount: number;
+}
+
+/** The part of one run that a phone receives. */
+export interface RankingView {
   computedAt: EpochMs;
   rowCount: number;
+  rows: RankingRow[];
+  /** Null when the viewer has no row. Pages after the first do not look it up. */
+  ownRank: OwnRank | null;
   /** Empty except in a month's individual ranking. */
   cohortAverages: CohortAverages;
 }
 
-export interface RankingPage {
-  runId: string;
-  pageIndex: number;
-  targetIds: string[];
-  rows: RankingRow[];
-  /** The lowest average above that of the page's first row, or null when that row has rank 1. */
-  nextHigher: RankedAverage | null;
+export function getContestRankingId(contestId: string): string {
+  return `contest_${contestId}`;
 }
 
-export function getRankingId({ scope, period }: RankingKey): string {
-  return `${scope}_${getPeriodKey(period)}`;
+export function getRankingId(key: RankingKey): string {
+  if ('contestId' in key) return getContestRankingId(key.contestId);
+  return `${key.scope}_${getPeriodKey(key.period)}`;
 }
 
-export function getPageId(runId: string, pageIndex: number): string {
-  return `${runId}_${pageIndex}`;
-}
-
-export function countPages(rowCount: number): number {
-  return Math.ceil(rowCount / RANKING_PAGE_SIZE);
+/** Removes the id from another's unnamed row, because an earlier page may pair it with a name. */
+export function toPublicRow(row: RankingRow, ownTargetId: string | null): RankingRow {
+  return row.label === null && row.targetId !== ownTargetId ? { ...row, targetId: null } : row;
 }
 
 /** Only the current and the previous week and month have rankings. */
