@@ -6,6 +6,7 @@ import { useAccount, useUser } from '../../hooks/account/useAccount';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { getGroupMembersQuery, invalidateGroup } from '../../services/groups/groupQueries';
 import { invalidateRankings } from '../../services/rankings/rankingQueries';
+import { ContestCards } from '../contests/ContestCards';
 import { RankedList } from '../rankings/RankedList';
 import { useRankingRows } from '../rankings/useRankingRows';
 import { AppText } from '../ui/AppText';
@@ -35,6 +36,7 @@ export function GroupDetails({ group }: { group: Group }): ReactNode {
           message={t('publicNames.hiddenByStaff', { contactEmail: account.config.contactEmail })}
         />
       )}
+      <ContestCards />
       <JoinCodeCard group={group} />
       <SectionLabel>{t('groups.members')}</SectionLabel>
     </>

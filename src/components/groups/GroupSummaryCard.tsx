@@ -1,15 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_RANKED_MEMBER_COUNT, type Group } from '../../domain/groups/group';
 import { getPeriod } from '../../domain/periods';
-import { useAccount, useUser } from '../../hooks/account/useAccount';
+import { useUser } from '../../hooks/account/useAccount';
+import { useRanking } from '../../hooks/rankings/useRanking';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
-import { GROUP_STALE_TIME_MS } from '../../services/groups/groupQueries';
-import { getOwnRankQuery } from '../../services/rankings/rankingQueries';
 import { SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 import { AppText } from '../ui/AppText';
@@ -18,15 +16,15 @@ import { Columns } from '../ui/Columns';
 import { IconTile } from '../ui/IconTile';
 import { Quantity } from '../ui/Quantity';
 
-function GroupRank({ groupId }: { groupId: string }): ReactNode {
+function GroupRank(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const period = getPeriod('week', useToday());
-  const { data } = useQuery({
-    ...getOwnRankQuery(useAccount(), { scope: 'group', period }, groupId),
-    staleTime: GROUP_STALE_TIME_MS,
-  });
-  if (data === null) return <AppText color="onSurfaceVariant">{t('groups.awaitingRank')}</AppText>;
+  const { data } = useRanking({ scope: 'group', period }, 'nearby');
+  if (data === null || data?.ownRank === null) {
+    return <AppText color="onSurfaceVariant">{t('groups.awaitingRank')}</AppText>;
+  }
+  const ownRank = data?.ownRank;
 
   return (
     <Columns>
@@ -35,7 +33,7 @@ function GroupRank({ groupId }: { groupId: string }): ReactNode {
           {t('rankings.weekRank')}
         </AppText>
         <Quantity
-          value={data && t('rankings.rank', { rank: data.rank })}
+          value={ownRank && t('rankings.rank', { rank: ownRank.rank })}
           unit={data && t('rankings.groupTotal', { rowCount: data.rowCount })}
         />
       </View>
@@ -43,7 +41,10 @@ function GroupRank({ groupId }: { groupId: string }): ReactNode {
         <AppText variant="caption" color="onSurfaceVariant">
           {t('groups.dailyAverage')}
         </AppText>
-        <Quantity value={data && formatter.formatNumber(data.avgSteps)} unit={t('units.steps')} />
+        <Quantity
+          value={ownRank && formatter.formatNumber(ownRank.avgSteps)}
+          unit={t('units.steps')}
+        />
       </View>
     </Columns>
   );
@@ -72,7 +73,7 @@ export function GroupSummaryCard({ group }: { group: Group }): ReactNode {
       {missingMemberCount > 0 ? (
         <AppText>{t('groups.missingMembers', { count: missingMemberCount })}</AppText>
       ) : (
-        <GroupRank groupId={group.id} />
+        <GroupRank />
       )}
     </Card>
   );

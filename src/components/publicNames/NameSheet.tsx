@@ -4,7 +4,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ReportNameInput } from '../../domain/api/publicNames';
+import type { NameTarget } from '../../domain/api/publicNames';
 import { useAccount, useSetting } from '../../hooks/account/useAccount';
 import { useToast } from '../../hooks/ui/useToast';
 import { removeGroupMember } from '../../services/groups/groupActions';
@@ -16,14 +16,15 @@ import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 
-export interface NameTarget extends ReportNameInput {
+export interface PressedName extends NameTarget {
   /** As the pressed row shows it. */
   name: string;
-  hasPublicName: boolean;
+  /** The published name, or null when there is none. */
+  label: string | null;
 }
 
 interface NameSheetProps {
-  target: NameTarget;
+  target: PressedName;
   canRemoveMember: boolean;
   onClose: () => void;
 }
@@ -33,7 +34,7 @@ export function NameSheet({ target, canRemoveMember, onClose }: NameSheetProps):
   const { t } = useTranslation();
   const account = useAccount();
   const { showError } = useToast();
-  const { scope, targetId, name, hasPublicName } = target;
+  const { scope, targetId, name, label } = target;
   const isHidden = useSetting(HIDDEN_NAME_IDS).includes(targetId);
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
 
@@ -50,7 +51,7 @@ export function NameSheet({ target, canRemoveMember, onClose }: NameSheetProps):
     message: t('publicNames.reportQuestion'),
     confirmLabel: t('publicNames.confirmReport'),
     successMessage: t('publicNames.reported'),
-    runAction: () => reportName(account, { scope, targetId }),
+    runAction: () => reportName(account, { scope, targetId, label: label ?? name }),
   };
   const removal: Confirmation = {
     message: t('groups.removeMember.message'),
@@ -62,7 +63,7 @@ export function NameSheet({ target, canRemoveMember, onClose }: NameSheetProps):
   return (
     <Sheet title={name} onClose={onClose}>
       <ListGroup>
-        {hasPublicName && (
+        {label !== null && (
           <ListRow
             leading={<IconTile icon={isHidden ? Eye : EyeOff} color="blue" />}
             title={t(isHidden ? 'publicNames.unhide' : 'publicNames.hide')}
@@ -73,7 +74,7 @@ export function NameSheet({ target, canRemoveMember, onClose }: NameSheetProps):
             }}
           />
         )}
-        {hasPublicName && (
+        {label !== null && (
           <ListRow
             leading={<IconTile icon={Flag} color="warning" />}
             title={t('publicNames.report')}

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups/group';
-import type { RankingKey } from '../../domain/rankings/ranking';
+import type { PeriodRankingKey } from '../../domain/rankings/ranking';
 import { DAILY_STEP_LIMIT } from '../../domain/steps/dailySteps';
 import { useMissingRowReason } from '../../hooks/rankings/useMissingRowReason';
 import { SPACING } from '../../theme/dimensions';
@@ -14,8 +14,8 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { PINNED_MAX_TEXT_SCALE } from './RankedRow';
 
-/** Takes the pinned row's position when the resident has no row. */
-export function MissingRowNotice({ rankingKey }: { rankingKey: RankingKey }): ReactNode {
+/** Replaces the pinned row when the resident has no row. */
+export function MissingRowNotice({ rankingKey }: { rankingKey: PeriodRankingKey }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reason = useMissingRowReason(rankingKey);

@@ -57,9 +57,7 @@ function PodiumColumn({ row, name, isOwn, onPress }: RankedRowProps): ReactNode 
         >
           {name}
         </AppText>
-        <AppText variant="caption" color="onSurfaceVariant">
-          {stepsText}
-        </AppText>
+        <AppText variant="heading">{stepsText}</AppText>
       </RowText>
       <LinearGradient
         aria-hidden

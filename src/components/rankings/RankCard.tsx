@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getPeriod } from '../../domain/periods';
-import { calculateTopPercent, type OwnRank } from '../../domain/rankings/ownRank';
-import { useAccount } from '../../hooks/account/useAccount';
-import { useOwnRank } from '../../hooks/rankings/useOwnRank';
-import { useTodaySteps } from '../../hooks/steps/useTodaySteps';
+import { getWeekRange } from '../../domain/dates';
+import { calculateTopPercent } from '../../domain/rankings/ownRank';
+import type { RankPosition } from '../../domain/rankings/ranking';
+import { DEFAULT_RANKING_SELECTION } from '../../domain/rankings/rankingSelection';
+import { useWeekRank } from '../../hooks/rankings/useWeekRank';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
-import { refreshWeekRank } from '../../services/rankings/rankingQueries';
 import { SPACING } from '../../theme/dimensions';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -16,17 +15,9 @@ import { Card } from '../ui/Card';
 export function RankCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const account = useAccount();
-  const today = useToday();
-  const todaySteps = useTodaySteps()?.steps;
-  const { data: ownRank } = useOwnRank(getPeriod('week', today));
+  const ownRank = useWeekRank(getWeekRange(useToday()));
 
-  // Follows the step count, so that a foreground without new steps costs no read.
-  useEffect(() => {
-    if (todaySteps !== undefined) void refreshWeekRank(account, today);
-  }, [account, today, todaySteps]);
-
-  function describeRank(rank: OwnRank): string {
+  function describeRank(rank: RankPosition): string {
     const percent = calculateTopPercent(rank);
     if (percent === null) return t('rankings.residentTotal', { rowCount: rank.rowCount });
     return t('rankings.topPercent', { percent, rowCount: rank.rowCount });
@@ -37,7 +28,8 @@ export function RankCard(): ReactNode {
   const caption = ownRank ? describeRank(ownRank) : t(missingRankKey);
   const action = {
     label: [t('rankings.weekRank'), value, caption].filter(Boolean).join(', '),
-    onPress: () => navigation.navigate('Tabs', { screen: 'Ranking' }),
+    onPress: () =>
+      navigation.navigate('Tabs', { screen: 'Ranking', params: DEFAULT_RANKING_SELECTION }),
   };
 
   return (

@@ -13,7 +13,8 @@ import { Icon } from '../ui/Icon';
 import { RowText } from './RowText';
 
 const AVATAR_COLORS: ColorToken[] = ['blue', 'purple', 'cyan', 'pink', 'points'];
-/** A longer rank needs the avatar's width, and a limit on its own, to leave room for the name. */
+const MAX_MEDAL_RANK = 3;
+/** A rank of five digits needs the avatar's width. */
 const MAX_RANK_WITH_AVATAR = 9999;
 const RANK_MAX_TEXT_SCALE = 1.3;
 const LEADING_HIT_SLOP = { left: 120 };
@@ -26,6 +27,7 @@ export interface RankedRowProps {
   caption?: string;
   isOwn: boolean;
   isPinned?: boolean;
+  hasAvatar?: boolean;
   onPress?: () => void;
 }
 
@@ -39,6 +41,7 @@ export function RankedRow({
   caption,
   isOwn,
   isPinned = false,
+  hasAvatar = !isPinned,
   onPress,
 }: RankedRowProps): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +49,8 @@ export function RankedRow({
   const { colors, isLargeText } = useTheme();
   const maxScale = isPinned ? PINNED_MAX_TEXT_SCALE : undefined;
   const isStacked = isLargeText && !isPinned;
-  const hasAvatar = !isLargeText && !isPinned && row.rank <= MAX_RANK_WITH_AVATAR;
+  const isAvatarShown = hasAvatar && !isLargeText && row.rank <= MAX_RANK_WITH_AVATAR;
+  const rankColor = row.rank <= MAX_MEDAL_RANK ? 'points' : 'onSurfaceVariant';
   const ownFill = { backgroundColor: applyOpacity(colors.primary, OPACITY.tintFill) };
   const stepsText = isStacked
     ? t('units.stepCount', { count: row.avgSteps })
@@ -57,14 +61,14 @@ export function RankedRow({
       <View aria-hidden style={[styles.line, styles.leading]}>
         <AppText
           variant="bodyStrong"
-          color={isOwn ? 'primary' : 'onSurfaceVariant'}
+          color={isOwn ? 'primary' : rankColor}
           align="center"
           maxScale={RANK_MAX_TEXT_SCALE}
           style={[styles.number, styles.rank]}
         >
           {isPinned ? t('rankings.rank', { rank: row.rank }) : formatter.formatNumber(row.rank)}
         </AppText>
-        {hasAvatar && <Avatar name={name} color={isOwn ? 'primary' : getAvatarColor(name)} />}
+        {isAvatarShown && <Avatar name={name} color={isOwn ? 'primary' : getAvatarColor(name)} />}
       </View>
       <RowText
         rank={row.rank}

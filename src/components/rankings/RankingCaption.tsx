@@ -1,26 +1,37 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { EpochMs } from '../../domain/dates';
-import type { Period } from '../../domain/periods';
+import { StyleSheet } from 'react-native';
+import type { DateRange, EpochMs } from '../../domain/dates';
 import { useFormatter } from '../../hooks/ui/useFormatter';
+import { SPACING } from '../../theme/dimensions';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 
 interface RankingCaptionProps {
-  period: Period;
+  range?: DateRange;
+  /** What the figures are. Defaults to average daily steps. */
+  metric?: string;
   computedAt: EpochMs | undefined;
 }
 
-export function RankingCaption({ period, computedAt }: RankingCaptionProps): ReactNode {
+export function RankingCaption({ range, metric, computedAt }: RankingCaptionProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const parts = [
+    range && formatter.formatDateRange(range, 'monthDay'),
+    metric ?? t('rankings.metric'),
+    computedAt && t('rankings.computedAt', { time: formatter.formatTimestamp(computedAt) }),
+  ];
   return (
-    <>
-      <AppText variant="bodyStrong">{formatter.formatDateRange(period, 'monthDay')}</AppText>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {computedAt === undefined
-          ? t('rankings.metric')
-          : t('rankings.metricWithTime', { time: formatter.formatTimestamp(computedAt) })}
-      </AppText>
-    </>
+    <AppText
+      variant="caption"
+      color="onSurfaceVariant"
+      maxScale={FIXED_TEXT_MAX_SCALE}
+      style={styles.caption}
+    >
+      {parts.filter(Boolean).join(' · ')}
+    </AppText>
   );
 }
+
+const styles = StyleSheet.create({ caption: { paddingHorizontal: SPACING.xs } });

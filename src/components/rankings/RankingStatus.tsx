@@ -2,19 +2,19 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups/group';
-import type { RankingScope } from '../../domain/rankings/ranking';
-import type { RankingView } from '../../services/rankings/rankingView';
+import type { RankingScope, RankingView } from '../../domain/rankings/ranking';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryView } from '../ui/QueryView';
 import { Skeleton } from '../ui/Skeleton';
 
 interface RankingStatusProps {
-  scope: RankingScope;
+  /** Selects the message of the empty state. */
+  kind: RankingScope | 'contest';
   query: UseQueryResult<RankingView | null>;
 }
 
 /** The loading, error and empty states of a ranking. Renders nothing once it has rows. */
-export function RankingStatus({ scope, query }: RankingStatusProps): ReactNode {
+export function RankingStatus({ kind, query }: RankingStatusProps): ReactNode {
   const { t } = useTranslation();
 
   function renderEmptyState(view: RankingView | null): ReactNode {
@@ -32,7 +32,7 @@ export function RankingStatus({ scope, query }: RankingStatusProps): ReactNode {
       <EmptyState
         illustration="ranking"
         title={t('rankings.emptyTitle')}
-        message={t(`rankings.emptyMessages.${scope}`, { minMemberCount: MIN_RANKED_MEMBER_COUNT })}
+        message={t(`rankings.emptyMessages.${kind}`, { minMemberCount: MIN_RANKED_MEMBER_COUNT })}
       />
     );
   }

@@ -3,8 +3,14 @@ import { getOwnTargetId } from '../../domain/rankings/ownRank';
 import type { RankingRow, RankingScope } from '../../domain/rankings/ranking';
 import { useUser } from '../../hooks/account/useAccount';
 import { useRowName } from '../../hooks/publicNames/useRowName';
-import { NameSheet, type NameTarget } from '../publicNames/NameSheet';
+import { NameSheet, type PressedName } from '../publicNames/NameSheet';
 import type { RankedRowProps } from './RankedRow';
+
+interface RankingRowOptions {
+  /** Defaults to the resident, their group or their municipality. A contest's team can differ. */
+  ownTargetId?: string | null;
+  canRemoveMembers?: boolean;
+}
 
 interface RankingRowControls {
   getRowProps: (row: RankingRow) => RankedRowProps;
@@ -15,20 +21,21 @@ interface RankingRowControls {
 /** Names the rows of a ranking or member list, and opens a sheet for a row that has actions. */
 export function useRankingRows(
   scope: RankingScope,
-  { canRemoveMembers } = { canRemoveMembers: false },
+  { ownTargetId, canRemoveMembers = false }: RankingRowOptions = {},
 ): RankingRowControls {
-  const ownTargetId = getOwnTargetId(useUser(), scope);
+  const user = useUser();
   const getRowName = useRowName(scope);
-  const [target, setTarget] = useState<NameTarget | null>(null);
+  const [target, setTarget] = useState<PressedName | null>(null);
 
   function getRowProps(row: RankingRow): RankedRowProps {
-    const { targetId } = row;
+    const { targetId, label } = row;
     const name = getRowName(row);
-    const isOwn = targetId !== null && targetId === ownTargetId;
-    const hasPublicName = row.label !== null;
-    const hasActions = !isOwn && (hasPublicName || canRemoveMembers);
-    if (scope === 'municipality' || targetId === null || !hasActions) return { row, name, isOwn };
-    return { row, name, isOwn, onPress: () => setTarget({ scope, targetId, name, hasPublicName }) };
+    const isOwn = targetId !== null && targetId === (ownTargetId ?? getOwnTargetId(user, scope));
+    if (scope === 'municipality') return { row, name, isOwn, hasAvatar: false };
+
+    const hasActions = !isOwn && (label !== null || canRemoveMembers);
+    if (targetId === null || !hasActions) return { row, name, isOwn };
+    return { row, name, isOwn, onPress: () => setTarget({ scope, targetId, name, label }) };
   }
 
   const sheet = target && (

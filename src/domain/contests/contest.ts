@@ -40,12 +40,17 @@ export type Contest = InferType<typeof contestSchema>;
 
 /** In display order. `counting` is the time after `endDate` in which late uploads still count. */
 const CONTEST_PHASES = ['running', 'counting', 'announced', 'final'] as const;
-export type ContestPhase = (typeof CONTEST_PHASES)[number];
+type ContestPhase = (typeof CONTEST_PHASES)[number];
 
 export function getContestPhase(contest: DateRange, today: DateKey): ContestPhase {
   if (today < contest.startDate) return 'announced';
   if (today <= contest.endDate) return 'running';
   return today <= getLastUploadDate(contest) ? 'counting' : 'final';
+}
+
+/** Counts the days after `today`, so it is 0 on the last day. */
+export function countRemainingDays({ endDate }: DateRange, today: DateKey): number {
+  return countDays({ startDate: today, endDate }) - 1;
 }
 
 /** Returns the contests that are not final or became final recently, in display order. */

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { getMonthRange, getYear, type MonthKey } from '../../domain/dates';
+import { getMonthRange, getYear, HOUR_MS, type MonthKey } from '../../domain/dates';
 import type { Period } from '../../domain/periods';
 import { getCohort, getCohortKey, type Cohort } from '../../domain/rankings/cohorts';
 import { isPeriodExpired } from '../../domain/rankings/ranking';
-import { getCohortAveragesQuery } from '../../services/rankings/rankingQueries';
+import { getRankingQuery } from '../../services/rankings/rankingQueries';
 import { useAccount, useUser } from '../account/useAccount';
 import { useToday } from '../ui/useDeviceStatus';
 
@@ -14,9 +14,14 @@ import { useToday } from '../ui/useDeviceStatus';
 export function useCohortAverage(month: MonthKey): (Cohort & { avgSteps: number }) | null {
   const period: Period = { type: 'month', ...getMonthRange(month) };
   const isExpired = isPeriodExpired(period, useToday());
-  const cohort = getCohort(useUser(), getYear(period.startDate));
-  const query = useQuery({ ...getCohortAveragesQuery(useAccount(), period), enabled: !isExpired });
+  const user = useUser();
+  const cohort = getCohort(user, getYear(period.startDate));
+  const query = useQuery({
+    ...getRankingQuery(useAccount(), user, { scope: 'individual', period }, 'nearby'),
+    staleTime: HOUR_MS,
+    enabled: !isExpired,
+  });
 
-  const avgSteps = query.data?.[getCohortKey(cohort)];
+  const avgSteps = query.data?.cohortAverages[getCohortKey(cohort)];
   return isExpired || avgSteps === undefined ? null : { ...cohort, avgSteps };
 }

@@ -11,7 +11,7 @@ export const publicNames = {
   anonymityOff: 'Your nickname will appear from the next update',
   blockedTitle: 'Your nickname is not shown',
   hiddenByStaff: 'Staff have hidden it. Change the name, then write to {{contactEmail}}.',
-  filtered: 'It contains a blocked word or contact details.',
+  filtered: 'It contains a blocked word or character, or contact details.',
   changeNickname: 'Change nickname',
   otherSection: 'Other people and groups',
   hidingHint: 'Tap an offensive name in a ranking or member list to hide or report it.',

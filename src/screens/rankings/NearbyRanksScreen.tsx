@@ -1,48 +1,49 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { MissingRowNotice } from '../../components/rankings/MissingRowNotice';
-import { PageStatus } from '../../components/rankings/PageStatus';
 import { RankedList } from '../../components/rankings/RankedList';
 import { RankingCaption } from '../../components/rankings/RankingCaption';
+import { RankingStatus } from '../../components/rankings/RankingStatus';
 import { useRankingRows } from '../../components/rankings/useRankingRows';
 import { CachedCopyNotice } from '../../components/ui/CachedCopyNotice';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { useGapMessage } from '../../hooks/rankings/useGapMessage';
-import { useNearbyRows } from '../../hooks/rankings/useNearbyRows';
-import { useRankingView } from '../../hooks/rankings/useRankingView';
+import { useRanking } from '../../hooks/rankings/useRanking';
 import type { ScreenProps } from '../../navigation/routes';
+import { useTheme } from '../../theme/Theme';
 
 export function NearbyRanksScreen({ route }: ScreenProps<'NearbyRanks'>): ReactNode {
   const { t } = useTranslation();
-  const rankingKey = route.params;
-  const query = useRankingView(rankingKey);
-  const view = query.data;
-  const { rows, error, loadAdjacentPage } = useNearbyRows(view);
-  const { getRowProps, sheet } = useRankingRows(rankingKey.scope);
-  const gapMessage = useGapMessage(view?.ownRank);
+  const { isLargeText } = useTheme();
+  const { rankingKey, range } = route.params;
+  const { scope } = rankingKey;
+  const query = useRanking(rankingKey, 'nearby');
+  const { rows = [], ownRank, computedAt } = query.data ?? {};
+  const { getRowProps, sheet } = useRankingRows(scope, { ownTargetId: ownRank?.targetId });
+  const gapMessage = useGapMessage(ownRank, scope, range);
+  // More than one preceding row of large text would push the own row off the screen.
+  const ownRowIndex = rows.findIndex(({ targetId }) => targetId === ownRank?.targetId);
+  const firstRowIndex = isLargeText ? Math.max(0, ownRowIndex - 1) : 0;
 
   const header = (
     <>
-      <View>
-        <RankingCaption period={rankingKey.period} computedAt={view?.computedAt} />
-      </View>
+      <RankingCaption range={range} computedAt={computedAt} />
       <CachedCopyNotice query={query} />
-      {view?.ownRank === null && <MissingRowNotice rankingKey={rankingKey} />}
+      <RankingStatus kind={scope} query={query} />
+      {ownRank === null && 'period' in rankingKey && <MissingRowNotice rankingKey={rankingKey} />}
     </>
   );
 
   return (
     <Screen header={<StackHeader title={t('rankings.nearbyTitle')} />} hasList>
       <RankedList
-        rows={rows}
+        rows={rows.slice(firstRowIndex)}
         getRowProps={(row) => {
           const props = getRowProps(row);
           return props.isOwn ? { ...props, caption: gapMessage } : props;
         }}
         header={header}
-        footer={error && <PageStatus error={error} onRetry={loadAdjacentPage} />}
         onRefresh={query.refetch}
       />
       {sheet}

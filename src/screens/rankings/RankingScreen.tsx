@@ -1,79 +1,64 @@
 import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import type { FlatList } from 'react-native';
+import { GroupRankingLinks } from '../../components/rankings/GroupRankingLinks';
 import { MissingRowNotice } from '../../components/rankings/MissingRowNotice';
-import { PageStatus } from '../../components/rankings/PageStatus';
-import { PeriodSwitch } from '../../components/rankings/PeriodSwitch';
 import { PinnedRow } from '../../components/rankings/PinnedRow';
 import { Podium, PODIUM_ROW_COUNT } from '../../components/rankings/Podium';
 import { RankedList } from '../../components/rankings/RankedList';
 import { RankingCaption } from '../../components/rankings/RankingCaption';
+import { PeriodSelect, RankingControls } from '../../components/rankings/RankingControls';
+import { RankingMap } from '../../components/rankings/RankingMap';
 import { RankingStatus } from '../../components/rankings/RankingStatus';
 import { useRankingRows } from '../../components/rankings/useRankingRows';
 import { CachedCopyNotice } from '../../components/ui/CachedCopyNotice';
-import { SegmentedControl } from '../../components/ui/form/SegmentedControl';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/TabHeader';
-import { getPeriod, getPreviousPeriod, PERIOD_TYPES, type PeriodType } from '../../domain/periods';
-import { RANKING_SCOPES, type RankingRow, type RankingScope } from '../../domain/rankings/ranking';
-import { useRankingPages } from '../../hooks/rankings/useRankingPages';
-import { useRankingView } from '../../hooks/rankings/useRankingView';
+import type { RankingRow } from '../../domain/rankings/ranking';
+import {
+  DEFAULT_RANKING_SELECTION,
+  resolvePeriod,
+  type RankingSelection,
+} from '../../domain/rankings/rankingSelection';
+import { usePagedRanking } from '../../hooks/rankings/usePagedRanking';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { useServices } from '../../hooks/ui/useServices';
+import type { TabScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme/Theme';
 
-const PERIOD_CONTROL_MIN_WIDTH = 136;
-
-export function RankingScreen(): ReactNode {
+export function RankingScreen({ route, navigation }: TabScreenProps<'Ranking'>): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
-  const listRef = useRef<FlashListRef<RankingRow>>(null);
+  const { map } = useServices().config;
+  const listRef = useRef<FlatList<RankingRow>>(null);
   useScrollToTop(listRef);
-  const [scope, setScope] = useState<RankingScope>('individual');
-  const [periodType, setPeriodType] = useState<PeriodType>('week');
-  const [isPrevious, setIsPrevious] = useState(false);
-  const currentPeriod = getPeriod(periodType, useToday());
-  const period = isPrevious ? getPreviousPeriod(currentPeriod) : currentPeriod;
+  const selection = { ...DEFAULT_RANKING_SELECTION, ...route.params };
+  const { scope } = selection;
+  const period = resolvePeriod(selection.relativePeriod, useToday());
+  const rankingKey = { scope, period };
 
-  const query = useRankingView({ scope, period });
+  const { query, rows, nextPage } = usePagedRanking(rankingKey);
   const view = query.data;
-  const { pages, isLoading, error, loadPage } = useRankingPages(view);
   const { getRowProps, sheet } = useRankingRows(scope);
-  const rows = [...(view?.firstRows ?? []), ...pages.flatMap((page) => page.rows)];
-  const hasMoreRows = rows.length < (view?.rowCount ?? 0);
-  const hasPodium = !isLargeText && rows.length >= PODIUM_ROW_COUNT;
+  const hasMap = scope === 'municipality' && map !== null && rows.length > 0;
+  const hasPodium = !isLargeText && !hasMap && rows.length >= PODIUM_ROW_COUNT;
 
-  function loadNextPage(): void {
-    if (hasMoreRows && !isLoading) loadPage(pages.length + 1);
+  function changeSelection(changes: Partial<RankingSelection>): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    navigation.setParams(changes);
   }
 
-  const periodControl = (
-    <SegmentedControl
-      label={t('rankings.periodLabel')}
-      options={PERIOD_TYPES.map((value) => ({ value, label: t(`rankings.periodTypes.${value}`) }))}
-      value={periodType}
-      onChange={(value) => {
-        listRef.current?.scrollToOffset({ offset: 0, animated: false });
-        setPeriodType(value);
-      }}
-    />
-  );
+  const mapCard = hasMap && <RankingMap map={map} rows={rows} />;
   const listHeader = (
     <>
-      {isLargeText && periodControl}
-      <SegmentedControl
-        label={t('rankings.scopeLabel')}
-        options={RANKING_SCOPES.map((value) => ({ value, label: t(`rankings.scopes.${value}`) }))}
-        value={scope}
-        onChange={setScope}
-      />
-      <PeriodSwitch periodType={periodType} isPrevious={isPrevious} onChange={setIsPrevious}>
-        <RankingCaption period={period} computedAt={view?.computedAt} />
-      </PeriodSwitch>
+      <RankingControls selection={selection} onChange={changeSelection} />
+      {scope === 'group' && <GroupRankingLinks />}
+      <RankingCaption range={period} computedAt={view?.computedAt} />
       <CachedCopyNotice query={query} />
-      <RankingStatus scope={scope} query={query} />
+      <RankingStatus kind={scope} query={query} />
       {hasPodium && <Podium rows={rows.slice(0, PODIUM_ROW_COUNT).map(getRowProps)} />}
+      {!isLargeText && mapCard}
     </>
   );
 
@@ -81,7 +66,7 @@ export function RankingScreen(): ReactNode {
     <Screen
       header={
         <TabHeader title={t('tabs.Ranking')}>
-          {!isLargeText && <View style={styles.headerControl}>{periodControl}</View>}
+          {!isLargeText && <PeriodSelect selection={selection} onChange={changeSelection} />}
         </TabHeader>
       }
       hasList
@@ -91,17 +76,21 @@ export function RankingScreen(): ReactNode {
         rows={hasPodium ? rows.slice(PODIUM_ROW_COUNT) : rows}
         getRowProps={getRowProps}
         header={listHeader}
-        footer={hasMoreRows && <PageStatus error={error} onRetry={loadNextPage} />}
+        // With large text, a map above the list would push every row off the first screen.
+        footer={isLargeText && mapCard}
+        nextPage={nextPage}
         onRefresh={query.refetch}
-        onEndReached={error === null ? loadNextPage : undefined}
       />
-      {view?.ownRank && <PinnedRow rankingKey={{ scope, period }} ownRank={view.ownRank} />}
-      {view?.ownRank === null && <MissingRowNotice rankingKey={{ scope, period }} />}
+      {view?.ownRank && (
+        <PinnedRow
+          ownRank={view.ownRank}
+          scope={scope}
+          range={period}
+          onPress={() => navigation.navigate('NearbyRanks', { rankingKey, range: period })}
+        />
+      )}
+      {view?.ownRank === null && <MissingRowNotice rankingKey={rankingKey} />}
       {sheet}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  headerControl: { minWidth: PERIOD_CONTROL_MIN_WIDTH },
-});
