@@ -89,12 +89,23 @@ service cloud.firestore {
         && isValidStampDates(totals.lastStampDates);
     }
 
+    // Refuses controls, line separators, bidi controls, stacked marks and invisible names.
+    function isValidNickname(nickname) {
+      let visibleText = nickname.replace(
+        '[\\p{Cf}\\x{115F}\\x{1160}\\x{2800}\\x{3164}\\x{FE00}-\\x{FE0F}\\x{FFA0}]', '');
+      return nickname == nickname.trim()
+        && nickname.matches('[^\\p{Cc}\\p{Zl}\\p{Zp}]{2,12}')
+        && nickname.matches('[^\\x{061C}\\x{200E}\\x{200F}\\x{202A}-\\x{202E}\\x{2066}-\\x{2069}]*')
+        && !visibleText.matches('.*[\\p{Mn}\\p{Me}]{3}.*')
+        && visibleText.replace('[\\p{Zs}\\p{Mn}\\p{Me}]', '').matches('.{2,}');
+    }
+
     function isValidProfile(user) {
       let goals = user.get('pastStepGoals', []);
       let storedGoals = resource.data.get('pastStepGoals', []);
       return user.nickname is string
-        && user.nickname.matches('[^\\p{Cc}]{2,12}')
-        && user.nickname == user.nickname.trim()
+        // A stored nickname that is not valid must not block a change of another field.
+        && (user.nickname == resource.data.nickname || isValidNickname(user.nickname))
         && isIntegerBetween(user.birthYear, 1900, (request.time + duration.value(9, 'h')).year())
         && user.sex in ['m', 'f', 'other']
         && isNumberBetween(user.heightCm, 100, 250)
@@ -260,14 +271,6 @@ service cloud.firestore {
 
     match /tiers/{tierId} {
       allow read: if isSignedIn();
-    }
-
-    match /rankings/{rankingId} {
-      allow read: if isSignedIn();
-
-      match /pages/{pageId} {
-        allow read: if isSignedIn();
-      }
     }
   }
 }

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './contests';
 export * from './events';
 export * from './groups';
 export * from './notices';

@@ -6,6 +6,9 @@ import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { BenefitCardScreen } from '../screens/benefits/BenefitCardScreen';
 import { ShopsScreen } from '../screens/benefits/ShopsScreen';
 import { BloodPressurePageScreen } from '../screens/bloodPressurePage/BloodPressurePageScreen';
+import { ContestScreen } from '../screens/contests/ContestScreen';
+import { ContestTeamScreen } from '../screens/contests/ContestTeamScreen';
+import { PastContestsScreen } from '../screens/contests/PastContestsScreen';
 import { CourseScreen } from '../screens/course/CourseScreen';
 import { StampBookScreen } from '../screens/course/StampBookScreen';
 import { StampScreen } from '../screens/course/StampScreen';
@@ -61,6 +64,9 @@ export function SignedInNavigator(): ReactNode {
         <Stack.Screen name="BenefitCard" component={BenefitCardScreen} />
         <Stack.Screen name="Shops" component={ShopsScreen} />
         <Stack.Screen name="BloodPressurePage" component={BloodPressurePageScreen} />
+        <Stack.Screen name="Contest" component={ContestScreen} />
+        <Stack.Screen name="ContestTeam" component={ContestTeamScreen} />
+        <Stack.Screen name="PastContests" component={PastContestsScreen} />
         <Stack.Screen name="Course" component={CourseScreen} />
         <Stack.Screen name="StampBook" component={StampBookScreen} />
         <Stack.Screen name="Stamp" component={StampScreen} />

@@ -58,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               platform.playHaptic('selection');
               // `useScrollToTop` listens for this event.
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-              navigation.navigate(name);
+              navigation.navigate(name, route.params);
             }}
             style={styles.tab}
           >

@@ -1,9 +1,11 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { HelpTopic } from '../components/menu/helpTopics';
-import type { DateKey, MonthKey } from '../domain/dates';
+import type { DateKey, DateRange, MonthKey } from '../domain/dates';
 import type { LegalDocumentId } from '../domain/legal/legalDocuments';
 import type { RankingKey } from '../domain/rankings/ranking';
+import type { RankingSelection } from '../domain/rankings/rankingSelection';
 import type { ChartDayCount, ChartType } from '../domain/records/chartSeries';
 import type { HealthRecord, RecordType } from '../domain/records/healthRecord';
 import type { SourceTopic } from '../domain/sources';
@@ -17,7 +19,9 @@ export const ONBOARDING_STEPS = [
 ] as const;
 export type OnboardingStepName = (typeof ONBOARDING_STEPS)[number];
 
-export type TabParams = Record<'Home' | 'Records' | 'Ranking' | 'Events' | 'Menu', undefined>;
+export type TabParams = Record<'Home' | 'Records' | 'Events' | 'Menu', undefined> & {
+  Ranking: Partial<RankingSelection> | undefined;
+};
 
 /** The parameters of every route, grouped by feature in alphabetical order. */
 export type StackParams = Record<OnboardingStepName, undefined> & {
@@ -30,6 +34,10 @@ export type StackParams = Record<OnboardingStepName, undefined> & {
   Shops: { municipalityId: string };
 
   BloodPressurePage: undefined;
+
+  Contest: { contestId: string };
+  ContestTeam: { contestId: string };
+  PastContests: undefined;
 
   Course: undefined;
   StampBook: undefined;
@@ -58,7 +66,7 @@ export type StackParams = Record<OnboardingStepName, undefined> & {
 
   PublicName: undefined;
 
-  NearbyRanks: RankingKey;
+  NearbyRanks: { rankingKey: RankingKey; range: DateRange };
 
   AddRecord: { type: RecordType };
   /** A snapshot, because the form stays on screen while it closes after a deletion. */
@@ -80,3 +88,8 @@ export type StackParams = Record<OnboardingStepName, undefined> & {
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  ScreenProps<'Tabs'>
+>;

@@ -46,6 +46,8 @@ it.each([
   { groupJoinedAt: new Date(0) },
   { isAnonymous: true },
   { isNameHidden: false },
+  { isExcludedFromRankings: false },
+  { municipalityIdsByPeriod: {} },
 ])('denies the owner the well-typed update %j', async (fields) => {
   await seedUser('owner', { isNameHidden: true });
   expect(await isUserUpdateAllowed(fields)).toBe(false);
@@ -62,6 +64,11 @@ it('denies a client the creation of its user document', async () => {
 it('denies an update with an outdated tokenVersion', async () => {
   await seedUser('owner', { tokenVersion: 1 });
   expect(await isUserUpdateAllowed({ nickname: 'Aki' })).toBe(false);
+});
+
+it('allows an update that leaves an invalid stored nickname unchanged', async () => {
+  await seedUser('owner', { nickname: '\u200b\u200b' });
+  expect(await isUserUpdateAllowed({ heightCm: 160 })).toBe(true);
 });
 
 it('allows a municipalityId that exists', async () => {
@@ -83,6 +90,16 @@ describe.each([
   ['nickname', 'a\nb', false],
   ['nickname', '   ', false],
   ['nickname', 12, false],
+  ['nickname', '\u200b\u200b', false],
+  ['nickname', '\u3164\u3164', false],
+  ['nickname', 'あ\ufe0f', false],
+  ['nickname', 'ab\u202ecd', false],
+  ['nickname', 'ab\u2028cd', false],
+  ['nickname', 'ab\u0301\u0302\u0303', false],
+  ['nickname', 'ab\u0301\u200d\u0302\u200d\u0303', false],
+  ['nickname', 'Vie\u0323\u0302t', true],
+  ['nickname', '👨\u200d👩\u200d👧家族', true],
+  ['nickname', '❤\ufe0fはる', true],
   ['birthYear', 1899, false],
   ['birthYear', 1900, true],
   ['birthYear', 1960.5, false],

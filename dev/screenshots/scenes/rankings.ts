@@ -1,52 +1,50 @@
 import { handleComputeRankings } from '../../../functions/src/rankings/computeRankings';
-import {
-  getPagesCollection,
-  getRankingsCollection,
-} from '../../../functions/src/rankings/rankingDocuments';
-import { toDateKey } from '../../../src/domain/dates';
-import { getPeriod, getPreviousPeriod } from '../../../src/domain/periods';
-import { getRankingId } from '../../../src/domain/rankings/ranking';
+import type { RankingScope, RankingView } from '../../../src/domain/rankings/ranking';
 import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
 import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
 
 const LONG_NICKNAME = '毎日一万歩をめざす母さん';
-const GAP_TEXT = /位との差|behind no\.|トップです|In the lead/;
 const FIRST_ROW_LABEL = /^(1位,|Rank 1,)/;
+export const PINNED_ROW_LABEL = /^(\S+位|Rank \S+), .*(歩で|位との差|no\.|トップです|In the lead)/;
 
-async function selectOption(phone: PreviewPhone, label: string): Promise<void> {
-  await phone.pressControl(label, 'radio');
-  await phone.waitForText(GAP_TEXT);
+async function selectScope(phone: PreviewPhone, scope: RankingScope): Promise<void> {
+  if (phone.variant.textScale > 1) await phone.pressControl(phone.t('rankings.scopeLabel'));
+  await phone.pressControl(phone.t(`rankings.scopes.${scope}`), 'radio');
 }
 
-/** Adds a page to last week's ranking that only `userId` finds, so it affects no other scene. */
-async function addSixDigitPage({ server }: PreviewPhone, userId: string): Promise<void> {
-  const period = getPreviousPeriod(getPeriod('week', toDateKey(server.now)));
-  const rankingId = getRankingId({ scope: 'individual', period });
-  const ranking = await getRankingsCollection(server.firestore).doc(rankingId).get();
-  const targetIds = ['a', 'b', 'c', 'd', userId, 'e'];
-  await getPagesCollection(server.firestore, rankingId).add({
-    runId: ranking.get('runId'),
-    pageIndex: 2345,
-    targetIds,
-    rows: targetIds.map((targetId, index) => ({
-      targetId,
-      label: LONG_NICKNAME,
-      rank: 234_501 + index,
-      avgSteps: 100_000 - 1234 * index,
-    })),
-    nextHigher: null,
-  });
+function waitForPinnedRow({ page }: PreviewPhone): Promise<void> {
+  return page.getByRole('button', { name: PINNED_ROW_LABEL }).waitFor();
+}
+
+/** Answers this phone's ranking calls with ranks that no seed is large enough to have. */
+async function serveSixDigitRanks(phone: PreviewPhone, userId: string): Promise<void> {
+  const rows = ['a', 'b', 'c', 'd', userId].map((targetId, index) => ({
+    targetId,
+    label: LONG_NICKNAME,
+    rank: 234_501 + index,
+    avgSteps: 100_000 - 1234 * index,
+    nextHigher: { rank: 234_500 + index, avgSteps: 100_000 },
+  }));
+  const ranking: RankingView = {
+    computedAt: Date.now(),
+    rowCount: rows.length,
+    rows,
+    ownRank: rows.at(-1) ?? null,
+    cohortAverages: {},
+  };
+  await phone.page.route('**/getRanking', (route) =>
+    route.fulfill({ json: { result: { ranking } } }),
+  );
 }
 
 export const showRankingWithLargeFigures: Scene = async (phone, capture) => {
-  const { t } = phone;
-  await addSixDigitPage(phone, await phone.signInAsNewResident({ nickname: LONG_NICKNAME }));
-  await phone.pressControl(t('tabs.Ranking'), 'tab');
-  await phone.pressControl(t('rankings.previousPeriods.week'));
-  await phone.waitForText('234,505');
+  await serveSixDigitRanks(phone, await phone.signInAsNewResident({ nickname: LONG_NICKNAME }));
+  await phone.pressControl(phone.t('tabs.Ranking'), 'tab');
+  await waitForPinnedRow(phone);
   await capture('ranking-large-figures');
-  await phone.pressControl(GAP_TEXT);
+  await phone.pressControl(PINNED_ROW_LABEL);
+  await phone.waitForText('234,504');
   await capture('ranking-nearby-large-figures');
 };
 
@@ -56,13 +54,11 @@ export const showRankings: Scene = async (phone, capture) => {
   // On a Monday the resident's only steps of the week are those that this sign-in has uploaded.
   await handleComputeRankings({ ...phone.server, now: Date.now() });
   await phone.pressControl(t('rankings.weekRank'));
-  await phone.waitForText(GAP_TEXT);
+  await waitForPinnedRow(phone);
   await capture('ranking-individual');
-  await phone.pressControl(GAP_TEXT);
-  await capture('ranking-nearby');
-  await phone.pressControl(t('common.back'));
 
-  await selectOption(phone, t('rankings.scopes.group'));
+  await selectScope(phone, 'group');
+  await waitForPinnedRow(phone);
   await capture('ranking-group');
   await phone.pressControl(FIRST_ROW_LABEL);
   await capture('ranking-name-actions');
@@ -70,12 +66,15 @@ export const showRankings: Scene = async (phone, capture) => {
   await capture('ranking-name-report');
   await phone.pressControl(t('common.cancel'));
 
-  await selectOption(phone, t('rankings.scopes.municipality'));
-  await phone.pressControl(t('rankings.previousPeriods.week'));
-  await selectOption(phone, t('rankings.periodTypes.month'));
+  await selectScope(phone, 'municipality');
+  await waitForPinnedRow(phone);
+  await capture('ranking-municipality');
   await phone.updateSimulator({ network: 'offline' });
-  await capture('ranking-municipality-offline');
-  await phone.pressControl(t('rankings.currentPeriods.month'));
+  await phone.page.getByRole('img', { name: t('rankings.map.summary') }).click();
+  await capture('ranking-map-selection-offline');
+  await phone.pressControl(`${t('rankings.periodLabel')},`);
+  await capture('ranking-periods');
+  await phone.pressControl(t('rankings.periods.lastMonth'), 'radio');
   await phone.waitForText(t('common.loadFailed'));
   await capture('ranking-error');
 };
@@ -85,7 +84,8 @@ export const showPublicName: Scene = async (phone, capture) => {
   await phone.updateSimulator({ healthAccess: 'denied' });
   await phone.signInAsNewResident({ nickname: LONG_NICKNAME, isNameHidden: true });
   await phone.pressControl(t('tabs.Ranking'), 'tab');
-  await phone.pressControl(t('rankings.scopes.group'), 'radio');
+  await selectScope(phone, 'group');
+  await phone.waitForText(t('rankings.missingRow.noGroup'));
   await phone.pressControl(FIRST_ROW_LABEL);
   await phone.pressControl(t('publicNames.hide'));
   await capture('ranking-without-own-row');

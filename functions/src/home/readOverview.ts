@@ -1,9 +1,11 @@
 import { error as logError } from 'firebase-functions/logger';
 import type { Overview } from '../../../src/domain/home/overview';
 import { readMinimumVersion } from '../account/readMinimumVersion';
+import { readContestOverview } from '../contests/listContests';
 import { readEventVersions, readNextEvent } from '../events/eventOverview';
 import { readGroupOverview } from '../groups/readGroupOverview';
 import { readNoticesRevision } from '../notices/listNotices';
+import { readWeekRanks } from '../rankings/rankOverview';
 import type { OwnerContext } from '../runtime/callable';
 
 type OverviewReaders = {
@@ -14,6 +16,8 @@ type OverviewReaders = {
 const OVERVIEW_READERS: OverviewReaders = {
   group: readGroupOverview,
   minimumVersion: readMinimumVersion,
+  weekRanks: readWeekRanks,
+  contest: readContestOverview,
   nextEvent: readNextEvent,
   eventVersions: readEventVersions,
   noticesRevision: readNoticesRevision,

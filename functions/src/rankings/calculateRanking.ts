@@ -13,7 +13,7 @@ import {
   type RankedEntry,
   type RankingEntry,
 } from '../../../src/domain/rankings/rankEntries';
-import type { RankingKey, RankingScope } from '../../../src/domain/rankings/ranking';
+import type { PeriodRankingKey, RankingScope } from '../../../src/domain/rankings/ranking';
 import type { Population, RankedGroup, Resident } from './population';
 
 interface CalculatedRanking {
@@ -106,7 +106,7 @@ function calculateCohortAverages(
 
 export function calculateRanking(
   population: Population,
-  { scope, period }: RankingKey,
+  { scope, period }: PeriodRankingKey,
   today: DateKey,
 ): CalculatedRanking {
   const dayCount = countElapsedDays(period, today);

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { GroupMenuRow } from '../groups/GroupMenuRow';
 import { ListGroup } from '../ui/ListGroup';
+import { GroupRow } from './GroupRow';
 
 /** The resident's group and the next local event. */
 export function CommunityRows(): ReactNode {
   return (
     <ListGroup>
-      <GroupMenuRow />
+      <GroupRow />
     </ListGroup>
   );
 }

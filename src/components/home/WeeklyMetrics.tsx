@@ -5,7 +5,7 @@ import { countRecordDays } from '../../domain/milestones/milestones';
 import { countGoalDays } from '../../domain/steps/stepGoal';
 import { useUser } from '../../hooks/account/useAccount';
 import type { LastWeek } from '../../hooks/home/useLastWeek';
-import { useOwnRank } from '../../hooks/rankings/useOwnRank';
+import { useWeekRank } from '../../hooks/rankings/useWeekRank';
 import { usePointEntries, useRecords } from '../../hooks/sync/useLocalData';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { MetricRow, type Metric } from '../steps/MetricRow';
@@ -17,7 +17,7 @@ export function WeeklyMetrics({ week }: { week: LastWeek }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const points = sumPoints(usePointEntries(week.period));
-  const { data: ownRank } = useOwnRank(week.period);
+  const ownRank = useWeekRank(week.period);
   const dayCounts = [
     { label: t('weeklySummary.walkingDays'), count: week.days.length },
     { label: t('weeklySummary.recordDays'), count: countRecordDays(useRecords(week.period)) },

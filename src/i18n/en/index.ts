@@ -3,6 +3,7 @@ import * as account from './account';
 import * as benefits from './benefits';
 import * as bloodPressurePage from './bloodPressurePage';
 import * as common from './common';
+import * as contests from './contests';
 import * as course from './course';
 import * as events from './events';
 import * as failure from './failure';
@@ -28,6 +29,7 @@ export const en: typeof ja = {
   ...benefits,
   ...bloodPressurePage,
   ...common,
+  ...contests,
   ...course,
   ...events,
   ...failure,

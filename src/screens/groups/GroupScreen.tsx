@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ContestCards } from '../../components/contests/ContestCards';
 import { GroupDetails } from '../../components/groups/GroupDetails';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -37,6 +38,7 @@ export function GroupScreen({ navigation }: ScreenProps<'Group'>): ReactNode {
           title={t('groups.introductionTitle')}
           message={t('groups.introduction', { minMemberCount: MIN_RANKED_MEMBER_COUNT })}
         />
+        <ContestCards />
       </Screen>
     );
   }

@@ -16,8 +16,9 @@ export const GROUP_STALE_TIME_MS = MINUTE_MS;
 
 export async function fetchGroup(backend: Backend, id: string): Promise<Group> {
   const snapshot = await backend.applyRequestTimeout(getDoc(doc(backend.firestore, 'groups', id)));
-  const { name, joinCode, ownerUserId, memberCount, isNameHidden } = snapshot.data() as Group;
-  return { id, name, joinCode, ownerUserId, memberCount, isNameHidden };
+  const { name, joinCode, ownerUserId, memberCount, isNameHidden, isExcludedFromRankings } =
+    snapshot.data() as Group;
+  return { id, name, joinCode, ownerUserId, memberCount, isNameHidden, isExcludedFromRankings };
 }
 
 /** A refused read means that the owner has removed the resident, so the user is reloaded. */
