@@ -3,18 +3,14 @@ import type { RankingScope, RankingView } from '../../../src/domain/rankings/ran
 import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
 import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
+import { PINNED_ROW_LABEL, waitForPinnedRow } from './pinnedRow';
 
 const LONG_NICKNAME = '毎日一万歩をめざす母さん';
 const FIRST_ROW_LABEL = /^(1位,|Rank 1,)/;
-export const PINNED_ROW_LABEL = /^(\S+位|Rank \S+), .*(歩で|位との差|no\.|トップです|In the lead)/;
 
 async function selectScope(phone: PreviewPhone, scope: RankingScope): Promise<void> {
   if (phone.variant.textScale > 1) await phone.pressControl(phone.t('rankings.scopeLabel'));
   await phone.pressControl(phone.t(`rankings.scopes.${scope}`), 'radio');
-}
-
-function waitForPinnedRow({ page }: PreviewPhone): Promise<void> {
-  return page.getByRole('button', { name: PINNED_ROW_LABEL }).waitFor();
 }
 
 /** Answers this phone's ranking calls with ranks that no seed is large enough to have. */
