@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { DELETION_DELAY_DAYS } from '../../../src/domain/account/user';
 import { getLocalizedName } from '../../../src/domain/language';
 import { getLegalSections, type Operator } from '../../../src/domain/legal/legalDocuments';
 import { APP_NAMES, renderLayout } from './pageLayout';
@@ -8,15 +9,13 @@ const PRIVACY_TEXT = {
   ja: {
     title: 'プライバシーポリシー',
     deletionHeading: 'アカウントの削除',
-    deletionBody:
-      'アプリの「メニュー」から、すぐに削除できます。アプリを使えない場合は、ニックネームとカード番号を添えて、メールでご依頼ください。',
+    deletionBody: `アプリの「メニュー」から、すぐに削除できます。アプリを使えない場合は、ニックネームとカード番号を添えて、メールでご依頼ください。なりすましを防ぐため、アプリにお知らせを送り、${DELETION_DELAY_DAYS}日後に削除します。それまでは、アプリから取り消せます。`,
     deletionLink: 'メールで削除を依頼する',
   },
   en: {
     title: 'Privacy policy',
     deletionHeading: 'Delete your account',
-    deletionBody:
-      'You can delete it at once from the app’s Menu. If you cannot use the app, email us your nickname and card number.',
+    deletionBody: `You can delete it at once from the app’s Menu. If you cannot use the app, email us your nickname and card number. To prevent impersonation, we send a message to the app and delete the account ${DELETION_DELAY_DAYS} days later. Until then, you can cancel it in the app.`,
     deletionLink: 'Request deletion by email',
   },
 };
