@@ -4,14 +4,16 @@ import { TERMS_VERSION } from '../../src/domain/account/user';
 import { DAY_MS, getYear, toDateKey, type DateKey, type EpochMs } from '../../src/domain/dates';
 import {
   countElapsedDays,
-  getPeriod,
   getPeriodKey,
   getPreviousPeriod,
-  PERIOD_TYPES,
+  listCurrentPeriods,
   type StepTotals,
 } from '../../src/domain/periods';
 import { givenNames, nicknames, suffixes } from './communityNames.json';
 import { municipalities } from './municipalities.json';
+
+/** The number of days, up to today, for which a resident has a daily count. */
+export const SEEDED_DAY_COUNT = 36;
 
 const ACCOUNT_AGE_MS = 90 * DAY_MS;
 const MEDIAN_DAILY_STEPS = 6400;
@@ -25,10 +27,21 @@ function getRandomElement(items: string[], random: () => number): string {
   return items[Math.floor(random() * items.length)] ?? '';
 }
 
-/** Daily averages are roughly log-normal: most are from 3,500 to 11,000, and a few exceed 15,000. */
-function generateStepTotals(today: DateKey, random: () => number): StepTotals {
-  const dailySteps = MEDIAN_DAILY_STEPS * Math.exp(0.8 * (random() + random() + random() - 1.5));
-  const currentPeriods = PERIOD_TYPES.map((type) => getPeriod(type, today));
+function generateRankedSteps(
+  now: EpochMs,
+  dailySteps: number,
+  random: () => number,
+): Record<DateKey, number> {
+  return Object.fromEntries(
+    Array.from({ length: SEEDED_DAY_COUNT }, (_, ageDays) => [
+      toDateKey(now - ageDays * DAY_MS),
+      Math.round(dailySteps * (0.6 + 0.8 * random())),
+    ]),
+  );
+}
+
+function generateStepTotals(today: DateKey, dailySteps: number, random: () => number): StepTotals {
+  const currentPeriods = listCurrentPeriods(today);
   return Object.fromEntries(
     [...currentPeriods, ...currentPeriods.map(getPreviousPeriod)].map((period) => [
       getPeriodKey(period),
@@ -53,11 +66,15 @@ export function generateResident(id: string, now: EpochMs): UserDocument {
     municipalityId: getRandomElement(MUNICIPALITY_IDS, random),
     termsVersion: TERMS_VERSION,
   } as const;
+  const isAnonymous = random() < 0.04;
+  // Roughly log-normal: most are from 3,500 to 11,000, and a few exceed 15,000.
+  const dailySteps = MEDIAN_DAILY_STEPS * Math.exp(0.8 * (random() + random() + random() - 1.5));
 
   return {
     ...createUserDocument(id, profile, now - ACCOUNT_AGE_MS),
-    isAnonymous: random() < 0.04,
-    stepTotals: generateStepTotals(today, random),
+    isAnonymous,
+    stepTotals: generateStepTotals(today, dailySteps, random),
+    rankedStepsByDate: generateRankedSteps(now, dailySteps, random),
     lastActiveDate: today,
   };
 }

@@ -4,6 +4,7 @@ import { writeInBatches } from '../../functions/src/rankings/writeInBatches';
 import type { ServerContext } from '../../functions/src/runtime/serverContext';
 import { groupNames } from './communityNames.json';
 import { generateResident } from './generateResident';
+import { seedContests } from './seedContests';
 import { seedGroup } from './seedGroup';
 import { DEMO_RESIDENT_ID } from './testLogins';
 
@@ -24,13 +25,16 @@ export function seedUngroupedResidents(
   );
 }
 
-/** Adds residents and groups of 2 to 12 members, and publishes the first rankings. */
+/** Adds residents, groups of 2 to 12 members and contests, and publishes the first rankings. */
 export async function seedCommunity(context: ServerContext): Promise<void> {
   await seedUngroupedResidents(context, listResidentIds('resident', UNGROUPED_RESIDENT_COUNT));
+  const groupIds: string[] = [];
   for (const [index, name] of groupNames.entries()) {
     const residentCount = MAX_GROUP_SIZE - (index % (MAX_GROUP_SIZE - 1));
     const residentIds = listResidentIds(`member-${index}`, residentCount);
-    await seedGroup(context, { name, residentIds, ...(index === 0 && DEMO_GROUP) });
+    const group = await seedGroup(context, { name, residentIds, ...(index === 0 && DEMO_GROUP) });
+    groupIds.push(group.id);
   }
+  await seedContests(context, groupIds);
   await handleComputeRankings(context);
 }

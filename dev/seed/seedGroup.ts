@@ -7,6 +7,9 @@ import { DAY_MS } from '../../src/domain/dates';
 import { JOIN_CODE_LENGTH, type Group } from '../../src/domain/groups/group';
 import { generateResident } from './generateResident';
 
+/** Old enough to be in last month's ranking and in the demo's contests. */
+const GROUP_AGE_MS = 70 * DAY_MS;
+
 interface GroupSeed {
   name: string;
   /** The ids of the residents to generate as members, in the order in which they joined. */
@@ -24,7 +27,7 @@ export async function seedGroup(
   if (memberIds[0] === undefined)
     throw new Error('residentIds is empty and ownerUserId is not set');
 
-  const createdAt = now - DAY_MS;
+  const createdAt = now - GROUP_AGE_MS;
   const groupRef = getGroupsCollection(firestore).doc();
   const group = {
     id: groupRef.id,

@@ -1,5 +1,6 @@
 import type { Scene } from '../Scene';
 import * as account from './account';
+import * as contests from './contests';
 import * as course from './course';
 import * as events from './events';
 import * as groups from './groups';
@@ -22,6 +23,7 @@ export const SCENES: Record<string, Scene> = {
   ...history,
   ...rankings,
   ...groups,
+  ...contests,
   ...events,
   ...reminders,
   ...menu,
