@@ -1,13 +1,14 @@
 import { launchChromium } from '../../scripts/launchChromium';
 import { getTrailingRange, listDates } from '../../src/domain/dates';
 import { LANGUAGES, type Language } from '../../src/domain/language';
+import { getThreshold } from '../../src/domain/records/bloodPressure';
 import { CHART_DAY_COUNTS } from '../../src/domain/records/chartSeries';
-import { listReportDays } from '../../src/domain/reports/reportDays';
+import { createRecordPeriod } from '../../src/domain/records/recordPeriod';
 import { createI18n } from '../../src/i18n/createI18n';
 import { Formatter } from '../../src/i18n/Formatter';
 import { renderReportHtml } from '../../src/services/reports/reportHtml';
 import { runScript } from '../scripts/processes';
-import { generateReportRecords } from './generateReportRecords';
+import { generateRecords } from '../seed/generateRecords';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const END_DATE = '2027-01-08';
@@ -22,11 +23,14 @@ const PROFILE = {
 
 function renderSampleReport(language: Language, dayCount: number): string {
   const { t } = createI18n(language);
-  const records = listDates(getTrailingRange(END_DATE, dayCount)).flatMap(generateReportRecords);
+  const records = listDates(getTrailingRange(END_DATE, dayCount)).flatMap((date) =>
+    generateRecords(date, END_DATE),
+  );
+  const range = getTrailingRange(END_DATE, Math.max(dayCount, CHART_DAY_COUNTS[0]));
   return renderReportHtml({
+    ...createRecordPeriod(records, range),
     profile: PROFILE,
-    range: getTrailingRange(END_DATE, Math.max(dayCount, CHART_DAY_COUNTS[0])),
-    days: listReportDays(records),
+    threshold: getThreshold(null),
     t,
     formatter: new Formatter(language, t, END_DATE),
   });

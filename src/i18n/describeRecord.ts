@@ -1,5 +1,11 @@
 import type { TFunction } from 'i18next';
-import { formatBloodPressure, isBloodPressureRecord } from '../domain/records/bloodPressure';
+import {
+  formatBloodPressure,
+  isAtOrAboveThreshold,
+  isBloodPressureRecord,
+  type BloodPressure,
+  type Threshold,
+} from '../domain/records/bloodPressure';
 import type { DietItem, HealthRecord } from '../domain/records/healthRecord';
 
 export interface RecordDescription {
@@ -33,4 +39,26 @@ export function describeRecord(record: HealthRecord, t: TFunction): RecordDescri
   const { value, unit } = describeValue(record, t);
   const valueWithUnit = unit === undefined ? value : `${value} ${unit}`;
   return { title: t(`recordTypes.${record.type}`), value, unit, valueWithUnit };
+}
+
+/** Appends the word for a high value when `pressure` is at or above `threshold`. */
+export function describePressure(
+  pressure: BloodPressure,
+  threshold: Threshold,
+  t: TFunction,
+): string {
+  const value = formatBloodPressure(pressure);
+  return isAtOrAboveThreshold(pressure, threshold) ? `${value}, ${t('records.high')}` : value;
+}
+
+/** Names the source of `threshold` before its value. */
+export function describeThreshold(threshold: Threshold, t: TFunction): string {
+  return t(`thresholds.${threshold.source}`, { value: formatBloodPressure(threshold) });
+}
+
+/** Joins `names` as in a sentence. Hermes has no `Intl.ListFormat`. */
+export function joinNames(names: string[], t: TFunction): string {
+  const last = names.at(-1) ?? '';
+  const others = names.slice(0, -1).join(t('records.listSeparator'));
+  return others === '' ? last : t('records.listEnd', { others, last });
 }

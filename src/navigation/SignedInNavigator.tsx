@@ -28,6 +28,7 @@ import { PointsScreen } from '../screens/points/PointsScreen';
 import { PublicNameScreen } from '../screens/publicNames/PublicNameScreen';
 import { NearbyRanksScreen } from '../screens/rankings/NearbyRanksScreen';
 import { AddRecordScreen } from '../screens/records/AddRecordScreen';
+import { BloodPressureTargetScreen } from '../screens/records/BloodPressureTargetScreen';
 import { EditRecordScreen } from '../screens/records/EditRecordScreen';
 import { RecordChartScreen } from '../screens/records/RecordChartScreen';
 import { NotificationsScreen } from '../screens/reminders/NotificationsScreen';
@@ -88,6 +89,11 @@ export function SignedInNavigator(): ReactNode {
         <Stack.Screen name="AddRecord" component={AddRecordScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="EditRecord" component={EditRecordScreen} options={FORM_OPTIONS} />
         <Stack.Screen name="RecordChart" component={RecordChartScreen} />
+        <Stack.Screen
+          name="BloodPressureTarget"
+          component={BloodPressureTargetScreen}
+          options={FORM_OPTIONS}
+        />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="DoctorReport" component={DoctorReportScreen} />
         <Stack.Screen name="DataExport" component={DataExportScreen} />

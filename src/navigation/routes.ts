@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { HelpTopic } from '../components/menu/helpTopics';
-import type { DateKey, DateRange, MonthKey } from '../domain/dates';
+import type { EpochMs, DateKey, DateRange, MonthKey } from '../domain/dates';
 import type { LegalDocumentId } from '../domain/legal/legalDocuments';
 import type { RankingKey } from '../domain/rankings/ranking';
 import type { RankingSelection } from '../domain/rankings/rankingSelection';
@@ -19,7 +19,9 @@ export const ONBOARDING_STEPS = [
 ] as const;
 export type OnboardingStepName = (typeof ONBOARDING_STEPS)[number];
 
-export type TabParams = Record<'Home' | 'Records' | 'Events' | 'Menu', undefined> & {
+export type TabParams = Record<'Home' | 'Events' | 'Menu', undefined> & {
+  /** `addedTypes` are those that Add Record has just saved. */
+  Records: { addedTypes: RecordType[] } | undefined;
   Ranking: Partial<RankingSelection> | undefined;
 };
 
@@ -68,10 +70,12 @@ export type StackParams = Record<OnboardingStepName, undefined> & {
 
   NearbyRanks: { rankingKey: RankingKey; range: DateRange };
 
-  AddRecord: { type: RecordType };
+  /** `readingTime` presets the time of the blood pressure. */
+  AddRecord: { type: RecordType; readingTime?: EpochMs | null };
   /** A snapshot, because the form stays on screen while it closes after a deletion. */
   EditRecord: { record: HealthRecord };
   RecordChart: { type: ChartType };
+  BloodPressureTarget: undefined;
 
   Notifications: undefined;
 

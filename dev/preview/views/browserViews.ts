@@ -3,6 +3,7 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserQrScanner } from './BrowserQrScanner';
 import { BrowserWebPageView } from './BrowserWebPageView';
 import './switch.css';
+import './textarea.css';
 
 export const browserViews: NativeViews = {
   DateTimePicker: BrowserDateTimePicker,

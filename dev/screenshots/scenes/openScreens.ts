@@ -9,5 +9,5 @@ export function openPoints(phone: PreviewPhone): Promise<void> {
 /** Starts on any tab. */
 export async function openChart(phone: PreviewPhone): Promise<void> {
   await phone.pressControl(phone.t('tabs.Records'), 'tab');
-  await phone.pressControl(phone.t('recordChart.title'));
+  await phone.pressControl(phone.t('recordTrends.open.bp'));
 }

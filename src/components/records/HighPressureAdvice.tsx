@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatBloodPressure, type BloodPressure } from '../../domain/records/bloodPressure';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { SourcesLink } from '../menu/SourcesLink';
 import { Banner } from '../ui/Banner';
 
 export function HighPressureAdvice({ reading }: { reading: BloodPressure }): ReactNode {
@@ -9,5 +10,9 @@ export function HighPressureAdvice({ reading }: { reading: BloodPressure }): Rea
   const title = t('highPressureAdvice.title', { value: formatBloodPressure(reading) });
   const message = t('highPressureAdvice.message');
   useAnnouncement(`${title} ${message}`);
-  return <Banner title={title} message={message} />;
+  return (
+    <Banner color="bloodPressure" title={title} message={message}>
+      <SourcesLink topic="bloodPressure" />
+    </Banner>
+  );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RECORD_TYPES, type RecordType } from '../../domain/records/healthRecord';
-import { SCREEN_GUTTER, SPACING } from '../../theme/dimensions';
+import { SPACING } from '../../theme/dimensions';
 import { Chip } from '../ui/Chip';
 
 interface RecordTypeFilterProps {
@@ -14,14 +14,7 @@ interface RecordTypeFilterProps {
 export function RecordTypeFilter({ value, onChange }: RecordTypeFilterProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={t('records.type')}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <View role="radiogroup" aria-label={t('records.type')} style={styles.chips}>
       <Chip
         label={t('records.allTypes')}
         isSelected={value === null}
@@ -36,11 +29,10 @@ export function RecordTypeFilter({ value, onChange }: RecordTypeFilterProps): Re
           onPress={() => onChange(type)}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_GUTTER },
-  chips: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

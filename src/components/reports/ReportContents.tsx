@@ -1,7 +1,8 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listReadings, listWeights } from '../../domain/reports/reportDays';
+import { listReadings } from '../../domain/records/recordDays';
+import { listDayWeights } from '../../domain/records/weight';
 import type { Report } from '../../services/reports/Report';
 import { RECORD_TYPE_STYLES } from '../records/recordTypeStyles';
 import { IconTile } from '../ui/IconTile';
@@ -25,7 +26,7 @@ export function ReportContents({ report }: { report: Report }): ReactNode {
       <ListRow
         leading={<IconTile {...RECORD_TYPE_STYLES.weight} />}
         title={t('recordTypes.weight')}
-        subtitle={t('doctorReport.weightDayCount', { count: listWeights(report.days).length })}
+        subtitle={t('doctorReport.weightDayCount', { count: listDayWeights(report.days).length })}
       />
     </ListGroup>
   );

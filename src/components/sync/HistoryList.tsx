@@ -1,20 +1,19 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import type { DateKey } from '../../domain/dates';
 import type { HistoryPages } from '../../hooks/sync/useHistoryPages';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
 import { SPACING } from '../../theme/dimensions';
 import { Button } from '../ui/Button';
-import { ListGroupItem } from '../ui/ListGroup';
-import { SectionLabel } from '../ui/SectionLabel';
 import { Skeleton } from '../ui/Skeleton';
 import { HistoryView } from './HistoryView';
 
-const ITEMS_PER_BATCH = 60;
+const DAYS_PER_BATCH = 5;
+/** The rendered window, in viewport heights. */
+const WINDOW_SIZE = 5;
 
 function HistoryFooter({ pages }: { pages: HistoryPages }): ReactNode {
   const { t } = useTranslation();
@@ -29,65 +28,51 @@ function HistoryFooter({ pages }: { pages: HistoryPages }): ReactNode {
   );
 }
 
-interface HistoryListProps<Item> {
+interface HistoryListProps<Day> {
   pages: HistoryPages;
-  /** The items of `pages.range`, newest first. */
-  items: Item[];
-  getDate: (item: Item) => DateKey;
-  renderRow: (item: Item) => ReactNode;
+  /** The days of `pages.range`, newest first. */
+  days: Day[];
+  renderDay: (day: Day) => ReactElement;
   header: ReactElement | null;
   emptyState: ReactElement;
+  /** The list scrolls to its top whenever this changes to a new object. */
+  scrollToTopTrigger?: object;
   onRefresh: () => Promise<unknown>;
 }
 
-/** A virtualised list of records or point entries, grouped by date. */
-export function HistoryList<Item extends { id: string }>({
+/** A virtualised list of the days of records or point entries. */
+export function HistoryList<Day extends { date: DateKey }>({
   pages,
-  items,
-  getDate,
-  renderRow,
+  days,
+  renderDay,
   header,
   emptyState,
+  scrollToTopTrigger,
   onRefresh,
-}: HistoryListProps<Item>): ReactNode {
-  const formatter = useFormatter();
+}: HistoryListProps<Day>): ReactNode {
   const refreshControl = usePullToRefresh(onRefresh);
-  const [visibleCount, setVisibleCount] = useState(ITEMS_PER_BATCH);
-  const hasMoreItems = visibleCount < items.length;
-  const rows = items.slice(0, visibleCount).map((item) => ({ item, date: getDate(item) }));
-  const listRef = useRef<FlashListRef<(typeof rows)[number]>>(null);
+  const listRef = useRef<FlatList<Day>>(null);
   useScrollToTop(listRef);
+  useEffect(() => {
+    if (scrollToTopTrigger) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollToTopTrigger]);
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
-      data={rows}
-      keyExtractor={({ item }) => item.id}
-      renderItem={({ item: { item, date }, index }) => {
-        const isFirst = rows[index - 1]?.date !== date;
-        return (
-          <>
-            {isFirst && (
-              <View style={[styles.date, index > 0 && styles.laterDate]}>
-                <SectionLabel>{formatter.formatRelativeDate(date)}</SectionLabel>
-              </View>
-            )}
-            <ListGroupItem isFirst={isFirst} isLast={rows[index + 1]?.date !== date}>
-              {renderRow(item)}
-            </ListGroupItem>
-          </>
-        );
-      }}
-      // The default keeps the first visible row in place, which hides a new row above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={hasMoreItems ? () => setVisibleCount(visibleCount + ITEMS_PER_BATCH) : null}
+      tabIndex={0}
+      data={days}
+      keyExtractor={({ date }) => date}
+      renderItem={({ item }) => renderDay(item)}
+      initialNumToRender={DAYS_PER_BATCH}
+      maxToRenderPerBatch={DAYS_PER_BATCH}
+      windowSize={WINDOW_SIZE}
       refreshControl={refreshControl}
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={items.length === 0 ? styles.emptyContent : undefined}
+      contentContainerStyle={days.length === 0 && styles.emptyContent}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={pages.state.status === 'loaded' ? emptyState : null}
-      ListFooterComponent={hasMoreItems ? null : <HistoryFooter pages={pages} />}
+      ListFooterComponent={<HistoryFooter pages={pages} />}
       ListFooterComponentStyle={styles.footer}
     />
   );
@@ -95,8 +80,5 @@ export function HistoryList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   emptyContent: { flexGrow: 1 },
-  header: { paddingBottom: SPACING.sm },
-  date: { paddingBottom: SPACING.sm },
-  laterDate: { paddingTop: SPACING.sm },
   footer: { paddingVertical: SPACING.lg },
 });

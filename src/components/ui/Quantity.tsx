@@ -8,7 +8,7 @@ interface QuantityProps {
   /** Undefined shows a dash, without `unit`. */
   value: string | undefined;
   unit?: string;
-  variant?: 'display' | 'value' | 'heading';
+  variant?: 'display' | 'title' | 'value' | 'heading';
   color?: ColorToken;
 }
 

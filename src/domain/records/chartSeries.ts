@@ -1,5 +1,13 @@
-import { DAY_MS, getDayStart, type DateKey, type DateRange } from '../dates';
-import { getRecordDate, listActiveRecords, type HealthRecord } from './healthRecord';
+import { addDays, countDays, getTrailingRange, type DateRange } from '../dates';
+import { PRESSURE_FIELDS } from './bloodPressure';
+import {
+  calculateSlotAverage,
+  listDisplayedSlots,
+  type RecordDay,
+  type TimeSlot,
+} from './recordDays';
+import { calculateMovingAverageWeight, selectDays, type RecordPeriod } from './recordPeriod';
+import { calculateAverageWeight } from './weight';
 
 export const CHART_TYPES = ['bp', 'weight'] as const;
 export type ChartType = (typeof CHART_TYPES)[number];
@@ -7,70 +15,92 @@ export type ChartType = (typeof CHART_TYPES)[number];
 export const CHART_DAY_COUNTS = [30, 90, 365] as const;
 export type ChartDayCount = (typeof CHART_DAY_COUNTS)[number];
 
-/** A year has more days than a phone has room for, so its points are weekly averages. */
-export const DAYS_PER_POINT: Record<ChartDayCount, number> = { 30: 1, 90: 1, 365: 7 };
+/** A longer range plots weekly averages, because daily points would overlap. */
+const MAX_DAILY_POINT_COUNT = 90;
+const DAYS_PER_POINT = { day: 1, week: 7 };
 
-const AXIS_STEPS = [1, 2, 5, 10, 20, 50];
-const LARGEST_AXIS_STEP = 100;
-const MAX_STEPS_IN_VALUE_RANGE = 4;
-const AXIS_MARGIN_IN_STEPS = 0.1;
-
-/** The records that one point of a chart averages. */
-export interface ChartBucket<Reading> {
-  /** The mean number of days between the start of the range and the records. */
-  dayOffset: number;
-  firstDate: DateKey;
-  lastDate: DateKey;
-  records: Reading[];
+/** The dates that one point averages. */
+export interface ChartBucket {
+  range: DateRange;
+  days: RecordDay[];
+  /** The middle of `range` on the date axis, from 0 to 1. */
+  position: number;
 }
 
-export interface ValueAxis {
-  min: number;
-  max: number;
-  /** From `max` down to `min`. */
-  ticks: number[];
+interface ChartPoint extends ChartBucket {
+  value: number;
 }
 
-export function calculateMean(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0) / values.length;
+export type SeriesName = TimeSlot | 'weight' | 'movingAverage' | 'weeklyAverage';
+
+/** One line, for the app's chart and for the report's. */
+export interface ChartSeries {
+  name: SeriesName;
+  /** Oldest first, and never empty. */
+  points: ChartPoint[];
 }
 
-/** Returns a bucket for each `daysPerPoint` days that have a record, oldest first. */
-export function groupIntoBuckets<Reading extends HealthRecord>(
-  records: Reading[],
-  { startDate }: DateRange,
-  daysPerPoint: number,
-): ChartBucket<Reading>[] {
-  const startTime = getDayStart(startDate);
-  const getDayOffset = ({ recordedAt }: Reading): number =>
-    Math.floor((recordedAt - startTime) / DAY_MS);
-
-  const groups = new Map<number, [Reading, ...Reading[]]>();
-  for (const record of listActiveRecords(records)) {
-    const index = Math.floor(getDayOffset(record) / daysPerPoint);
-    const group = groups.get(index);
-    if (group) group.push(record);
-    else groups.set(index, [record]);
-  }
-  return [...groups.values()].map((group) => ({
-    dayOffset: calculateMean(group.map(getDayOffset)),
-    firstDate: getRecordDate(group[0]),
-    lastDate: getRecordDate(group.at(-1) ?? group[0]),
-    records: group,
-  }));
+export function getPointInterval(range: DateRange): keyof typeof DAYS_PER_POINT {
+  return countDays(range) > MAX_DAILY_POINT_COUNT ? 'week' : 'day';
 }
 
-/** Returns round ticks that enclose `values` with a margin, also when all of them are equal. */
-export function calculateValueAxis(
-  values: number[],
-  maxStepCount: number = MAX_STEPS_IN_VALUE_RANGE,
-): ValueAxis {
-  const lowest = Math.min(...values);
-  const highest = Math.max(...values);
-  const step =
-    AXIS_STEPS.find((size) => highest - lowest <= size * maxStepCount) ?? LARGEST_AXIS_STEP;
-  const min = Math.floor(lowest / step - AXIS_MARGIN_IN_STEPS) * step;
-  const max = Math.ceil(highest / step + AXIS_MARGIN_IN_STEPS) * step;
-  const ticks = Array.from({ length: (max - min) / step + 1 }, (_, index) => max - index * step);
-  return { min, max, ticks };
+/** Counts back from the last date, so that the latest week is whole. The oldest takes the remainder. */
+function listBuckets({ range, days }: RecordPeriod): ChartBucket[] {
+  const dayCount = countDays(range);
+  const daysPerPoint = DAYS_PER_POINT[getPointInterval(range)];
+  const bucketCount = Math.floor(dayCount / daysPerPoint);
+  return Array.from({ length: bucketCount }, (_, index) => {
+    const followingDayCount = (bucketCount - 1 - index) * daysPerPoint;
+    const bucketDayCount = index === 0 ? dayCount - followingDayCount : daysPerPoint;
+    const bucketRange = getTrailingRange(
+      addDays(range.endDate, -followingDayCount),
+      bucketDayCount,
+    );
+    return {
+      range: bucketRange,
+      days: selectDays(days, bucketRange),
+      position: 1 - (followingDayCount + (bucketDayCount - 1) / 2) / (dayCount - 1),
+    };
+  });
+}
+
+function listPoints(
+  buckets: ChartBucket[],
+  getValue: (bucket: ChartBucket) => number | null,
+): ChartPoint[] {
+  return buckets.flatMap((bucket) => {
+    const value = getValue(bucket);
+    return value === null ? [] : { ...bucket, value };
+  });
+}
+
+/** Returns a systolic and then a diastolic series for each time slot that has a reading. */
+export function listBloodPressureSeries(period: RecordPeriod): ChartSeries[] {
+  const buckets = listBuckets(period);
+  return listDisplayedSlots(period.days)
+    .flatMap((slot) =>
+      PRESSURE_FIELDS.map((field) => ({
+        name: slot,
+        points: listPoints(
+          buckets,
+          ({ days }) => calculateSlotAverage(days, slot)?.[field] ?? null,
+        ),
+      })),
+    )
+    .filter(({ points }) => points.length > 0);
+}
+
+/** Returns the daily weights and their moving average. A weekly point is such an average itself. */
+export function listWeightSeries(period: RecordPeriod): ChartSeries[] {
+  const points = listPoints(listBuckets(period), ({ days }) => calculateAverageWeight(days));
+  if (points.length === 0) return [];
+  if (getPointInterval(period.range) === 'week') return [{ name: 'weeklyAverage', points }];
+
+  const averages = listPoints(points, ({ range }) =>
+    calculateMovingAverageWeight(period, range.endDate),
+  );
+  return [
+    { name: 'weight', points },
+    { name: 'movingAverage', points: averages },
+  ];
 }

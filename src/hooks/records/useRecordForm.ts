@@ -1,42 +1,98 @@
-import { useEffect, useState } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { useWatch, type FieldErrors, type UseFormReturn } from 'react-hook-form';
+import type { EpochMs } from '../../domain/dates';
+import { calculatePointLoss } from '../../domain/points/recordPoints';
 import {
-  EMPTY_RECORD_VALUES,
+  RECORD_TYPES,
   type HealthRecord,
   type RecordType,
 } from '../../domain/records/healthRecord';
 import {
-  createRecordSchema,
-  toRecordInput,
-  type RecordFields,
+  createRecordInput,
+  listFilledTypes,
   type RecordInput,
-} from '../../domain/records/recordSchema';
+} from '../../domain/records/recordInput';
+import { createRecordSchema, type RecordFields } from '../../domain/records/recordSchema';
+import { createFormRecords } from '../../services/records/createFormRecords';
+import { getRecordPointContext } from '../../services/records/recordPointContext';
+import { useAccount } from '../account/useAccount';
 import { useSchemaForm } from '../ui/useSchemaForm';
-import { useServices } from '../ui/useServices';
+import { useSaveRecords } from './useRecordMutations';
+import { useRevalidation } from './useRevalidation';
 
-/** Holds the fields of every record type, and validates those of `type`. */
-export function useRecordForm(
-  type: RecordType,
-  storedRecord?: HealthRecord,
-): UseFormReturn<RecordInput, unknown, RecordFields> {
-  const { platform, device } = useServices();
-  const { clock } = platform;
-  const [openedAt] = useState(() => clock.getTime());
-  const storedRecordedAt = storedRecord?.recordedAt;
-  const form = useSchemaForm(
-    createRecordSchema(type, { getNow: () => clock.getTime(), storedRecordedAt }),
-    toRecordInput(storedRecord ?? EMPTY_RECORD_VALUES, storedRecordedAt ?? openedAt),
-  );
+interface RecordFormOptions {
+  selectedType: RecordType;
+  /** Called with a hidden type whose error blocks the save. */
+  onSelectType?: (type: RecordType) => void;
+  /** Presets the time of a new blood pressure. */
+  readingTime?: EpochMs | null;
+  /** The record to edit. Without it, the form adds records. */
+  storedRecord?: HealthRecord;
+}
 
-  // An empty form that was left open overnight must not date the next reading yesterday.
-  const { reset } = form;
-  const isEmpty = storedRecord === undefined && !form.formState.isDirty;
-  useEffect(() => {
-    if (!isEmpty) return;
-    return device.subscribeToActivation(() =>
-      reset(toRecordInput(EMPTY_RECORD_VALUES, clock.getTime()), { keepFieldsRef: true }),
-    );
-  }, [clock, device, isEmpty, reset]);
+/** An edit that waits for confirmation, because it removes `points`. */
+export interface PointLossPrompt {
+  points: number;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
 
-  return form;
+interface RecordFormState {
+  form: UseFormReturn<RecordInput, unknown, RecordFields>;
+  filledTypes: RecordType[];
+  isSaving: boolean;
+  isSaved: boolean;
+  pointLossPrompt: PointLossPrompt | null;
+  submitForm: () => void;
+}
+
+export function useRecordForm(options: RecordFormOptions): RecordFormState {
+  const { selectedType, onSelectType, readingTime, storedRecord } = options;
+  const account = useAccount();
+  const { platform } = account;
+  const save = useSaveRecords();
+  const [pointLossPrompt, setPointLossPrompt] = useState<PointLossPrompt | null>(null);
+  // Validation is asynchronous, so a second tap can arrive before the button renders as busy.
+  const hasStartedSave = useRef(false);
+
+  const schema = createRecordSchema(selectedType, {
+    getNow: () => platform.clock.getTime(),
+    storedRecordedAt: storedRecord?.recordedAt,
+  });
+  const form = useSchemaForm(schema, createRecordInput(storedRecord, readingTime));
+  const filledTypes = useWatch({ control: form.control, compute: listFilledTypes });
+  useRevalidation(form);
+
+  function saveOnce(records: HealthRecord[]): void {
+    setPointLossPrompt(null);
+    if (hasStartedSave.current) return;
+    hasStartedSave.current = true;
+    save.mutate(records, { onError: () => (hasStartedSave.current = false) });
+  }
+
+  function saveOrPrompt(fields: RecordFields): void {
+    const records = createFormRecords(platform, fields, storedRecord);
+    const checkup = records.find(({ type }) => type === 'checkup');
+    const points = checkup ? calculatePointLoss(checkup, getRecordPointContext(account)) : 0;
+    if (points === 0) return saveOnce(records);
+    setPointLossPrompt({
+      points,
+      onConfirm: () => saveOnce(records),
+      onCancel: () => setPointLossPrompt(null),
+    });
+  }
+
+  function showInvalidType(errors: FieldErrors<RecordInput>): void {
+    const invalidType = [selectedType, ...RECORD_TYPES].find((type) => type in errors);
+    if (invalidType !== undefined && invalidType !== selectedType) onSelectType?.(invalidType);
+  }
+
+  return {
+    form,
+    filledTypes,
+    isSaving: save.isPending,
+    isSaved: save.isSuccess,
+    pointLossPrompt,
+    submitForm: () => void form.handleSubmit(saveOrPrompt, showInvalidType)(),
+  };
 }

@@ -2,7 +2,7 @@ export const doctorReport = {
   open: 'Share a report with your doctor',
   title: 'Report for your doctor',
   introduction:
-    'An A4 PDF like a blood pressure notebook: morning and evening readings, averages and weight.',
+    'An A4 PDF like a blood pressure notebook: morning and evening readings, averages, medicine, notes and weight.',
   readingCount_one: '{{count, number}} reading',
   readingCount_other: '{{count, number}} readings',
   weightDayCount_one: 'Recorded on {{count}} day',
@@ -18,17 +18,20 @@ export const report = {
   name: 'Name (please write in)',
   sourceNote: 'Measured at home and entered in Sanpoint by the patient.',
   timeSlot: 'Time of day',
-  slots: { morning: 'Morning', evening: 'Evening', daytime: 'Daytime' },
   allSlots: 'Overall',
   averageBloodPressure: 'Average (mmHg)',
   averagePulse: 'Average pulse (/min)',
   readingCount: 'Readings',
-  highReadingCount: 'At or above {{guide}}',
+  highReadingCount: 'At or above {{value}}',
   slotNote:
     'Morning is 3:00–11:59 and evening is 18:00–2:59. An evening reading after midnight is listed under the previous day.',
-  guideNote:
-    'Underlined: systolic or diastolic is at or above the guide for home readings, {{guide}} mmHg.',
-  guideLine: 'Dashed lines: guide {{guide}}',
+  thresholdNote:
+    '{{threshold}}. A reading is underlined when its systolic or diastolic value is at or above it.',
+  thresholdLine: 'Dashed lines: {{threshold}}',
+  medicationNote_one:
+    'Medicine was recorded on {{count}} day. A blank means only that none was recorded.',
+  medicationNote_other:
+    'Medicine was recorded on {{count}} days. A blank means only that none was recorded.',
   bloodPressureChart: {
     day: 'Systolic and diastolic pressure (daily averages, mmHg)',
     week: 'Systolic and diastolic pressure (weekly averages, mmHg)',
@@ -45,6 +48,8 @@ export const report = {
   time: 'Time',
   bloodPressure: 'mmHg',
   pulse: 'Pulse',
+  medication: 'Medicine',
+  note: 'Note',
 };
 
 export const dataExport = {
@@ -54,7 +59,7 @@ export const dataExport = {
   points: 'Points',
   contents: {
     steps: 'Each day’s steps, distance and calories',
-    records: 'Blood pressure, weight, diet and check-ups',
+    records: 'Blood pressure, medicine, notes, weight, diet and check-ups',
     points: 'When you earned them, and for what',
   },
   healthDataNotice: 'The file holds health data. Share it with care.',
@@ -62,6 +67,7 @@ export const dataExport = {
   downloadFailed: 'Your older data could not be downloaded',
   exportLoaded: 'Export only from {{month}}',
   stepSources: { health: 'Measured', manual: 'Typed in' },
+  tookMedication: 'Taken',
   columns: {
     date: 'Date',
     time: 'Time',
@@ -77,5 +83,8 @@ export const dataExport = {
     pulse: 'Pulse (/min)',
     points: 'Points',
     nickname: 'Nickname',
+    medication: 'Medication',
+    note: 'Note',
+    localTime: 'Local time abroad',
   },
 };

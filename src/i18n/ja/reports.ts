@@ -1,7 +1,7 @@
 export const doctorReport = {
   open: '受診用レポートを作る',
   title: '受診用レポート',
-  introduction: '朝晩の血圧と体重を、血圧手帳の形で\nA4のPDFにまとめます。',
+  introduction: '朝晩の血圧、服薬、メモと体重を、血圧手帳の形でA4のPDFにまとめます。',
   readingCount_one: '{{count, number}}回の測定',
   readingCount_other: '{{count, number}}回の測定',
   weightDayCount_one: '{{count}}日分の記録',
@@ -17,16 +17,17 @@ export const report = {
   name: '氏名（ご記入ください）',
   sourceNote: 'ご本人が家庭で測り、さんポイントに入力した値です。',
   timeSlot: '時間帯',
-  slots: { morning: '朝', evening: '晩', daytime: '日中' },
   allSlots: '全体',
   averageBloodPressure: '平均血圧（mmHg）',
   averagePulse: '平均脈拍（回/分）',
   readingCount: '測定回数',
-  highReadingCount: '{{guide}}以上の回数',
+  highReadingCount: '{{value}}以上の回数',
   slotNote:
     '朝は3:00〜11:59、晩は18:00〜翌2:59の測定です。0時を過ぎた晩の測定は、前日の欄に記載しています。',
-  guideNote: '下線は、上か下の血圧が家庭血圧の目安（{{guide}} mmHg）以上の値です。',
-  guideLine: '点線は目安 {{guide}}',
+  thresholdNote: '下線は、上か下の血圧が「{{threshold}}」以上の値です。',
+  thresholdLine: '点線は{{threshold}}',
+  medicationNote_one: '服薬の記録がある日：{{count}}日。空欄は、記録がないことを示します。',
+  medicationNote_other: '服薬の記録がある日：{{count}}日。空欄は、記録がないことを示します。',
   bloodPressureChart: {
     day: '最高・最低血圧の推移（日ごとの平均、mmHg）',
     week: '最高・最低血圧の推移（週ごとの平均、mmHg）',
@@ -43,16 +44,18 @@ export const report = {
   time: '時刻',
   bloodPressure: '血圧',
   pulse: '脈拍',
+  medication: '服薬',
+  note: 'メモ',
 };
 
 export const dataExport = {
-  introduction: 'これまでのデータを、Excelで開ける\nCSVファイルにまとめます。',
+  introduction: 'これまでのデータを、Excelで開けるCSVファイルにまとめます。',
   steps: '歩数',
   records: '健康記録',
   points: 'ポイント',
   contents: {
     steps: '毎日の歩数、距離、消費カロリー',
-    records: '血圧、体重、食事、健診・検診',
+    records: '血圧、服薬、メモ、体重、食事、健診・検診',
     points: 'たまった日と理由',
   },
   healthDataNotice: '健康情報です。送り先にご注意ください。',
@@ -60,6 +63,7 @@ export const dataExport = {
   downloadFailed: '古いデータを読み込めません',
   exportLoaded: '{{month}}以降だけ書き出す',
   stepSources: { health: '自動計測', manual: '手入力' },
+  tookMedication: '飲んだ',
   columns: {
     date: '日付',
     time: '時刻',
@@ -75,5 +79,8 @@ export const dataExport = {
     pulse: '脈拍（回/分）',
     points: 'ポイント',
     nickname: 'ニックネーム',
+    medication: '服薬',
+    note: 'メモ',
+    localTime: '現地の日時',
   },
 };

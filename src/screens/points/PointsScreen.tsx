@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { BalanceSummary } from '../../components/points/BalanceSummary';
 import { EarningGuideSheet } from '../../components/points/EarningGuideSheet';
 import { PointEntryRow } from '../../components/points/PointEntryRow';
+import { DayHeading } from '../../components/sync/DayHeading';
 import { HistoryList } from '../../components/sync/HistoryList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
+import { ListGroup } from '../../components/ui/ListGroup';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { sortPointEntries } from '../../domain/points/pointEntry';
@@ -22,6 +24,7 @@ export function PointsScreen(): ReactNode {
   const pages = useHistoryPages();
   const entries = usePointEntries(pages.range);
   const sortedEntries = useMemo(() => sortPointEntries(entries), [entries]);
+  const days = [...new Set(sortedEntries.map(({ date }) => date))].map((date) => ({ date }));
   const [isGuideOpen, setIsGuideOpen] = useState(false);
   const guideAction = { label: t('earningGuide.title'), onPress: () => setIsGuideOpen(true) };
 
@@ -39,9 +42,19 @@ export function PointsScreen(): ReactNode {
     >
       <HistoryList
         pages={pages}
-        items={sortedEntries}
-        getDate={({ date }) => date}
-        renderRow={(entry) => <PointEntryRow entry={entry} />}
+        days={days}
+        renderDay={({ date }) => (
+          <>
+            <DayHeading date={date} />
+            <ListGroup>
+              {sortedEntries
+                .filter((entry) => entry.date === date)
+                .map((entry) => (
+                  <PointEntryRow key={entry.id} entry={entry} />
+                ))}
+            </ListGroup>
+          </>
+        )}
         header={<BalanceSummary />}
         emptyState={
           <EmptyState

@@ -16,7 +16,6 @@ import {
   type ChartDayCount,
 } from '../../domain/records/chartSeries';
 import { useHistoryRange } from '../../hooks/sync/useHistoryRange';
-import { useRecords } from '../../hooks/sync/useLocalData';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTheme } from '../../theme/Theme';
@@ -25,9 +24,7 @@ export function RecordChartScreen({ route }: ScreenProps<'RecordChart'>): ReactN
   const { t } = useTranslation();
   const [type, setType] = useState(route.params.type);
   const [dayCount, setDayCount] = useState<ChartDayCount>(CHART_DAY_COUNTS[0]);
-  const range = getTrailingRange(useToday(), dayCount);
-  const history = useHistoryRange(range);
-  const records = useRecords(range);
+  const history = useHistoryRange(getTrailingRange(useToday(), dayCount));
   const Trend = type === 'bp' ? BloodPressureTrend : WeightTrend;
   // With large text, a fixed footer would leave less height than the chart needs.
   const { isLargeText } = useTheme();
@@ -46,7 +43,7 @@ export function RecordChartScreen({ route }: ScreenProps<'RecordChart'>): ReactN
       />
       <DayCountControl value={dayCount} onChange={setDayCount} />
       <HistoryView state={history} skeleton={<Skeleton blocks={['hero', 'row']} />}>
-        <Trend key={dayCount} records={records} dayCount={dayCount} />
+        <Trend key={dayCount} dayCount={dayCount} />
       </HistoryView>
       {isLargeText && reportButton}
     </Screen>

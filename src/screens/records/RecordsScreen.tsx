@@ -1,54 +1,75 @@
-import { useNavigation } from '@react-navigation/native';
-import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useNavigation, type RouteProp } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { HighPressureAdvice } from '../../components/records/HighPressureAdvice';
-import { RecordRow } from '../../components/records/RecordRow';
+import { RecordDayCard } from '../../components/records/list/RecordDayCard';
+import { TrendCards } from '../../components/records/list/TrendCards';
 import { RecordsEmptyState } from '../../components/records/RecordsEmptyState';
 import { RecordTypeFilter } from '../../components/records/RecordTypeFilter';
 import { RetryUploadButton } from '../../components/records/RetryUploadButton';
 import { HistoryList } from '../../components/sync/HistoryList';
-import { Chip } from '../../components/ui/Chip';
+import { AppText } from '../../components/ui/AppText';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/TabHeader';
-import { getDayRange } from '../../domain/dates';
 import { isBloodPressureRecord, isVeryHighBloodPressure } from '../../domain/records/bloodPressure';
-import { getRecordDate } from '../../domain/records/healthRecord';
-import { isWeightRecord } from '../../domain/records/weight';
+import { listRecordDays } from '../../domain/records/recordDays';
+import { getReadingDate } from '../../domain/records/recordTime';
 import { useAccount } from '../../hooks/account/useAccount';
+import { useCurrentRecordTime } from '../../hooks/records/useCurrentRecordTime';
 import { useRecordTypeFilter } from '../../hooks/records/useRecordTypeFilter';
+import { useThreshold } from '../../hooks/records/useThreshold';
 import { useHistoryPages } from '../../hooks/sync/useHistoryPages';
 import { useRecords } from '../../hooks/sync/useLocalData';
-import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { describeThreshold } from '../../i18n/describeRecord';
+import type { TabParams } from '../../navigation/routes';
+import { SPACING } from '../../theme/dimensions';
 
-export function RecordsScreen(): ReactNode {
+export function RecordsScreen({ route }: { route: RouteProp<TabParams, 'Records'> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const [typeFilter, setTypeFilter] = useRecordTypeFilter();
+  const threshold = useThreshold();
+  const addedTypes = route.params?.addedTypes;
+  const [typeFilter, setTypeFilter] = useRecordTypeFilter(addedTypes);
   const pages = useHistoryPages();
   const records = useRecords(pages.range);
-  const visibleRecords = records.filter(({ type }) => typeFilter === null || type === typeFilter);
-  const latestReading = useRecords(getDayRange(useToday())).find(isBloodPressureRecord);
-  const needsAdvice = latestReading !== undefined && isVeryHighBloodPressure(latestReading);
-  const hasFailedRecord = records.some(({ syncState }) => syncState === 'failed');
+
+  const now = useCurrentRecordTime();
+  const readingDate = getReadingDate(now);
+  const latestReading = records.find(isBloodPressureRecord);
+  const showsReadings = latestReading !== undefined && (typeFilter ?? 'bp') === 'bp';
+  const needsAdvice =
+    latestReading !== undefined &&
+    getReadingDate(latestReading) === readingDate &&
+    isVeryHighBloodPressure(latestReading);
+
+  const days = useMemo(() => {
+    const visibleRecords = records.filter(({ type }) => typeFilter === null || type === typeFilter);
+    return listRecordDays(visibleRecords, showsReadings ? [readingDate] : []).reverse();
+  }, [records, typeFilter, showsReadings, readingDate]);
 
   const openForm = (): void => navigation.navigate('AddRecord', { type: typeFilter ?? 'bp' });
-
-  function openChart(): void {
-    const hasOnlyWeights =
-      visibleRecords.some(isWeightRecord) && !visibleRecords.some(isBloodPressureRecord);
-    navigation.navigate('RecordChart', { type: hasOnlyWeights ? 'weight' : 'bp' });
-  }
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {needsAdvice && <HighPressureAdvice reading={latestReading} />}
+      <TrendCards />
+      <RecordTypeFilter value={typeFilter} onChange={setTypeFilter} />
+      {showsReadings && threshold.source === 'target' && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('records.highLegend', { threshold: describeThreshold(threshold, t) })}
+        </AppText>
+      )}
+    </View>
+  );
 
   return (
     <Screen
       hasList
       header={
         <TabHeader title={t('tabs.Records')}>
-          <Chip icon={ChartLine} label={t('recordChart.title')} onPress={openChart} />
           <IconButton
             icon={Plus}
             label={t('recordForm.addTitle')}
@@ -58,27 +79,25 @@ export function RecordsScreen(): ReactNode {
           />
         </TabHeader>
       }
-      footer={hasFailedRecord && <RetryUploadButton />}
+      footer={records.some(({ syncState }) => syncState === 'failed') && <RetryUploadButton />}
     >
-      {(records.length > 0 || typeFilter !== null) && (
-        <RecordTypeFilter value={typeFilter} onChange={setTypeFilter} />
-      )}
       <HistoryList
-        // A new key returns to the top, where a record that was just saved and its advice appear.
-        key={`${typeFilter}_${records[0]?.id}`}
         pages={pages}
-        items={visibleRecords}
-        getDate={getRecordDate}
-        renderRow={(record) => (
-          <RecordRow
-            record={record}
-            onPress={() => navigation.navigate('EditRecord', { record })}
+        days={days}
+        renderDay={(day) => (
+          <RecordDayCard
+            day={day}
+            now={now}
+            canAddReadings={showsReadings && day.date === readingDate}
           />
         )}
-        header={needsAdvice ? <HighPressureAdvice reading={latestReading} /> : null}
+        header={records.length > 0 || typeFilter !== null ? listHeader : null}
         emptyState={<RecordsEmptyState typeFilter={typeFilter} onAdd={openForm} />}
+        scrollToTopTrigger={addedTypes}
         onRefresh={account.refresh}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ listHeader: { gap: SPACING.md } });

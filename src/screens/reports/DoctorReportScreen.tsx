@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import FileHeart from 'lucide-react-native/icons/file-heart';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayCountControl } from '../../components/records/chart/DayCountControl';
 import { ExportIntroduction } from '../../components/reports/ExportIntroduction';
@@ -14,12 +14,11 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { StackHeader } from '../../components/ui/StackHeader';
-import { getTrailingRange } from '../../domain/dates';
-import { listReportDays } from '../../domain/reports/reportDays';
+import { listReportDays } from '../../domain/reports';
 import { useUser } from '../../hooks/account/useAccount';
+import { useRecordPeriod } from '../../hooks/records/useRecordPeriod';
+import { useThreshold } from '../../hooks/records/useThreshold';
 import { useHistoryRange } from '../../hooks/sync/useHistoryRange';
-import { useRecords } from '../../hooks/sync/useLocalData';
-import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { useServices } from '../../hooks/ui/useServices';
 import { useToast } from '../../hooks/ui/useToast';
@@ -33,12 +32,13 @@ export function DoctorReportScreen({ route, navigation }: ScreenProps<'DoctorRep
   const formatter = useFormatter();
   const profile = useUser();
   const [dayCount, setDayCount] = useState(route.params.dayCount);
-  const range = getTrailingRange(useToday(), dayCount);
+  const threshold = useThreshold();
+  const period = useRecordPeriod(dayCount);
+  const { range } = period;
   const history = useHistoryRange(range);
-  const records = useRecords(range);
-  const days = useMemo(() => listReportDays(records), [records]);
+  const isEmpty = listReportDays(period.days).length === 0;
 
-  const report = { profile, range, days, t, formatter };
+  const report = { ...period, profile, threshold, t, formatter };
   const fileName = `sanpoint-report_${range.startDate}_${range.endDate}.pdf`;
   const share = useMutation({
     mutationFn: () => sharing.sharePdf(fileName, renderReportHtml(report)),
@@ -50,7 +50,7 @@ export function DoctorReportScreen({ route, navigation }: ScreenProps<'DoctorRep
       header={<StackHeader title={t('doctorReport.title')} />}
       footer={
         history.status === 'loaded' &&
-        days.length > 0 && (
+        !isEmpty && (
           <Button
             icon={Share}
             label={t('doctorReport.share')}
@@ -62,7 +62,7 @@ export function DoctorReportScreen({ route, navigation }: ScreenProps<'DoctorRep
     >
       <DayCountControl value={dayCount} onChange={setDayCount} />
       <HistoryView state={history} skeleton={<Skeleton blocks={['card', 'card']} />}>
-        {days.length === 0 ? (
+        {isEmpty ? (
           <EmptyState
             illustration="records"
             title={t('doctorReport.emptyTitle')}

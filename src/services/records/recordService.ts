@@ -5,24 +5,44 @@ import {
   type RecordDraft,
 } from '../../domain/records/healthRecord';
 import type { Account } from '../account/Account';
+import { getRecordPointContext } from './recordPointContext';
+import { getSaveOutcome, type SaveOutcome } from './saveOutcome';
 
-async function storeRecord(account: Account, record: HealthRecord): Promise<HealthRecord> {
-  await account.localStore.saveEntries([{ kind: 'record', value: record }]);
-  if (record.type === 'weight') {
-    // The record is already stored, so this failure must not be reported as a failed save.
-    await account.steps
-      .recalculateRecentDays()
-      .catch((error: unknown) => account.platform.crashReporter.reportError(error));
+export interface StartedUpload {
+  /** Resolves after the first attempt. Never rejects. */
+  outcome: Promise<SaveOutcome>;
+}
+
+/** Stores all of `records` or none, each in place of one with the same `id`, and starts the upload. */
+export async function saveRecords(
+  account: Account,
+  records: HealthRecord[],
+): Promise<StartedUpload> {
+  const { localStore, steps, sync, platform } = account;
+  const before = getRecordPointContext(account);
+  await localStore.saveEntries(records.map((value) => ({ kind: 'record', value })));
+  if (records.some(({ type }) => type === 'weight')) {
+    // The records are already stored, so this failure must not be reported as a failed save.
+    await steps.recalculateRecentDays().catch((error) => platform.crashReporter.reportError(error));
   }
+
+  const outcome = sync.syncDueEntries().then(() => {
+    const { outbox } = localStore.getData();
+    const queuedEntries = outbox.filter((entry) => records.some(({ id }) => id === entry.id));
+    return getSaveOutcome(records, queuedEntries, {
+      before,
+      after: getRecordPointContext(account),
+    });
+  });
+  return { outcome };
+}
+
+export async function saveRecord(account: Account, draft: RecordDraft): Promise<HealthRecord> {
+  const record = createHealthRecord(draft, account.platform.clock.getTime());
+  await saveRecords(account, [record]);
   return record;
 }
 
-/** Adds the record, or replaces the one with the same `id`, as pending. The caller starts the sync. */
-export function saveRecord(account: Account, draft: RecordDraft): Promise<HealthRecord> {
-  return storeRecord(account, createHealthRecord(draft, account.platform.clock.getTime()));
-}
-
-/** Stores the deletion as pending. The caller starts the sync. */
-export function deleteRecord(account: Account, record: HealthRecord): Promise<HealthRecord> {
-  return storeRecord(account, toDeletedRecord(record, account.platform.clock.getTime()));
+export function deleteRecord(account: Account, record: HealthRecord): Promise<StartedUpload> {
+  return saveRecords(account, [toDeletedRecord(record, account.platform.clock.getTime())]);
 }

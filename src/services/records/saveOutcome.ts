@@ -1,57 +1,42 @@
-import { getDayRange } from '../../domain/dates';
 import {
   getNoPointsReason,
-  getRecordPoints,
+  sumRecordPoints,
   type NoPointsReason,
   type RecordPointContext,
 } from '../../domain/points/recordPoints';
-import { getRecordDate, type HealthRecord } from '../../domain/records/healthRecord';
-import type { Account } from '../account/Account';
+import type { HealthRecord } from '../../domain/records/healthRecord';
 import type { FailureReason } from '../backend/failure';
-import { selectPointEntries } from '../storage/localDataSelectors';
+import type { SyncStatus } from '../storage/localData';
 
 export type SaveOutcome =
-  | { status: 'pending' }
-  | { status: 'failed'; reason: FailureReason }
-  | { status: 'earned'; points: number; deferredPoints: number }
+  | { status: 'saved' | 'pending' | 'pendingPoints' | NoPointsReason }
+  | { status: 'earned' | 'earnedInPart' | 'deferred'; points: number; deferredPoints: number }
   | { status: 'reduced'; points: number }
-  | { status: 'unchanged' }
-  | { status: 'noPoints'; reason: NoPointsReason };
+  | { status: 'failed'; reason: FailureReason };
 
-function getRecordPointContext(account: Account, record: HealthRecord): RecordPointContext {
-  const data = account.localStore.getData();
-  const dayRange = getDayRange(getRecordDate(record));
-  return {
-    dayEntries: selectPointEntries(data, dayRange),
-    claims: account.user.get().checkupClaims,
-  };
-}
+/** `queuedEntries` are those of `records` that the upload between `before` and `after` left. */
+export function getSaveOutcome(
+  records: HealthRecord[],
+  queuedEntries: SyncStatus[],
+  { before, after }: Record<'before' | 'after', RecordPointContext>,
+): SaveOutcome {
+  const failedEntry = queuedEntries.find(({ syncState }) => syncState === 'failed');
+  if (failedEntry) return { status: 'failed', reason: failedEntry.failureReason ?? 'unexpected' };
 
-function getTotalPoints(account: Account, record: HealthRecord): number {
-  const points = getRecordPoints(record, getRecordPointContext(account, record));
-  return points.paidPoints + points.deferredPoints;
-}
+  const reasons = records
+    .filter(({ id }) => !before.records.some((record) => record.id === id))
+    .map((newRecord) => getNoPointsReason(newRecord, { ...after, records: before.records }));
+  if (queuedEntries.length > 0)
+    return { status: reasons.includes(null) ? 'pendingPoints' : 'pending' };
 
-/** Uploads a saved `record` and returns its effect on the points. An edit passes `previousRecord`. */
-export async function syncSavedRecord(
-  account: Account,
-  record: HealthRecord,
-  previousRecord?: HealthRecord,
-): Promise<SaveOutcome> {
-  const previousPoints = previousRecord ? getTotalPoints(account, previousRecord) : 0;
-  await account.sync.syncDueEntries();
-
-  const queuedEntry = account.localStore.getData().outbox.find(({ id }) => id === record.id);
-  if (queuedEntry?.syncState === 'failed') {
-    return { status: 'failed', reason: queuedEntry.failureReason ?? 'unexpected' };
-  }
-  if (queuedEntry) return { status: 'pending' };
-
-  const context = getRecordPointContext(account, record);
-  const { paidPoints, deferredPoints } = getRecordPoints(record, context);
-  const change = paidPoints + deferredPoints - previousPoints;
-  if (change > 0) return { status: 'earned', points: change - deferredPoints, deferredPoints };
+  const previous = sumRecordPoints(records, before);
+  const { paidPoints, deferredPoints } = sumRecordPoints(records, after);
+  const change = paidPoints + deferredPoints - previous.paidPoints - previous.deferredPoints;
+  const commonReason = new Set(reasons).size === 1 ? reasons[0] : null;
+  if (change === 0) return { status: commonReason ?? 'saved' };
   if (change < 0) return { status: 'reduced', points: -change };
-  if (previousRecord) return { status: 'unchanged' };
-  return { status: 'noPoints', reason: getNoPointsReason(record, context) };
+
+  const points = change - deferredPoints;
+  if (deferredPoints === 0) return { status: 'earned', points, deferredPoints };
+  return { status: points > 0 ? 'earnedInPart' : 'deferred', points, deferredPoints };
 }

@@ -1,14 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { Profile } from '../../domain/account/profile';
-import type { DateRange } from '../../domain/dates';
-import type { ReportDay } from '../../domain/reports/reportDays';
+import type { Threshold } from '../../domain/records/bloodPressure';
+import type { RecordPeriod } from '../../domain/records/recordPeriod';
 import type { Formatter } from '../../i18n/Formatter';
 
 /** Everything that the report for the doctor is rendered from. */
-export interface Report {
+export interface Report extends RecordPeriod {
   profile: Profile;
-  range: DateRange;
-  days: ReportDay[];
+  threshold: Threshold;
   t: TFunction;
   formatter: Formatter;
 }

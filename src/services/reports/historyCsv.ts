@@ -1,12 +1,13 @@
 import type { TFunction } from 'i18next';
 import Papa from 'papaparse';
-import { getDayStart, type DateKey } from '../../domain/dates';
+import { getDayStart, toDateKey, type DateKey } from '../../domain/dates';
 import type { PointEntry } from '../../domain/points/pointEntry';
 import {
   getRecordDate,
   listActiveRecords,
   type HealthRecord,
 } from '../../domain/records/healthRecord';
+import { toWallClockTime } from '../../domain/records/recordTime';
 import type { DailySteps } from '../../domain/steps/dailySteps';
 import { describeRecord } from '../../i18n/describeRecord';
 import type { Formatter } from '../../i18n/Formatter';
@@ -27,6 +28,9 @@ const COLUMNS = [
   'pulse',
   'points',
   'nickname',
+  'medication',
+  'note',
+  'localTime',
 ] as const;
 
 type Row = Partial<Record<(typeof COLUMNS)[number], string | number | null>> & { date: DateKey };
@@ -49,7 +53,9 @@ function createStepsRow(day: DailySteps, t: TFunction): Row {
 }
 
 function createRecordRow(record: HealthRecord, t: TFunction, formatter: Formatter): Row {
-  const { type, weightKg, systolic, diastolic, pulse } = record;
+  const { type, weightKg, systolic, diastolic, pulse, note } = record;
+  const localTime = toWallClockTime(record);
+  const isAbroad = localTime !== record.recordedAt;
   const { title, value } = describeRecord(record, t);
   return {
     date: getRecordDate(record),
@@ -60,6 +66,9 @@ function createRecordRow(record: HealthRecord, t: TFunction, formatter: Formatte
     systolic,
     diastolic,
     pulse,
+    medication: record.tookMedication ? t('dataExport.tookMedication') : null,
+    note,
+    localTime: isAbroad ? `${toDateKey(localTime)} ${formatter.formatTime(localTime)}` : null,
   };
 }
 

@@ -1,17 +1,21 @@
-import { formatBloodPressure, type BloodPressure } from '../../domain/records/bloodPressure';
-import { isAtOrAboveThreshold } from '../../domain/reports/reportDays';
-import type { Formatter } from '../../i18n/Formatter';
+import {
+  formatBloodPressure,
+  isAtOrAboveThreshold,
+  type BloodPressure,
+} from '../../domain/records/bloodPressure';
+import type { Report } from './Report';
 
-const EMPTY_VALUE = '–';
+export const EMPTY_VALUE = '–';
 
-export function renderBloodPressure(bloodPressure: BloodPressure | null): string {
-  if (bloodPressure === null) return EMPTY_VALUE;
-  const text = formatBloodPressure(bloodPressure);
-  return isAtOrAboveThreshold(bloodPressure) ? `<strong class="high">${text}</strong>` : text;
+export function renderBloodPressure({ threshold }: Report, pressure: BloodPressure | null): string {
+  if (pressure === null) return EMPTY_VALUE;
+  const text = formatBloodPressure(pressure);
+  return isAtOrAboveThreshold(pressure, threshold) ? `<strong class="high">${text}</strong>` : text;
 }
 
+/** `value` is already rounded to `fractionDigits`. */
 export function formatMeasurement(
-  formatter: Formatter,
+  { formatter }: Report,
   value: number | null,
   fractionDigits = 0,
 ): string {

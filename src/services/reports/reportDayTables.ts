@@ -1,20 +1,33 @@
-import { toMonthKey } from '../../domain/dates';
-import { calculateAverageBloodPressure } from '../../domain/records/bloodPressure';
+import escapeHtml from 'escape-html';
+import { getMonthRange, listMonths, type MonthKey } from '../../domain/dates';
+import { calculateAveragePulse } from '../../domain/records/bloodPressure';
+import { listActiveRecords } from '../../domain/records/healthRecord';
 import {
-  calculateAveragePulse,
-  calculateAverageWeight,
-  groupDays,
+  calculateSlotAverage,
+  listDisplayedSlots,
   listReadings,
-  listReportedSlots,
-  type DayGroup,
-  type ReportDay,
+  type RecordDay,
   type TimeSlot,
-} from '../../domain/reports/reportDays';
+} from '../../domain/records/recordDays';
+import { selectDays } from '../../domain/records/recordPeriod';
+import { toWallClockTime } from '../../domain/records/recordTime';
+import { calculateAverageWeight } from '../../domain/records/weight';
+import { countMedicationDays, listReportDays } from '../../domain/reports';
 import type { Report } from './Report';
 import { formatMeasurement, renderBloodPressure, renderCells } from './reportCells';
 
-function renderTableHead({ t }: Report, slots: TimeSlot[]): string {
-  const slotHeadings = slots.map((slot) => `<th colspan="3">${t(`report.slots.${slot}`)}</th>`);
+const COLUMNS_PER_SLOT = 3;
+
+interface TableColumns {
+  slots: TimeSlot[];
+  /** An empty column would suggest missed doses to the doctor of a resident who records none. */
+  hasMedication: boolean;
+}
+
+function renderTableHead({ t }: Report, { slots, hasMedication }: TableColumns): string {
+  const slotHeadings = slots.map(
+    (slot) => `<th colspan="${COLUMNS_PER_SLOT}">${t(`seriesNames.${slot}`)}</th>`,
+  );
   const valueHeadings = renderCells('th', [
     t('report.time'),
     t('report.bloodPressure'),
@@ -25,13 +38,19 @@ function renderTableHead({ t }: Report, slots: TimeSlot[]): string {
       <tr>
         <th rowspan="2">${t('report.date')}</th>
         ${slotHeadings.join('')}
+        ${hasMedication ? `<th rowspan="2">${t('report.medication')}</th>` : ''}
         <th rowspan="2">${t('report.weight')}</th>
       </tr>
       <tr>${valueHeadings.repeat(slots.length)}</tr>
     </thead>`;
 }
 
-function renderDayRow({ t, formatter }: Report, slots: TimeSlot[], day: ReportDay): string {
+function renderDayRow(
+  report: Report,
+  { slots, hasMedication }: TableColumns,
+  day: RecordDay,
+): string {
+  const { t, formatter } = report;
   const label = t('report.dayOfMonth', {
     day: Number(day.date.slice(-2)),
     weekday: formatter.formatDate(day.date, 'weekday'),
@@ -39,51 +58,64 @@ function renderDayRow({ t, formatter }: Report, slots: TimeSlot[], day: ReportDa
   const readingCells = slots.flatMap((slot) => {
     const readings = day.readings[slot];
     return [
-      readings.map(({ recordedAt }) => formatter.formatTime(recordedAt)).join('<br>'),
-      readings.map(renderBloodPressure).join('<br>'),
-      readings.map(({ pulse }) => formatMeasurement(formatter, pulse)).join('<br>'),
+      readings.map((reading) => formatter.formatTime(toWallClockTime(reading))).join('<br>'),
+      readings.map((reading) => renderBloodPressure(report, reading)).join('<br>'),
+      readings.map(({ pulse }) => formatMeasurement(report, pulse)).join('<br>'),
     ];
   });
-  const weightCell = day.weightKg === null ? '' : formatter.formatNumber(day.weightKg, 1);
-  return `<tr><th>${label}</th>${renderCells('td', [...readingCells, weightCell])}</tr>`;
+  const medicationCell = slots
+    .filter((slot) => day.readings[slot].some(({ tookMedication }) => tookMedication))
+    .map((slot) => t(`seriesNames.${slot}`))
+    .join(t('records.listSeparator'));
+  const weightCell = formatMeasurement(report, calculateAverageWeight([day]), 1);
+  const cells = [...readingCells, ...(hasMedication ? [medicationCell] : []), weightCell];
+  return `<tr><th>${label}</th>${renderCells('td', cells)}</tr>`;
 }
 
-function renderMonthAverageRow(
-  { t, formatter }: Report,
-  slots: TimeSlot[],
-  days: ReportDay[],
-): string {
-  const readingCells = slots.flatMap((slot) => {
-    const readings = listReadings(days, [slot]);
-    return [
-      '',
-      renderBloodPressure(calculateAverageBloodPressure(readings)),
-      formatMeasurement(formatter, calculateAveragePulse(readings)),
-    ];
-  });
-  const weightCell = formatMeasurement(formatter, calculateAverageWeight(days), 1);
-  const cells = renderCells('td', [...readingCells, weightCell]);
-  return `<tr class="average"><th>${t('report.average')}</th>${cells}</tr>`;
+function renderNoteRow({ t, formatter }: Report, columns: TableColumns, day: RecordDay): string {
+  const notes = listActiveRecords(listReadings([day])).flatMap(({ note, ...reading }) =>
+    note ? `${formatter.formatTime(toWallClockTime(reading))} ${escapeHtml(note)}` : [],
+  );
+  if (notes.length === 0) return '';
+
+  const columnCount = columns.slots.length * COLUMNS_PER_SLOT + (columns.hasMedication ? 2 : 1);
+  const cell = `<td colspan="${columnCount}">${notes.join('<br>')}</td>`;
+  return `<tr class="notes"><th>${t('report.note')}</th>${cell}</tr>`;
 }
 
-function renderMonthTable(report: Report, { firstDate, days }: DayGroup): string {
-  const slots = listReportedSlots(days);
+function renderAverageRow(report: Report, columns: TableColumns, days: RecordDay[]): string {
+  const readingCells = columns.slots.flatMap((slot) => [
+    '',
+    renderBloodPressure(report, calculateSlotAverage(days, slot)),
+    formatMeasurement(report, calculateAveragePulse(listReadings(days, [slot]))),
+  ]);
+  const weightCell = formatMeasurement(report, calculateAverageWeight(days), 1);
+  const cells = [...readingCells, ...(columns.hasMedication ? [''] : []), weightCell];
+  return `<tr class="average"><th>${report.t('report.average')}</th>${renderCells('td', cells)}</tr>`;
+}
+
+function renderMonthTable(report: Report, month: MonthKey): string {
+  const days = listReportDays(selectDays(report.days, getMonthRange(month)));
+  if (days.length === 0) return '';
+
+  const hasMedication = countMedicationDays(report.days) > 0;
+  const columns = { slots: listDisplayedSlots(days), hasMedication };
+  const rows = days.map(
+    (day) => renderDayRow(report, columns, day) + renderNoteRow(report, columns, day),
+  );
   return `
     <section>
-      <h2>${report.formatter.formatDate(firstDate, 'yearMonth')}</h2>
+      <h2>${report.formatter.formatDate(month, 'yearMonth')}</h2>
       <table>
-        ${renderTableHead(report, slots)}
-        <tbody>
-          ${days.map((day) => renderDayRow(report, slots, day)).join('')}
-          ${renderMonthAverageRow(report, slots, days)}
-        </tbody>
+        ${renderTableHead(report, columns)}
+        <tbody>${rows.join('')}${renderAverageRow(report, columns, days)}</tbody>
       </table>
     </section>`;
 }
 
 /** Returns one table per month, so that each page has its own column headings. */
 export function renderDayTables(report: Report): string {
-  return groupDays(report.days, toMonthKey)
+  return listMonths(report.range)
     .map((month) => renderMonthTable(report, month))
     .join('');
 }

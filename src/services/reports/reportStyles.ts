@@ -21,7 +21,7 @@ export const REPORT_STYLES = `
     border-bottom: 1.5pt solid ${colors.primary};
   }
   h1 { margin: 0; font-size: 18pt; }
-  h2 { margin: 0 0 1.5mm; padding-top: 4mm; font-size: 11.5pt; }
+  h2 { break-after: avoid; margin: 0 0 1.5mm; padding-top: 4mm; font-size: 11.5pt; }
   section, tr { break-inside: avoid; }
   svg { display: block; width: 100%; }
   table { width: 100%; table-layout: fixed; border-collapse: collapse; }
@@ -29,6 +29,8 @@ export const REPORT_STYLES = `
   tbody th { font-weight: normal; }
   thead th, .average > * { background: ${colors.surfaceVariant}; font-weight: bold; }
   .profile td { height: 7mm; overflow-wrap: anywhere; }
+  .notes { break-before: avoid; font-size: 8.5pt; }
+  .notes td { text-align: left; overflow-wrap: anywhere; }
   .high { color: ${colors.bloodPressure}; text-decoration: underline; }
   .note { margin: 1.5mm 0 0; color: ${colors.onSurfaceVariant}; font-size: 8.5pt; }
   .legend { margin: 0; text-align: center; }

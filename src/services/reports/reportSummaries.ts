@@ -1,53 +1,58 @@
 import {
   calculateAverageBloodPressure,
+  calculateAveragePulse,
   formatBloodPressure,
-  HOME_BLOOD_PRESSURE_THRESHOLD,
+  isAtOrAboveThreshold,
   type BloodPressureRecord,
 } from '../../domain/records/bloodPressure';
-import { calculateBmi } from '../../domain/records/weight';
+import { listDisplayedSlots, listReadings } from '../../domain/records/recordDays';
 import {
-  calculateAveragePulse,
   calculateAverageWeight,
-  isAtOrAboveThreshold,
-  listReadings,
-  listReportedSlots,
-  listWeights,
-} from '../../domain/reports/reportDays';
+  calculateBmi,
+  formatWeightChange,
+  summarizeWeights,
+} from '../../domain/records/weight';
+import { countMedicationDays } from '../../domain/reports';
+import { describeThreshold } from '../../i18n/describeRecord';
 import type { Report } from './Report';
-import { formatMeasurement, renderBloodPressure, renderCells } from './reportCells';
+import { EMPTY_VALUE, formatMeasurement, renderBloodPressure, renderCells } from './reportCells';
 import { renderBloodPressureChart, renderWeightChart } from './reportCharts';
 
-function renderAverageRow(
-  { formatter }: Report,
-  label: string,
-  readings: BloodPressureRecord[],
-): string {
+function renderAverageRow(report: Report, label: string, readings: BloodPressureRecord[]): string {
+  const highReadings = readings.filter((reading) =>
+    isAtOrAboveThreshold(reading, report.threshold),
+  );
   const cells = renderCells('td', [
-    renderBloodPressure(calculateAverageBloodPressure(readings)),
-    formatMeasurement(formatter, calculateAveragePulse(readings)),
-    formatter.formatNumber(readings.length),
-    formatter.formatNumber(readings.filter(isAtOrAboveThreshold).length),
+    renderBloodPressure(report, calculateAverageBloodPressure(readings)),
+    formatMeasurement(report, calculateAveragePulse(readings)),
+    formatMeasurement(report, readings.length),
+    formatMeasurement(report, highReadings.length),
   ]);
   return `<tr><th>${label}</th>${cells}</tr>`;
 }
 
 /** Returns the averages and the chart, or nothing when the report has no reading. */
 export function renderBloodPressureSummary(report: Report): string {
-  const { days, t } = report;
+  const { days, threshold, t } = report;
   const readings = listReadings(days);
   if (readings.length === 0) return '';
 
-  const guide = formatBloodPressure(HOME_BLOOD_PRESSURE_THRESHOLD);
   const headings = renderCells('th', [
     t('report.timeSlot'),
     t('report.averageBloodPressure'),
     t('report.averagePulse'),
     t('report.readingCount'),
-    t('report.highReadingCount', { guide }),
+    t('report.highReadingCount', { value: formatBloodPressure(threshold) }),
   ]);
-  const slotRows = listReportedSlots(days).map((slot) =>
-    renderAverageRow(report, t(`report.slots.${slot}`), listReadings(days, [slot])),
+  const slotRows = listDisplayedSlots(days).map((slot) =>
+    renderAverageRow(report, t(`seriesNames.${slot}`), listReadings(days, [slot])),
   );
+  const medicationDayCount = countMedicationDays(days);
+  const notes = [
+    t('report.slotNote'),
+    t('report.thresholdNote', { threshold: describeThreshold(threshold, t) }),
+    ...(medicationDayCount > 0 ? [t('report.medicationNote', { count: medicationDayCount })] : []),
+  ];
   return `
     <section>
       <h2>${t('recordTypes.bp')}</h2>
@@ -55,21 +60,18 @@ export function renderBloodPressureSummary(report: Report): string {
         <thead><tr>${headings}</tr></thead>
         <tbody>${slotRows.join('')}${renderAverageRow(report, t('report.allSlots'), readings)}</tbody>
       </table>
-      <p class="note">${t('report.slotNote')}<br>${t('report.guideNote', { guide })}</p>
+      <p class="note">${notes.join('<br>')}</p>
     </section>
     ${renderBloodPressureChart(report)}`;
 }
 
 /** Returns the figures and the chart, or nothing when the report has no weight. */
 export function renderWeightSummary(report: Report): string {
-  const { days, profile, formatter, t } = report;
-  const weights = listWeights(days);
-  const firstKg = weights.at(0);
-  const latestKg = weights.at(-1);
-  if (firstKg === undefined || latestKg === undefined) return '';
+  const { days, profile, t } = report;
+  const summary = summarizeWeights(days);
+  if (summary === null) return '';
 
-  // Rounding first keeps the change equal to the difference of the two printed weights.
-  const changeKg = (Math.round(latestKg * 10) - Math.round(firstKg * 10)) / 10;
+  const { first, latest, changeKg } = summary;
   const headings = renderCells('th', [
     t('report.firstWeight'),
     t('report.latestWeight'),
@@ -78,16 +80,17 @@ export function renderWeightSummary(report: Report): string {
     t('report.bmi'),
   ]);
   const cells = renderCells('td', [
-    formatter.formatNumber(firstKg, 1),
-    formatter.formatNumber(latestKg, 1),
-    (changeKg > 0 ? '+' : '') + formatter.formatNumber(changeKg, 1),
-    formatMeasurement(formatter, calculateAverageWeight(days), 1),
-    formatter.formatNumber(calculateBmi(latestKg, profile.heightCm), 1),
+    formatMeasurement(report, first.weightKg, 1),
+    formatMeasurement(report, latest.weightKg, 1),
+    changeKg === null ? EMPTY_VALUE : formatWeightChange(changeKg),
+    formatMeasurement(report, calculateAverageWeight(days), 1),
+    formatMeasurement(report, calculateBmi(latest.weightKg, profile.heightCm), 1),
   ]);
   return `
     <section>
       <h2>${t('report.weight')}</h2>
       <table><thead><tr>${headings}</tr></thead><tbody><tr>${cells}</tr></tbody></table>
+      <p class="note">${t('recordChart.weightNote')}</p>
     </section>
     ${renderWeightChart(report)}`;
 }

@@ -1,61 +1,56 @@
-import { addDays, countDays, type DateKey } from '../../domain/dates';
-import { calculateValueAxis } from '../../domain/records/chartSeries';
+import { addDays, countDays } from '../../domain/dates';
+import type { ChartSeries, SeriesName } from '../../domain/records/chartSeries';
+import { calculateValueAxis } from '../../domain/records/valueAxis';
 import { COLORS } from '../../theme/colors';
 import type { Report } from './Report';
 
 const WIDTH = 700;
 const MARGIN = { top: 8, right: 28, bottom: 24, left: 36 };
+const PLOT_INSET = 8;
 const GRID_STEP_HEIGHT = 30;
 const DATE_INTERVAL_COUNT = 6;
 const colors = COLORS.light;
 
-/** Each marker has its own shape, so that the series differ in a monochrome print. */
-type Marker = '●' | '○' | '■';
+/** The series of one chart have different markers, so that they differ in a monochrome print. */
+export const SERIES_STYLES = {
+  morning: { color: colors.bloodPressure, marker: '●', lineWidth: 1.2 },
+  evening: { color: colors.purple, marker: '□', lineWidth: 1.2 },
+  daytime: { color: colors.outline, marker: '○', lineWidth: 1.2 },
+  weight: { color: colors.outline, marker: '○', lineWidth: 0.6 },
+  movingAverage: { color: colors.weight, marker: '━', lineWidth: 2.4 },
+  weeklyAverage: { color: colors.weight, marker: '●', lineWidth: 1.2 },
+} as const satisfies Record<SeriesName, object>;
 
-export interface ChartPoint {
-  date: DateKey;
-  value: number;
-}
-
-export interface ChartSeries {
-  /** Oldest first. */
-  points: ChartPoint[];
-  color: string;
-  marker: Marker;
-}
-
-interface LineChart {
+export interface LineChart {
   label: string;
   height: number;
   series: ChartSeries[];
   /** Values at which a dashed line is drawn. */
-  guides: number[];
+  thresholdValues: number[];
 }
 
-function renderMarker({ marker, color }: ChartSeries, x: number, y: number): string {
-  if (marker === '■')
-    return `<rect x="${x - 3}" y="${y - 3}" width="6" height="6" fill="${color}"/>`;
-  const fill = marker === '●' ? color : colors.surface;
-  return `<circle cx="${x}" cy="${y}" r="2.8" fill="${fill}" stroke="${color}" stroke-width="1.2"/>`;
+function renderMarker(name: SeriesName, x: number, y: number): string {
+  const { marker, color } = SERIES_STYLES[name];
+  if (marker === '━') return '';
+  const paint = `fill="${marker === '●' ? color : colors.surface}" stroke="${color}" stroke-width="1.2"`;
+  return marker === '□'
+    ? `<rect x="${x - 2.5}" y="${y - 2.5}" width="5" height="5" ${paint}/>`
+    : `<circle cx="${x}" cy="${y}" r="2.6" ${paint}/>`;
 }
 
 /** Spaces points by date across the report's range. `chart` needs at least one point. */
-export function renderLineChart({ range, days, formatter }: Report, chart: LineChart): string {
-  // A reading just after the first midnight of the range is dated one day before it.
-  const firstDate = days[0]?.date ?? range.startDate;
-  const startDate = firstDate < range.startDate ? firstDate : range.startDate;
-  const dayCount = countDays({ startDate, endDate: range.endDate });
+export function renderLineChart({ range, formatter }: Report, chart: LineChart): string {
   const values = chart.series.flatMap(({ points }) => points.map(({ value }) => value));
   const { min, max, ticks } = calculateValueAxis(
-    [...values, ...chart.guides],
+    [...values, ...chart.thresholdValues],
     Math.floor(chart.height / GRID_STEP_HEIGHT),
   );
   const right = WIDTH - MARGIN.right;
   const bottom = chart.height - MARGIN.bottom;
+  const lastDayIndex = countDays(range) - 1;
 
-  const getX = (date: DateKey): number =>
-    MARGIN.left +
-    ((countDays({ startDate, endDate: date }) - 0.5) / dayCount) * (right - MARGIN.left);
+  const getX = (position: number): number =>
+    MARGIN.left + PLOT_INSET + position * (right - MARGIN.left - 2 * PLOT_INSET);
   const getY = (value: number): number =>
     bottom - ((value - min) / (max - min)) * (bottom - MARGIN.top);
 
@@ -65,26 +60,28 @@ export function renderLineChart({ range, days, formatter }: Report, chart: LineC
       <text x="${MARGIN.left - 6}" y="${getY(value) + 4}" text-anchor="end">${value}</text>`,
   );
   const dateGrid = Array.from({ length: DATE_INTERVAL_COUNT + 1 }, (_, index) => {
-    const date = addDays(startDate, Math.round((index * (dayCount - 1)) / DATE_INTERVAL_COUNT));
-    const label = formatter.formatDate(date, 'monthDay');
+    const dayIndex = Math.round((index * lastDayIndex) / DATE_INTERVAL_COUNT);
+    const x = getX(dayIndex / lastDayIndex);
+    const label = formatter.formatDate(addDays(range.startDate, dayIndex), 'monthDay');
     return `
-      <path d="M${getX(date)} ${MARGIN.top}V${bottom}" stroke="${colors.outlineVariant}"/>
-      <text x="${getX(date)}" y="${bottom + 16}" text-anchor="middle">${label}</text>`;
+      <path d="M${x} ${MARGIN.top}V${bottom}" stroke="${colors.outlineVariant}"/>
+      <text x="${x}" y="${bottom + 16}" text-anchor="middle">${label}</text>`;
   });
-  const guideLines = chart.guides.map(
+  const thresholdLines = chart.thresholdValues.map(
     (value) =>
       `<path d="M${MARGIN.left} ${getY(value)}H${right}" stroke="${colors.onSurface}" stroke-dasharray="4 4"/>`,
   );
-  const lines = chart.series.map((series) => {
-    const vertices = series.points.map(({ date, value }) => [getX(date), getY(value)] as const);
+  const lines = chart.series.map(({ name, points }) => {
+    const { color, lineWidth } = SERIES_STYLES[name];
+    const vertices = points.map(({ position, value }) => [getX(position), getY(value)] as const);
     return `
-      <polyline points="${vertices.join(' ')}" fill="none" stroke="${series.color}" stroke-width="1.2"/>
-      ${vertices.map(([x, y]) => renderMarker(series, x, y)).join('')}`;
+      <polyline points="${vertices.join(' ')}" fill="none" stroke="${color}" stroke-width="${lineWidth}"/>
+      ${vertices.map(([x, y]) => renderMarker(name, x, y)).join('')}`;
   });
 
   return `
     <svg viewBox="0 0 ${WIDTH} ${chart.height}" role="img" aria-label="${chart.label}"
       font-size="12" fill="${colors.onSurfaceVariant}">
-      ${[...valueGrid, ...dateGrid, ...guideLines, ...lines].join('')}
+      ${[...valueGrid, ...dateGrid, ...thresholdLines, ...lines].join('')}
     </svg>`;
 }

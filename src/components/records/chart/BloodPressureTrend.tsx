@@ -1,100 +1,113 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import LinePoint from 'lucide-react-native/icons/git-commit-horizontal';
-import Moon from 'lucide-react-native/icons/moon';
-import Sunrise from 'lucide-react-native/icons/sunrise';
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { formatBloodPressure, isAtOrAboveThreshold } from '../../../domain/records/bloodPressure';
+import { listBloodPressureSeries, type ChartDayCount } from '../../../domain/records/chartSeries';
 import {
-  calculateBloodPressureAverages,
-  formatBloodPressure,
-  HOME_BLOOD_PRESSURE_THRESHOLD,
-  isBloodPressureRecord,
-  type BloodPressure,
-} from '../../../domain/records/bloodPressure';
-import type { ChartDayCount } from '../../../domain/records/chartSeries';
-import type { HealthRecord } from '../../../domain/records/healthRecord';
-import { SPACING } from '../../../theme/dimensions';
+  calculateSlotAverage,
+  listDisplayedSlots,
+  type RecordDay,
+  type TimeSlot,
+} from '../../../domain/records/recordDays';
+import { DAY_PARTS } from '../../../domain/records/recordTime';
+import { useRecordPeriod } from '../../../hooks/records/useRecordPeriod';
+import { useThreshold } from '../../../hooks/records/useThreshold';
+import { describePressure, describeThreshold } from '../../../i18n/describeRecord';
+import { SourcesLink } from '../../menu/SourcesLink';
 import { AppText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
-import { Columns } from '../../ui/Columns';
-import { StatusLine } from '../../ui/StatusLine';
+import { Banner } from '../../ui/Banner';
+import { HeaderRow } from '../../ui/HeaderRow';
+import { TextLink } from '../../ui/TextLink';
+import { HighMark } from '../PressureValue';
 import { ChartEmptyState } from './ChartEmptyState';
-import { StatisticCard } from './StatisticCard';
-import { TrendChart, type TrendSeries } from './TrendChart';
+import { LegendItem } from './LegendItem';
+import { SeriesFigure } from './SeriesFigure';
+import { TrendChart } from './TrendChart';
 
-const SERIES: TrendSeries<BloodPressure>[] = [
-  {
-    color: 'bloodPressure',
-    guideValue: HOME_BLOOD_PRESSURE_THRESHOLD.systolic,
-    getValue: ({ systolic }) => systolic,
-  },
-  {
-    color: 'blue',
-    guideValue: HOME_BLOOD_PRESSURE_THRESHOLD.diastolic,
-    getValue: ({ diastolic }) => diastolic,
-  },
-];
-
-interface BloodPressureTrendProps {
-  records: HealthRecord[];
-  dayCount: ChartDayCount;
-}
-
-export function BloodPressureTrend({ records, dayCount }: BloodPressureTrendProps): ReactNode {
+function SlotAverage({ days, slot }: { days: RecordDay[]; slot: TimeSlot }): ReactNode {
   const { t } = useTranslation();
-  const readings = records.filter(isBloodPressureRecord);
-  const { overall, morning, evening } = calculateBloodPressureAverages(readings);
-  if (overall === null) return <ChartEmptyState type="bp" dayCount={dayCount} />;
-
-  const guide = t('recordChart.guide', {
-    value: formatBloodPressure(HOME_BLOOD_PRESSURE_THRESHOLD),
-  });
+  const average = calculateSlotAverage(days, slot);
   return (
-    <>
-      <Card>
-        <TrendChart
-          name={t('recordTypes.bp')}
-          unit={t('units.mmHg')}
-          fractionDigits={0}
-          dayCount={dayCount}
-          records={readings}
-          series={SERIES}
-          headline={{
-            label: t('recordChart.average', { days: dayCount }),
-            value: formatBloodPressure(overall),
-          }}
-        />
-        <View style={styles.legend}>
-          <StatusLine icon={LinePoint} color="bloodPressure" message={t('recordChart.systolic')} />
-          <StatusLine icon={LinePoint} color="blue" message={t('recordChart.diastolic')} />
-          <StatusLine icon={Ellipsis} message={guide} />
-        </View>
-      </Card>
-      <Columns>
-        <StatisticCard
-          label={t('recordChart.dayPartAverages.morning')}
-          value={morning && formatBloodPressure(morning)}
-          iconStyle={{ icon: Sunrise, color: 'points' }}
-        />
-        <StatisticCard
-          label={t('recordChart.dayPartAverages.evening')}
-          value={evening && formatBloodPressure(evening)}
-          iconStyle={{ icon: Moon, color: 'purple' }}
-        />
-      </Columns>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {t('recordChart.dayPartNote')}
-      </AppText>
-    </>
+    <SeriesFigure
+      name={slot}
+      label={t(`recordChart.slotAverages.${slot}`)}
+      value={average && formatBloodPressure(average)}
+      mark={<HighMark pressure={average} />}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.lg,
-  },
-});
+function HighAverageNotice({ days }: { days: RecordDay[] }): ReactNode {
+  const { t } = useTranslation();
+  const threshold = useThreshold();
+  const [firstPart, secondPart] = DAY_PARTS.filter((dayPart) => {
+    const average = calculateSlotAverage(days, dayPart);
+    return average !== null && isAtOrAboveThreshold(average, threshold);
+  });
+  if (firstPart === undefined) return null;
+
+  const subject = t(`highAverage.subjects.${secondPart ? 'both' : firstPart}`);
+  return (
+    <Banner
+      icon={Info}
+      color="info"
+      title={t(`highAverage.titles.${threshold.source}`, { subject })}
+      message={t('highAverage.message')}
+    />
+  );
+}
+
+export function BloodPressureTrend({ dayCount }: { dayCount: ChartDayCount }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const threshold = useThreshold();
+  const period = useRecordPeriod(dayCount);
+  const series = listBloodPressureSeries(period);
+  const targetLink = (
+    <TextLink
+      label={t(`bloodPressureTarget.open.${threshold.source}`)}
+      onPress={() => navigation.navigate('BloodPressureTarget')}
+    />
+  );
+  if (series.length === 0) {
+    return (
+      <>
+        <ChartEmptyState type="bp" dayCount={dayCount} />
+        {targetLink}
+      </>
+    );
+  }
+
+  const slots = listDisplayedSlots(period.days);
+  const averageTexts = slots.flatMap((slot) => {
+    const average = calculateSlotAverage(period.days, slot);
+    return average ? `${t(`seriesNames.${slot}`)} ${describePressure(average, threshold, t)}` : [];
+  });
+  return (
+    <>
+      <TrendChart
+        range={period.range}
+        series={series}
+        thresholdValues={[threshold.systolic, threshold.diastolic]}
+        summary={t('recordChart.pressureSummary', {
+          days: dayCount,
+          averages: averageTexts.join('; '),
+        })}
+        renderFigures={(bucket) =>
+          slots.map((slot) => <SlotAverage key={slot} days={(bucket ?? period).days} slot={slot} />)
+        }
+      >
+        <HeaderRow>
+          <LegendItem name="threshold" label={describeThreshold(threshold, t)} />
+          {targetLink}
+        </HeaderRow>
+      </TrendChart>
+      <HighAverageNotice days={period.days} />
+      <AppText variant="caption" color="onSurfaceVariant">
+        {t('recordChart.dayPartNote')}
+      </AppText>
+      <SourcesLink topic="bloodPressure" />
+    </>
+  );
+}

@@ -2,11 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Line } from 'react-native-svg';
-import { calculateValueAxis } from '../../../domain/records/chartSeries';
+import type { ChartSeries } from '../../../domain/records/chartSeries';
+import { calculateValueAxis } from '../../../domain/records/valueAxis';
 import type { ColorToken } from '../../../theme/colors';
-import { SPACING } from '../../../theme/dimensions';
 import { useTheme } from '../../../theme/Theme';
 import { AppText } from '../../ui/AppText';
+import { SeriesMarker } from './SeriesMarker';
+import { SERIES_STYLES } from './seriesStyles';
 
 export const VALUE_AXIS_WIDTH = 34;
 const PLOT_HEIGHT = 190;
@@ -15,45 +17,42 @@ const PLOT_INSET = 10;
 const TOTAL_HEIGHT = PLOT_HEIGHT + 2 * PLOT_INSET;
 /** gifted-charts draws its SVG this far above its container, less `yAxisExtraHeight`. */
 const SVG_TOP_OFFSET = 11;
-const LINE_WIDTH = 2;
-const DOT_RADIUS = { sparse: 4, dense: 2 };
-const MIN_SPARSE_DOT_DISTANCE = 6;
+const MARKER_RADIUS = { sparse: 2.5, dense: 1.25 };
+const MAX_SPARSE_POINT_COUNT = 30;
+const THRESHOLD_DASHES = [4, 4];
 const MAX_AXIS_STEP_COUNT = 6;
 
-export interface PlotLine {
-  color: ColorToken;
-  /** One value for each of `positions`. */
-  values: number[];
-  guideValue?: number;
-}
-
 interface TrendPlotProps {
-  /** Each point's position along the date axis, from 0 to 1. */
-  positions: number[];
-  lines: PlotLine[];
+  series: ChartSeries[];
+  /** Values at which a dashed line is drawn. */
+  thresholdValues: number[];
   selectedPosition: number | undefined;
-  onSelect: (index: number) => void;
+  onSelect: (position: number) => void;
 }
 
 export function TrendPlot({
-  positions,
-  lines,
+  series,
+  thresholdValues,
   selectedPosition,
   onSelect,
 }: TrendPlotProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const plotWidth = width - 2 * PLOT_INSET;
+  const points = series.flatMap(({ name, points: seriesPoints }) =>
+    seriesPoints.map((point) => ({ ...point, name })),
+  );
   const { min, max, ticks } = calculateValueAxis(
-    lines.flatMap(({ values, guideValue }) => values.concat(guideValue ?? [])),
+    [...points.map(({ value }) => value), ...thresholdValues],
     MAX_AXIS_STEP_COUNT,
   );
   const getX = (position: number): number => PLOT_INSET + position * plotWidth;
   const getY = (value: number): number => PLOT_INSET + ((max - value) / (max - min)) * PLOT_HEIGHT;
 
   function selectNearestPoint(touchX: number): void {
-    const distances = positions.map((position) => Math.abs(getX(position) - touchX));
-    onSelect(distances.indexOf(Math.min(...distances)));
+    const distances = points.map(({ position }) => Math.abs(getX(position) - touchX));
+    const nearestPoint = points[distances.indexOf(Math.min(...distances))];
+    if (nearestPoint) onSelect(nearestPoint.position);
   }
 
   function renderRule(value: number, color: ColorToken, dashes?: number[]): ReactNode {
@@ -63,16 +62,15 @@ export function TrendPlot({
     );
   }
 
-  const isDense = positions.some(
-    (position, index) =>
-      getX(positions[index + 1] ?? Infinity) - getX(position) < MIN_SPARSE_DOT_DISTANCE,
-  );
-  const dataSet = lines.map(({ color, values }) => ({
-    data: values.map((value, index) => ({ x: positions[index], value: value - min })),
-    color: colors[color],
-    dataPointsColor: colors[color],
-    dataPointsRadius: isDense ? DOT_RADIUS.dense : DOT_RADIUS.sparse,
-    thickness: LINE_WIDTH,
+  const maxPointCount = Math.max(...series.map((line) => line.points.length));
+  const radius =
+    maxPointCount > MAX_SPARSE_POINT_COUNT ? MARKER_RADIUS.dense : MARKER_RADIUS.sparse;
+  const dataSet = series.map((line) => ({
+    data: line.points.map(({ position, value }) => ({ x: position, value: value - min })),
+    color: colors[SERIES_STYLES[line.name].color],
+    thickness: SERIES_STYLES[line.name].lineWidth,
+    // Its own data points cannot be hollow.
+    hideDataPoints: true,
   }));
 
   return (
@@ -95,11 +93,7 @@ export function TrendPlot({
           <View style={styles.drawing}>
             <Svg width={width} height={TOTAL_HEIGHT} style={StyleSheet.absoluteFill}>
               {ticks.map((tick) => renderRule(tick, 'outlineVariant'))}
-              {lines.map(
-                ({ guideValue, color }) =>
-                  guideValue !== undefined &&
-                  renderRule(guideValue, color, [SPACING.xs, SPACING.xs]),
-              )}
+              {thresholdValues.map((value) => renderRule(value, 'warning', THRESHOLD_DASHES))}
               {selectedPosition !== undefined && (
                 <Line
                   x1={getX(selectedPosition)}
@@ -117,7 +111,7 @@ export function TrendPlot({
               xOffset={0}
               xScale={plotWidth}
               // With `dataSet`, the SVG's width comes from `spacing` and not from the x values.
-              spacing={plotWidth / positions.length}
+              spacing={plotWidth / maxPointCount}
               initialSpacing={PLOT_INSET}
               endSpacing={PLOT_INSET}
               yAxisExtraHeight={SVG_TOP_OFFSET}
@@ -129,6 +123,17 @@ export function TrendPlot({
               hideYAxisText
               disableScroll
             />
+            <Svg width={width} height={TOTAL_HEIGHT} style={StyleSheet.absoluteFill}>
+              {points.map(({ name, position, value }, index) => (
+                <SeriesMarker
+                  key={index}
+                  name={name}
+                  x={getX(position)}
+                  y={getY(value)}
+                  radius={radius}
+                />
+              ))}
+            </Svg>
           </View>
         )}
       </View>

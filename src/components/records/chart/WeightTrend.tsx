@@ -1,64 +1,95 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ChartDayCount } from '../../../domain/records/chartSeries';
-import { getRecordDate, type HealthRecord } from '../../../domain/records/healthRecord';
-import { calculateBmi, isWeightRecord, type WeightRecord } from '../../../domain/records/weight';
+import {
+  getPointInterval,
+  listWeightSeries,
+  type ChartBucket,
+  type ChartDayCount,
+  type SeriesName,
+} from '../../../domain/records/chartSeries';
+import { calculateMovingAverageWeight } from '../../../domain/records/recordPeriod';
+import {
+  calculateAverageWeight,
+  calculateBmi,
+  formatWeightChange,
+  hasAdultBmiRange,
+  summarizeWeights,
+} from '../../../domain/records/weight';
 import { useUser } from '../../../hooks/account/useAccount';
+import { useRecordPeriod } from '../../../hooks/records/useRecordPeriod';
 import { useFormatter } from '../../../hooks/ui/useFormatter';
-import { describeRecord } from '../../../i18n/describeRecord';
+import { SourcesLink } from '../../menu/SourcesLink';
 import { AppText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
 import { Columns } from '../../ui/Columns';
 import { ChartEmptyState } from './ChartEmptyState';
+import { SeriesFigure } from './SeriesFigure';
 import { StatisticCard } from './StatisticCard';
-import { TrendChart, type TrendSeries } from './TrendChart';
+import { TrendChart } from './TrendChart';
 
-const SERIES: TrendSeries<WeightRecord>[] = [
-  { color: 'weight', getValue: ({ weightKg }) => weightKg },
-];
-
-function formatChange(changeKg: number): string {
-  const magnitude = Math.abs(changeKg).toFixed(1);
-  if (Number(magnitude) === 0) return `±${magnitude}`;
-  return `${changeKg > 0 ? '+' : '−'}${magnitude}`;
+interface WeightFigureProps {
+  name: SeriesName;
+  weightKg: number | null;
+  /** Defaults to the name of the series. */
+  label?: string;
 }
 
-interface WeightTrendProps {
-  /** Newest first. */
-  records: HealthRecord[];
-  dayCount: ChartDayCount;
-}
-
-export function WeightTrend({ records, dayCount }: WeightTrendProps): ReactNode {
+function WeightFigure({ name, weightKg, label }: WeightFigureProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { heightCm } = useUser();
-  const weights = records.filter(isWeightRecord);
-  const [latest, ...earlierWeights] = weights;
-  if (latest === undefined) return <ChartEmptyState type="weight" dayCount={dayCount} />;
+  return (
+    <SeriesFigure
+      name={name}
+      label={label ?? t(`seriesNames.${name}`)}
+      value={weightKg === null ? null : formatter.formatNumber(weightKg, 1)}
+      unit={t('units.kg')}
+    />
+  );
+}
 
-  const earliest = earlierWeights.at(-1);
-  const date = formatter.formatRelativeDate(getRecordDate(latest), 'monthDay');
+export function WeightTrend({ dayCount }: { dayCount: ChartDayCount }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { heightCm, birthYear } = useUser();
+  const period = useRecordPeriod(dayCount);
+  const summary = summarizeWeights(period.days);
+  if (summary === null) return <ChartEmptyState type="weight" dayCount={dayCount} />;
+
+  const { first, latest, changeKg } = summary;
+  const latestDate = formatter.formatRelativeDate(latest.date, 'monthDay');
+  const isAdult = hasAdultBmiRange(birthYear, period.range.endDate);
+
+  function renderFigures(bucket: ChartBucket | undefined): ReactNode {
+    const weightKg = bucket ? calculateAverageWeight(bucket.days) : latest.weightKg;
+    if (bucket && getPointInterval(period.range) === 'week') {
+      return <WeightFigure name="weeklyAverage" weightKg={weightKg} />;
+    }
+    const averageKg = calculateMovingAverageWeight(period, bucket?.range.endDate ?? latest.date);
+    const label = bucket ? undefined : t('recordChart.latest', { date: latestDate });
+    return (
+      <>
+        <WeightFigure name="weight" weightKg={weightKg} label={label} />
+        <WeightFigure name="movingAverage" weightKg={averageKg} />
+      </>
+    );
+  }
+
   return (
     <>
-      <Card>
-        <TrendChart
-          name={t('recordTypes.weight')}
-          unit={t('units.kg')}
-          fractionDigits={1}
-          dayCount={dayCount}
-          records={weights}
-          series={SERIES}
-          headline={{
-            label: t('recordChart.latest', { date }),
-            value: describeRecord(latest, t).value,
-          }}
-        />
-      </Card>
+      <TrendChart
+        range={period.range}
+        series={listWeightSeries(period)}
+        summary={t('recordChart.weightSummary', {
+          firstDate: formatter.formatRelativeDate(first.date, 'monthDay'),
+          firstValue: formatter.formatNumber(first.weightKg, 1),
+          lastDate: latestDate,
+          lastValue: formatter.formatNumber(latest.weightKg, 1),
+        })}
+        renderFigures={renderFigures}
+      />
       <Columns>
         <StatisticCard
           label={t('recordChart.change', { days: dayCount })}
-          value={earliest ? formatChange(latest.weightKg - earliest.weightKg) : null}
+          value={changeKg === null ? null : formatWeightChange(changeKg)}
           unit={t('units.kg')}
         />
         <StatisticCard
@@ -67,8 +98,9 @@ export function WeightTrend({ records, dayCount }: WeightTrendProps): ReactNode 
         />
       </Columns>
       <AppText variant="caption" color="onSurfaceVariant">
-        {t('recordChart.bmiNote')}
+        {`${t('recordChart.weightNote')}\n${t(isAdult ? 'recordChart.bmiNote' : 'recordChart.childBmiNote')}`}
       </AppText>
+      <SourcesLink topic="weight" />
     </>
   );
 }

@@ -2,12 +2,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { getDayRange, getDayStart } from '../../../domain/dates';
-import { calculateDeletionLoss } from '../../../domain/points/recordPoints';
-import { getRecordDate, type HealthRecord } from '../../../domain/records/healthRecord';
-import { useUser } from '../../../hooks/account/useAccount';
-import { usePointEntries, useRecords } from '../../../hooks/sync/useLocalData';
-import { useToday } from '../../../hooks/ui/useDeviceStatus';
+import { calculatePointLoss } from '../../../domain/points/recordPoints';
+import { toDeletedRecord, type HealthRecord } from '../../../domain/records/healthRecord';
+import { useAccount } from '../../../hooks/account/useAccount';
+import { getRecordPointContext } from '../../../services/records/recordPointContext';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { IconButton } from '../../ui/IconButton';
@@ -20,18 +18,18 @@ interface DeleteRecordButtonProps {
 /** Asks for confirmation, and states what the deletion does to the points. */
 export function DeleteRecordButton({ record, onConfirm }: DeleteRecordButtonProps): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const closeDialog = (): void => setIsOpen(false);
+  const account = useAccount();
+  const [message, setMessage] = useState<string | null>(null);
+  const closeDialog = (): void => setMessage(null);
 
-  const dayRange = getDayRange(getRecordDate(record));
-  const pointContext = {
-    dayRecords: useRecords(dayRange),
-    dayEntries: usePointEntries(dayRange),
-    claims: useUser().checkupClaims,
-  };
-  const points = calculateDeletionLoss(record, pointContext, getDayStart(useToday()));
-  const message =
-    points > 0 ? t('recordDeletion.removesPoints', { points }) : t('recordDeletion.keepsPoints');
+  function openDialog(): void {
+    const deletedRecord = toDeletedRecord(record, account.platform.clock.getTime());
+    const points = calculatePointLoss(deletedRecord, getRecordPointContext(account));
+    Keyboard.dismiss();
+    setMessage(
+      points > 0 ? t('recordDeletion.removesPoints', { points }) : t('recordDeletion.keepsPoints'),
+    );
+  }
 
   return (
     <>
@@ -39,12 +37,9 @@ export function DeleteRecordButton({ record, onConfirm }: DeleteRecordButtonProp
         icon={Trash}
         color="error"
         label={t('recordDeletion.open')}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={openDialog}
       />
-      {isOpen && (
+      {message !== null && (
         <Dialog title={t('recordDeletion.title')} message={message} onClose={closeDialog}>
           <Button
             variant="destructive"

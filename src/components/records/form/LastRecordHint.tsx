@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getEntryDateRange } from '../../../domain/entryDates';
 import type { RecordType } from '../../../domain/records/healthRecord';
+import { toWallClockTime } from '../../../domain/records/recordTime';
 import { useRecords } from '../../../hooks/sync/useLocalData';
 import { useToday } from '../../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../../hooks/ui/useFormatter';
@@ -16,9 +17,9 @@ export function LastRecordHint({ type }: { type: RecordType }): ReactNode {
   if (lastRecord === undefined) return null;
 
   const value = describeRecord(lastRecord, t).valueWithUnit;
-  const time = formatter.formatTimestamp(lastRecord.recordedAt);
+  const time = formatter.formatTimestamp(toWallClockTime(lastRecord));
   return (
-    <AppText variant="caption" color="onSurfaceVariant">
+    <AppText variant="caption" color="onSurfaceVariant" align="center">
       {t('recordForm.lastRecord', { value, time })}
     </AppText>
   );

@@ -1,3 +1,5 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,12 +13,25 @@ import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 import { RECORD_TYPE_STYLES } from '../recordTypeStyles';
 
+const STATUS_STYLES = {
+  filled: { icon: CircleCheck, color: 'primary' },
+  invalid: { icon: CircleAlert, color: 'error' },
+} as const;
+
 interface RecordTypePickerProps {
   value: RecordType;
+  filledTypes: RecordType[];
+  /** The filled types that block the save. */
+  invalidTypes: RecordType[];
   onChange: (type: RecordType) => void;
 }
 
-export function RecordTypePicker({ value, onChange }: RecordTypePickerProps): ReactNode {
+export function RecordTypePicker({
+  value,
+  filledTypes,
+  invalidTypes,
+  onChange,
+}: RecordTypePickerProps): ReactNode {
   const { t } = useTranslation();
   const { colors, isLargeText } = useTheme();
   const { platform } = useServices();
@@ -25,6 +40,8 @@ export function RecordTypePicker({ value, onChange }: RecordTypePickerProps): Re
       {RECORD_TYPES.map((type) => {
         const { icon, color } = RECORD_TYPE_STYLES[type];
         const isSelected = type === value;
+        const isFilled = filledTypes.includes(type);
+        const status = invalidTypes.includes(type) ? 'invalid' : 'filled';
         const surfaceStyle = isSelected
           ? {
               backgroundColor: applyOpacity(colors[color], OPACITY.tintFill),
@@ -37,20 +54,26 @@ export function RecordTypePicker({ value, onChange }: RecordTypePickerProps): Re
             role="radio"
             label={t(`recordTypes.${type}`)}
             aria-checked={isSelected}
+            accessibilityHint={isFilled ? t(`recordForm.typeStatuses.${status}`) : undefined}
             onPress={() => {
               platform.playHaptic('selection');
               onChange(type);
             }}
             style={[styles.tile, isLargeText && styles.wideTile, surfaceStyle]}
           >
-            <Icon icon={icon} color={isSelected ? color : 'onSurfaceVariant'} size="lg" />
-            <AppText
-              variant="captionStrong"
-              color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
-              maxScale={1.5}
-            >
+            <Icon
+              icon={icon}
+              color={isSelected || isFilled ? color : 'onSurfaceVariant'}
+              size="lg"
+            />
+            <AppText variant="captionStrong" maxScale={1.5}>
               {t(`records.shortTypes.${type}`)}
             </AppText>
+            {isFilled && (
+              <View style={styles.status}>
+                <Icon {...STATUS_STYLES[status]} size="sm" />
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -70,5 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: BORDER_WIDTH,
   },
+  status: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
   wideTile: { flexBasis: '40%', flexDirection: 'row' },
 });

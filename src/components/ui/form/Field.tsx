@@ -17,10 +17,10 @@ export function Field({
   error,
   ref,
   children,
-}: FieldProps & { ref?: Ref<View>; children: ReactNode }): ReactNode {
+}: Partial<FieldProps> & { ref?: Ref<View>; children: ReactNode }): ReactNode {
   return (
     <View ref={ref} style={styles.field}>
-      <AppText variant="bodyStrong">{label}</AppText>
+      {label !== undefined && <AppText variant="bodyStrong">{label}</AppText>}
       {children}
       <FieldError message={error} />
       {hint !== undefined && (

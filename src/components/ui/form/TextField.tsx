@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useScrollIntoView } from '../../../hooks/ui/useScrollIntoView';
 import { useTypography } from '../../../hooks/ui/useTypography';
+import { SPACING } from '../../../theme/dimensions';
 import { useTheme } from '../../../theme/Theme';
 import { AppText } from '../AppText';
 import { Field, type FieldProps } from './Field';
@@ -16,6 +17,8 @@ export interface TextFieldProps
   variant?: 'heading' | 'title';
   /** Marks the box when the message is shown elsewhere. Defaults to whether `error` is set. */
   isInvalid?: boolean;
+  /** Centres the text and hides `label`, for an input below a column heading. */
+  isTableCell?: boolean;
   ref?: Ref<Pick<TextInput, 'focus'>>;
 }
 
@@ -26,6 +29,7 @@ export function TextField({
   suffix,
   variant = 'heading',
   isInvalid = error !== undefined,
+  isTableCell = false,
   ref,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -41,7 +45,7 @@ export function TextField({
   const { lineHeight, ...inputTextStyle } = textStyle;
 
   return (
-    <Field ref={fieldRef} label={label} hint={hint} error={error}>
+    <Field ref={fieldRef} label={isTableCell ? undefined : label} hint={hint} error={error}>
       <View style={getInputBoxStyle(colors, { isInvalid, isFocused })}>
         <TextInput
           ref={inputRef}
@@ -56,7 +60,12 @@ export function TextField({
           allowFontScaling={false}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[INPUT_STYLE, inputTextStyle, { color: colors.onSurface }]}
+          style={[
+            INPUT_STYLE,
+            isTableCell && styles.tableCell,
+            inputTextStyle,
+            { color: colors.onSurface },
+          ]}
           {...inputProps}
         />
         {suffix !== undefined && (
@@ -78,5 +87,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  tableCell: { paddingVertical: SPACING.sm, textAlign: 'center' },
   suffix: { alignSelf: 'stretch', justifyContent: 'center' },
 });

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { RecordPoints } from '../../../domain/points/recordPoints';
+import { isBloodPressureRecord } from '../../../domain/records/bloodPressure';
+import { useEntryText } from '../../../hooks/records/useEntryText';
+import { describeRecord } from '../../../i18n/describeRecord';
+import type { LocalRecord } from '../../../services/storage/localDataSelectors';
+import { SPACING } from '../../../theme/dimensions';
+import { useTheme } from '../../../theme/Theme';
+import { AppText } from '../../ui/AppText';
+import { Badge } from '../../ui/Badge';
+import { IconTile } from '../../ui/IconTile';
+import { Quantity } from '../../ui/Quantity';
+import { Touchable } from '../../ui/Touchable';
+import { PressureValue } from '../PressureValue';
+import type { IconStyle } from '../recordTypeStyles';
+
+const SYNC_BADGE_STYLES = {
+  pending: { icon: CloudOff, color: 'warning' },
+  failed: { icon: CloudAlert, color: 'error' },
+} as const;
+
+/** Wraps between `parts`, and never inside one. */
+function DetailLine({ parts }: { parts: string[] }): ReactNode {
+  return (
+    <View style={styles.details}>
+      {parts.map((part, index) => (
+        <AppText key={part} variant="caption" color="onSurfaceVariant">
+          {index < parts.length - 1 ? `${part} ·` : part}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+interface EntryButtonProps {
+  record: LocalRecord;
+  points: RecordPoints;
+  /** Makes the entry a full-width row. Without it, the entry fits a morning or evening column. */
+  iconStyle?: IconStyle;
+}
+
+/** One record of a day card. It opens the record's editor. */
+export function EntryButton({ record, points, iconStyle }: EntryButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isLargeText } = useTheme();
+  const { label, details, deferredText, stateText, failureText } = useEntryText(record, points);
+  const { value, unit } = describeRecord(record, t);
+  const isRow = iconStyle !== undefined && !isLargeText;
+  const syncBadge = record.syncState !== 'uploaded' && (
+    <Badge label={stateText} {...SYNC_BADGE_STYLES[record.syncState]} />
+  );
+
+  return (
+    <Touchable
+      label={label}
+      onPress={() => navigation.navigate('EditRecord', { record })}
+      style={iconStyle ? styles.rowEntry : styles.columnEntry}
+    >
+      <View style={isRow ? styles.row : styles.stack}>
+        {isRow && <IconTile {...iconStyle} />}
+        <View style={isRow ? styles.rowText : styles.stackedText}>
+          {isBloodPressureRecord(record) ? (
+            <PressureValue pressure={record} variant="heading" />
+          ) : (
+            <Quantity variant="heading" value={value} unit={unit} />
+          )}
+          <DetailLine parts={details} />
+          {Boolean(record.note) && (
+            <AppText variant="caption" numberOfLines={3}>
+              {record.note}
+            </AppText>
+          )}
+          {deferredText !== null && (
+            <AppText variant="caption" color="points">
+              {deferredText}
+            </AppText>
+          )}
+        </View>
+        {syncBadge}
+      </View>
+      {failureText !== null && (
+        <AppText variant="caption" color="error">
+          {failureText}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  rowEntry: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  columnEntry: { gap: SPACING.xs, paddingVertical: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stack: { alignItems: 'flex-start', gap: SPACING.xs },
+  rowText: { flex: 1 },
+  stackedText: { alignSelf: 'stretch' },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+});
