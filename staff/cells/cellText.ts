@@ -1,0 +1,28 @@
+import { normalizeText } from '../../src/domain/input';
+
+/** Control characters other than a tab or line feed, zero-width spaces and byte-order marks. */
+const INVISIBLE_CHARACTERS = /[^\P{Cc}\t\n]|[\u200b\u2060\ufeff]/gu;
+/** The apostrophe with which a CSV export keeps text from being a formula. */
+const FORMULA_ESCAPE = /^'(?=[=+\-@＝＋－＠])/;
+/** Hand-kept sheets mark an empty cell with a dash. */
+const DASHES_ONLY = /^[-\u2010-\u2015−－ーｰ─]+$/;
+
+/** Returns the text as its author meant it, or '' for an empty cell. Keeps character widths. */
+export function cleanCellText(text: string): string {
+  const cleanedText = text.replace(INVISIBLE_CHARACTERS, '').trim().replace(FORMULA_ESCAPE, '');
+  return DASHES_ONLY.test(cleanedText) ? '' : cleanedText;
+}
+
+/** Texts that differ only in width, letter case or white space have the same key. */
+export function toComparisonKey(text: string): string {
+  return normalizeText(cleanCellText(text)).replace(/\s/g, '').replace(/〜/g, '~').toLowerCase();
+}
+
+/** Splits `A〜B` into its bounds, with half-width characters and single spaces. */
+export function splitRange(text: string): string[] {
+  return normalizeText(text)
+    .replace(/\s+/g, ' ')
+    .replace(/(?<=(から|[~〜]).*)まで$/, '')
+    .split(/[~〜]|から| [-–] /)
+    .map((bound) => bound.trim());
+}

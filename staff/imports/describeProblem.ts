@@ -1,0 +1,44 @@
+import type { Language } from '../../src/domain/language';
+import type { Problem } from '../cells/CellError';
+import type { SheetRow } from '../spreadsheets/sheet';
+import { selectCell } from './parseRow';
+import type { ImportPlan } from './planImport';
+
+const MAX_EXCERPT_LENGTH = 60;
+
+/** Returns the start of `text` on one line. */
+export function toExcerpt(text: string): string {
+  const characters = [...text.trim().replace(/\s+/g, ' ')];
+  const ellipsis = characters.length > MAX_EXCERPT_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_EXCERPT_LENGTH).join('') + ellipsis;
+}
+
+/** Names the heading, the value and the remedy. */
+export function describeProblem(
+  { field, remedy }: Problem,
+  row: SheetRow,
+  { table, layout }: ImportPlan,
+): Record<Language, string> {
+  if (field === null) {
+    const rowText = toExcerpt(row.cells.filter(Boolean).join(', '));
+    return { en: `"${rowText}". ${remedy.en}`, ja: remedy.ja };
+  }
+  const mapping = table.mappings.find(({ column }) => column.field === field);
+  if (mapping === undefined) {
+    const heading = layout.columns.find((column) => column.field === field)?.headings[0] ?? field;
+    return {
+      en: `${heading} is not in the sheet. ${remedy.en}`,
+      ja: `${heading}（列がありません）：${remedy.ja}`,
+    };
+  }
+
+  const { columnIndex, text } = selectCell(row, mapping);
+  const heading = toExcerpt(table.header.cells[columnIndex] ?? '');
+  const excerpt = toExcerpt(text);
+  return excerpt === ''
+    ? { en: `${heading} is empty. ${remedy.en}`, ja: `${heading}（空欄）：${remedy.ja}` }
+    : {
+        en: `${heading} is "${excerpt}". ${remedy.en}`,
+        ja: `${heading}「${excerpt}」：${remedy.ja}`,
+      };
+}

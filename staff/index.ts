@@ -1,0 +1,8 @@
+import { runStaffProcess } from './runStaffProcess';
+
+void runStaffProcess({
+  async connectToProject(projectId) {
+    const { createProjectContext } = await import('./runtime/createProjectContext');
+    return createProjectContext(projectId);
+  },
+});
