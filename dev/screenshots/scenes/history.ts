@@ -1,6 +1,6 @@
 import { getUserPrefix, USER_KEYS } from '../../../src/services/storage/storageKeys';
 import type { Scene } from '../Scene';
-import { openChart, openPoints } from './openScreens';
+import { openPoints } from './openScreens';
 
 export const showHistoryDownload: Scene = async (phone, capture) => {
   const { t, page } = phone;
@@ -15,9 +15,7 @@ export const showHistoryDownload: Scene = async (phone, capture) => {
     await capture(`points-${stateName}`);
     await phone.pressControl(t('common.back'));
     await capture(`home-${stateName}`);
-    await openChart(phone);
-    await capture(`chart-${stateName}`);
-    await phone.pressControl(t('common.back'));
+    await phone.pressControl(t('tabs.Records'), 'tab');
     await capture(`records-${stateName}`);
   }
 };

@@ -2,7 +2,6 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { DAY_MS } from '../../../src/domain/dates';
 import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
 import type { Scene } from '../Scene';
-import { openChart } from './openScreens';
 import { scrollToText } from './scrollToText';
 
 export const showStepHistoryAndGoal: Scene = async (phone, capture) => {
@@ -42,19 +41,6 @@ export const showMilestones: Scene = async (phone, capture) => {
   });
   await phone.waitForText(t('milestones.bloodPressureDays.title', { days: 7 }));
   await capture('milestone-blood-pressure');
-};
-
-export const showDoctorReport: Scene = async (phone, capture) => {
-  const { t } = phone;
-  await phone.signIn(DEMO_RESIDENT_ID);
-  await openChart(phone);
-  await phone.pressControl(t('doctorReport.open'));
-  await capture('doctor-report');
-
-  await phone.signInAsNewResident();
-  await openChart(phone);
-  await phone.pressControl(t('doctorReport.open'));
-  await capture('doctor-report-empty');
 };
 
 export const showEvictedHistory: Scene = async (phone, capture) => {

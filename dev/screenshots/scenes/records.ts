@@ -1,5 +1,14 @@
 import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
+import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
+
+const FIELD_NAMES = ['systolic', 'diastolic', 'pulse'] as const;
+
+async function fillReading(phone: PreviewPhone, values: string[], labelPrefix = ''): Promise<void> {
+  for (const [index, name] of FIELD_NAMES.entries()) {
+    await phone.fillField(labelPrefix + phone.t(`recordForm.${name}`), values[index] ?? '');
+  }
+}
 
 export const showRecordsAndCharts: Scene = async (phone, capture) => {
   const { t } = phone;
@@ -7,7 +16,7 @@ export const showRecordsAndCharts: Scene = async (phone, capture) => {
   await phone.pressControl(t('tabs.Records'), 'tab');
   await capture('records');
 
-  await phone.pressControl(t('recordChart.title'));
+  await phone.pressControl(t('recordTrends.open.bp'));
   await capture('chart-pressure');
   await phone.pressControl(t('recordChart.dayCount', { days: 365 }), 'radio');
   await phone.page.getByTestId('TrendPlot').click();
@@ -15,6 +24,8 @@ export const showRecordsAndCharts: Scene = async (phone, capture) => {
   await phone.pressControl(t('recordTypes.weight'), 'radio');
   await phone.pressControl(t('recordChart.dayCount', { days: 90 }), 'radio');
   await capture('chart-weight');
+  await phone.pressControl(t('doctorReport.open'));
+  await capture('doctor-report');
 };
 
 export const showRecordForms: Scene = async (phone, capture) => {
@@ -24,26 +35,23 @@ export const showRecordForms: Scene = async (phone, capture) => {
   await capture('records-empty');
 
   await phone.pressControl(t('records.addFirst'));
+  await fillReading(phone, ['96', '184', '68']);
+  await capture('record-form-swapped');
+  await phone.pressControl(t('recordForm.swap', { value: '184/96' }));
+
+  await phone.pressControl(t('recordTypes.checkup'), 'radio');
+  await phone.pressControl(t('checkupKinds.dental'), 'radio');
+  await capture('record-form-checkup');
+  await phone.pressControl(t('recordForm.clear', { type: t('recordForm.typeNames.checkup') }));
   await phone.pressControl(t('recordTypes.diet'), 'radio');
   await phone.pressControl(t('recordForm.dietChoices.vegetables'), 'checkbox');
   await capture('record-form-diet');
-  await phone.pressControl(t('recordTypes.checkup'), 'radio');
-  await capture('record-form-checkup');
 
-  await phone.pressControl(t('recordTypes.bp'), 'radio');
-  await phone.fillField(t('recordForm.diastolic'), '90');
-  await phone.fillField(t('recordForm.systolic'), '80');
   await phone.pressControl(t('common.save'));
-  await phone.waitForText(t('recordValidation.systolicNotAboveDiastolic'));
-  await capture('record-form-error');
-
-  await phone.fillField(t('recordForm.systolic'), '184');
-  await phone.pressControl(t('common.save'));
-  await phone.waitForText(t('saveOutcome.earned', { points: 3 }));
+  await phone.waitForText(t('saveOutcome.earned', { points: 4 }));
   await capture('records-advice');
 
-  await phone.pressControl('184/90');
-  await phone.page.getByRole('alert').waitFor({ state: 'hidden' });
+  await phone.pressControl('184/96');
   await capture('record-form-edit');
   await phone.pressControl(t('recordDeletion.open'));
   await capture('record-deletion');
@@ -52,21 +60,35 @@ export const showRecordForms: Scene = async (phone, capture) => {
   await capture('record-deletion-undo');
 };
 
-export const showFirstWeight: Scene = async (phone, capture) => {
+export const showFirstRecords: Scene = async (phone, capture) => {
   const { t } = phone;
-  await phone.signInAsNewResident();
+  await phone.signInAsNewResident({ bloodPressureTarget: { systolic: 125, diastolic: 75 } });
   await phone.updateSimulator({ network: 'offline' });
-  await phone.pressControl(t('recordTiles.label', { type: t('recordTypes.weight') }));
-  await phone.fillField(t('recordForm.weightKg'), '64.2');
+  await phone.pressControl(t('tabs.Records'), 'tab');
+  await phone.pressControl(t('records.addFirst'));
+  await phone.pressControl(t('recordTypes.weight'), 'radio');
+  await phone.fillField(t('recordForm.weightKg'), '56.3');
   await capture('record-form-weight');
+
+  await phone.pressControl(t('recordTypes.bp'), 'radio');
+  await fillReading(phone, ['146', '88', '68']);
+  await fillReading(phone, ['142', '86', '67'], `${t('recordForm.secondReading')}, `);
+  await phone.pressControl(t('recordForm.tookMedication'), 'checkbox');
+  await capture('record-form-readings');
   await phone.pressControl(t('common.save'));
-  await phone.waitForText(t('records.syncStates.pending'));
+  await phone.waitForText(t('saveOutcome.pendingPoints'));
   await capture('records-pending');
 
-  await phone.pressControl(t('recordChart.title'));
+  await phone.pressControl(t('recordTrends.open.weight'));
   await capture('chart-one-weight');
   await phone.pressControl(t('recordTypes.bp'), 'radio');
-  await capture('chart-empty');
+  await capture('chart-target');
+  await phone.pressControl(t('bloodPressureTarget.open.target'));
+  await capture('target-form');
+  await phone.page
+    .getByRole('button', { name: t('common.close') })
+    .first()
+    .click();
 
   await phone.pressControl(t('common.back'));
   await phone.page.route(/documents:commit/, (route) =>
@@ -75,4 +97,18 @@ export const showFirstWeight: Scene = async (phone, capture) => {
   await phone.updateSimulator({ network: 'online' });
   await phone.waitForText(t('records.syncStates.failed'));
   await capture('records-failed');
+};
+
+export const showEmptyChart: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.signInAsNewResident();
+  await phone.pressControl(t('tabs.Records'), 'tab');
+  await phone.pressControl(t('records.addFirst'));
+  await phone.pressControl(t('recordTypes.diet'), 'radio');
+  await phone.pressControl(t('recordForm.dietChoices.vegetables'), 'checkbox');
+  await phone.pressControl(t('common.save'));
+  await phone.pressControl(t('recordTrends.open.bp'));
+  await capture('chart-empty');
+  await phone.pressControl(t('doctorReport.open'));
+  await capture('doctor-report-empty');
 };
