@@ -1,5 +1,4 @@
 import type { CheckJoinCodeResult, JoinCodePayload } from '../../../src/domain/api/groups';
-import { normalizeCode } from '../../../src/domain/input';
 import { runCodeAttempt } from '../codes/runCodeAttempt';
 import type { CallerContext } from '../runtime/serverContext';
 import { findGroupByJoinCode } from './groupDocuments';
@@ -10,12 +9,8 @@ export function handleCheckJoinCode(
   context: CallerContext,
   { joinCode }: JoinCodePayload,
 ): Promise<CheckJoinCodeResult> {
-  return runCodeAttempt(context, async (transaction) => {
-    const group = await findGroupByJoinCode(
-      context.firestore,
-      transaction,
-      normalizeCode(joinCode),
-    );
+  return runCodeAttempt(context, async () => {
+    const group = await findGroupByJoinCode(context.firestore, joinCode);
     if (group === undefined) return null;
     assertGroupNotFull(group);
     return { name: group.name };

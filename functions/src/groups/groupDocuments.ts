@@ -6,6 +6,7 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 import { JOIN_CODE_LENGTH, type Group } from '../../../src/domain/groups/group';
+import { normalizeCode } from '../../../src/domain/input';
 import { generateCode } from '../codes/generateCode';
 import { getCollection, getUsersCollection, type Collection } from '../firestore/collections';
 import type { UserDocument } from '../firestore/userDocument';
@@ -32,13 +33,19 @@ export function getMembersQuery(
   return getUsersCollection(firestore).where('groupId', '==', groupId);
 }
 
+function getJoinCodeQuery(
+  firestore: Firestore,
+  joinCode: string,
+): Query<GroupDocument, GroupDocument> {
+  return getGroupsCollection(firestore).where('joinCode', '==', joinCode).limit(1);
+}
+
+/** Reads outside any transaction, because a lock on the group would abort concurrent joins. */
 export async function findGroupByJoinCode(
   firestore: Firestore,
-  transaction: Transaction,
-  joinCode: string,
+  typedCode: string,
 ): Promise<GroupDocument | undefined> {
-  const query = getGroupsCollection(firestore).where('joinCode', '==', joinCode).limit(1);
-  return (await transaction.get(query)).docs[0]?.data();
+  return (await getJoinCodeQuery(firestore, normalizeCode(typedCode)).get()).docs[0]?.data();
 }
 
 export async function generateUnusedJoinCode(
@@ -46,6 +53,6 @@ export async function generateUnusedJoinCode(
   transaction: Transaction,
 ): Promise<string> {
   const joinCode = generateCode(JOIN_CODE_LENGTH);
-  const isUsed = (await findGroupByJoinCode(firestore, transaction, joinCode)) !== undefined;
+  const isUsed = !(await transaction.get(getJoinCodeQuery(firestore, joinCode))).empty;
   return isUsed ? generateUnusedJoinCode(firestore, transaction) : joinCode;
 }

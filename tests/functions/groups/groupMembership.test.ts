@@ -129,14 +129,27 @@ describe('leaveGroup', () => {
 });
 
 describe('concurrent calls', () => {
-  it('count every join', async () => {
+  it('admit and count 100 residents who join at once', async () => {
     const group = await createTestGroup(owner);
-    const residents = await createTestUsers(context, 4);
+    const residents = await createTestUsers(context, 100);
     await Promise.all(residents.map((caller) => handleJoinGroup(caller, group)));
-    expect((await readGroup(context, group.groupId)).memberCount).toBe(5);
+    expect((await readGroup(context, group.groupId)).memberCount).toBe(101);
   });
 
-  it('pass ownership over a successor who leaves while another resident joins', async () => {
+  it('admit exactly 10 of 30 residents when memberCount is 1,990', async () => {
+    const group = await createTestGroup(owner);
+    await getGroupRef(context.firestore, group.groupId).update({ memberCount: 1990 });
+    const residents = await createTestUsers(context, 30);
+
+    const results = await Promise.allSettled(
+      residents.map((caller) => handleJoinGroup(caller, group)),
+    );
+
+    const refusalReasons = results.flatMap(({ reason: error }) => error?.details.reason ?? []);
+    expect(refusalReasons).toEqual(Array(20).fill('group_full'));
+  });
+
+  it('make the next member the owner when the owner and the successor both leave', async () => {
     const [successor, remainingMember] = await createTestUsers(context, 2);
     const group = await createTestGroup(owner, [successor, remainingMember]);
     await Promise.all([
