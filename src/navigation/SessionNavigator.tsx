@@ -7,9 +7,9 @@ import { Skeleton } from '../components/ui/Skeleton';
 import { AccountContext, useSetting, useUser } from '../hooks/account/useAccount';
 import { useServices } from '../hooks/ui/useServices';
 import { RestoreCompleteScreen } from '../screens/transfer/RestoreCompleteScreen';
-import { SessionEndedScreen } from '../screens/transfer/SessionEndedScreen';
 import { ACKNOWLEDGED_TOKEN_VERSION } from '../services/transfer/transferSettings';
 import { OnboardingNavigator } from './OnboardingNavigator';
+import { SessionEndedNavigator } from './SessionEndedNavigator';
 import { SignedInNavigator } from './SignedInNavigator';
 
 function SignedInView(): ReactNode {
@@ -47,7 +47,11 @@ export function SessionNavigator(): ReactNode {
     case 'revoked':
       return (
         <AccountContext value={state.account}>
-          {state.status === 'signedIn' ? <SignedInView /> : <SessionEndedScreen />}
+          {state.status === 'signedIn' ? (
+            <SignedInView />
+          ) : (
+            <SessionEndedNavigator cause={state.cause} />
+          )}
         </AccountContext>
       );
   }

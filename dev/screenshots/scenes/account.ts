@@ -114,7 +114,7 @@ export const showAccountDeletion: Scene = async (phone, capture) => {
   await phone.pressControl(t('deleteAccount.submit'));
   await capture('delete-account-confirm');
   await phone.pressControl(t('deleteAccount.confirm'));
-  await phone.waitForText(t('sessionEnd.deletion.title'));
+  await phone.waitForText(t('sessionEnd.deleted.title'));
   await capture('delete-account-done');
 };
 

@@ -2,6 +2,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PIN_ATTEMPT_COUNT } from '../../domain/transfer/transfer';
+import { useServices } from '../../hooks/ui/useServices';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { IconHalo } from '../ui/IconHalo';
@@ -13,12 +14,12 @@ interface CodeLockedDialogProps {
 
 export function CodeLockedDialog({ onClose, onOpenHelp }: CodeLockedDialogProps): ReactNode {
   const { t } = useTranslation();
+  const { contactEmail: email } = useServices().config;
   return (
     <Dialog
       title={t('failure.code_locked')}
-      message={t('restore.lockedMessage', { attemptCount: MAX_PIN_ATTEMPT_COUNT })}
+      message={t('restore.lockedMessage', { attemptCount: MAX_PIN_ATTEMPT_COUNT, email })}
       illustration={<IconHalo icon={LockKeyhole} color="warning" />}
-      tint="warning"
       onClose={onClose}
     >
       <Button label={t('restore.openHelp')} onPress={onOpenHelp} />

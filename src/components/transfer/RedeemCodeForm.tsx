@@ -17,6 +17,7 @@ import { SubmitFooter } from '../ui/form/SubmitFooter';
 import { UnsavedChangesGuard } from '../ui/form/UnsavedChangesGuard';
 import { CodeLockedDialog } from './CodeLockedDialog';
 import { PinField, TransferCodeField } from './CredentialFields';
+import { RefusedCodeBanner } from './RefusedCodeBanner';
 import { TransferCard } from './TransferCard';
 import { TransferLayout, type TransferHeader } from './TransferLayout';
 
@@ -60,6 +61,7 @@ export function RedeemCodeForm({ header }: { header: TransferHeader }): ReactNod
           hint={t('restore.pinHint', { attemptCount: MAX_PIN_ATTEMPT_COUNT })}
         />
       </FormProvider>
+      {failureReason === 'invalid_credentials' && <RefusedCodeBanner />}
       <Button variant="text" label={t('restore.help')} onPress={openHelp} />
       {failureReason === 'code_locked' && (
         <CodeLockedDialog onClose={restore.reset} onOpenHelp={openHelp} />

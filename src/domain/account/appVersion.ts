@@ -1,12 +1,10 @@
 import { compare, validate } from 'compare-versions';
 import { object, string } from 'yup';
-import { normalizeText } from '../input';
 
 /** The `config/app` document, which staff edit by hand. */
 export const appConfigDocumentSchema = object({
   minimumVersion: string()
     .nullable()
-    .transform((version: string | null) => version && normalizeText(version))
     .matches(/^\d{1,4}(\.\d{1,4}){1,2}$/),
 });
 

@@ -81,12 +81,23 @@ export const restore = {
   submit: 'Restore my account',
   help: 'No code?',
   lockedMessage:
-    'A wrong PIN was entered {{attemptCount}} times. Your records are safe. Issue a new code on your old phone.',
+    'A wrong PIN was entered {{attemptCount}} times. Your records are safe. Issue a new code on your old phone. If you no longer have that phone, contact {{email}} to unlock a recovery code.',
+  refusedTitle: 'If you typed both correctly',
+  refusedMessage:
+    'The code may be used, replaced or expired: a transfer code lasts {{dayCount}} days. Get a new one on your old phone. If you no longer have it, enter your recovery code or contact {{email}}.',
   openHelp: 'Open Help',
   unavailable: 'Could not check your account',
   welcomeBack: 'Welcome back',
   completeTitle: 'Your account is restored',
   completeMessage: '{{nickname}}, your records and {{points, number}} pt are now on this phone.',
+  downloadingTitle: 'Downloading your records',
+  downloadingMessage: '{{nickname}}, you can continue while they download.',
+  downloadFailedTitle: 'Your records are not downloaded yet',
+  downloadFailedMessage: 'They are safe on the server. {{reason}}',
+  remindersTitle: 'Set your reminders again',
+  remindersDetail: 'Reminders and display settings do not move between phones',
+  stepsTitle: 'Today, the higher step count is kept',
+  stepsDetail: 'The two phones’ steps are not added together',
   healthAccess:
     'Step access is set on each phone. The next screen asks whether Sanpoint may read your steps from {{provider}}.',
 };
@@ -102,22 +113,35 @@ export const replaceAccount = {
 };
 
 export const sessionEnd = {
-  transfer: {
+  transferred: {
     title: 'Your account moved to another phone',
     message:
-      'Your records and points are on the new phone. If this was not you, contact {{email}}.',
+      'Your points and uploaded records moved with it. If this was not you, contact {{email}}.',
   },
-  deletion: {
+  deleted: {
     title: 'Your account has been deleted',
-    message: 'Thank you for walking with us. You can start again at any time.',
+    message:
+      'Thank you for walking with us. You can start again at any time. If you did not ask for this, contact {{email}}.',
   },
   unknown: {
-    title: 'This phone has been signed out',
+    title: 'Your account was moved or deleted',
     message:
-      'If you transferred your account, your records and points are on the new phone. If not, restore it with your recovery code or contact {{email}}.',
+      'This phone is signed out, but still holds your records. If you did not expect this, enter your recovery code or contact {{email}} before you erase them.',
   },
+  missing: {
+    title: 'Your account was not found',
+    message:
+      'The records on this phone may be the only copy. Export them before you start again, or contact {{email}}.',
+  },
+  unsentTitle: 'Only on this phone',
   unsentMessage:
-    'These entries were never uploaded, so they did not move. Note them before they are erased, and enter them on your new phone.',
+    'These entries were never uploaded. Note them before they are erased, so that you can enter them again.',
   share: 'Share this list',
+  export: 'Export my data',
   erase: 'Erase and continue',
+  restore: 'Restore with a code',
+  checkAgain: 'Check again',
+  startAgain: 'Start again',
+  confirmTitle: 'Erase this phone’s records?',
+  confirmMessage: 'They cannot be brought back. You will then sign up again, with 0 points.',
 };

@@ -83,12 +83,23 @@ export const restore = {
   submit: '引き継ぐ',
   help: 'コードがない場合',
   lockedMessage:
-    '違う暗証番号が{{attemptCount}}回入力されました。記録は消えていません。前のスマホで新しいコードを発行してください。',
+    '違う暗証番号が{{attemptCount}}回入力されました。記録は消えていません。前のスマホで新しいコードを発行してください。前のスマホがない場合は、{{email}} へご連絡ください。復旧コードのロックを解除できます。',
+  refusedTitle: '正しく入力しても使えないとき',
+  refusedMessage:
+    '使用済み、発行し直す前、または期限切れ（引き継ぎコードは{{dayCount}}日間）のコードかもしれません。前のスマホで発行し直してください。前のスマホがない場合は、復旧コードを使うか、{{email}} へご連絡ください。',
   openHelp: 'ヘルプを見る',
   unavailable: 'アカウントを\n確認できません',
   welcomeBack: 'おかえりなさい',
   completeTitle: '引き継ぎが完了しました',
   completeMessage: '{{nickname}}さんの記録と{{points, number}}ポイントを、このスマホで使えます。',
+  downloadingTitle: '記録を受信しています',
+  downloadingMessage: '{{nickname}}さん、受信中でも先へ進めます。',
+  downloadFailedTitle: '記録をまだ受信できていません',
+  downloadFailedMessage: '記録はサーバーに残っています。{{reason}}',
+  remindersTitle: '通知は設定し直してください',
+  remindersDetail: '通知と画面の設定は引き継がれません',
+  stepsTitle: '今日の歩数は多いほうを使います',
+  stepsDetail: '2台のスマホの歩数は合計されません',
   healthAccess:
     '歩数の読み取りは、スマホごとの設定です。次の画面で、「{{provider}}」の歩数を読み取ってよいかをお尋ねします。',
 };
@@ -104,22 +115,35 @@ export const replaceAccount = {
 };
 
 export const sessionEnd = {
-  transfer: {
+  transferred: {
     title: '別のスマホに引き継ぎました',
     message:
-      '記録とポイントは新しいスマホで使えます。お心当たりがない場合は、{{email}} へご連絡ください。',
+      'ポイントと送信済みの記録は、新しいスマホで使えます。お心当たりがない場合は、{{email}} へご連絡ください。',
   },
-  deletion: {
+  deleted: {
     title: 'アカウントを削除しました',
-    message: 'ご利用ありがとうございました。いつでも新しく始められます。',
+    message:
+      'ご利用ありがとうございました。いつでも新しく始められます。お心当たりがない場合は、{{email}} へご連絡ください。',
   },
   unknown: {
-    title: 'このスマホからログアウトしました',
+    title: 'アカウントは引き継ぎ済みか、削除済みです',
     message:
-      '引き継ぎをした場合、記録とポイントは新しいスマホで使えます。お心当たりがない場合は、復旧コードで引き継ぐか、{{email}} へご連絡ください。',
+      'このスマホには記録が残っています。お心当たりがない場合は、消去せずに復旧コードを入力するか、{{email}} へご連絡ください。',
   },
+  missing: {
+    title: 'アカウントが見つかりません',
+    message:
+      '記録はこのスマホにしか残っていないかもしれません。新しく始める前に書き出すか、{{email}} へご連絡ください。',
+  },
+  unsentTitle: 'このスマホにしかない記録',
   unsentMessage:
-    '次の記録は送信されていないため、引き継がれていません。消去する前に控えて、新しいスマホで入力し直してください。',
+    '次の記録は送信されていません。あとで入力し直せるように、消去する前に控えてください。',
   share: '一覧を共有',
+  export: '記録を書き出す',
   erase: '消去して続ける',
+  restore: 'コードを入力して戻す',
+  checkAgain: 'もう一度確認する',
+  startAgain: '新しく始める',
+  confirmTitle: 'このスマホの記録を消去しますか？',
+  confirmMessage: '消去すると元に戻せません。登録し直して、0ポイントから始めます。',
 };

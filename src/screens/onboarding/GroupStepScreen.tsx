@@ -11,18 +11,19 @@ import { useOnboardingDraft } from '../../hooks/onboarding/useOnboardingDraft';
 import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
 import { useServices } from '../../hooks/ui/useServices';
 import type { ScreenProps } from '../../navigation/routes';
-import { registerAndJoinGroup } from '../../services/onboarding/registerAndJoinGroup';
+import { fetchGroupName } from '../../services/onboarding/onboardingGroup';
 
 export function GroupStepScreen({ navigation }: ScreenProps<'GroupStep'>): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const [draft, updateDraft] = useOnboardingDraft();
   const form = useSchemaForm(joinCodeFormSchema, { joinCode: draft.joinCode });
-  const join = useMutation({
-    mutationFn: (joinCode: string) => registerAndJoinGroup(services, draft, joinCode),
-    onSuccess: ({ name }) => updateDraft({ joinedGroupName: name }),
+  const codeCheck = useMutation({
+    mutationFn: (joinCode: string) => fetchGroupName(services, draft, joinCode),
+    onSuccess: (joinedGroupName, joinCode) => updateDraft({ joinedGroupName, joinCode }),
   });
-  const submitForm = (): void => void form.handleSubmit(({ joinCode }) => join.mutate(joinCode))();
+  const submitForm = (): void =>
+    void form.handleSubmit(({ joinCode }) => codeCheck.mutate(joinCode))();
   const openNextStep = (): void => navigation.navigate('HealthStep');
 
   if (draft.joinedGroupName !== null) {
@@ -31,12 +32,21 @@ export function GroupStepScreen({ navigation }: ScreenProps<'GroupStep'>): React
         name="GroupStep"
         title={t('groups.title')}
         description={t('groups.onboarding.joinedDescription')}
-        footer={<Button label={t('common.continue')} onPress={openNextStep} />}
+        footer={
+          <>
+            <Button label={t('common.continue')} onPress={openNextStep} />
+            <Button
+              variant="text"
+              label={t('groups.onboarding.change')}
+              onPress={() => updateDraft({ joinedGroupName: null })}
+            />
+          </>
+        }
       >
         <EmptyState
           illustration="group"
           title={draft.joinedGroupName}
-          message={t('groups.joined')}
+          message={t('groups.onboarding.joinsAtEnd')}
         />
       </OnboardingStep>
     );
@@ -51,12 +61,12 @@ export function GroupStepScreen({ navigation }: ScreenProps<'GroupStep'>): React
       footer={
         <>
           {hasCode && (
-            <Button label={t('groups.join')} isBusy={join.isPending} onPress={submitForm} />
+            <Button label={t('groups.join')} isBusy={codeCheck.isPending} onPress={submitForm} />
           )}
           <Button
             variant={hasCode ? 'text' : 'primary'}
             label={t('groups.onboarding.skip')}
-            isDisabled={join.isPending}
+            isDisabled={codeCheck.isPending}
             onPress={openNextStep}
           />
         </>
@@ -64,7 +74,7 @@ export function GroupStepScreen({ navigation }: ScreenProps<'GroupStep'>): React
     >
       <FormProvider {...form}>
         <JoinCodeField
-          attempt={join}
+          attempt={codeCheck}
           onSubmit={submitForm}
           onChangeText={(joinCode) => updateDraft({ joinCode })}
         />

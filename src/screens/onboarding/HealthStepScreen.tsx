@@ -7,17 +7,26 @@ import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
 import { Illustration } from '../../components/ui/Illustration';
 import { useHealthAccess } from '../../hooks/steps/useHealthAccess';
 import { useServices } from '../../hooks/ui/useServices';
+import { useToast } from '../../hooks/ui/useToast';
+import { joinDraftGroup } from '../../services/onboarding/onboardingGroup';
 import { registerAccount } from '../../services/onboarding/registerAccount';
 
 export function HealthStepScreen(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
+  const { showToast } = useToast();
   const healthAccess = useHealthAccess();
   const provider = t(`health.providers.${services.platform.healthStore.provider}`);
 
   async function signUp(): Promise<void> {
-    const user = await registerAccount(services, services.onboardingDraft.get());
-    await services.session.openAccount(user);
+    const draft = services.onboardingDraft.get();
+    const user = await registerAccount(services, draft);
+    const groupId = await joinDraftGroup(services, draft, user);
+    await services.session.openAccount({ ...user, groupId });
+    if (draft.joinedGroupName !== null && groupId === null) {
+      const message = t('groups.onboarding.joinRefused', { name: draft.joinedGroupName });
+      showToast({ tone: 'error', message });
+    }
   }
 
   return (

@@ -1,10 +1,14 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Bell from 'lucide-react-native/icons/bell';
+import Footprints from 'lucide-react-native/icons/footprints';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HealthAccessExplanation } from '../../components/onboarding/HealthAccessExplanation';
 import { HealthAccessFooter } from '../../components/onboarding/HealthAccessFooter';
+import { RestoreStatusBanner } from '../../components/transfer/RestoreStatusBanner';
 import { AppText } from '../../components/ui/AppText';
-import { Banner } from '../../components/ui/Banner';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { useAccount, useUser } from '../../hooks/account/useAccount';
@@ -15,11 +19,11 @@ import { ACKNOWLEDGED_TOKEN_VERSION } from '../../services/transfer/transferSett
 export function RestoreCompleteScreen(): ReactNode {
   const { t } = useTranslation();
   const { sync, settings, platform } = useAccount();
-  const { nickname, pointsBalance, tokenVersion } = useUser();
+  const { tokenVersion } = useUser();
   const healthAccess = useHealthAccess();
   const provider = t(`health.providers.${platform.healthStore.provider}`);
 
-  useEffect(() => void sync.syncAllEntries(), [sync]);
+  useEffect(() => void sync.downloadHistory(), [sync]);
 
   const footer = (
     <HealthAccessFooter
@@ -31,12 +35,19 @@ export function RestoreCompleteScreen(): ReactNode {
 
   return (
     <Screen header={<TabHeader title={t('restore.welcomeBack')} />} footer={footer}>
-      <Banner
-        icon={CircleCheck}
-        color="primary"
-        title={t('restore.completeTitle')}
-        message={t('restore.completeMessage', { nickname, points: pointsBalance })}
-      />
+      <RestoreStatusBanner />
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon={Bell} color="purple" />}
+          title={t('restore.remindersTitle')}
+          subtitle={t('restore.remindersDetail')}
+        />
+        <ListRow
+          leading={<IconTile icon={Footprints} color="primary" />}
+          title={t('restore.stepsTitle')}
+          subtitle={t('restore.stepsDetail')}
+        />
+      </ListGroup>
       <AppText>
         {healthAccess.canRequestAccess
           ? t('restore.healthAccess', { provider })

@@ -1,39 +1,67 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, type ReactNode } from 'react';
-import { UnsentEntriesNotice } from '../../components/transfer/UnsentEntriesNotice';
-import { ErrorState } from '../../components/ui/ErrorState';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { describeUnsentEntry } from '../../components/transfer/describeUnsentEntry';
+import { SessionEndActions } from '../../components/transfer/SessionEndActions';
+import { Banner } from '../../components/ui/Banner';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListGroupItem } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
-import { Skeleton } from '../../components/ui/Skeleton';
-import { useAccount } from '../../hooks/account/useAccount';
 import { useLocalData } from '../../hooks/sync/useLocalData';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useFormatter } from '../../hooks/ui/useFormatter';
 import { useServices } from '../../hooks/ui/useServices';
-import { getFailureReason } from '../../services/backend/failure';
-import { getSessionEndCause } from '../../services/session/sessionEnd';
+import type { ScreenProps } from '../../navigation/routes';
+import { SPACING } from '../../theme/dimensions';
 
-/** Erases a revoked account from this phone, after listing any entries that exist only here. */
-export function SessionEndedScreen(): ReactNode {
-  const { session } = useServices();
-  const account = useAccount();
-  const { outbox } = useLocalData();
-  const hasUnsentEntries = outbox.length > 0 && getSessionEndCause(account) === 'transfer';
-  const { mutate: eraseAccount, error } = useMutation({
-    mutationFn: () => session.eraseAccount(account),
-  });
+/** Says why the account has closed, and lists the entries that exist only on this phone. */
+export function SessionEndedScreen({ route }: ScreenProps<'SessionEnded'>): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { config } = useServices();
+  const { cause } = route.params;
+  const rows = useLocalData().outbox.map((entry) => describeUnsentEntry(entry, t, formatter));
+  const title = t(`sessionEnd.${cause}.title`);
+  useAnnouncement(title);
 
-  useEffect(() => {
-    if (!hasUnsentEntries) eraseAccount();
-  }, [hasUnsentEntries, eraseAccount]);
-
-  if (hasUnsentEntries && error === null) {
-    return <UnsentEntriesNotice entries={outbox} onErase={eraseAccount} />;
-  }
-  return (
-    <Screen>
-      {error === null ? (
-        <Skeleton blocks={['row', 'card', 'card']} />
-      ) : (
-        <ErrorState reason={getFailureReason(error)} onRetry={eraseAccount} />
+  const header = (
+    <>
+      <EmptyState
+        illustration={cause === 'transferred' || cause === 'unknown' ? 'transfer' : 'records'}
+        title={title}
+        message={t(`sessionEnd.${cause}.message`, { email: config.contactEmail })}
+      />
+      {rows.length > 0 && (
+        <View style={styles.notice}>
+          <Banner title={t('sessionEnd.unsentTitle')} message={t('sessionEnd.unsentMessage')} />
+        </View>
       )}
+    </>
+  );
+
+  return (
+    <Screen hasList>
+      <FlatList
+        data={rows}
+        contentContainerStyle={styles.fill}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.fill}
+        renderItem={({ item, index }) => (
+          <ListGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
+            <ListRow {...item} />
+          </ListGroupItem>
+        )}
+        // The buttons scroll with the list, so that no entry is erased before it has been on screen.
+        ListFooterComponent={
+          <SessionEndActions
+            cause={cause}
+            unsentLines={rows.map((row) => `${row.subtitle}: ${row.title}`)}
+          />
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 }, notice: { paddingBottom: SPACING.md } });

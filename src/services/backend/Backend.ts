@@ -2,10 +2,11 @@ import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore/lite';
 import { httpsCallable, type Functions } from 'firebase/functions';
 import type { CallableInput, CallableName, CallableResult } from '../../domain/api/callables';
+import type { RevocationCause } from '../../domain/api/refusalReason';
 import { SECOND_MS } from '../../domain/dates';
 import type { Clock } from '../../platform/PlatformServices';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
-import { getFailureReason, OperationError } from './failure';
+import { getRevocationCause, OperationError } from './failure';
 import type { FirebaseClients } from './firebaseClients';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
@@ -16,7 +17,7 @@ export class Backend {
   readonly firestore: Firestore;
   private readonly functions: Functions;
   private readonly clock: Clock;
-  private readonly revocationListeners = new Set<() => void>();
+  private readonly revocationListeners = new Set<(cause: RevocationCause) => void>();
 
   constructor({ auth, firestore, functions }: FirebaseClients, clock: Clock) {
     this.auth = auth;
@@ -43,7 +44,7 @@ export class Backend {
   }
 
   /** `listener` runs when a callable refuses the current sign-in with `session_revoked`. */
-  subscribeToRevocation(listener: () => void): Unsubscribe {
+  subscribeToRevocation(listener: (cause: RevocationCause) => void): Unsubscribe {
     this.revocationListeners.add(listener);
     return () => this.revocationListeners.delete(listener);
   }
@@ -55,8 +56,9 @@ export class Backend {
       return (await httpsCallable<unknown, Result>(this.functions, name)(input)).data;
     } catch (error) {
       const isSameSignIn = this.auth.currentUser === caller;
-      if (isSameSignIn && getFailureReason(error) === 'session_revoked') {
-        this.revocationListeners.forEach((listener) => listener());
+      const cause = getRevocationCause(error);
+      if (isSameSignIn && cause !== null) {
+        this.revocationListeners.forEach((listener) => listener(cause));
       }
       throw error;
     }

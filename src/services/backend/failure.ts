@@ -1,5 +1,9 @@
 import { FirebaseError } from 'firebase/app';
-import { REFUSAL_REASONS, type RefusalReason } from '../../domain/api/refusalReason';
+import {
+  REFUSAL_REASONS,
+  type RefusalReason,
+  type RevocationCause,
+} from '../../domain/api/refusalReason';
 
 /** Why an operation failed. Every reason has a message under `failure` in the translations. */
 export type FailureReason =
@@ -58,4 +62,10 @@ export function getFailureReason(error: unknown): FailureReason {
 
 export function isConnectionFailure(reason: FailureReason | null): boolean {
   return reason === 'unreachable' || reason === 'timeout';
+}
+
+/** Returns null unless `error` is a `session_revoked` refusal. */
+export function getRevocationCause(error: unknown): RevocationCause | null {
+  if (getFailureReason(error) !== 'session_revoked') return null;
+  return (error as { details?: { cause?: RevocationCause } }).details?.cause ?? null;
 }

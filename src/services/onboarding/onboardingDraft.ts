@@ -6,7 +6,7 @@ export interface OnboardingDraft extends ProfileInput {
   /** The number of onboarding steps on the navigation stack, which a restart reopens. */
   openStepCount: number;
   joinCode: string;
-  /** Null until the resident has joined a group. */
+  /** The group that is joined when onboarding ends. Null until `joinCode` has been verified. */
   joinedGroupName: string | null;
 }
 

@@ -1,14 +1,10 @@
 import { signInAnonymously, signOut, updateCurrentUser } from 'firebase/auth';
-import { createProfileSchema, type Profile } from '../../domain/account/profile';
+import { createProfileSchema } from '../../domain/account/profile';
 import { TERMS_VERSION, type User } from '../../domain/account/user';
-import { writeUserFields } from '../account/userDocument';
+import { hasUserFields, writeUserFields } from '../account/userDocument';
 import { getFailureReason } from '../backend/failure';
 import type { CoreServices } from '../CoreServices';
 import type { OnboardingDraft } from './onboardingDraft';
-
-function hasProfile(user: User, profile: Profile): boolean {
-  return Object.entries(profile).every(([field, value]) => user[field as keyof Profile] === value);
-}
 
 /** Signs in anonymously and creates the server account. A retry reuses the same uid. */
 export async function registerAccount(
@@ -28,7 +24,7 @@ export async function registerAccount(
     const input = { ...profile, termsVersion: TERMS_VERSION };
     const user = await backend.callFunction('createAccount', input);
     // An earlier attempt created the account, and the resident has edited the draft since.
-    if (!hasProfile(user, profile)) await writeUserFields(backend, user.id, profile);
+    if (!hasUserFields(user, profile)) await writeUserFields(backend, user.id, profile);
     return { ...user, ...profile };
   } catch (error) {
     if (getFailureReason(error) === 'session_revoked') await signOut(backend.auth);

@@ -1,27 +1,23 @@
+import { Mutex } from 'async-mutex';
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 import type { User } from '../../domain/account/user';
 import type { TransferCredentials } from '../../domain/transfer/transfer';
-import type { Unsubscribe } from '../../platform/Unsubscribe';
 import { loadAccount, readStoredUser, type Account } from '../account/Account';
-import { getFailureReason, type FailureReason } from '../backend/failure';
+import { runServerAction } from '../account/runServerAction';
+import { getFailureReason } from '../backend/failure';
 import type { CoreServices } from '../CoreServices';
 import type { OnboardingDraft } from '../onboarding/onboardingDraft';
 import type { JsonStorage } from '../storage/JsonStorage';
 import type { PersistedState } from '../storage/PersistedState';
 import { DEVICE_KEYS, QUERY_CACHE_KEY } from '../storage/storageKeys';
 import { redeemCode, resumeRedemption } from '../transfer/redemption';
-import { getSessionEndCause, requestDeletion, type SessionEndCause } from './sessionEnd';
+import { decideSessionChange } from './decideSessionChange';
+import type { SessionEndCause, SessionState } from './SessionState';
 
-export type SessionState =
-  | { status: 'loading' }
-  /** The phone may have an account, but it could not be loaded. */
-  | { status: 'unavailable'; failureReason: FailureReason }
-  /** `endCause` is set when an account has just been closed on this phone. */
-  | { status: 'signedOut'; endCause?: SessionEndCause }
-  | { status: 'signedIn'; account: Account }
-  /** The account was transferred or deleted. Its local data remains until `eraseAccount`. */
-  | { status: 'revoked'; account: Account };
+function hasUnsentEntries({ localStore }: Account): boolean {
+  return localStore.getData().outbox.length > 0;
+}
 
 /** Decides which account, if any, is open on this phone. */
 export class Session {
@@ -29,7 +25,8 @@ export class Session {
   private readonly services: CoreServices;
   private readonly deviceStorage: JsonStorage;
   private readonly onboardingDraft: PersistedState<OnboardingDraft>;
-  private subscriptions: Unsubscribe[] = [];
+  private readonly mutex = new Mutex();
+  private cleanups: (() => void)[] = [];
 
   constructor(
     services: CoreServices,
@@ -48,17 +45,18 @@ export class Session {
 
   /** Opens the stored account without waiting for Auth or the network. Never rejects. */
   resume(): Promise<void> {
-    return this.loadSession(async () => {
+    return this.runTransition(async () => {
+      this.setState({ status: 'loading' });
       const userId = await this.deviceStorage.read<string>(DEVICE_KEYS.currentUserId);
       const user = userId === null ? null : await readStoredUser(this.services, userId);
       if (user === null) {
-        if (await resumeRedemption(this.services, null)) await this.onboardingDraft.reset();
-        await this.resumeFromServer();
-        return;
+        await resumeRedemption(this.services, null);
+        return this.applyAuthUser();
       }
       this.activateAccount(await loadAccount(this.services, user));
-      // If this signs in, the Auth listener switches the account.
-      resumeRedemption(this.services, user.id).catch((error: unknown) => this.reportError(error));
+      resumeRedemption(this.services, user.id)
+        .then((isSignedIn) => (isSignedIn ? this.runTransition(() => this.applyAuthUser()) : null))
+        .catch((error: unknown) => this.reportError(error));
     });
   }
 
@@ -71,124 +69,110 @@ export class Session {
     await this.onboardingDraft.reset();
   }
 
-  /** Moves the account of a transfer or recovery code to this phone, in place of any open one. */
+  /** Moves the account of a transfer or recovery code to this phone, in place of any loaded one. */
   async restoreAccount(credentials: TransferCredentials): Promise<void> {
-    const openUserId = this.getAccount()?.user.get().id ?? null;
+    const openUserId = this.getLoadedAccount()?.user.get().id ?? null;
     const restoration = redeemCode(this.services, credentials, openUserId).then(() =>
-      this.switchToSignedInUser(),
+      this.runTransition(() => this.applyAuthUser()),
     );
     await this.services.backend.applyRequestTimeout(restoration);
   }
 
-  /** Deletes the account on the server, then on this phone. */
+  /** After a lost reply, the refetch is refused with the cause `deleted`, which ends the session. */
   async deleteAccount(account: Account): Promise<void> {
-    await requestDeletion(account);
-    await this.eraseAccount(account, 'deletion');
+    const { backend } = this.services;
+    await runServerAction(account, { send: () => backend.callFunction('deleteAccount', {}) });
+    await this.eraseAccount(account, 'deleted');
   }
 
-  /** Deletes the account's data from this phone and returns to onboarding. */
-  async eraseAccount(account: Account, endCause = getSessionEndCause(account)): Promise<void> {
+  /** Deletes the account's data from this phone and returns to onboarding. Never rejects. */
+  eraseAccount(account: Account, endCause?: SessionEndCause): Promise<void> {
     const { auth } = this.services.backend;
-    this.deactivateAccount(account);
-    await account.storage.removeAll();
-    // A restore may have signed another account in since this one was revoked.
-    if (auth.currentUser?.uid === account.user.get().id) await signOut(auth);
-    await this.clearCurrentUser({ status: 'signedOut', endCause });
-  }
-
-  /** Shows the loading state until `load` sets another. Never rejects. */
-  private async loadSession(load: () => Promise<void>): Promise<void> {
-    this.setState({ status: 'loading' });
-    try {
-      await load();
-    } catch (error) {
-      this.reportError(error);
-      this.setState({ status: 'unavailable', failureReason: getFailureReason(error) });
-    }
-  }
-
-  /** Both `restoreAccount` and the Auth listener call it for one sign-in. The first call runs. */
-  private async switchToSignedInUser(): Promise<void> {
-    if (this.store.getState().status === 'loading') return;
-    const account = this.getAccount();
-    await this.loadSession(async () => {
-      if (account !== null) {
-        this.deactivateAccount(account);
-        // Entries that exist only on this phone stay hidden until their account returns.
-        if (account.localStore.getData().outbox.length === 0) await account.storage.removeAll();
-        await this.clearCurrentUser({ status: 'loading' });
-      }
-      await this.onboardingDraft.reset();
-      await this.resumeFromServer();
+    return this.runTransition(async () => {
+      this.setState({ status: 'loading' });
+      await account.storage.removeAll();
+      // A restore may have signed another account in since this one was revoked.
+      if (auth.currentUser?.uid === account.user.get().id) await signOut(auth);
+      await this.clearCurrentUser();
+      this.setState({ status: 'signedOut', endCause });
     });
   }
 
-  /** Auth has a user but storage has none after an iOS reinstall, or in an unfinished onboarding. */
-  private async resumeFromServer(): Promise<void> {
-    const user = await this.fetchSignedInUser();
-    if (user === null) this.setState({ status: 'signedOut' });
-    else await this.openAccount(user);
+  /** Runs one transition at a time. Never rejects: a failure sets the state to `unavailable`. */
+  private runTransition(transition: () => Promise<void>): Promise<void> {
+    return this.mutex.runExclusive(transition).catch((error: unknown) => {
+      this.reportError(error);
+      this.setState({ status: 'unavailable', failureReason: getFailureReason(error) });
+    });
   }
 
-  private async fetchSignedInUser(): Promise<User | null> {
+  /** The only path that switches the account. Launches, restores and Auth's listener all run it. */
+  private async applyAuthUser(): Promise<void> {
     const { backend } = this.services;
+    const isOnboarding = this.onboardingDraft.get().hasAcceptedTerms;
+    await backend.applyRequestTimeout(backend.auth.authStateReady()).catch((error: unknown) => {
+      if (!isOnboarding) throw error;
+    });
+    const account = this.getLoadedAccount();
+    const change = decideSessionChange({
+      authUser: backend.auth.currentUser,
+      account: account && { userId: account.user.get().id, isRevoked: this.getAccount() === null },
+      isOnboarding,
+    });
+
+    if (change === 'openOnboarding') this.setState({ status: 'signedOut' });
+    if (change === 'revokeAccount' && account) this.revokeAccount(account, 'unknown');
+    if (change === 'openAuthUser') await this.openAuthUser(account);
+  }
+
+  private async openAuthUser(oldAccount: Account | null): Promise<void> {
+    this.setState({ status: 'loading' });
+    // Entries that exist only on this phone stay hidden until their account returns.
+    if (oldAccount && !hasUnsentEntries(oldAccount)) await oldAccount.storage.removeAll();
+    await this.clearCurrentUser();
     try {
-      await backend.applyRequestTimeout(backend.auth.authStateReady());
-      if (backend.auth.currentUser === null) return null;
-      return (await backend.callFunction('getAccount', {})).user;
+      const { user } = await this.services.backend.callFunction('getAccount', {});
+      if (user !== null) return await this.openAccount(user);
     } catch (error) {
-      if (getFailureReason(error) === 'session_revoked') {
-        await signOut(backend.auth);
-        return null;
-      }
-      // Onboarding can continue offline, because `createAccount` returns an existing account.
-      if (this.onboardingDraft.get().hasAcceptedTerms) return null;
-      throw error;
+      if (getFailureReason(error) !== 'session_revoked') throw error;
+      await signOut(this.services.backend.auth);
     }
+    this.setState({ status: 'signedOut' });
   }
 
   private activateAccount(account: Account): void {
     const { backend } = this.services;
-    let hasAuthConfirmedUser = false;
-    this.subscriptions = [
-      backend.subscribeToRevocation(() => this.revokeAccount(account)),
-      onAuthStateChanged(backend.auth, (authUser) => {
-        if (authUser?.uid === account.user.get().id) hasAuthConfirmedUser = true;
-        else if (authUser !== null) void this.switchToSignedInUser();
-        // Auth signs a confirmed user out only when the server rejects the refresh token.
-        else if (hasAuthConfirmedUser) this.revokeAccount(account);
-        else if (getSessionEndCause(account) === 'deletion') this.revokeAccount(account);
-        else void this.hideAccount(account);
-      }),
-    ];
     this.setState({ status: 'signedIn', account });
+    this.cleanups = [
+      backend.subscribeToRevocation((cause) => this.revokeAccount(account, cause)),
+      onAuthStateChanged(backend.auth, () => void this.runTransition(() => this.applyAuthUser())),
+      () => account.sync.stop(),
+      () => account.storage.close(),
+    ];
   }
 
-  private deactivateAccount(account: Account): void {
-    this.subscriptions.forEach((unsubscribe) => unsubscribe());
-    this.subscriptions = [];
-    account.sync.stop();
-    account.storage.close();
+  /** Erases at once only if the server has moved or deleted the account, and no entry is unsent. */
+  private revokeAccount(account: Account, cause: SessionEndCause): void {
+    const isFinal = cause === 'transferred' || cause === 'deleted';
+    if (isFinal && !hasUnsentEntries(account)) return void this.eraseAccount(account, cause);
+
+    this.setState({ status: 'revoked', account, cause });
+    // Without an Auth user, the next launch returns to this state even offline.
+    if (isFinal) void this.runTransition(() => signOut(this.services.backend.auth));
   }
 
-  private revokeAccount(account: Account): void {
-    this.deactivateAccount(account);
-    this.setState({ status: 'revoked', account });
-  }
-
-  /** A null user at launch is not proof of revocation, so the data is kept for a later restore. */
-  private async hideAccount(account: Account): Promise<void> {
-    this.deactivateAccount(account);
-    await this.clearCurrentUser({ status: 'signedOut', endCause: 'unknown' });
-  }
-
-  private async clearCurrentUser(nextState: SessionState): Promise<void> {
+  private async clearCurrentUser(): Promise<void> {
     const { queryClient, platform } = this.services;
     await this.deviceStorage.remove(DEVICE_KEYS.currentUserId);
+    await this.onboardingDraft.reset();
     queryClient.clear();
-    this.setState(nextState);
     await platform.plainStorage.removeItem(QUERY_CACHE_KEY);
-    await platform.sharing.deleteSharedFiles();
+    await platform.sharing.deleteSharedFiles().catch((error: unknown) => this.reportError(error));
+  }
+
+  private getLoadedAccount(): Account | null {
+    const state = this.store.getState();
+    return 'account' in state ? state.account : null;
   }
 
   private reportError(error: unknown): void {
@@ -196,7 +180,9 @@ export class Session {
     this.services.platform.crashReporter.reportError(error);
   }
 
+  /** Leaving `signedIn` stops that account's listeners, sync and writes. */
   private setState(state: SessionState): void {
+    this.cleanups.splice(0).forEach((runCleanup) => runCleanup());
     this.store.setState(state, true);
   }
 }

@@ -1,7 +1,8 @@
 import type { IssuedCode } from '../../domain/api/transfer';
 import type { TransferCodeKind } from '../../domain/transfer/transfer';
 import type { Account } from '../account/Account';
-import { isConnectionFailure, OperationError } from '../backend/failure';
+import { OperationError } from '../backend/failure';
+import { isPermanentFailure } from '../sync/retryPolicy';
 
 async function uploadPendingEntries(account: Account): Promise<void> {
   await account.refresh();
@@ -12,7 +13,7 @@ async function uploadPendingEntries(account: Account): Promise<void> {
   const unsentEntry = account.localStore
     .getData()
     .outbox.find(
-      (entry) => entry.syncState === 'pending' || isConnectionFailure(entry.failureReason),
+      (entry) => entry.failureReason === null || !isPermanentFailure(entry.failureReason),
     );
   if (unsentEntry !== undefined) {
     throw new OperationError(

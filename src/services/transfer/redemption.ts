@@ -1,10 +1,13 @@
 import { signInWithCustomToken } from 'firebase/auth';
 import type { TransferCredentials } from '../../domain/transfer/transfer';
 import type { PlatformServices } from '../../platform/PlatformServices';
-import { getFailureReason } from '../backend/failure';
+import { getFailureReason, type FailureReason } from '../backend/failure';
 import type { CoreServices } from '../CoreServices';
 import { SECURE_KEYS } from '../storage/storageKeys';
 import { writeSecureItem } from '../storage/writeSecureItem';
+
+/** A request that fails with one of these reasons has redeemed nothing. */
+const REDEMPTION_REFUSALS: FailureReason[] = ['invalid_credentials', 'code_locked', 'own_code'];
 
 /** A code that this phone has sent without signing in. The server may have redeemed it. */
 interface PendingRedemption {
@@ -23,6 +26,14 @@ async function getRequestId(platform: PlatformServices): Promise<string> {
   return requestId;
 }
 
+function storePendingRedemption(
+  { secureStorage }: PlatformServices,
+  json: string | null,
+): Promise<void> {
+  if (json === null) return secureStorage.removeItem(SECURE_KEYS.pendingRedemption);
+  return writeSecureItem(secureStorage, SECURE_KEYS.pendingRedemption, json);
+}
+
 async function completeRedemption(
   { backend, platform }: CoreServices,
   customToken: string,
@@ -35,7 +46,7 @@ async function completeRedemption(
     });
   }
   await backend.applyRequestTimeout(signInWithCustomToken(backend.auth, customToken));
-  await platform.secureStorage.removeItem(SECURE_KEYS.pendingRedemption);
+  await storePendingRedemption(platform, null);
 }
 
 /** Signs Auth in as the account of `code`. The PIN is never stored. */
@@ -46,15 +57,20 @@ export async function redeemCode(
 ): Promise<void> {
   const { backend, platform } = services;
   const requestId = await getRequestId(platform);
+  const previousJson = await platform.secureStorage.getItem(SECURE_KEYS.pendingRedemption);
   const redemption: PendingRedemption = { code, openUserId };
-  await writeSecureItem(
-    platform.secureStorage,
-    SECURE_KEYS.pendingRedemption,
-    JSON.stringify(redemption),
-  );
+  await storePendingRedemption(platform, JSON.stringify(redemption));
 
-  const { customToken } = await backend.callFunction('redeemTransfer', { code, pin, requestId });
-  await completeRedemption(services, customToken, openUserId);
+  try {
+    const { customToken } = await backend.callFunction('redeemTransfer', { code, pin, requestId });
+    await completeRedemption(services, customToken, openUserId);
+  } catch (error) {
+    // The outcome of an earlier request, whose reply was lost, is still unknown.
+    if (REDEMPTION_REFUSALS.includes(getFailureReason(error))) {
+      await storePendingRedemption(platform, previousJson);
+    }
+    throw error;
+  }
 }
 
 /** Completes a redemption that the server accepted earlier. Returns whether it signed Auth in. */
@@ -76,7 +92,7 @@ export async function resumeRedemption(
     return true;
   } catch (error) {
     if (getFailureReason(error) !== 'invalid_credentials') throw error;
-    await platform.secureStorage.removeItem(SECURE_KEYS.pendingRedemption);
+    await storePendingRedemption(platform, null);
     return false;
   }
 }
