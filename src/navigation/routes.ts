@@ -9,6 +9,7 @@ import type { RankingSelection } from '../domain/rankings/rankingSelection';
 import type { ChartDayCount, ChartType } from '../domain/records/chartSeries';
 import type { HealthRecord, RecordType } from '../domain/records/healthRecord';
 import type { SourceTopic } from '../domain/sources';
+import type { SessionEndCause } from '../services/session/SessionState';
 
 export const ONBOARDING_STEPS = [
   'TermsStep',
@@ -89,6 +90,7 @@ export type StackParams = Record<OnboardingStepName, undefined> & {
   Transfer: undefined;
   Restore: undefined;
   RecoveryCode: undefined;
+  SessionEnded: { cause: SessionEndCause };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

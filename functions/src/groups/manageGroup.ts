@@ -5,6 +5,7 @@ import type {
   JoinCodePayload,
   RemoveGroupMemberInput,
 } from '../../../src/domain/api/groups';
+import { sendMessage } from '../notices/sendMessage';
 import { assertNameAllowed } from '../publicNames/assertNameAllowed';
 import { readCurrentUser } from '../runtime/currentUser';
 import { createRefusal } from '../runtime/refusal';
@@ -55,9 +56,18 @@ export function handleRemoveGroupMember(
   context: CallerContext,
   { userId }: RemoveGroupMemberInput,
 ): Promise<EmptyPayload> {
-  return runOwnerTransaction(context, async (transaction, { id: groupId }) => {
-    const member = await findMember(context.firestore, transaction, groupId, userId);
-    if (member !== undefined) await removeMembership(context, transaction, member);
+  return runOwnerTransaction(context, async (transaction, group) => {
+    const member = await findMember(context.firestore, transaction, group.id, userId);
+    if (member === undefined) return {};
+
+    await removeMembership(context, transaction, member);
+    sendMessage(context, transaction, member.id, {
+      title: 'グループのメンバーから外れました',
+      body: `代表者の操作により、「${group.name}」のメンバーから外れました。歩数とポイントはそのままです。`,
+      titleEn: 'You were removed from your group',
+      bodyEn: `The organiser removed you from “${group.name}”. You keep your steps and points.`,
+      isUrgent: true,
+    });
     return {};
   });
 }

@@ -62,6 +62,9 @@ export const groups = {
     description:
       'If your workplace or club gave you a join code, enter it here. You can also join later from the Menu.',
     skip: 'Continue without a group',
+    joinsAtEnd: 'You will join this group when you finish signing up.',
+    change: 'Not this group',
+    joinRefused: 'You could not join “{{name}}”. Check the code, and try again from the Menu.',
     joinedDescription: 'You will find its members and rank under Group in the Menu.',
   },
 };
