@@ -13,7 +13,6 @@ import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
 import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
 import { openPoints } from './openScreens';
-import { scrollToText } from './scrollToText';
 
 const UNCAPPED_ENTRIES = [
   { reason: 'event', points: 20, title: '萩城下町ウォーキング', titleEn: 'Hagi castle town walk' },
@@ -55,8 +54,6 @@ export const showPoints: Scene = async (phone, capture) => {
   await phone.signIn(await seedCappedResident(phone.server));
   await openPoints(phone);
   await capture('points');
-  await scrollToText(phone, t('points.entryDetails.event'));
-  await capture('points-history');
   await phone.pressControl(t('earningGuide.title'));
   await capture('points-guide');
 };
@@ -70,7 +67,6 @@ export const showBenefitCard: Scene = async (phone, capture) => {
   await capture('benefit-card');
 
   await phone.fillField(t('shops.search'), 'おんせん');
-  await capture('shop-search');
   await phone.pressControl(/かわべ温泉|Riverside/);
   await capture('shop-sheet');
 };
@@ -101,11 +97,12 @@ export const showBenefitCardOffline: Scene = async (phone, capture) => {
   const fiscalYear = getFiscalYear(toDateKey(server.now));
   await seedYearlyTiers(server, fiscalYear + 3);
   await seedYearlyTiers(server, fiscalYear + 4);
+  await phone.updateSimulator({ healthReadResult: 'empty' });
   await phone.signInAsNewResident({
     nickname: 'あいうえおかきくけこさし',
     pointsBalance: 123_456,
     pointsByFiscalYear: { [fiscalYear + 3]: 2400, [fiscalYear + 4]: 210 },
-    seenMilestoneIds: ['firstGoalDay', 'tier_gold', `tier_gold${fiscalYear + 3}`],
+    seenMilestoneIds: ['tier_gold', `tier_gold${fiscalYear + 3}`],
   });
   await openPoints(phone);
   await phone.pressControl(t('benefitCard.show'));

@@ -27,32 +27,34 @@ export function BenefitCard(): ReactNode {
       </>
     );
   }
+
+  const expiryNotice = expiredTier && {
+    title: t('benefitCard.expiredTitle'),
+    message: t('benefitCard.expiredMessage', {
+      name: getLocalizedName(expiredTier, formatter.language),
+      date: formatter.formatDate(expiredTier.validUntil, 'yearMonthDay'),
+    }),
+  };
+  if (progress) {
+    return (
+      <>
+        {expiryNotice && <Banner icon={CalendarX} {...expiryNotice} />}
+        <Card>
+          <SampleCardFace tier={progress.nextTier} />
+          <CardProgress progress={progress} />
+        </Card>
+      </>
+    );
+  }
   return (
-    <>
-      {expiredTier && (
-        <Banner
-          icon={CalendarX}
-          title={t('benefitCard.expiredTitle')}
-          message={t('benefitCard.expiredMessage', {
-            name: getLocalizedName(expiredTier, formatter.language),
-            date: formatter.formatDate(expiredTier.validUntil, 'yearMonthDay'),
-          })}
-        />
-      )}
-      <Card>
-        {progress ? (
-          <>
-            <SampleCardFace tier={progress.nextTier} />
-            <CardProgress progress={progress} />
-          </>
-        ) : (
-          <EmptyState
-            illustration="points"
-            title={t('benefitCard.noTiersTitle')}
-            message={t('benefitCard.noTiersMessage')}
-          />
-        )}
-      </Card>
-    </>
+    <Card>
+      <EmptyState
+        illustration="points"
+        title={expiryNotice?.title ?? t('benefitCard.notReachedTitle')}
+        message={[expiryNotice?.message, t('benefitCard.noTiersMessage')]
+          .filter(Boolean)
+          .join('\n')}
+      />
+    </Card>
   );
 }

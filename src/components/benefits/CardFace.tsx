@@ -15,7 +15,6 @@ import { HeaderRow } from '../ui/HeaderRow';
 import { CardMotif } from './CardMotif';
 import { TierGradient } from './TierGradient';
 
-const MIN_NAME_ROW_HEIGHT = 92;
 /** Keeps the card and the clock below it on one small screen, because staff check both. */
 const MAX_TEXT_SCALE = 1.25;
 
@@ -55,10 +54,10 @@ function CardHeading({ tier, color }: { tier: Tier; color?: string }): ReactNode
         </CardText>
       </HeaderRow>
       <View style={styles.nameRow}>
-        <CardMotif />
         <CardText variant="display" color={color}>
           {getLocalizedName(tier, language)}
         </CardText>
+        <CardMotif />
       </View>
     </>
   );
@@ -109,12 +108,16 @@ export function SampleCardFace({ tier }: { tier: Tier }): ReactNode {
 const styles = StyleSheet.create({
   card: {
     alignSelf: 'stretch',
-    gap: SPACING.sm,
     padding: SPACING.lg,
     borderRadius: RADIUS.pill,
     overflow: 'hidden',
   },
-  nameRow: { justifyContent: 'center', minHeight: MIN_NAME_ROW_HEIGHT },
+  nameRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
   detail: { maxWidth: '100%' },
   sample: { borderWidth: 2 * BORDER_WIDTH, borderStyle: 'dashed' },
   sampleNotice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },

@@ -6,12 +6,12 @@ import { findStampWaypoint } from '../../domain/course/course';
 import { useUser } from '../../hooks/account/useAccount';
 import { useServices } from '../../hooks/ui/useServices';
 import { OPACITY } from '../../theme/colors';
-import { SPACING } from '../../theme/dimensions';
 import { CARD_TEXT_COLOR } from '../../theme/tierColors';
 
+const MAX_SIZE = 108;
 const STROKE_WIDTH = 1.25;
 
-/** The stamp drawing of the resident's municipality, at the right edge of the card. */
+/** The stamp drawing of the resident's municipality. It shrinks to the width that is left. */
 export function CardMotif(): ReactNode {
   const { course } = useServices().config;
   const { municipalityId } = useUser();
@@ -37,12 +37,5 @@ export function CardMotif(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  motif: {
-    position: 'absolute',
-    top: -SPACING.sm,
-    bottom: -SPACING.sm,
-    right: 0,
-    width: '34%',
-    opacity: OPACITY.tintBorder,
-  },
+  motif: { flex: 1, maxWidth: MAX_SIZE, height: MAX_SIZE, opacity: OPACITY.tintBorder },
 });

@@ -36,7 +36,7 @@ export const ShopRow = memo(function ShopRow({
     : t('shops.wholePrefecture');
   const detail = (upgrade ? [area, upgrade] : [area || shop.address, shop.hoursText])
     .filter(Boolean)
-    .join(' · ');
+    .join(isLargeText ? '\n' : ' · ');
 
   return (
     <Touchable

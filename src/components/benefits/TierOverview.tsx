@@ -98,7 +98,15 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     overflow: 'hidden',
   },
-  wideTile: { flexBasis: '100%' },
+  wideTile: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.sm,
+  },
   unreachedTile: { borderWidth: BORDER_WIDTH, borderStyle: 'dashed' },
   reachedText: { color: CARD_TEXT_COLOR },
 });

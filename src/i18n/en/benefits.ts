@@ -29,7 +29,6 @@ export const benefitCard = {
   expiringMessage: 'The {{name}} card is valid until {{date}}. Use its benefits before then.',
   expiredTitle: 'Your card has expired',
   expiredMessage: 'The {{name}} card was valid until {{date}}. You keep all your points.',
-  noTiersTitle: 'No cards are on offer',
   noTiersMessage: 'New cards will appear here when they are issued.',
 };
 
@@ -47,7 +46,7 @@ export const shops = {
   emptyTitle: 'No partner shops yet',
   emptyMessage: 'Shops will appear here as they join.',
   noMatchTitle: 'No shops found',
-  noMatchMessage: 'Try a shorter or a different word.',
+  noMatchMessage: 'Try a different word.',
   showAllAreas: 'Show all areas',
   showAll: 'Show all shops',
 };

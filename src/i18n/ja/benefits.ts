@@ -29,7 +29,6 @@ export const benefitCard = {
   expiringMessage: '{{name}}カードが使えるのは{{date}}までです。特典はお早めにご利用ください。',
   expiredTitle: 'カードの有効期限が切れました',
   expiredMessage: '{{name}}カードの有効期限は{{date}}でした。ポイントはそのまま残っています。',
-  noTiersTitle: 'カードは準備中です',
   noTiersMessage: '新しいカードが用意されると、ここに表示されます。',
 };
 
@@ -47,7 +46,7 @@ export const shops = {
   emptyTitle: '協力店はまだありません',
   emptyMessage: 'お店が加わると、ここに表示されます。',
   noMatchTitle: 'お店が見つかりません',
-  noMatchMessage: 'ことばを短くするか、別のことばでお試しください。',
+  noMatchMessage: '別のことばでお試しください。',
   showAllAreas: '全地域を見る',
   showAll: 'すべてのお店を見る',
 };

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { useTypography } from '../../../hooks/ui/useTypography';
 import { useTheme } from '../../../theme/Theme';
 import { FIXED_TEXT_MAX_SCALE } from '../../../theme/typography';
@@ -35,7 +35,7 @@ export function SearchField({
   }
 
   return (
-    <View style={[getInputBoxStyle(colors, { isInvalid: false, isFocused }), styles.box]}>
+    <View style={getInputBoxStyle(colors, { isInvalid: false, isFocused })}>
       <Icon icon={Search} color="onSurfaceVariant" />
       <TextInput
         role="searchbox"
@@ -64,5 +64,3 @@ export function SearchField({
     </View>
   );
 }
-
-const styles = StyleSheet.create({ box: { paddingRight: 0 } });
