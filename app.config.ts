@@ -20,8 +20,13 @@ const projectId = requireSetting(
   process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
 );
 const backgroundColor = COLORS.dark.background;
-const { NSCameraUsageDescription, NSHealthShareUsageDescription, NSHealthUpdateUsageDescription } =
-  englishStrings.ios;
+const {
+  NSCalendarsUsageDescription,
+  NSCalendarsWriteOnlyAccessUsageDescription,
+  NSCameraUsageDescription,
+  NSHealthShareUsageDescription,
+  NSHealthUpdateUsageDescription,
+} = englishStrings.ios;
 
 const config: ExpoConfig = {
   name: 'Sanpoint',
@@ -67,6 +72,15 @@ const config: ExpoConfig = {
         android: { minSdkVersion: HEALTH_CONNECT_MIN_SDK_VERSION },
         // Built with Xcode 27, an app without the scene life cycle crashes at launch.
         ios: { enableSceneSupport: true },
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: NSCalendarsUsageDescription,
+        writeOnlyCalendarPermission: NSCalendarsWriteOnlyAccessUsageDescription,
+        writeOnlyAccess: true,
+        remindersPermission: false,
       },
     ],
     [

@@ -15,6 +15,9 @@ export const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  // expo-calendar. The system's event form needs neither.
+  'android.permission.READ_CALENDAR',
+  'android.permission.WRITE_CALENDAR',
   // NetInfo's Wi-Fi details
   'android.permission.ACCESS_WIFI_STATE',
   // androidx.biometric, through expo-secure-store

@@ -16,6 +16,10 @@ export const browserLinks: SystemLinks = {
   openAppSettings: () => showSystemAction('the system settings'),
   openUrl: showSystemAction,
   openMap: (query) => showSystemAction(`the map at ${query}`),
+  async openCalendarForm({ title, location }) {
+    await showSystemAction(`the calendar's form for ${title} at ${location}`);
+    return true;
+  },
 };
 
 export const browserSharing: Sharing = {

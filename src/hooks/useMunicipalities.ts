@@ -22,3 +22,13 @@ export function useMunicipalityOptions(): { value: string; label: string }[] {
 export function useMunicipalityName(municipalityId: string | null): string | undefined {
   return useMunicipalityOptions().find(({ value }) => value === municipalityId)?.label;
 }
+
+/** Returns the prefecture's name for a null `municipalityId`. */
+export function useAreaName(municipalityId: string | null): string | undefined {
+  const prefectureName = getLocalizedName(
+    useServices().config.prefecture,
+    usePreferences().language,
+  );
+  const municipalityName = useMunicipalityName(municipalityId);
+  return municipalityId === null ? prefectureName : municipalityName;
+}

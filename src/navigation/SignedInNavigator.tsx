@@ -24,6 +24,7 @@ import { HelpScreen } from '../screens/menu/HelpScreen';
 import { HelpTopicScreen } from '../screens/menu/HelpTopicScreen';
 import { LegalDocumentScreen } from '../screens/menu/LegalDocumentScreen';
 import { SourcesScreen } from '../screens/menu/SourcesScreen';
+import { NoticesScreen } from '../screens/notices/NoticesScreen';
 import { PointsScreen } from '../screens/points/PointsScreen';
 import { PublicNameScreen } from '../screens/publicNames/PublicNameScreen';
 import { NearbyRanksScreen } from '../screens/rankings/NearbyRanksScreen';
@@ -83,6 +84,7 @@ export function SignedInNavigator(): ReactNode {
         <Stack.Screen name="HelpTopic" component={HelpTopicScreen} />
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
         <Stack.Screen name="Sources" component={SourcesScreen} />
+        <Stack.Screen name="Notices" component={NoticesScreen} />
         <Stack.Screen name="Points" component={PointsScreen} />
         <Stack.Screen name="PublicName" component={PublicNameScreen} />
         <Stack.Screen name="NearbyRanks" component={NearbyRanksScreen} />

@@ -46,7 +46,7 @@ export type StackParams = Record<OnboardingStepName, undefined> & {
   StampBook: undefined;
   Stamp: { municipalityId: string };
 
-  /** `month` is any month that the event overlaps. */
+  /** `month` is a month that the event overlapped when it was last fetched. */
   Event: { eventId: string; month: MonthKey };
   CheckIn: { eventId: string; eventTitle: string };
 
@@ -62,6 +62,8 @@ export type StackParams = Record<OnboardingStepName, undefined> & {
   HelpTopic: { topic: HelpTopic };
   LegalDocument: { documentId: LegalDocumentId };
   Sources: { topic?: SourceTopic };
+
+  Notices: undefined;
 
   Welcome: undefined;
 

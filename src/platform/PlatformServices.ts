@@ -55,11 +55,21 @@ export interface CrashReporter {
   reportFailure(code: string, tags: Record<string, string>): void;
 }
 
+export interface CalendarEntry {
+  title: string;
+  startsAt: EpochMs;
+  endsAt: EpochMs;
+  location: string;
+  notes: string;
+}
+
 export interface SystemLinks {
   openAppSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
   /** Opens the phone's map app with a search for `query`. */
   openMap(query: string): Promise<void>;
+  /** Opens the calendar's form with `entry` filled in. Returns false if a permission is refused. */
+  openCalendarForm(entry: CalendarEntry): Promise<boolean>;
 }
 
 export interface Sharing {

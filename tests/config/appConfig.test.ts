@@ -112,8 +112,10 @@ describe('iOS', () => {
     });
   });
 
-  it('declares purpose strings only for the camera and HealthKit', () => {
+  it('declares purpose strings only for adding calendar events, the camera and HealthKit', () => {
     expect(purposeKeys).toEqual([
+      'NSCalendarsUsageDescription',
+      'NSCalendarsWriteOnlyAccessUsageDescription',
       'NSCameraUsageDescription',
       'NSHealthShareUsageDescription',
       'NSHealthUpdateUsageDescription',

@@ -64,7 +64,7 @@ export const showMissingEvents: Scene = async (phone, capture) => {
   await capture('event-not-found');
   await phone.pressControl(t('events.notFound.action'));
   await selectDay(phone, 7);
-  await phone.waitForText(t('events.emptyDay.title'));
+  await phone.waitForText(t('events.emptyDay'));
   await capture('events-empty-day');
 };
 

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { HealthEvent } from '../../domain/events/healthEvent';
+import { getDayKind } from '../../domain/events/holidays';
+import { useHolidayName } from '../../hooks/events/useHolidayName';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
@@ -10,23 +13,31 @@ import { CALENDAR_MAX_TEXT_SCALE } from '../ui/MonthCalendar';
 
 const DOT_DIAMETER = 6;
 const MAX_DOT_COUNT = 3;
+const DAY_COLORS = { weekday: 'onSurface', saturday: 'blue', sundayOrHoliday: 'error' } as const;
 
 interface EventDayCellProps extends SelectableDay {
-  eventCount: number;
+  events: HealthEvent[];
 }
 
-export function EventDayCell({ eventCount, ...day }: EventDayCellProps): ReactNode {
+export function EventDayCell({ events, ...day }: EventDayCellProps): ReactNode {
   const { date, isSelected } = day;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const today = useToday();
-  const unselectedColor = date < today ? 'onSurfaceVariant' : 'onSurface';
-  const dotStyle = { backgroundColor: isSelected ? colors.onPrimary : colors.primary };
+  const details = [
+    useHolidayName(date),
+    events.length > 0 ? t('events.eventCount', { count: events.length }) : undefined,
+  ].filter((detail) => detail !== undefined);
+
+  function getDotColor({ cancelledAt }: HealthEvent): string {
+    if (isSelected) return colors.onPrimary;
+    return cancelledAt === undefined ? colors.primary : colors.outline;
+  }
 
   return (
     <CalendarCell
       {...day}
-      details={eventCount === 0 ? [] : [t('events.eventCount', { count: eventCount })]}
+      details={details}
       style={[
         date === today && { borderWidth: BORDER_WIDTH, borderColor: colors.primary },
         isSelected && { backgroundColor: colors.primary },
@@ -34,14 +45,14 @@ export function EventDayCell({ eventCount, ...day }: EventDayCellProps): ReactNo
     >
       <AppText
         variant="bodyStrong"
-        color={isSelected ? 'onPrimary' : unselectedColor}
+        color={isSelected ? 'onPrimary' : DAY_COLORS[getDayKind(date)]}
         maxScale={CALENDAR_MAX_TEXT_SCALE}
       >
         {Number(date.slice(-2))}
       </AppText>
       <View style={styles.dots}>
-        {Array.from({ length: Math.min(eventCount, MAX_DOT_COUNT) }, (_, index) => (
-          <View key={index} style={[styles.dot, dotStyle]} />
+        {events.slice(0, MAX_DOT_COUNT).map((event) => (
+          <View key={event.id} style={[styles.dot, { backgroundColor: getDotColor(event) }]} />
         ))}
       </View>
     </CalendarCell>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { NextTierCard } from '../benefits/NextTierCard';
 import { CourseCard } from '../course/CourseCard';
 import { MilestonePresenter } from '../milestones/MilestonePresenter';
+import { UrgentNoticeBanner } from '../notices/UrgentNoticeBanner';
 import { RankCard } from '../rankings/RankCard';
 import { SyncBanners } from '../sync/SyncBanners';
 import { SyncStatusLine } from '../sync/SyncStatusLine';
@@ -18,6 +19,7 @@ export function HomeCards(): ReactNode {
   const navigation = useNavigation();
   return (
     <>
+      <UrgentNoticeBanner />
       <SyncBanners />
       <HealthBanner />
       <TodayCard />

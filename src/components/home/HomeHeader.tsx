@@ -9,6 +9,7 @@ import { useFormatter } from '../../hooks/ui/useFormatter';
 import { useScaledWindowWidth } from '../../hooks/ui/useScaledWindowWidth';
 import { SCREEN_GUTTER, SPACING } from '../../theme/dimensions';
 import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
+import { NoticeBell } from '../notices/NoticeBell';
 import { AppText } from '../ui/AppText';
 import { BalanceButton } from './BalanceButton';
 
@@ -52,6 +53,7 @@ export function HomeHeader(): ReactNode {
             </AppText>
           </View>
         </View>
+        <NoticeBell />
         <BalanceButton />
       </View>
     </View>

@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coins from 'lucide-react-native/icons/coins';
 import Footprints from 'lucide-react-native/icons/footprints';
 import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
@@ -23,6 +24,7 @@ export const HELP_TOPICS = [
   { topic: 'steps', icon: Footprints, color: 'primary' },
   { topic: 'course', icon: MapIcon, color: 'pink' },
   { topic: 'goals', icon: Target, color: 'primary' },
+  { topic: 'events', icon: CalendarDays, color: 'cyan' },
   { topic: 'transfer', icon: Smartphone, color: 'blue' },
   { topic: 'estimates', icon: JapaneseYen, color: 'cyan' },
 ] as const;

@@ -25,7 +25,12 @@ export function Badge({ label, color, icon }: BadgeProps): ReactNode {
   );
 }
 
+export function BadgeRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.row}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, maxWidth: '100%' },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

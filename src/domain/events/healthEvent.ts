@@ -78,12 +78,17 @@ export function getEventDateRange(event: EventWindow): DateRange {
   return { startDate: toDateKey(event.startsAt), endDate: toDateKey(getLastCalendarTime(event)) };
 }
 
-export function filterEventsByDate(events: HealthEvent[], date: DateKey): HealthEvent[] {
-  const dayStart = getDayStart(date);
-  const nextDayStart = getNextDayStart(date);
+export function filterEventsByRange(events: HealthEvent[], range: DateRange): HealthEvent[] {
+  const rangeStart = getDayStart(range.startDate);
+  const rangeEnd = getNextDayStart(range.endDate);
   return events.filter(
-    (event) => event.startsAt < nextDayStart && getLastCalendarTime(event) >= dayStart,
+    (event) => event.startsAt < rangeEnd && getLastCalendarTime(event) >= rangeStart,
   );
+}
+
+/** Municipalities also use `applicationText` to say that no application is needed. */
+export function requiresApplication({ applicationText }: HealthEvent): boolean {
+  return Boolean(applicationText) && !/不要|^なし/.test(applicationText ?? '');
 }
 
 export function getEventText(

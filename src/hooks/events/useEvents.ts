@@ -1,32 +1,63 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { SECOND_MS, type MonthKey } from '../../domain/dates';
-import { getEventPhase, type EventPhase, type HealthEvent } from '../../domain/events/healthEvent';
-import { CHECKED_IN_EVENT_IDS } from '../../services/events/checkIns';
-import { getEventsQuery, type MonthEvents } from '../../services/events/eventsQuery';
-import { useSetting } from '../account/useAccount';
-import { useLocalData } from '../sync/useLocalData';
-import { useNow } from '../ui/useDeviceStatus';
+import { useTranslation } from 'react-i18next';
+import type { MonthKey } from '../../domain/dates';
+import { getEventText, type HealthEvent } from '../../domain/events/healthEvent';
+import { EVENT_AREA, HOME_AREA } from '../../services/events/eventArea';
+import {
+  getEventByIdQuery,
+  getEventsQuery,
+  type MonthEvents,
+} from '../../services/events/eventsQuery';
+import { useAccount, useSetting, useUser } from '../account/useAccount';
+import { usePreferences } from '../ui/usePreferences';
 import { useServices } from '../ui/useServices';
-
-const PHASE_UPDATE_INTERVAL_MS = 10 * SECOND_MS;
-
-export type EventStatus = EventPhase | 'checkedIn';
+import { useToast } from '../ui/useToast';
+import { useMunicipalityName } from '../useMunicipalities';
 
 /** A screen that is mounted but not focused sends no request. */
 export function useMonthEvents(month: MonthKey): UseQueryResult<MonthEvents> {
   return useQuery({ ...getEventsQuery(useServices(), month), subscribed: useIsFocused() });
 }
 
-export function useEventPhase(event: HealthEvent): EventPhase {
-  return getEventPhase(event, useNow(PHASE_UPDATE_INTERVAL_MS));
+/** Looks in `month`, then requests the event by its id. The data is null if it was deleted. */
+export function useEvent(eventId: string, month: MonthKey): UseQueryResult<HealthEvent | null> {
+  const services = useServices();
+  const subscribed = useIsFocused();
+  const monthQuery = useQuery({
+    ...getEventsQuery(services, month),
+    select: ({ events }) => events.find(({ id }) => id === eventId) ?? null,
+    subscribed,
+  });
+  const isMissing = monthQuery.data === null;
+  const idQuery = useQuery({
+    ...getEventByIdQuery(services, eventId),
+    enabled: isMissing,
+    subscribed,
+  });
+  return isMissing ? idQuery : monthQuery;
 }
 
-export function useEventStatus(event: HealthEvent): EventStatus {
-  const phase = useEventPhase(event);
-  const isCheckInStored = useSetting(CHECKED_IN_EVENT_IDS).includes(event.id);
-  const hasPointEntry = Object.values(useLocalData().months).some(({ pointEntries }) =>
-    pointEntries.some(({ reason, refId }) => reason === 'event' && refId === event.id),
-  );
-  return isCheckInStored || hasPointEntry ? 'checkedIn' : phase;
+/** Returns the calendar's municipality, or null for all areas, and a function that stores another. */
+export function useEventArea(): [string | null, (municipalityId: string | null) => void] {
+  const { settings } = useAccount();
+  const { showError } = useToast();
+  const homeId = useUser().municipalityId;
+  const area = useSetting(EVENT_AREA);
+
+  function setArea(municipalityId: string | null): void {
+    settings
+      .set(EVENT_AREA, municipalityId === homeId ? HOME_AREA : municipalityId)
+      .catch(showError);
+  }
+
+  return [area === HOME_AREA ? homeId : area, setArea];
+}
+
+/** Returns the venue with its municipality. */
+export function useEventLocation(event: HealthEvent): string {
+  const { t } = useTranslation();
+  const venue = getEventText(event, 'venue', usePreferences().language);
+  const municipality = useMunicipalityName(event.municipalityId);
+  return municipality === undefined ? venue : t('events.location', { venue, municipality });
 }

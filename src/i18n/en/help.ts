@@ -94,6 +94,24 @@ export const help = {
         },
       ],
     },
+    events: {
+      title: 'Events and notices',
+      summary: 'How to take part, and how you hear of changes',
+      sections: [
+        {
+          heading: 'Taking part',
+          body: 'If an event says “Booking needed”, apply first in the way that its page describes. While it is on, check in by typing the code at the venue or scanning its QR code.',
+        },
+        {
+          heading: 'Cancelled or postponed events',
+          body: 'A cancelled event is marked, with the reason. Once the app receives a change, it removes your reminder or moves it to the new date. An entry in your phone’s calendar does not change by itself.',
+        },
+        {
+          heading: 'Notices',
+          body: 'Notices from the prefecture and your town arrive when you open the app. Read them from the bell on Home or from Menu. An important one stays at the top of Home until you read it.',
+        },
+      ],
+    },
     transfer: {
       title: 'Changing phones',
       summary: 'Transfer, and lost or broken phones',

@@ -12,6 +12,7 @@ import * as help from './help';
 import * as home from './home';
 import * as menu from './menu';
 import * as milestones from './milestones';
+import * as notices from './notices';
 import * as onboarding from './onboarding';
 import * as points from './points';
 import * as publicNames from './publicNames';
@@ -38,6 +39,7 @@ export const en: typeof ja = {
   ...home,
   ...menu,
   ...milestones,
+  ...notices,
   ...onboarding,
   ...points,
   ...publicNames,

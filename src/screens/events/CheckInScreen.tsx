@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CheckInConfirmation } from '../../components/events/CheckInConfirmation';
 import { CheckInScanner } from '../../components/events/CheckInScanner';
@@ -13,6 +13,7 @@ import { UnsavedChangesGuard } from '../../components/ui/form/UnsavedChangesGuar
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { CHECK_IN_CODE_LENGTH_BOUNDS, checkInFormSchema } from '../../domain/events/checkInCode';
+import { normalizeCode } from '../../domain/input';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useFailureMessage } from '../../hooks/ui/useFailureMessage';
 import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
@@ -34,6 +35,7 @@ export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): Re
     onError: () => account.platform.playHaptic('error'),
   });
   const error = useFailureMessage(checkIn.error);
+  const typedCode = normalizeCode(useWatch({ control: form.control, name: 'code' }));
 
   function submitCode(code: string): void {
     if (!checkIn.isPending) checkIn.mutate(code);
@@ -49,7 +51,7 @@ export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): Re
     const doneButton = <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
     return (
       <Screen header={header} footer={doneButton}>
-        <CheckInConfirmation outcome={checkIn.data} eventTitle={eventTitle} />
+        <CheckInConfirmation outcome={checkIn.data} eventId={eventId} eventTitle={eventTitle} />
       </Screen>
     );
   }
@@ -75,7 +77,7 @@ export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): Re
             name="code"
             label={t('checkIn.code')}
             hint={t('checkIn.codeHint')}
-            error={error}
+            error={typedCode === checkIn.variables ? error : undefined}
             bounds={CHECK_IN_CODE_LENGTH_BOUNDS}
             variant="title"
             {...CODE_INPUT_PROPS}

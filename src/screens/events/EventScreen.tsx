@@ -1,25 +1,31 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CheckInFooter } from '../../components/events/CheckInFooter';
 import { EventDetails } from '../../components/events/EventDetails';
+import { EventFooter } from '../../components/events/EventFooter';
+import { ShareEventButton } from '../../components/events/ShareEventButton';
 import { CachedCopyNotice } from '../../components/ui/CachedCopyNotice';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { StackHeader } from '../../components/ui/StackHeader';
-import { useMonthEvents } from '../../hooks/events/useEvents';
+import { useEvent } from '../../hooks/events/useEvents';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function EventScreen({ route, navigation }: ScreenProps<'Event'>): ReactNode {
   const { t } = useTranslation();
-  const query = useMonthEvents(route.params.month);
-  const event = query.data?.events.find(({ id }) => id === route.params.eventId);
+  const query = useEvent(route.params.eventId, route.params.month);
+  const event = query.data;
 
   return (
     <Screen
-      header={<StackHeader title={t('events.detailTitle')} />}
-      footer={event && <CheckInFooter event={event} />}
+      header={
+        <StackHeader
+          title={t('events.detailTitle')}
+          action={event && <ShareEventButton event={event} />}
+        />
+      }
+      footer={event && <EventFooter event={event} />}
       onRefresh={query.refetch}
     >
       <CachedCopyNotice query={query} />

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DayEventList } from '../../components/events/DayEventList';
+import { EventAgenda } from '../../components/events/EventAgenda';
 import { EventDayCell } from '../../components/events/EventDayCell';
 import { MunicipalityFilter } from '../../components/municipalities/MunicipalityFilter';
 import { CachedCopyNotice } from '../../components/ui/CachedCopyNotice';
@@ -9,25 +9,35 @@ import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { TabHeader } from '../../components/ui/TabHeader';
-import { getMonthRange, toMonthKey, type DateKey, type MonthKey } from '../../domain/dates';
-import { filterEventsByDate } from '../../domain/events/healthEvent';
-import { useMonthEvents } from '../../hooks/events/useEvents';
+import {
+  addMonths,
+  getDayRange,
+  getMonthRange,
+  toMonthKey,
+  type DateKey,
+  type MonthKey,
+} from '../../domain/dates';
+import { filterEventsByRange, isEventInArea } from '../../domain/events/healthEvent';
+import { useEventArea, useMonthEvents } from '../../hooks/events/useEvents';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { useServices } from '../../hooks/ui/useServices';
+import { mergeMonthEvents } from '../../services/events/eventsQuery';
 import { getFirstRetainedMonth } from '../../services/storage/LocalStore';
 
 export function EventsScreen(): ReactNode {
   const { t } = useTranslation();
   const { platform } = useServices();
   const today = useToday();
-  // Null follows today, also across midnight.
+  // Null selects `today`, which changes at midnight.
   const [chosenDate, setChosenDate] = useState<DateKey | null>(null);
-  const [municipalityId, setMunicipalityId] = useState<string | null>(null);
+  const [municipalityId, setMunicipalityId] = useEventArea();
 
   const selectedDate = chosenDate ?? today;
-  const query = useMonthEvents(toMonthKey(selectedDate));
-  const events = (query.data?.events ?? []).filter(
-    (event) => municipalityId === null || event.municipalityId === municipalityId,
+  const selectedMonth = toMonthKey(selectedDate);
+  const query = useMonthEvents(selectedMonth);
+  const nextMonthQuery = useMonthEvents(addMonths(selectedMonth, 1));
+  const events = mergeMonthEvents([query.data, nextMonthQuery.data]).filter((event) =>
+    isEventInArea(event, municipalityId),
   );
 
   function selectDate(date: DateKey): void {
@@ -46,24 +56,30 @@ export function EventsScreen(): ReactNode {
           <MunicipalityFilter municipalityId={municipalityId} onChange={setMunicipalityId} />
         </TabHeader>
       }
-      onRefresh={query.refetch}
+      onRefresh={() => Promise.all([query.refetch(), nextMonthQuery.refetch()])}
     >
       <CachedCopyNotice query={query} />
       <MonthCalendar
-        month={toMonthKey(selectedDate)}
+        month={selectedMonth}
         minMonth={getFirstRetainedMonth(today)}
         onMonthChange={selectMonth}
         renderDay={(date) => (
           <EventDayCell
             date={date}
-            eventCount={filterEventsByDate(events, date).length}
+            events={filterEventsByRange(events, getDayRange(date))}
             isSelected={date === selectedDate}
             onSelect={selectDate}
           />
         )}
       />
       <QueryView query={query} skeleton={<Skeleton blocks={['row', 'row']} />}>
-        {() => <DayEventList date={selectedDate} monthEvents={events} onSelectDate={selectDate} />}
+        {() => (
+          <EventAgenda
+            date={selectedDate}
+            events={events}
+            isComplete={nextMonthQuery.data !== undefined}
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -9,6 +9,7 @@ import { BenefitCardMenuRow } from '../../components/benefits/BenefitCardMenuRow
 import { BloodPressurePageMenuCard } from '../../components/bloodPressurePage/BloodPressurePageMenuCard';
 import { GroupMenuRow } from '../../components/groups/GroupMenuRow';
 import { LegalLinks } from '../../components/menu/LegalLinks';
+import { NoticesMenuRow } from '../../components/notices/NoticesMenuRow';
 import { PublicNameMenuRow } from '../../components/publicNames/PublicNameMenuRow';
 import { NotificationsMenuRow } from '../../components/reminders/NotificationsMenuRow';
 import { GoalMenuRow } from '../../components/steps/GoalMenuRow';
@@ -33,6 +34,7 @@ export function MenuScreen(): ReactNode {
       <ListGroup>
         <ProfileMenuRow />
         <BenefitCardMenuRow />
+        <NoticesMenuRow />
       </ListGroup>
       <BloodPressurePageMenuCard />
       <SectionLabel>{t('menu.settings')}</SectionLabel>

@@ -2,6 +2,7 @@ import type { User } from '../../domain/account/user';
 import type { CoreServices } from '../CoreServices';
 import { CourseCheckpoint } from '../course/CourseCheckpoint';
 import { uploadSeenMilestones } from '../milestones';
+import { startNoticeSync } from '../notices/noticesQuery';
 import { StepService } from '../steps/StepService';
 import { JsonStorage } from '../storage/JsonStorage';
 import { LocalStore } from '../storage/LocalStore';
@@ -73,5 +74,6 @@ export async function loadAccount(services: CoreServices, user: User): Promise<A
     courseCheckpoint: new CourseCheckpoint(stores),
     refresh: () => refreshAccount(account),
   };
+  startNoticeSync(stores, account.sync);
   return account;
 }

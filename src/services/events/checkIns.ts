@@ -1,7 +1,11 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
+import { doc, getDoc } from 'firebase/firestore/lite';
 import type { CheckInInput, CheckInResult } from '../../domain/api/events';
 import type { Account } from '../account/Account';
 import type { Setting } from '../account/AccountSettings';
-import { getFailureReason, type FailureReason } from '../backend/failure';
+import { runServerAction } from '../account/runServerAction';
+import { getFailureReason } from '../backend/failure';
+import type { LocalData } from '../storage/localData';
 import { EVENTS_QUERY_NAME } from './eventsQuery';
 
 /** Covers check-ins that have no point entry here: events worth 0 points, and unsynced ones. */
@@ -11,24 +15,35 @@ export const CHECKED_IN_EVENT_IDS: Setting<string[]> = {
 };
 
 const MAX_STORED_EVENT_ID_COUNT = 200;
-const OUTDATED_EVENT_REASONS: FailureReason[] = [
-  'event_not_found',
-  'event_not_started',
-  'event_ended',
-];
 
-export type CheckInOutcome =
-  ({ status: 'checkedIn' } & CheckInResult) | { status: 'alreadyCheckedIn' };
+/** Has no figures after a repeat or a lost reply. The sync that follows supplies them. */
+export interface CheckInOutcome extends Partial<CheckInResult> {
+  isRepeat: boolean;
+}
 
-async function sendCheckIn(account: Account, input: CheckInInput): Promise<CheckInOutcome> {
+async function fetchHasCheckIn({ backend, user }: Account, eventId: string): Promise<boolean> {
+  const checkInRef = doc(backend.firestore, 'users', user.get().id, 'checkIns', eventId);
+  return (await backend.applyRequestTimeout(getDoc(checkInRef))).exists();
+}
+
+export function getCheckInQuery(account: Account, eventId: string): UseQueryOptions<boolean> {
+  return {
+    queryKey: ['checkIns', account.user.get().id, eventId],
+    queryFn: () => fetchHasCheckIn(account, eventId),
+  };
+}
+
+export function selectCheckInPoints({ months }: LocalData, eventId: string): number | undefined {
+  return Object.values(months)
+    .flatMap(({ pointEntries }) => pointEntries)
+    .find(({ reason, refId }) => reason === 'event' && refId === eventId)?.points;
+}
+
+async function sendCheckIn({ backend }: Account, input: CheckInInput): Promise<CheckInOutcome> {
   try {
-    return { status: 'checkedIn', ...(await account.backend.callFunction('checkIn', input)) };
+    return { isRepeat: false, ...(await backend.callFunction('checkIn', input)) };
   } catch (error) {
-    const reason = getFailureReason(error);
-    if (reason === 'already_checked_in') return { status: 'alreadyCheckedIn' };
-    if (OUTDATED_EVENT_REASONS.includes(reason)) {
-      void account.queryClient.invalidateQueries({ queryKey: [EVENTS_QUERY_NAME] });
-    }
+    if (getFailureReason(error) === 'already_checked_in') return { isRepeat: true };
     throw error;
   }
 }
@@ -38,9 +53,15 @@ export async function checkInToEvent(
   input: CheckInInput,
 ): Promise<CheckInOutcome> {
   const { settings, sync, platform } = account;
-  const outcome = await sendCheckIn(account, input);
+  let outcome: CheckInOutcome = { isRepeat: false };
+  await runServerAction(account, {
+    send: async () => {
+      outcome = await sendCheckIn(account, input);
+    },
+    queryKeys: [[EVENTS_QUERY_NAME], getCheckInQuery(account, input.eventId).queryKey],
+    isApplied: () => fetchHasCheckIn(account, input.eventId),
+  });
 
-  // The sync fetches the balance and today's entries, also those of a call whose reply was lost.
   void sync.syncAllEntries();
   const eventIds = new Set([...settings.get(CHECKED_IN_EVENT_IDS), input.eventId]);
   // The server holds the check-in, so a failed local write must not be shown as a refusal.

@@ -27,15 +27,15 @@ export interface ReminderStatus {
 }
 
 function subscribeToAccount(
-  { user, overview, localStore }: Account,
+  { user, sync, localStore }: Account,
   listener: () => void,
 ): Unsubscribe[] {
   return [
     user.store.subscribe(({ municipalityId }, previous) => {
       if (municipalityId !== previous.municipalityId) listener();
     }),
-    overview.store.subscribe(({ eventVersions }, previous) => {
-      if (eventVersions !== previous.eventVersions) listener();
+    sync.store.subscribe(({ isSyncing }) => {
+      if (!isSyncing) listener();
     }),
     localStore.store.subscribe(listener),
   ];

@@ -15,6 +15,7 @@ import {
   getEventByIdQuery,
   getEventsQuery,
 } from '../events/eventsQuery';
+import { LAST_SYNCED_AT } from '../sync/SyncEngine';
 import { getReminderPreferences, storeReminderPreferences } from './reminderSettings';
 
 const MAX_AGE_MS = 12 * HOUR_MS;
@@ -22,9 +23,9 @@ const MAX_AGE_MS = 12 * HOUR_MS;
 function isMonthOutdated(account: Account, month: MonthKey, maxAgeMs: number): boolean {
   const { version, fetchedAt = 0 } = getCachedMonth(account, month) ?? {};
   const syncedVersion = account.overview.get().eventVersions?.[month] ?? version;
-  const ageMs = Math.abs(account.platform.clock.getTime() - fetchedAt);
-  // A copy can be newer than the last sync. Without a minimum age, it would be refetched in a loop.
-  return ageMs >= (version === syncedVersion ? maxAgeMs : MINUTE_MS);
+  const isOlderThanSync = fetchedAt < (account.settings.get(LAST_SYNCED_AT) ?? 0);
+  if (isOlderThanSync && version !== syncedVersion) return true;
+  return Math.abs(account.platform.clock.getTime() - fetchedAt) >= maxAgeMs;
 }
 
 /** Moves the override to the event's new month, or removes it if the event was deleted. */

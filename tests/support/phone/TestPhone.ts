@@ -45,6 +45,7 @@ export class TestPhone {
     openAppSettings: createAsyncMock(),
     openUrl: createAsyncMock(),
     openMap: createAsyncMock(),
+    openCalendarForm: jest.fn(async () => true),
   };
   readonly sharing = {
     copyText: createAsyncMock(),

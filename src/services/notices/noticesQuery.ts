@@ -1,0 +1,38 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
+import type { NoticeList } from '../../domain/api/notices';
+import type { Versioned } from '../../domain/api/versioned';
+import { MINUTE_MS } from '../../domain/dates';
+import type { AccountStores } from '../account/AccountStores';
+import { fetchVersioned } from '../backend/fetchVersioned';
+import { PERMANENT_QUERY_META } from '../queryCache';
+import type { SyncEngine } from '../sync/SyncEngine';
+
+const STALE_TIME_MS = 5 * MINUTE_MS;
+
+export function getNoticesQuery({
+  backend,
+  user,
+}: AccountStores): UseQueryOptions<Versioned<NoticeList>> {
+  return {
+    queryKey: ['notices', user.get().id],
+    queryFn: ({ client, queryKey }) =>
+      fetchVersioned<NoticeList>(client.getQueryData(queryKey), (input) =>
+        backend.callFunction('listNotices', input),
+      ),
+    staleTime: STALE_TIME_MS,
+    meta: PERMANENT_QUERY_META,
+  };
+}
+
+/** After each sync, refetches the notices if the overview's revision differs from the copy's. */
+export function startNoticeSync(stores: AccountStores, sync: SyncEngine): void {
+  const { queryClient, overview } = stores;
+  const query = getNoticesQuery(stores);
+  sync.store.subscribe(({ isSyncing, failureReason }) => {
+    if (isSyncing || failureReason !== null) return;
+    const { noticesRevision = null } = overview.get();
+    const cachedRevision = queryClient.getQueryData<NoticeList>(query.queryKey)?.revision ?? null;
+    if (noticesRevision !== cachedRevision)
+      void queryClient.prefetchQuery({ ...query, staleTime: 0 });
+  });
+}
