@@ -2,7 +2,7 @@ export const help = {
   topics: {
     points: {
       title: 'How points work',
-      summary: 'PointAllocation, the daily limit and benefits',
+      summary: 'Earning, the daily limit and benefits',
       sections: [
         {
           heading: 'Up to {{dailyCap}} pt a day',
@@ -14,11 +14,15 @@ export const help = {
         },
         {
           heading: 'Adding, changing and deleting',
-          body: 'You can add a record up to {{entryAgeDays}} days late. Deleting a record on the day it earned removes its points. After that day, they stay. Steps you type in earn no points.',
+          body: 'You can add a record up to {{entryAgeDays}} days late. Daily records earn from the day you signed up. Deleting a record on the day it earned removes its points. After that day, they stay. Steps you type in earn no points.',
         },
         {
           heading: 'Using your benefits',
-          body: 'When you reach a tier, you get a benefit card to show at partner shops. Using it does not spend your points.',
+          body: 'When you reach a tier, you get a benefit card to show at partner shops. Using it does not spend your points. Some shops give more for a higher card.',
+        },
+        {
+          heading: 'Cards expire, points do not',
+          body: 'The app tells you when your card is about to expire. Some cards count only the points of one fiscal year, April to March. Last year’s card works until its own expiry date.',
         },
       ],
     },
