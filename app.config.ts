@@ -5,6 +5,7 @@ import englishStrings from './locales/en.json';
 import { version } from './package.json';
 import { ANDROID_PERMISSIONS, BLOCKED_ANDROID_PERMISSIONS } from './plugins/androidPermissions';
 import { withPrivacyPolicyActivity } from './plugins/withPrivacyPolicyActivity';
+import { APP_URL_SCHEME } from './src/domain/groups/invitation';
 import { LANGUAGES } from './src/domain/language';
 import { requireSetting } from './src/platform/requireSetting';
 import { getStaticPageUrl } from './src/platform/staticPageUrl';
@@ -31,6 +32,7 @@ const {
 const config: ExpoConfig = {
   name: 'Sanpoint',
   slug: 'sanpoint',
+  scheme: APP_URL_SCHEME,
   version,
   platforms: ['android', 'ios'],
   orientation: 'portrait',

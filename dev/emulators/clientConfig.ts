@@ -24,6 +24,7 @@ export const EMULATOR_APP_CONFIG: AppConfig = {
   course: readCourse(),
   contactEmail: 'sanpoint@pref.example',
   bloodPressurePageUrl: getFunctionUrl('serveStaticPage/blood-pressure'),
+  invitationPageUrl: getFunctionUrl('serveStaticPage/join'),
   appVersion: version,
 };
 

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import { createAppInvitationUrl } from '../../src/domain/groups/invitation';
 import { runRankingJob } from '../emulators/runRankingJob';
 import type { PreviewControls } from '../preview/PreviewControls';
-import { DEMO_RESIDENT_ID } from '../seed/testLogins';
+import { DEMO_JOIN_CODE, DEMO_RESIDENT_ID } from '../seed/testLogins';
 
 interface PanelAction {
   label: string;
@@ -14,6 +15,10 @@ const ACTIONS: PanelAction[] = [
     run: (controls) => controls.reinstallApp(DEMO_RESIDENT_ID),
   },
   { label: 'Start a new install', run: (controls) => controls.reinstallApp(null) },
+  {
+    label: 'Open an invitation link',
+    run: async (controls) => controls.openLink(createAppInvitationUrl(DEMO_JOIN_CODE)),
+  },
   { label: 'Compute rankings now', run: runRankingJob },
 ];
 

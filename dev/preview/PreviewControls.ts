@@ -39,6 +39,8 @@ export interface PreviewControls {
   updateSimulator(changes: Partial<SimulatorState>): void;
   /** Erases the app's data, signs in as `userId` if given, and reloads. */
   reinstallApp(userId: string | null): Promise<void>;
+  /** Acts as a tap on a link with the app's own scheme. */
+  openLink(url: string): void;
   listReminders(): LocalNotification[];
   tapReminder(target: NotificationTarget): void;
 }

@@ -9,6 +9,7 @@ import { startApp } from '../../src/startApp';
 import { createEmulatorClients, EMULATOR_APP_CONFIG } from '../emulators/clientConfig';
 import { FakeBackgroundTask } from '../fakes/FakeBackgroundTask';
 import { FakeHealthStore } from '../fakes/FakeHealthStore';
+import { FakeIncomingLinks } from '../fakes/FakeIncomingLinks';
 import { FakeLifecycle } from '../fakes/FakeLifecycle';
 import { FakeNetwork } from '../fakes/FakeNetwork';
 import { FakeNotifications } from '../fakes/FakeNotifications';
@@ -29,6 +30,7 @@ const KEYS_KEPT_ON_REINSTALL = [
 const healthStore = new FakeHealthStore();
 const notifications = new FakeNotifications();
 const network = new FakeNetwork();
+const incomingLinks = new FakeIncomingLinks();
 const lifecycle = new FakeLifecycle();
 
 const platform: PlatformServices = {
@@ -42,6 +44,7 @@ const platform: PlatformServices = {
   crashReporter: { reportError: console.warn, reportFailure: console.info },
   clock: systemClock,
   links: browserLinks,
+  incomingLinks,
   sharing: browserSharing,
   views: browserViews,
   playHaptic: (effect) => console.debug(`haptic: ${effect}`),
@@ -93,6 +96,7 @@ export function startPreviewPhone(): void {
       lifecycle.enterForeground();
     },
     reinstallApp: (userId) => reinstallApp(firebase.auth, userId),
+    openLink: (url) => incomingLinks.emit(url),
     listReminders: () => [...notifications.scheduled.values()],
     tapReminder: (target) => notifications.tapNotification(target),
   };

@@ -6,11 +6,11 @@ import { groupNames } from './communityNames.json';
 import { generateResident } from './generateResident';
 import { seedContests } from './seedContests';
 import { seedGroup } from './seedGroup';
-import { DEMO_RESIDENT_ID } from './testLogins';
+import { DEMO_JOIN_CODE, DEMO_RESIDENT_ID } from './testLogins';
 
 const UNGROUPED_RESIDENT_COUNT = 160;
 const MAX_GROUP_SIZE = 11;
-const DEMO_GROUP = { ownerUserId: DEMO_RESIDENT_ID, joinCode: 'W4RK8N2P' };
+const DEMO_GROUP = { ownerUserId: DEMO_RESIDENT_ID, joinCode: DEMO_JOIN_CODE };
 
 export function listResidentIds(prefix: string, residentCount: number): string[] {
   return Array.from({ length: residentCount }, (_, index) => `${prefix}-${index}`);

@@ -40,6 +40,7 @@ import { StepGoalScreen } from '../screens/steps/StepGoalScreen';
 import { StepHistoryScreen } from '../screens/steps/StepHistoryScreen';
 import { RecoveryCodeScreen } from '../screens/transfer/RecoveryCodeScreen';
 import { TransferScreen } from '../screens/transfer/TransferScreen';
+import { InvitationHandler } from './InvitationHandler';
 import { ReminderTapHandler } from './ReminderTapHandler';
 import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -57,6 +58,7 @@ export function SignedInNavigator(): ReactNode {
           <>
             {children}
             {isReady && <ReminderTapHandler />}
+            {isReady && <InvitationHandler />}
           </>
         )}
       >

@@ -53,7 +53,8 @@ export type StackParams = Record<OnboardingStepName, undefined> & {
   Group: undefined;
   GroupSettings: undefined;
   GroupName: { currentName?: string };
-  JoinGroup: undefined;
+  /** `joinCode` comes from an invitation link. */
+  JoinGroup: { joinCode: string } | undefined;
 
   WeeklySummary: undefined;
 

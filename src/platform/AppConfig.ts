@@ -10,5 +10,6 @@ export interface AppConfig {
   course: Course | null;
   contactEmail: string;
   bloodPressurePageUrl: string;
+  invitationPageUrl: string;
   appVersion: string;
 }

@@ -72,6 +72,14 @@ export interface SystemLinks {
   openCalendarForm(entry: CalendarEntry): Promise<boolean>;
 }
 
+/** Links with the app's own scheme. */
+export interface IncomingLinks {
+  /** Returns null when no link has launched the app. */
+  getLaunchUrl(): Promise<string | null>;
+  /** `listener` receives each link that is opened while the app is running. */
+  subscribe(listener: (url: string) => void): Unsubscribe;
+}
+
 export interface Sharing {
   copyText(text: string): Promise<void>;
   shareText(text: string): Promise<void>;
@@ -96,6 +104,7 @@ export interface PlatformServices {
   crashReporter: CrashReporter;
   clock: Clock;
   links: SystemLinks;
+  incomingLinks: IncomingLinks;
   sharing: Sharing;
   views: NativeViews;
   playHaptic(effect: HapticEffect): void;

@@ -6,6 +6,7 @@ import { createAppLifecycle } from './appLifecycle';
 import { backgroundTask } from './backgroundTask';
 import { playHaptic } from './haptics';
 import { createHealthStore } from './health/createHealthStore';
+import { incomingLinks } from './incomingLinks';
 import { createNetworkMonitor } from './networkMonitor';
 import { createNotifications } from './notifications/createNotifications';
 import type { CrashReporter, PlatformServices } from './PlatformServices';
@@ -28,6 +29,7 @@ export function createNativeServices(crashReporter: CrashReporter): PlatformServ
     crashReporter,
     clock: systemClock,
     links: systemLinks,
+    incomingLinks,
     sharing,
     views: createNativeViews(),
     playHaptic,

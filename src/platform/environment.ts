@@ -44,6 +44,7 @@ export function readAppConfig(): AppConfig {
     bloodPressurePageUrl:
       process.env.EXPO_PUBLIC_BLOOD_PRESSURE_PAGE_URL ||
       getStaticPageUrl(firebase.projectId, 'blood-pressure'),
+    invitationPageUrl: getStaticPageUrl(firebase.projectId, 'join'),
     appVersion: requireSetting('expoConfig.version', Constants.expoConfig?.version),
   };
 }

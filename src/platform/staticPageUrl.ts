@@ -1,5 +1,8 @@
 import { FUNCTIONS_REGION } from '../domain/api/callables';
 
-export function getStaticPageUrl(projectId: string, page: 'blood-pressure' | 'privacy'): string {
+export function getStaticPageUrl(
+  projectId: string,
+  page: 'blood-pressure' | 'join' | 'privacy',
+): string {
   return `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net/serveStaticPage/${page}`;
 }

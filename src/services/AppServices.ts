@@ -8,6 +8,7 @@ import { BackgroundJobs } from './BackgroundJobs';
 import type { CoreServices } from './CoreServices';
 import { DeviceStatus } from './DeviceStatus';
 import { getDefaultPreferences, type DisplayPreferences } from './displayPreferences';
+import { receiveInvitations, type PendingInvitation } from './groups/invitations';
 import { EMPTY_ONBOARDING_DRAFT, type OnboardingDraft } from './onboarding/onboardingDraft';
 import { createQueryClient, startQueryCache } from './queryCache';
 import { ReminderScheduler } from './reminders/ReminderScheduler';
@@ -28,9 +29,10 @@ export interface AppServices extends CoreServices {
   i18n: I18n;
   preferences: PersistedState<DisplayPreferences>;
   onboardingDraft: PersistedState<OnboardingDraft>;
+  invitation: PersistedState<PendingInvitation>;
   session: Session;
   reminders: ReminderScheduler;
-  /** Resolves once the preferences, the draft and the query cache are loaded from storage. */
+  /** Resolves once the device's values and the query cache are loaded from storage. */
   storageLoaded: Promise<void>;
   /** Resolves once the session has left its first `loading` state. */
   sessionResumed: Promise<void>;
@@ -57,6 +59,9 @@ export function startServices({ config, platform, firebase }: AppDependencies): 
     DEVICE_KEYS.onboardingDraft,
     EMPTY_ONBOARDING_DRAFT,
   );
+  const invitation = new PersistedState<PendingInvitation>(deviceStorage, DEVICE_KEYS.invitation, {
+    joinCode: null,
+  });
   const session = new Session(core, deviceStorage, onboardingDraft);
 
   const i18n = createI18n(preferences.get().language);
@@ -67,7 +72,12 @@ export function startServices({ config, platform, firebase }: AppDependencies): 
 
   async function loadStorage(): Promise<void> {
     try {
-      await Promise.all([preferences.load(), onboardingDraft.load(), startQueryCache(core)]);
+      await Promise.all([
+        preferences.load(),
+        onboardingDraft.load(),
+        invitation.load(),
+        startQueryCache(core),
+      ]);
     } catch (error) {
       // Each of these has a default, so an unreadable value must not block the account.
       platform.crashReporter.reportError(error);
@@ -76,6 +86,7 @@ export function startServices({ config, platform, firebase }: AppDependencies): 
 
   const storageLoaded = loadStorage();
   const sessionResumed = storageLoaded.then(() => session.resume());
+  receiveInvitations(platform, invitation, storageLoaded);
   startBackgroundSync(core, session);
   platform.backgroundTask.define(async () => {
     await sessionResumed;
@@ -86,6 +97,7 @@ export function startServices({ config, platform, firebase }: AppDependencies): 
     i18n,
     preferences,
     onboardingDraft,
+    invitation,
     session,
     reminders,
     storageLoaded,

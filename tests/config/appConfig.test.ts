@@ -54,6 +54,14 @@ describe('Android', () => {
     );
   });
 
+  it('opens sanpoint:// links in MainActivity', () => {
+    const mainActivity = application.activity.find(
+      (activity) => getName(activity) === '.MainActivity',
+    );
+    const linkFilters = mainActivity['intent-filter'].flatMap(({ data = [] }) => data);
+    expect(linkFilters).toContainEqual({ $: { 'android:scheme': 'sanpoint' } });
+  });
+
   it('sets minSdkVersion to 26', () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',
@@ -96,6 +104,10 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
+  it('opens sanpoint:// links', () => {
+    expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('sanpoint');
+  });
+
   const purposeKeys = Object.keys(ios.infoPlist)
     .filter((key) => key.endsWith('UsageDescription'))
     .sort();

@@ -16,6 +16,7 @@ describe('serveStaticPage', () => {
     ['blood-pressure/', 'fr', '家庭で血圧を測りましょう'],
     ['blood-pressure', 'en-GB,en;q=0.9', 'Measure your blood pressure at home'],
     ['blood-pressure?lang=en', 'ja', 'Measure your blood pressure at home'],
+    ['join?code=W4RK8N2P', '*', 'グループへの招待'],
     ['privacy', '*', 'プライバシーポリシー'],
     ['privacy?lang=en', '*', 'Privacy policy'],
   ])('serves %s with Accept-Language %s as "%s"', async (path, acceptedLanguages, heading) => {

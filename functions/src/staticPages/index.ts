@@ -3,6 +3,7 @@ import { onRequest } from 'firebase-functions/https';
 import { defineString } from 'firebase-functions/params';
 import { HTTPS_OPTIONS } from '../runtime/callable';
 import { renderBloodPressurePage } from './bloodPressurePage';
+import { renderInvitationPage } from './invitationPage';
 import { parsePageOptions, type PageOptions } from './pageOptions';
 import { renderPrivacyPage } from './privacyPage';
 
@@ -15,16 +16,30 @@ const prefectureNameEn = defineString('PREFECTURE_NAME_EN', {
 const contactEmail = defineString('CONTACT_EMAIL', {
   description: 'The address that receives enquiries and deletion requests',
 });
+const appStoreUrl = defineString('APP_STORE_URL', {
+  description: 'The address of the app in the App Store',
+});
+const playStoreUrl = defineString('PLAY_STORE_URL', {
+  description: 'The address of the app in Google Play',
+});
 
 const RESPONSE_HEADERS = {
   'Content-Security-Policy': "default-src 'none'; style-src 'unsafe-inline'",
   'X-Content-Type-Options': 'nosniff',
+  // An invitation's address holds its join code.
+  'Referrer-Policy': 'no-referrer',
   'Cache-Control': 'no-cache',
   Vary: 'Accept-Language',
 };
 
 function renderPage(pageName: string, options: PageOptions): string | null {
   if (pageName === 'blood-pressure') return renderBloodPressurePage(options);
+  if (pageName === 'join') {
+    return renderInvitationPage(options, {
+      appStoreUrl: appStoreUrl.value(),
+      playStoreUrl: playStoreUrl.value(),
+    });
+  }
   if (pageName !== 'privacy') return null;
   return renderPrivacyPage(options, {
     prefecture: { name: prefectureName.value(), nameEn: prefectureNameEn.value() },

@@ -6,10 +6,11 @@ import { renderStylesheet } from './stylesheet';
 export const APP_NAMES: Record<Language, string> = { ja: 'さんポイント', en: 'Sanpoint' };
 const LANGUAGE_NAMES: Record<Language, string> = { ja: '日本語', en: 'English' };
 
-function renderLanguageLink({ language, colorScheme, textScale }: PageOptions): string {
+function renderLanguageLink({ language, colorScheme, textScale, joinCode }: PageOptions): string {
   const otherLanguage = language === 'ja' ? 'en' : 'ja';
   const query = new URLSearchParams({ lang: otherLanguage, scale: String(textScale) });
   if (colorScheme !== null) query.set('theme', colorScheme);
+  if (joinCode !== null) query.set('code', joinCode);
   const href = escapeHtml(`?${query}`);
   return `<a href="${href}" lang="${otherLanguage}">${LANGUAGE_NAMES[otherLanguage]}</a>`;
 }

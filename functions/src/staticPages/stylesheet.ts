@@ -7,10 +7,12 @@ function renderColorVariables(colorScheme: ColorScheme): string {
     color-scheme: ${colorScheme};
     --background: ${colors.background};
     --surface: ${colors.surface};
+    --surface-variant: ${colors.surfaceVariant};
     --outline: ${colors.outlineVariant};
     --text: ${colors.onSurface};
     --secondary-text: ${colors.onSurfaceVariant};
     --primary: ${colors.primary};
+    --on-primary: ${colors.onPrimary};
     --primary-fill: ${applyOpacity(colors.primary, OPACITY.tintFill)};
     --accent: ${colors.bloodPressure};
     --accent-fill: ${applyOpacity(colors.bloodPressure, OPACITY.tintFill)};
@@ -53,5 +55,10 @@ export function renderStylesheet({ colorScheme, textScale }: PageOptions): strin
   .tinted { border-color: var(--accent-border); background: var(--accent-fill); }
   .figure { color: var(--accent); font-size: 44px; font-weight: 800; line-height: 1.2; }
   .figure small { color: var(--secondary-text); font-size: 16px; }
+  .brand { padding-top: 20px; color: var(--primary); font-weight: 800; }
+  .invitation { text-align: center; }
+  .code { font-size: min(10vw, 44px); font-weight: 800; line-height: 1.2; letter-spacing: 0.06em; user-select: all; }
+  .button { padding: 14px; border-radius: 12px; background: var(--surface-variant); color: var(--text); text-align: center; text-decoration: none; }
+  .button.primary { background: var(--primary); color: var(--on-primary); }
   .caption { font-size: 0.8125em; }`;
 }

@@ -6,6 +6,7 @@ export const DEVICE_PREFIX = 'device/';
 export const DEVICE_KEYS = {
   displayPreferences: 'displayPreferences',
   onboardingDraft: 'onboardingDraft',
+  invitation: 'invitation',
   currentUserId: 'currentUserId',
 } as const;
 

@@ -9,7 +9,7 @@ export class AppProcess {
   }
 
   bindPlatform(platform: PlatformServices): PlatformServices {
-    const { clock, network, lifecycle } = platform;
+    const { clock, network, lifecycle, incomingLinks } = platform;
     return {
       ...platform,
       plainStorage: this.bindStorage(platform.plainStorage),
@@ -22,6 +22,10 @@ export class AppProcess {
       network: {
         fetchIsConnected: () => network.fetchIsConnected(),
         subscribe: (listener) => network.subscribe(this.bindFunction(listener)),
+      },
+      incomingLinks: {
+        getLaunchUrl: () => incomingLinks.getLaunchUrl(),
+        subscribe: (listener) => incomingLinks.subscribe(this.bindFunction(listener)),
       },
       lifecycle: {
         isInBackground: () => lifecycle.isInBackground(),

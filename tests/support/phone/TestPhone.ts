@@ -4,6 +4,7 @@ import { createEmulatorClients, EMULATOR_APP_CONFIG } from '../../../dev/emulato
 import { FakeBackgroundTask } from '../../../dev/fakes/FakeBackgroundTask';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { FakeHealthStore } from '../../../dev/fakes/FakeHealthStore';
+import { FakeIncomingLinks } from '../../../dev/fakes/FakeIncomingLinks';
 import { FakeLifecycle } from '../../../dev/fakes/FakeLifecycle';
 import { FakeNotifications } from '../../../dev/fakes/FakeNotifications';
 import { createFakeSecureStorage, FakeStorage } from '../../../dev/fakes/FakeStorage';
@@ -35,6 +36,7 @@ export class TestPhone {
   readonly plainStorage = new FakeStorage();
   readonly keychain = new FakeStorage();
   readonly notifications = new FakeNotifications();
+  readonly incomingLinks = new FakeIncomingLinks();
   readonly lifecycle = new FakeLifecycle();
   readonly backgroundTask = new FakeBackgroundTask();
   readonly clock = new FakeClock();
@@ -92,6 +94,7 @@ export class TestPhone {
       clock: this.clock,
       crashReporter: this.crashReporter,
       links: this.links,
+      incomingLinks: this.incomingLinks,
       sharing: this.sharing,
       views: testViews,
       playHaptic: this.playHaptic,
