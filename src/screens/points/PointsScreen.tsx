@@ -3,15 +3,13 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BalanceSummary } from '../../components/points/BalanceSummary';
 import { EarningGuideSheet } from '../../components/points/EarningGuideSheet';
-import { PointEntryRow } from '../../components/points/PointEntryRow';
-import { DayHeading } from '../../components/sync/DayHeading';
+import { PointDayCard } from '../../components/points/PointDayCard';
 import { HistoryList } from '../../components/sync/HistoryList';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
-import { ListGroup } from '../../components/ui/ListGroup';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
-import { sortPointEntries } from '../../domain/points/pointEntry';
+import { groupPointsByDay } from '../../domain/points/pointDays';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useTiers } from '../../hooks/benefits/useTiers';
 import { useHistoryPages } from '../../hooks/sync/useHistoryPages';
@@ -23,8 +21,7 @@ export function PointsScreen(): ReactNode {
   const tiersQuery = useTiers();
   const pages = useHistoryPages();
   const entries = usePointEntries(pages.range);
-  const sortedEntries = useMemo(() => sortPointEntries(entries), [entries]);
-  const days = [...new Set(sortedEntries.map(({ date }) => date))].map((date) => ({ date }));
+  const days = useMemo(() => groupPointsByDay(entries), [entries]);
   const [isGuideOpen, setIsGuideOpen] = useState(false);
   const guideAction = { label: t('earningGuide.title'), onPress: () => setIsGuideOpen(true) };
 
@@ -43,18 +40,7 @@ export function PointsScreen(): ReactNode {
       <HistoryList
         pages={pages}
         days={days}
-        renderDay={({ date }) => (
-          <>
-            <DayHeading date={date} />
-            <ListGroup>
-              {sortedEntries
-                .filter((entry) => entry.date === date)
-                .map((entry) => (
-                  <PointEntryRow key={entry.id} entry={entry} />
-                ))}
-            </ListGroup>
-          </>
-        )}
+        renderDay={(day) => <PointDayCard day={day} isLatest={day === days[0]} />}
         header={<BalanceSummary />}
         emptyState={
           <EmptyState
