@@ -4,6 +4,7 @@ import { seedBenefits } from './seedBenefits';
 import { seedCommunity } from './seedCommunity';
 import { seedEvents } from './seedEvents';
 import { seedMunicipalities } from './seedMunicipalities';
+import { seedNotices } from './seedNotices';
 import { countSeededStamps, seedResident } from './seedResident';
 import { DEMO_RESIDENT_ID } from './testLogins';
 
@@ -17,5 +18,10 @@ export async function seedPrefecture(context: ServerContext): Promise<void> {
     historyDayCount: DEMO_HISTORY_DAY_COUNT,
     seenStampCount: countSeededStamps(toDateKey(context.now), DEMO_HISTORY_DAY_COUNT),
   });
-  await Promise.all([seedBenefits(context), seedEvents(context), seedCommunity(context)]);
+  await Promise.all([
+    seedBenefits(context),
+    seedEvents(context),
+    seedNotices(context),
+    seedCommunity(context),
+  ]);
 }

@@ -4,6 +4,7 @@ import { DEMO_CHECK_IN_CODE, DEMO_EVENTS } from '../../seed/demoEvents';
 import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
 import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
+import { scrollToText } from './scrollToText';
 
 function getTitle({ variant }: PreviewPhone, name: keyof typeof DEMO_EVENTS): string {
   return variant.language === 'ja' ? DEMO_EVENTS[name].title : DEMO_EVENTS[name].titleEn;
@@ -34,10 +35,16 @@ export const showUpcomingEvents: Scene = async (phone, capture) => {
   await phone.updateSimulator({ network: 'online' });
   await phone.waitForText(getTitle(phone, 'townWalk'));
   await capture('events');
-  await selectDay(phone, 2);
+  await scrollToText(phone, t('events.coming'));
+  await capture('events-coming');
+  await phone.pressControl(t('events.statuses.cancelled'));
+  await capture('event-cancelled');
+  await phone.pressControl(t('common.back'));
   await phone.pressControl(getTitle(phone, 'cookingClass'));
-  await phone.pressControl(t('reminders.markEvent'), 'switch');
   await capture('event-upcoming');
+  await phone.pressControl(t('reminders.markEvent'), 'switch');
+  await scrollToText(phone, t('events.application'));
+  await capture('event-details');
 };
 
 export const showPastEvents: Scene = async (phone, capture) => {
@@ -49,7 +56,7 @@ export const showPastEvents: Scene = async (phone, capture) => {
   await phone.updateSimulator({ network: 'offline' });
   await capture('events-past-offline');
   await phone.updateSimulator({ network: 'online' });
-  await phone.pressControl(getTitle(phone, 'cookingClass'));
+  await phone.pressControl(t('events.statuses.ended'));
   await capture('event-ended');
 };
 

@@ -7,6 +7,7 @@ import * as groups from './groups';
 import * as history from './history';
 import * as home from './home';
 import * as menu from './menu';
+import * as notices from './notices';
 import * as onboarding from './onboarding';
 import * as points from './points';
 import * as progress from './progress';
@@ -25,6 +26,7 @@ export const SCENES: Record<string, Scene> = {
   ...groups,
   ...contests,
   ...events,
+  ...notices,
   ...reminders,
   ...menu,
   ...account,

@@ -42,6 +42,10 @@ async function storeTenYearsOfData({ firestore, userId }) {
     batch.set(firestore.doc(`users/${userId}/points/${date}_steps`), { userId, date, points: 10 });
   }
   batch.set(firestore.doc(`users/${userId}/checkIns/walk`), { userId, eventId: 'walk' });
+  batch.set(firestore.doc(`users/${userId}/messages/reply`), {
+    title: 'Reply',
+    body: 'Thank you.',
+  });
   await batch.commit();
 }
 
