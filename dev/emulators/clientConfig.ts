@@ -26,6 +26,7 @@ export const EMULATOR_APP_CONFIG: AppConfig = {
   bloodPressurePageUrl: getFunctionUrl('serveStaticPage/blood-pressure'),
   invitationPageUrl: getFunctionUrl('serveStaticPage/join'),
   appVersion: version,
+  storeUrl: 'https://store.example/sanpoint',
 };
 
 export function createEmulatorClients(

@@ -40,10 +40,10 @@ import { StepGoalScreen } from '../screens/steps/StepGoalScreen';
 import { StepHistoryScreen } from '../screens/steps/StepHistoryScreen';
 import { RecoveryCodeScreen } from '../screens/transfer/RecoveryCodeScreen';
 import { TransferScreen } from '../screens/transfer/TransferScreen';
+import { GuardedTabNavigator } from './GuardedTabNavigator';
 import { InvitationHandler } from './InvitationHandler';
 import { ReminderTapHandler } from './ReminderTapHandler';
 import { FORM_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
-import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 export function SignedInNavigator(): ReactNode {
@@ -62,7 +62,7 @@ export function SignedInNavigator(): ReactNode {
           </>
         )}
       >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Tabs" component={GuardedTabNavigator} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         <Stack.Screen name="BenefitCard" component={BenefitCardScreen} />

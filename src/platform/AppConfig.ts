@@ -12,4 +12,6 @@ export interface AppConfig {
   bloodPressurePageUrl: string;
   invitationPageUrl: string;
   appVersion: string;
+  /** The app's page in this platform's store. */
+  storeUrl: string;
 }

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
+import { Platform } from 'react-native';
 import { readAppConfig, readSentryDsn } from './environment';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
@@ -25,6 +26,17 @@ describe('readAppConfig', () => {
     });
   });
 
+  it.each([
+    ['android', 'https://play.google.com/store/apps/details?id=jp.sanpoint.app'],
+    ['ios', 'https://apps.apple.com/jp/app/id0000000000'],
+  ] as const)('on %s reads the store address %s', (platformName, expected) => {
+    const replacement = jest.replaceProperty(Platform, 'OS', platformName);
+    const { storeUrl } = readAppConfig();
+    replacement.restore();
+
+    expect(storeUrl).toBe(expected);
+  });
+
   it('prefers a configured blood pressure page', () => {
     process.env.EXPO_PUBLIC_BLOOD_PRESSURE_PAGE_URL = 'https://pref.example/bp';
 
@@ -38,6 +50,7 @@ describe('readAppConfig', () => {
     'EXPO_PUBLIC_PREFECTURE_NAME',
     'EXPO_PUBLIC_PREFECTURE_NAME_EN',
     'EXPO_PUBLIC_CONTACT_EMAIL',
+    'EXPO_PUBLIC_APP_STORE_URL',
   ])('throws an error that names %s when it is empty', (name) => {
     process.env[name] = '';
 

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import type { AppConfig } from './AppConfig';
 import { readCourse, readPrefectureMap } from './prefectureFiles';
 import { requireSetting } from './requireSetting';
@@ -30,6 +31,12 @@ function readPrefecture(): AppConfig['prefecture'] {
   };
 }
 
+function readStoreUrl(): string {
+  return Platform.OS === 'ios'
+    ? requireSetting('EXPO_PUBLIC_APP_STORE_URL', process.env.EXPO_PUBLIC_APP_STORE_URL)
+    : requireSetting('EXPO_PUBLIC_PLAY_STORE_URL', process.env.EXPO_PUBLIC_PLAY_STORE_URL);
+}
+
 export function readAppConfig(): AppConfig {
   const firebase = readFirebaseConfig();
   return {
@@ -46,6 +53,7 @@ export function readAppConfig(): AppConfig {
       getStaticPageUrl(firebase.projectId, 'blood-pressure'),
     invitationPageUrl: getStaticPageUrl(firebase.projectId, 'join'),
     appVersion: requireSetting('expoConfig.version', Constants.expoConfig?.version),
+    storeUrl: readStoreUrl(),
   };
 }
 

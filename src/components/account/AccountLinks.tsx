@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DataExportRow } from '../reports/DataExportRow';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { DeleteAccountRow } from './DeleteAccountRow';
 
 export function AccountLinks(): ReactNode {
   const { t } = useTranslation();
@@ -33,12 +33,7 @@ export function AccountLinks(): ReactNode {
         title={t('menu.help')}
         onPress={() => navigation.navigate('Help')}
       />
-      <ListRow
-        leading={<IconTile icon={Trash} color="error" />}
-        title={t('menu.deleteAccount')}
-        titleColor="error"
-        onPress={() => navigation.navigate('DeleteAccount')}
-      />
+      <DeleteAccountRow />
     </ListGroup>
   );
 }

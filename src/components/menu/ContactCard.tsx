@@ -1,7 +1,9 @@
 import Mail from 'lucide-react-native/icons/mail';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatCode } from '../../domain/input';
 import { getLocalizedName } from '../../domain/language';
+import { AccountContext } from '../../hooks/account/useAccount';
 import { usePreferences } from '../../hooks/ui/usePreferences';
 import { useServices } from '../../hooks/ui/useServices';
 import { useToast } from '../../hooks/ui/useToast';
@@ -14,11 +16,18 @@ export function ContactCard(): ReactNode {
   const { config, platform } = useServices();
   const { language } = usePreferences();
   const { showToast } = useToast();
+  const cardNumber = useContext(AccountContext)?.user.get().cardNumber;
 
   function composeEmail(): void {
     const subject = encodeURIComponent(t('help.contact.subject', { version: config.appVersion }));
+    const body =
+      cardNumber === undefined
+        ? ''
+        : encodeURIComponent(
+            `${t('menu.cardNumber', { cardNumber: formatCode(cardNumber) })}\r\n\r\n`,
+          );
     platform.links
-      .openUrl(`mailto:${config.contactEmail}?subject=${subject}`)
+      .openUrl(`mailto:${config.contactEmail}?subject=${subject}&body=${body}`)
       .catch(() => showToast({ tone: 'error', message: t('help.contact.noMailApp') }));
   }
 

@@ -21,8 +21,9 @@ export function describeUnsentEntry(
   const date = formatter.formatDate(getRecordDate(value), 'yearMonthDay');
   const time = value.type === 'checkup' ? null : formatter.formatTime(value.recordedAt);
   const pulse = value.pulse === null ? null : t('records.pulse', { pulse: value.pulse });
+  const medication = value.tookMedication ? t('recordForm.tookMedication') : null;
   return {
-    title: [valueWithUnit, pulse].filter(Boolean).join(' · '),
+    title: [valueWithUnit, pulse, medication, value.note].filter(Boolean).join(' · '),
     subtitle: [date, time, typeName].filter(Boolean).join(' · '),
   };
 }

@@ -33,6 +33,32 @@ export const deleteAccount = {
   keep: 'Keep my account',
 };
 
+export const scheduledDeletion = {
+  title: 'Your account will be deleted on {{date}}',
+  message: 'We received a request by email. Cancel it to keep your records and points.',
+  cancel: 'Cancel the deletion',
+  cancelled: 'The deletion is cancelled',
+  notScheduledTitle: 'This deletion was cancelled',
+  notScheduledMessage: 'Your records and points stay as they are.',
+};
+
+export const appUpdate = {
+  title: 'Please update Sanpoint',
+  message:
+    'This version is no longer supported. Your records, including any that are not uploaded yet, are kept when you update.',
+  openStore: 'Update in the store',
+  storeUnavailable: 'The store could not be opened. Search for Sanpoint in your store app.',
+};
+
+export const termsUpdate = {
+  title: 'Updated terms',
+  description:
+    'We have revised the terms of use or the privacy policy. Please read the changes and agree to continue.',
+  changes: 'What changed',
+  alternatives: 'Available without agreeing',
+  postpone: 'Ask me later',
+};
+
 export const profile = {
   nickname: 'Nickname',
   nicknameHint: 'Please don’t use your real name.',

@@ -12,7 +12,6 @@ export const tiers = {
 export const benefitCard = {
   title: 'Benefit card',
   show: 'Show benefit card',
-  menuSubtitle: 'Your card and the partner shops',
   issuer: '{{prefecture}} Sanpoint',
   cardNumber: 'Card number',
   validUntil: 'Valid until',

@@ -1,5 +1,6 @@
 export const menu = {
   profile: 'Profile',
+  cardNumber: 'Card number {{cardNumber}}',
   settings: 'Settings',
   accountAndHelp: 'Account and help',
   transfer: 'Transfer',

@@ -30,6 +30,32 @@ export const deleteAccount = {
   keep: '削除しない',
 };
 
+export const scheduledDeletion = {
+  title: '{{date}}にアカウントを削除します',
+  message: 'メールで削除のご依頼がありました。記録とポイントを残す場合は、取り消してください。',
+  cancel: '削除を取り消す',
+  cancelled: '削除を取り消しました',
+  notScheduledTitle: 'この削除は取り消し済みです',
+  notScheduledMessage: '記録とポイントは、そのまま使えます。',
+};
+
+export const appUpdate = {
+  title: 'アプリを更新してください',
+  message: 'このバージョンは使えなくなりました。更新しても、未送信のものを含めて記録は消えません。',
+  openStore: 'ストアで更新する',
+  storeUnavailable:
+    'ストアを開けませんでした。ストアのアプリで「さんポイント」を検索してください。',
+};
+
+export const termsUpdate = {
+  title: '規約の改定',
+  description:
+    '利用規約またはプライバシーポリシーを改定しました。内容をご確認のうえ、同意をお願いします。',
+  changes: '変更点',
+  alternatives: '同意しなくても使える機能',
+  postpone: 'あとで確認する',
+};
+
 export const profile = {
   nickname: 'ニックネーム',
   nicknameHint: '本名は使わないでください。',

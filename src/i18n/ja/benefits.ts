@@ -12,7 +12,6 @@ export const tiers = {
 export const benefitCard = {
   title: '特典カード',
   show: '特典カードを見る',
-  menuSubtitle: 'カードの表示と協力店の一覧',
   issuer: '{{prefecture}} さんポイント',
   cardNumber: 'カード番号',
   validUntil: '有効期限',

@@ -1,5 +1,6 @@
 export const menu = {
   profile: 'プロフィール',
+  cardNumber: 'カード番号 {{cardNumber}}',
   settings: '設定',
   accountAndHelp: 'アカウントとヘルプ',
   transfer: '引き継ぎ',
