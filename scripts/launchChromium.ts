@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { chromium, type Browser } from 'playwright-core';
 
-const EXECUTABLE_NAME = 'chromium';
+/** The headless shell comes first: it opens a page without also rendering a browser window. */
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium'];
 
 /** Lets Chromium run without a GPU or internet access. */
 const CHROMIUM_FLAGS = [
@@ -15,11 +16,11 @@ const CHROMIUM_FLAGS = [
 ];
 
 function findExecutablePath(): string {
-  const executablePath = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .map((directory: string) => path.join(directory, EXECUTABLE_NAME))
-    .find(existsSync);
-  if (executablePath === undefined) throw new Error(`${EXECUTABLE_NAME} was not found on PATH`);
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory: string) => path.join(directory, name)),
+  ).find(existsSync);
+  if (executablePath === undefined) throw new Error('chromium was not found on PATH');
   return executablePath;
 }
 

@@ -1,4 +1,4 @@
-import { serverTimestamp } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore/lite';
 import { addDays, toDateKey } from '../../src/domain/dates';
 import { calculateDailySteps } from '../../src/domain/steps/dailySteps';
 import { manualStepsSchema } from '../../src/domain/steps/manualSteps';

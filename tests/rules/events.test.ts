@@ -1,18 +1,18 @@
 import {
   collection,
-  getCountFromServer,
+  getCount,
   getDocs,
   query,
   serverTimestamp,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { getDatabase, isAllowed, isSetAllowed, seedDocument } from '../support/rules';
 
 beforeEach(() => seedDocument('events/walk', { title: 'Morning walk', checkInCode: 'WALK25' }));
 
 it.each([
   ['query', getDocs],
-  ['count', getCountFromServer],
+  ['count', getCount],
 ])('denies a resident a %s of events by checkInCode', async (_, runQuery) => {
   const events = collection(getDatabase('owner'), 'events');
   expect(await isAllowed(runQuery(query(events, where('checkInCode', '==', 'WALK25'))))).toBe(

@@ -1,4 +1,4 @@
-import { serverTimestamp, Timestamp } from 'firebase/firestore';
+import { serverTimestamp, Timestamp } from 'firebase/firestore/lite';
 import { createRecordDocument } from '../../src/domain/records/recordDocument';
 import { calculateDailySteps } from '../../src/domain/steps/dailySteps';
 import { createTestRecord, WEIGHT } from '../support/records/testRecords';

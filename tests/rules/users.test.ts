@@ -1,4 +1,4 @@
-import { deleteField } from 'firebase/firestore';
+import { deleteField } from 'firebase/firestore/lite';
 import { createProfileSchema } from '../../src/domain/account/profile';
 import { getYear, toDateKey } from '../../src/domain/dates';
 import { TEST_ACCOUNT_INPUT } from '../support/account/testUsers';

@@ -1,6 +1,16 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { deleteDoc, doc, getDoc, setDoc, setLogLevel, updateDoc } from 'firebase/firestore';
+import { initializeApp } from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  deleteDoc,
+  doc,
+  getDoc,
+  getFirestore,
+  setDoc,
+  setLogLevel,
+  updateDoc,
+} from 'firebase/firestore/lite';
 import { EMULATOR_HOST, FIRESTORE_PORT } from '../../dev/emulators/addresses';
 import { createProjectId } from '../../dev/emulators/projects';
 import { createUserDocument } from '../../functions/src/firestore/userDocument';
@@ -8,28 +18,31 @@ import { TEST_ACCOUNT_INPUT } from './account/testUsers';
 
 /** Importing this module gives each test a database that holds only these two users. */
 const USER_IDS = ['owner', 'otherUser'];
+const EMULATOR_ADMIN_TOKEN = 'owner';
 
 let environment: RulesTestEnvironment;
-const databasesByCaller = new Map();
+const projectId = createProjectId();
+const databasesByToken = new Map();
+
+/** Uses the app's REST SDK. The full one reopens a stream after every denial, which is slow. */
+function connectDatabase(mockUserToken) {
+  const appName = JSON.stringify(mockUserToken ?? null);
+  if (!databasesByToken.has(appName)) {
+    const database = getFirestore(initializeApp({ projectId }, appName));
+    connectFirestoreEmulator(database, EMULATOR_HOST, FIRESTORE_PORT, { mockUserToken });
+    databasesByToken.set(appName, database);
+  }
+  return databasesByToken.get(appName);
+}
 
 /** `actor` is one of `USER_IDS`, or `signedOut`. */
 export function getDatabase(actor: string, claims = {}) {
-  const caller = JSON.stringify([actor, claims]);
-  if (!databasesByCaller.has(caller)) {
-    const context =
-      actor === 'signedOut'
-        ? environment.unauthenticatedContext()
-        : environment.authenticatedContext(actor, claims);
-    databasesByCaller.set(caller, context.firestore());
-  }
-  return databasesByCaller.get(caller);
+  return connectDatabase(actor === 'signedOut' ? undefined : { ...claims, sub: actor });
 }
 
 /** Writes as the server does, without the rules. */
 export function seedDocument(path: string, data: object) {
-  return environment.withSecurityRulesDisabled((context) =>
-    setDoc(doc(context.firestore(), path), data),
-  );
+  return setDoc(doc(connectDatabase(EMULATOR_ADMIN_TOKEN), path), data);
 }
 
 export function createUserData(userId: string) {
@@ -74,7 +87,7 @@ export function isUserUpdateAllowed(fields: object, actor = 'owner') {
 beforeAll(async () => {
   setLogLevel('silent');
   environment = await initializeTestEnvironment({
-    projectId: createProjectId(),
+    projectId,
     firestore: {
       host: EMULATOR_HOST,
       port: FIRESTORE_PORT,

@@ -11,11 +11,12 @@ export const showMenu: Scene = async (phone, capture) => {
 
   await phone.signIn(DEMO_RESIDENT_ID);
   await phone.pressControl(t('tabs.Menu'), 'tab');
-  await phone.waitForText(/萩市|Hagi City/);
+  await phone.waitForText(phone.variant.language === 'ja' ? '萩市' : 'Hagi City');
   await capture('menu');
   await captureRow(t('menu.profile'), 'menu-profile');
   await captureRow(`${t('display.title')},`, 'menu-display');
   await captureRow(t('legal.terms'), 'menu-terms');
+  await captureRow(t('sources.title'), 'menu-sources');
 
   await phone.pressControl(t('menu.help'));
   await capture('help');
