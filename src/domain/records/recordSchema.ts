@@ -1,14 +1,13 @@
 import {
   array,
   boolean,
-  lazy,
-  mixed,
   number,
   object,
   string,
   type InferType,
   type NumberSchema,
   type ObjectSchema,
+  type ObjectShape,
 } from 'yup';
 import { getNextDayStart, toDateKey, type EpochMs } from '../dates';
 import { getEntryDateRange } from '../entryDates';
@@ -16,12 +15,7 @@ import { countCodePoints } from '../input';
 import { createDecimalSchema, type Bounds } from '../validation';
 import { CHECKUP_KINDS, DIET_ITEMS, type RecordType } from './healthRecord';
 import { readingSchema } from './pressureSchema';
-import {
-  isReadingFilled,
-  listSubmittedTypes,
-  type ReadingInput,
-  type RecordInput,
-} from './recordInput';
+import { isReadingFilled, listSubmittedTypes, type RecordInput } from './recordInput';
 
 export const WEIGHT_BOUNDS: Bounds = { min: 20, max: 300 };
 export const MAX_NOTE_LENGTH = 200;
@@ -38,9 +32,7 @@ export const RECORD_VALIDATION_CODES = [
 const VALUE_SCHEMAS = {
   bp: object({
     first: readingSchema,
-    second: lazy((input: ReadingInput) =>
-      isReadingFilled(input) ? readingSchema : mixed<never>().transform(() => undefined),
-    ),
+    second: readingSchema.optional().default(undefined),
     tookMedication: boolean().defined(),
     note: string()
       .trim()
@@ -87,16 +79,21 @@ function createTimeSchema(
     });
 }
 
+function getValueFields(type: RecordType, input: RecordInput): ObjectShape {
+  const hasOneReading = type === 'bp' && !isReadingFilled(input.bp.second);
+  return hasOneReading ? VALUE_SCHEMAS.bp.omit(['second']).fields : VALUE_SCHEMAS[type].fields;
+}
+
 /** Validates every type that is filled in, and omits the others from its output. */
 export function createRecordSchema(
   selectedType: RecordType,
   timeContext: RecordTimeContext,
 ): ObjectSchema<RecordFields> {
   const schema = object().when('.', ([input], emptySchema) => {
-    const typeSchemas = listSubmittedTypes(input as RecordInput, selectedType).map((type) => [
-      type,
-      object({ ...VALUE_SCHEMAS[type].fields, pickedTime: createTimeSchema(type, timeContext) }),
-    ]);
+    const typeSchemas = listSubmittedTypes(input, selectedType).map((type) => {
+      const pickedTime = createTimeSchema(type, timeContext);
+      return [type, object({ ...getValueFields(type, input), pickedTime }).noUnknown()];
+    });
     return emptySchema.shape(Object.fromEntries(typeSchemas)).noUnknown();
   });
   return schema as ObjectSchema<RecordFields>;

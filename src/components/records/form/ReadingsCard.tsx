@@ -30,9 +30,11 @@ function ColumnHeadings(): ReactNode {
     <View aria-hidden>
       <Columns>
         {FIELD_NAMES.map((name) => (
-          <AppText key={name} variant="captionStrong" align="center" style={styles.heading}>
-            {t(`recordForm.columns.${name}`)}
-          </AppText>
+          <View key={name} style={styles.heading}>
+            <AppText variant="captionStrong" align="center">
+              {t(`recordForm.columns.${name}`)}
+            </AppText>
+          </View>
         ))}
       </Columns>
     </View>
@@ -92,6 +94,6 @@ export function ReadingsCard({ isNew }: { isNew: boolean }): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingBottom: SPACING.md },
   // A heading may use the gaps beside its column.
-  heading: { marginHorizontal: -SPACING.sm, maxWidth: undefined },
+  heading: { marginHorizontal: -SPACING.sm },
   average: { paddingTop: SPACING.xs },
 });
