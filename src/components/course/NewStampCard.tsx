@@ -72,7 +72,7 @@ export function NewStampCard({ stamp, otherStamps, onClose }: NewStampCardProps)
       actions={
         <>
           <Button label={t('newStamp.openStampBook')} onPress={openStampBook} />
-          <Button variant="text" label={t('stampBook.openShops', { name })} onPress={openShops} />
+          <Button variant="text" label={t('newStamp.openShops', { name })} onPress={openShops} />
         </>
       }
     >

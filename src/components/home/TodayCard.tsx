@@ -32,6 +32,10 @@ export function TodayCard(): ReactNode {
   const label = day
     ? t('home.ringLabel', { steps: day.steps, goal })
     : t('home.ringEmptyLabel', { goal });
+  const sourcesAction = {
+    label: t('sources.link'),
+    onPress: () => navigation.navigate('Sources', { topic: 'estimates' }),
+  };
 
   return (
     <Card tint="primary" hasGradient style={styles.card}>
@@ -45,7 +49,7 @@ export function TodayCard(): ReactNode {
         {day && <StepAwardBadge day={day} />}
       </View>
       <View style={styles.metrics}>
-        <StepMetrics metrics={day} />
+        <StepMetrics metrics={day} action={sourcesAction} />
         {offersManualEntry && (
           <Button
             variant="secondary"

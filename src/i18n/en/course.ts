@@ -26,7 +26,7 @@ export const stampBook = {
   lapDate: 'Collected on lap {{lap}}',
   remaining: '{{distance}}\u00a0km to go',
   remainingHint: 'You get this stamp when you arrive',
-  openShops: 'Partner shops in {{name}}',
+  shops: 'Partner shops in {{name}}',
 };
 
 export const newStamp = {
@@ -36,5 +36,6 @@ export const newStamp = {
   ordinal: 'Stamp no. {{number}}',
   otherStamps_one: 'You also collected {{count}} more stamp',
   otherStamps_other: 'You also collected {{count}} more stamps',
+  openShops: 'Shops in {{name}}',
   openStampBook: 'Open stamp book',
 };

@@ -26,7 +26,7 @@ export const stampBook = {
   lapDate: '{{lap}}周目に獲得した日',
   remaining: 'あと{{distance}}\u00a0km',
   remainingHint: '到着するとスタンプがもらえます',
-  openShops: '{{name}}の協力店を見る',
+  shops: '{{name}}の協力店',
 };
 
 export const newStamp = {
@@ -36,5 +36,6 @@ export const newStamp = {
   ordinal: '{{number}}個目のスタンプ',
   otherStamps_one: 'ほかに{{count}}個のスタンプも獲得しました',
   otherStamps_other: 'ほかに{{count}}個のスタンプも獲得しました',
+  openShops: '{{name}}の協力店を見る',
   openStampBook: 'スタンプ帳を見る',
 };

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
-import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { TownShopList } from '../../components/benefits/TownShopList';
 import { CheckpointDownloadState } from '../../components/course/CheckpointDownloadState';
 import { StampDescription } from '../../components/course/StampDescription';
 import { StampPicture } from '../../components/course/StampPicture';
@@ -14,6 +13,7 @@ import { IconTile } from '../../components/ui/IconTile';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
+import { SectionLabel } from '../../components/ui/SectionLabel';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { isStampReached, type Stamp } from '../../domain/course/courseProgress';
 import { useCourseProgress } from '../../hooks/course/useCourseProgress';
@@ -26,7 +26,6 @@ const STAMP_SIZE = 176;
 
 function StampDetails({ stamp }: { stamp: Stamp }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const formatter = useFormatter();
   const { getWaypointName, formatRemainingKm } = useCourseText();
   const { waypoint, lapCount, remainingKm, firstDate, lastDate } = stamp;
@@ -61,12 +60,9 @@ function StampDetails({ stamp }: { stamp: Stamp }): ReactNode {
             subtitle={t('stampBook.remainingHint')}
           />
         )}
-        <ListRow
-          leading={<IconTile icon={Store} color="purple" />}
-          title={t('stampBook.openShops', { name: getWaypointName(waypoint) })}
-          onPress={() => navigation.navigate('Shops', { municipalityId: waypoint.municipalityId })}
-        />
       </ListGroup>
+      <SectionLabel>{t('stampBook.shops', { name: getWaypointName(waypoint) })}</SectionLabel>
+      <TownShopList municipalityId={waypoint.municipalityId} />
     </>
   );
 }

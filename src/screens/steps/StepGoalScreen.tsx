@@ -5,6 +5,7 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { WeekChartCard } from '../../components/home/WeekChartCard';
+import { SourcesLink } from '../../components/menu/SourcesLink';
 import { GoalSuggestion } from '../../components/steps/GoalSuggestion';
 import { Button } from '../../components/ui/Button';
 import { Columns } from '../../components/ui/Columns';
@@ -80,6 +81,7 @@ export function StepGoalScreen(): ReactNode {
       </Columns>
       <GoalSuggestion draftGoal={typedGoal} onSelect={setDraftGoal} />
       <WeekChartCard draftGoal={draftGoal} />
+      <SourcesLink topic="stepGoal" />
       <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SourcesLink } from '../../components/menu/SourcesLink';
 import { CohortComparisonCard } from '../../components/steps/CohortComparisonCard';
 import { GoalMenuRow } from '../../components/steps/GoalMenuRow';
 import { LifetimeTotalsCard } from '../../components/steps/LifetimeTotalsCard';
@@ -99,6 +100,7 @@ export function StepHistoryScreen(): ReactNode {
       <ListGroup>
         <GoalMenuRow />
       </ListGroup>
+      <SourcesLink topic="estimates" />
     </Screen>
   );
 }
