@@ -1,7 +1,14 @@
 import { stepGoalSchema } from '../../src/domain/steps/stepGoal';
-import { isUserUpdateAllowed } from '../support/rules';
+import { isUserUpdateAllowed, seedUser } from '../support/rules';
 
-describe.each([{ dailyStepGoal: 6000 }, { seenMilestoneIds: ['firstGoalDay'] }])('%j', (fields) => {
+const PAST_GOAL = { endDate: '2026-01-07', goal: 6000 };
+
+describe.each([
+  { dailyStepGoal: 6000 },
+  { pastStepGoals: [PAST_GOAL] },
+  { seenStampCount: 7 },
+  { seenMilestoneIds: ['firstGoalDay'] },
+])('%j', (fields) => {
   it.each([
     ['owner', true],
     ['otherUser', false],
@@ -33,6 +40,22 @@ it.each([
   ['seenMilestoneIds that is not a list', { seenMilestoneIds: 'firstGoalDay' }],
   ['201 milestone ids', { seenMilestoneIds: Array(201).fill('id') }],
   ['a milestone id of 10,001 characters', { seenMilestoneIds: ['x'.repeat(10_001)] }],
+  ['a negative seenStampCount', { seenStampCount: -1 }],
+  ['a seenStampCount that is a string', { seenStampCount: '7' }],
+  ['courseStartMunicipalityId', { courseStartMunicipalityId: '35204' }],
+  ['pastStepGoals that is not a list', { pastStepGoals: PAST_GOAL }],
+  ['a past goal of 999', { pastStepGoals: [{ ...PAST_GOAL, goal: 999 }] }],
+  ['a past goal with a malformed endDate', { pastStepGoals: [{ ...PAST_GOAL, endDate: 'May' }] }],
+  ['a past goal with an unknown field', { pastStepGoals: [{ ...PAST_GOAL, points: 1 }] }],
 ])('denies the owner %s', async (_, fields) => {
   expect(await isUserUpdateAllowed(fields)).toBe(false);
+});
+
+it.each([
+  ['appending to', [PAST_GOAL, { endDate: '2026-02-07', goal: null }], true],
+  ['rewriting', [{ ...PAST_GOAL, goal: 1000 }], false],
+  ['clearing', [], false],
+])('%s the stored pastStepGoals as %j is allowed: %s', async (_, pastStepGoals, expected) => {
+  await seedUser('owner', { pastStepGoals: [PAST_GOAL] });
+  expect(await isUserUpdateAllowed({ pastStepGoals })).toBe(expected);
 });

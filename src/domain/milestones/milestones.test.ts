@@ -1,14 +1,10 @@
-import { listReachedMilestones, selectNewMilestones } from './milestones';
+import { isMilestoneGoalDay, listReachedMilestones, selectNewMilestones } from './milestones';
 
 const TIERS = [{ id: 'bronze' }, { id: 'silver' }];
+const NO_ACHIEVEMENTS = { tiers: [], bloodPressureDayCount: 0, hasGoalDay: false };
 
 function listNewIds(achievements, seenIds = []) {
-  const reachedMilestones = listReachedMilestones({
-    tiers: [],
-    bloodPressureDayCount: 0,
-    goalDayCount: 0,
-    ...achievements,
-  });
+  const reachedMilestones = listReachedMilestones({ ...NO_ACHIEVEMENTS, ...achievements }, seenIds);
   return selectNewMilestones(reachedMilestones, seenIds).map(({ id }) => id);
 }
 
@@ -22,7 +18,7 @@ it.each([
 });
 
 it('returns the highest milestone of each kind, the tier first', () => {
-  expect(listNewIds({ tiers: TIERS, bloodPressureDayCount: 30, goalDayCount: 1 })).toEqual([
+  expect(listNewIds({ tiers: TIERS, bloodPressureDayCount: 30, hasGoalDay: true })).toEqual([
     'tier_silver',
     'bloodPressureDays30',
     'firstGoalDay',
@@ -30,9 +26,28 @@ it('returns the highest milestone of each kind, the tier first', () => {
 });
 
 it('omits a seen milestone', () => {
-  expect(listNewIds({ goalDayCount: 2 }, ['firstGoalDay'])).toEqual([]);
+  expect(listNewIds({ hasGoalDay: true }, ['firstGoalDay'])).toEqual([]);
 });
 
 it('omits an unseen tier below a seen one', () => {
   expect(listNewIds({ tiers: TIERS }, ['tier_silver'])).toEqual([]);
 });
+
+it('lists a seen milestone whose days are no longer counted', () => {
+  expect(listReachedMilestones(NO_ACHIEVEMENTS, ['bloodPressureDays7'])).toMatchObject([
+    { id: 'bloodPressureDays7' },
+  ]);
+});
+
+it.each([
+  ['2027-01-07', 5000, false],
+  ['2027-01-08', 5000, false],
+  ['2027-01-08', 8000, true],
+  ['2027-01-09', 5000, true],
+])(
+  'with the goal lowered from 8,000 to 4,000 on 8 January, %s with %i steps counts: %s',
+  (date, steps, expected) => {
+    const owner = { dailyStepGoal: 4000, pastStepGoals: [{ endDate: '2027-01-07', goal: 8000 }] };
+    expect(isMilestoneGoalDay({ date, steps }, owner)).toBe(expected);
+  },
+);

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { StepBarChart } from '../../../src/components/home/StepBarChart';
+import { StepBarChart } from '../../../src/components/steps/StepBarChart';
 import { launchApp, waitForSync } from '../../support/phone/screens';
 import { createSignedInPhone } from '../../support/phone/TestPhone';
 

@@ -40,20 +40,31 @@ it('stores the chosen goal on the server', async () => {
   expect((await readUser(phone.server)).dailyStepGoal).toBe(4500);
 });
 
-it('applies the chosen goal to the ring and the chart, but not to the points', async () => {
+it('applies the chosen goal to today, but not to past days or the points', async () => {
   const phone = await createSignedInPhone();
   phone.healthStore.stepsByDate = {
     [phone.getDate()]: 3000,
     [phone.getDate(-1)]: 4000,
-    [phone.getDate(-3)]: 4500,
+    [phone.getDate(-3)]: 8500,
   };
   await launchApp(phone);
 
   await saveGoal('4000');
 
   expect(await screen.findByLabelText('Today: 3,000 of 4,000 steps')).toBeVisible();
-  await expectText('Goal met on 2 of 7 days');
+  await expectText('Goal met on 1 of 7 days');
   await expectText('2,000 more steps for +5 pt');
+});
+
+it('opens no milestone when the goal is lowered below today’s steps', async () => {
+  const phone = await createSignedInPhone();
+  phone.healthStore.stepsByDate = { [phone.getDate()]: 3000 };
+  await launchApp(phone);
+
+  await saveGoal('2000');
+
+  expect(await screen.findByLabelText('Today: 3,000 of 2,000 steps')).toBeVisible();
+  expect(screen.queryByText('Your first goal day')).toBeNull();
 });
 
 it.each([

@@ -1,0 +1,133 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Animated } from 'react-native';
+import { DAY_MS } from '../../../src/domain/dates';
+import { readUser } from '../../support/account/testUsers';
+import { createEstablishedPhone } from '../../support/phone/establishedPhone';
+import { network } from '../../support/phone/network';
+import {
+  expectButton,
+  expectText,
+  launchApp,
+  pressControl,
+  waitForSync,
+} from '../../support/phone/screens';
+import { createSignedInPhone, TestPhone } from '../../support/phone/TestPhone';
+import { storeRecord } from '../../support/records/storedRecords';
+import { storeDailySteps } from '../../support/steps/storedSteps';
+
+describe('the welcome card', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await createSignedInPhone();
+    phone.healthStore.stepsByDate = { [phone.getDate(-2)]: 5000, [phone.getDate(-1)]: 5200 };
+    await launchApp(phone);
+    await waitForSync();
+  });
+
+  it('gives the first stamp, explains the points and suggests a goal', async () => {
+    await expectText(/^Here is your first stamp. From Hagi City/);
+    await expectText('You already have 10 pt');
+    await expectText('Daily goal: try 5,500 steps');
+  });
+
+  it('is followed by no other prompt after a dismissal and a restart', async () => {
+    await pressControl('Dismiss the welcome');
+    await phone.account.refresh();
+
+    await launchApp(phone);
+    await waitForSync();
+
+    expect(screen.queryByText(/^(Welcome, |Try a goal)/)).toBeNull();
+  });
+});
+
+describe('a goal that is far above the recent average', () => {
+  const GOAL_PROMPT = 'Try a goal of 4,000 steps?';
+  let phone;
+
+  beforeEach(async () => {
+    phone = await createEstablishedPhone({ recoveryCodeStatus: 'active' });
+    await storeDailySteps(phone.server, phone.getDate(-20), 3500);
+    await launchApp(phone);
+    await expectText(GOAL_PROMPT);
+  });
+
+  it('is replaced from the prompt', async () => {
+    await pressControl('Use 4,000 steps');
+
+    await expectText('Goal saved');
+    expect((await readUser(phone.server)).dailyStepGoal).toBe(4000);
+  });
+
+  it('is prompted for again 30 days after a dismissal', async () => {
+    await pressControl('Keep my goal');
+    await waitFor(() => expect(screen.queryByText(GOAL_PROMPT)).toBeNull());
+    network.setConnected(false);
+
+    phone.clock.advanceTime(30 * DAY_MS);
+    await phone.account.steps.saveManualSteps(phone.getDate(), 3500);
+
+    await expectText(GOAL_PROMPT);
+  });
+});
+
+it('shows only the weekly summary while a recovery code and a goal are also due', async () => {
+  const phone = await createEstablishedPhone();
+  await storeDailySteps(phone.server, phone.getDate(-7), 3500);
+
+  await launchApp(phone);
+  await expectText('Your week in review');
+
+  expect(screen.queryAllByText(/recovery code|^Try a goal/i)).toEqual([]);
+});
+
+it('shrinks the health banner to its title and link after steps are typed', async () => {
+  const phone = await createSignedInPhone();
+  phone.healthStore.access = 'denied';
+  await phone.account.steps.saveManualSteps(phone.getDate(-1), 4000);
+
+  await launchApp(phone);
+
+  await expectButton('Open settings');
+  await expectButton('Enter steps');
+  expect(screen.queryByText(/^Allow access/)).toBeNull();
+});
+
+it('offers no points on a tile at the daily cap', async () => {
+  const phone = await createEstablishedPhone();
+  await storeRecord(phone.server, {
+    type: 'checkup',
+    checkupKind: 'dental',
+    recordedAt: phone.clock.getTime(),
+  });
+
+  await launchApp(phone);
+
+  await expectButton('Log: Weight, Today’s point limit reached');
+});
+
+it('animates the balance from its previous value unless Reduce Motion is on', async () => {
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(false);
+  const phone = await createEstablishedPhone({ pointsBalance: 100 });
+  await launchApp(phone);
+  await waitForSync();
+  const startHalfway = (value, { toValue }) => ({
+    start: () => value.stopAnimation((fromValue) => value.setValue((fromValue + toValue) / 2)),
+    stop: () => {},
+  });
+  const timing = jest.spyOn(Animated, 'timing').mockImplementation(startHalfway);
+
+  await phone.account.user.update({ pointsBalance: 110 });
+
+  await expectText('105 pt').finally(() => timing.mockRestore());
+});
+
+it('changes the text size on the Welcome screen', async () => {
+  const phone = new TestPhone();
+  await launchApp(phone);
+
+  await pressControl('Large', 'radio');
+
+  expect(phone.services.preferences.get().textScale).toBe(1.2);
+});
