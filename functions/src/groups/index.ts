@@ -1,13 +1,19 @@
 import { object, string } from 'yup';
 import { groupNameSchema, MAX_GROUP_MEMBER_COUNT } from '../../../src/domain/groups/group';
+import { PERIOD_TYPES } from '../../../src/domain/periods';
 import { documentIdSchema } from '../../../src/domain/validation';
-import { defineOwnerCallable, defineSignedInCallable } from '../runtime/callable';
+import {
+  DEFAULT_CALL_COST,
+  defineOwnerCallable,
+  defineSignedInCallable,
+} from '../runtime/callable';
 import { handleCheckJoinCode } from './checkJoinCode';
 import { handleCreateGroup } from './createGroup';
 import { handleJoinGroup } from './joinGroup';
 import { handleLeaveGroup } from './leaveGroup';
 import { handleListGroupMembers } from './listGroupMembers';
 import { handleRemoveGroupMember, handleRenameGroup, handleRotateJoinCode } from './manageGroup';
+import { isMemberAlias } from './memberAliases';
 
 /** Leaves room for the spaces and hyphens of a code as it was typed. */
 const MAX_JOIN_CODE_INPUT_LENGTH = 64;
@@ -29,7 +35,10 @@ export const joinGroup = defineSignedInCallable(
 
 export const leaveGroup = defineOwnerCallable(object(), handleLeaveGroup);
 
-export const listGroupMembers = defineSignedInCallable(object(), handleListGroupMembers);
+export const listGroupMembers = defineSignedInCallable(
+  object({ periodType: string().oneOf(PERIOD_TYPES) }),
+  handleListGroupMembers,
+);
 
 export const renameGroup = defineSignedInCallable(groupNameSchema, handleRenameGroup);
 
@@ -38,4 +47,8 @@ export const rotateJoinCode = defineSignedInCallable(object(), handleRotateJoinC
 export const removeGroupMember = defineSignedInCallable(
   object({ userId: documentIdSchema }),
   handleRemoveGroupMember,
+  {
+    estimateCost: ({ userId }) =>
+      isMemberAlias(userId) ? MAX_GROUP_MEMBER_COUNT : DEFAULT_CALL_COST,
+  },
 );

@@ -1,36 +1,46 @@
-import type { ListGroupMembersResult } from '../../../src/domain/api/groups';
-import { toDateKey, type EpochMs } from '../../../src/domain/dates';
-import { countElapsedDays, getPeriod, getPeriodKey } from '../../../src/domain/periods';
-import { getPublicNickname } from '../../../src/domain/publicNames/publicNames';
+import type {
+  GroupMember,
+  ListGroupMembersInput,
+  ListGroupMembersResult,
+} from '../../../src/domain/api/groups';
+import { toDateKey, type DateKey } from '../../../src/domain/dates';
 import {
-  calculateAverageSteps,
-  rankEntries,
-  type RankingEntry,
-} from '../../../src/domain/rankings/rankEntries';
+  countElapsedDays,
+  getPeriod,
+  getPeriodKey,
+  type PeriodType,
+} from '../../../src/domain/periods';
+import { getPublicNickname } from '../../../src/domain/publicNames/publicNames';
+import { calculateAverageSteps, rankEntries } from '../../../src/domain/rankings/rankEntries';
 import type { UserDocument } from '../firestore/userDocument';
 import { readCurrentUser } from '../runtime/currentUser';
 import { createRefusal } from '../runtime/refusal';
 import type { CallerContext, ServerContext } from '../runtime/serverContext';
 import { getGroupRef, getMembersQuery } from './groupDocuments';
 import { getMemberAlias } from './memberAliases';
-import { readCachedMemberList, type MemberList } from './memberListCache';
+import { readCachedMemberList, type MemberEntry, type MemberList } from './memberListCache';
 
 /** A computed list costs one read per member, so the members of a larger group share a cached one. */
 const MAX_UNCACHED_MEMBER_COUNT = 20;
 
-function toWeekEntries(users: UserDocument[], now: EpochMs): RankingEntry[] {
-  const today = toDateKey(now);
-  const week = getPeriod('week', today);
-  const dayCount = countElapsedDays(week, today);
-  return users.map((user) => {
-    const label = getPublicNickname(user);
-    const totalSteps = user.isExcludedFromRankings ? 0 : user.stepTotals[getPeriodKey(week)];
-    return {
-      targetId: label === null ? getMemberAlias(user) : user.id,
-      label,
-      avgSteps: calculateAverageSteps(totalSteps ?? 0, dayCount),
-    };
-  });
+/** `stepTotals` has the key of a period once the user has synced in it, with or without steps. */
+function getAverageSteps(user: UserDocument, type: PeriodType, today: DateKey): number | null {
+  const period = getPeriod(type, today);
+  const totalSteps = user.stepTotals[getPeriodKey(period)];
+  if (totalSteps === undefined || user.isExcludedFromRankings) return null;
+  return calculateAverageSteps(totalSteps, countElapsedDays(period, today));
+}
+
+function toMemberEntry(user: UserDocument, today: DateKey): MemberEntry {
+  const label = getPublicNickname(user);
+  return {
+    targetId: label === null ? getMemberAlias(user) : user.id,
+    label,
+    avgSteps: {
+      week: getAverageSteps(user, 'week', today),
+      month: getAverageSteps(user, 'month', today),
+    },
+  };
 }
 
 async function computeMemberList(
@@ -39,11 +49,22 @@ async function computeMemberList(
 ): Promise<MemberList> {
   const { docs } = await getMembersQuery(firestore, groupId).get();
   const users = docs.map((document) => document.data()).filter(({ deleted }) => !deleted);
-  return { entries: toWeekEntries(users, now), computedAt: now };
+  return { entries: users.map((user) => toMemberEntry(user, toDateKey(now))), computedAt: now };
+}
+
+function rankMembers(entries: MemberEntry[], periodType: PeriodType): GroupMember[] {
+  const syncedIds = new Set(
+    entries.filter(({ avgSteps }) => avgSteps[periodType] !== null).map(({ targetId }) => targetId),
+  );
+  const members = rankEntries(
+    entries.map((entry) => ({ ...entry, avgSteps: entry.avgSteps[periodType] ?? 0 })),
+  ).map((member) => ({ ...member, hasSynced: syncedIds.has(member.targetId) }));
+  return members.sort((first, second) => Number(second.hasSynced) - Number(first.hasSynced));
 }
 
 export async function handleListGroupMembers(
   context: CallerContext,
+  { periodType = 'week' }: ListGroupMembersInput = {},
 ): Promise<ListGroupMembersResult> {
   const user = await readCurrentUser(context);
   const group = user.groupId && (await getGroupRef(context.firestore, user.groupId).get()).data();
@@ -52,14 +73,12 @@ export async function handleListGroupMembers(
   const computeList = (): Promise<MemberList> => computeMemberList(context, group.id);
   const { entries, computedAt } =
     group.memberCount > MAX_UNCACHED_MEMBER_COUNT
-      ? await readCachedMemberList(context, group.id, computeList)
+      ? await readCachedMemberList(context, group, computeList)
       : await computeList();
 
-  // A cached list may predate the caller's joining or latest steps.
+  // A cached list may predate the caller's latest steps.
+  const ownEntry = { ...toMemberEntry(user, toDateKey(context.now)), targetId: user.id };
   const ownIds = [user.id, getMemberAlias(user)];
-  const members = rankEntries([
-    ...entries.filter(({ targetId }) => !ownIds.includes(targetId)),
-    ...toWeekEntries([user], context.now).map((entry) => ({ ...entry, targetId: user.id })),
-  ]);
-  return { members, computedAt };
+  const otherEntries = entries.filter(({ targetId }) => !ownIds.includes(targetId));
+  return { members: rankMembers([...otherEntries, ownEntry], periodType), computedAt };
 }

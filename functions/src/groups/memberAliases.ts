@@ -4,14 +4,30 @@ import { getUserRef } from '../firestore/collections';
 import type { UserDocument } from '../firestore/userDocument';
 import { getMembersQuery } from './groupDocuments';
 
-const ALIAS_PATTERN = /^alias_(\d{1,13})_/;
-/** Separates members who joined in the same millisecond, but is too short to confirm a user id. */
-const DIGEST_LENGTH = 6;
+const ALIAS_PREFIX = 'alias_';
+const DIGEST_LENGTH = 20;
 
-/** Replaces the user id of a member without a public name, so that the owner can remove them. */
+export function isMemberAlias(memberId: string): boolean {
+  return memberId.startsWith(ALIAS_PREFIX);
+}
+
+/**
+ * Replaces the user id of a member without a public name, so that the owner can remove them. Other
+ * members know neither `cardNumber` nor `groupJoinedAt`, so they cannot test an id against it.
+ */
 export function getMemberAlias({ id, cardNumber, groupJoinedAt }: UserDocument): string {
-  const digest = createHash('sha256').update(id).update(cardNumber).digest('hex');
-  return `alias_${groupJoinedAt?.toMillis()}_${digest.slice(0, DIGEST_LENGTH)}`;
+  const hash = createHash('sha256').update(`${id}/${cardNumber}/${groupJoinedAt?.toMillis()}`);
+  return ALIAS_PREFIX + hash.digest('hex').slice(0, DIGEST_LENGTH);
+}
+
+/** Reads every member, outside any transaction so that none of them is locked. */
+async function findUserIdByAlias(
+  firestore: Firestore,
+  groupId: string,
+  alias: string,
+): Promise<string | undefined> {
+  const { docs } = await getMembersQuery(firestore, groupId).get();
+  return docs.find((member) => getMemberAlias(member.data()) === alias)?.id;
 }
 
 /** `memberId` is a user id or an alias. Returns undefined when it is not in the group. */
@@ -21,14 +37,10 @@ export async function findMember(
   groupId: string,
   memberId: string,
 ): Promise<UserDocument | undefined> {
-  const [, joinedAtText] = ALIAS_PATTERN.exec(memberId) ?? [];
-  if (joinedAtText === undefined) {
-    const user = (await transaction.get(getUserRef(firestore, memberId))).data();
-    return user?.groupId === groupId ? user : undefined;
-  }
-
-  const joinedAt = new Date(Number(joinedAtText));
-  const query = getMembersQuery(firestore, groupId).where('groupJoinedAt', '==', joinedAt);
-  const members = (await transaction.get(query)).docs.map((member) => member.data());
-  return members.find((member) => getMemberAlias(member) === memberId);
+  const userId = isMemberAlias(memberId)
+    ? await findUserIdByAlias(firestore, groupId, memberId)
+    : memberId;
+  if (userId === undefined) return undefined;
+  const user = (await transaction.get(getUserRef(firestore, userId))).data();
+  return user?.groupId === groupId ? user : undefined;
 }

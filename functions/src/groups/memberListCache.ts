@@ -6,20 +6,30 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import { HOUR_MS, toDateKey, type EpochMs } from '../../../src/domain/dates';
-import type { RankingEntry } from '../../../src/domain/rankings/rankEntries';
+import type { Group } from '../../../src/domain/groups/group';
+import type { PeriodType } from '../../../src/domain/periods';
 import { getCollection } from '../firestore/collections';
 import type { ServerContext } from '../runtime/serverContext';
 
+export interface MemberEntry {
+  targetId: string;
+  label: string | null;
+  /** Null for a period in which the member has not synced. */
+  avgSteps: Record<PeriodType, number | null>;
+}
+
 export interface MemberList {
-  entries: RankingEntry[];
+  entries: MemberEntry[];
   computedAt: EpochMs;
 }
 
 interface MemberListDocument {
   /** Replaced at each invalidation, so that a list computed before it is not stored. */
   revision: string;
-  entries: RankingEntry[];
+  entries: MemberEntry[];
   computedAt: Timestamp | null;
+  /** The group's count before `entries` was read. A join raises it, which outdates the list. */
+  memberCount?: number;
 }
 
 export function getMemberListRef(
@@ -42,16 +52,17 @@ function isFresh(computedAt: EpochMs, now: EpochMs): boolean {
   return now - computedAt < HOUR_MS && toDateKey(computedAt) === toDateKey(now);
 }
 
-/** Returns the stored list if it is from the last hour, and otherwise computes and stores it. */
+/** Computes and stores the list, unless one from the last hour has the group's current members. */
 export async function readCachedMemberList(
   { firestore, now }: ServerContext,
-  groupId: string,
+  { id: groupId, memberCount }: Group,
   computeList: () => Promise<MemberList>,
 ): Promise<MemberList> {
   const listRef = getMemberListRef(firestore, groupId);
   const storedList = (await listRef.get()).data();
-  if (storedList?.computedAt && isFresh(storedList.computedAt.toMillis(), now)) {
-    return { entries: storedList.entries, computedAt: storedList.computedAt.toMillis() };
+  const storedAt = storedList?.computedAt?.toMillis() ?? 0;
+  if (storedList?.memberCount === memberCount && isFresh(storedAt, now)) {
+    return { entries: storedList.entries, computedAt: storedAt };
   }
 
   const list = await computeList();
@@ -59,7 +70,12 @@ export async function readCachedMemberList(
     const revision = (await transaction.get(listRef)).data()?.revision;
     if (revision !== storedList?.revision) return;
     const computedAt = Timestamp.fromMillis(list.computedAt);
-    transaction.set(listRef, { revision: randomUUID(), entries: list.entries, computedAt });
+    transaction.set(listRef, {
+      revision: randomUUID(),
+      entries: list.entries,
+      computedAt,
+      memberCount,
+    });
   });
   return list;
 }

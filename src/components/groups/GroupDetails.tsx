@@ -1,35 +1,45 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { GroupMember } from '../../domain/api/groups';
 import type { Group } from '../../domain/groups/group';
+import { PERIOD_TYPES, type PeriodType } from '../../domain/periods';
 import { useAccount, useUser } from '../../hooks/account/useAccount';
-import { useFormatter } from '../../hooks/ui/useFormatter';
 import { getGroupMembersQuery, invalidateGroup } from '../../services/groups/groupQueries';
 import { invalidateRankings } from '../../services/rankings/rankingQueries';
 import { ContestCards } from '../contests/ContestCards';
 import { RankedList } from '../rankings/RankedList';
+import { RankingCaption } from '../rankings/RankingCaption';
 import { useRankingRows } from '../rankings/useRankingRows';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { CachedCopyNotice } from '../ui/CachedCopyNotice';
+import { ChipSelect } from '../ui/form/ChipSelect';
+import { HeaderRow } from '../ui/HeaderRow';
 import { QueryView } from '../ui/QueryView';
-import { SectionLabel } from '../ui/SectionLabel';
 import { Skeleton } from '../ui/Skeleton';
-import { GroupSummaryCard } from './GroupSummaryCard';
-import { JoinCodeCard } from './JoinCodeCard';
+import { GroupHeading } from './GroupHeading';
+
+const RELATIVE_PERIODS_BY_TYPE = { week: 'thisWeek', month: 'thisMonth' } as const;
 
 export function GroupDetails({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const account = useAccount();
-  const membersQuery = useQuery(getGroupMembersQuery(account, group.id));
+  const [periodType, setPeriodType] = useState<PeriodType>('week');
+  const membersQuery = useQuery(getGroupMembersQuery(account, group.id, periodType));
+  const members = membersQuery.data?.members;
   const canRemoveMembers = group.ownerUserId === useUser().id;
   const { getRowProps, sheet } = useRankingRows('individual', { canRemoveMembers });
+  const periodOptions = PERIOD_TYPES.map((value) => ({
+    value,
+    label: t(`rankings.periods.${RELATIVE_PERIODS_BY_TYPE[value]}`),
+  }));
 
   const header = (
     <>
       <CachedCopyNotice query={membersQuery} />
-      <GroupSummaryCard group={group} />
+      {/* `group` is fetched separately, so its `memberCount` can differ from the list's length. */}
+      <GroupHeading group={group} memberCount={members?.length ?? group.memberCount} />
       {group.isNameHidden && (
         <Banner
           title={t('groups.nameHiddenTitle')}
@@ -37,28 +47,37 @@ export function GroupDetails({ group }: { group: Group }): ReactNode {
         />
       )}
       <ContestCards />
-      <JoinCodeCard group={group} />
-      <SectionLabel>{t('groups.members')}</SectionLabel>
+      <HeaderRow>
+        <AppText role="heading" variant="heading">
+          {t('groups.members')}
+        </AppText>
+        <ChipSelect
+          label={t('rankings.periodLabel')}
+          options={periodOptions}
+          value={periodType}
+          onChange={setPeriodType}
+        />
+      </HeaderRow>
     </>
   );
   const footer = (
     <QueryView query={membersQuery} skeleton={<Skeleton blocks={['row', 'row', 'row']} />}>
-      {({ computedAt }) => (
-        <AppText variant="caption" color="onSurfaceVariant" align="center">
-          {t('rankings.metricWithTime', { time: formatter.formatTimestamp(computedAt) })}
-        </AppText>
-      )}
+      {({ computedAt }) => <RankingCaption computedAt={computedAt} />}
     </QueryView>
   );
 
   return (
     <>
-      <RankedList
-        rows={membersQuery.data?.members ?? []}
-        getRowProps={(row) => ({
-          ...getRowProps(row),
-          caption: row.targetId === group.ownerUserId ? t('groups.owner') : undefined,
+      <RankedList<GroupMember>
+        rows={members ?? []}
+        getRowProps={(member) => ({
+          ...getRowProps(member),
+          caption: member.targetId === group.ownerUserId ? t('groups.owner') : undefined,
+          status: member.hasSynced ? undefined : t('groups.notSent'),
         })}
+        getSectionLabel={({ hasSynced }) =>
+          hasSynced ? undefined : t(`groups.unsyncedMembers.${periodType}`)
+        }
         header={header}
         footer={footer}
         onRefresh={() => Promise.all([invalidateGroup(account), invalidateRankings(account)])}

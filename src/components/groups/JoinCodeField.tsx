@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { JOIN_CODE_LENGTH } from '../../domain/groups/group';
+import { findInvitationCode } from '../../domain/groups/invitation';
 import { normalizeCode } from '../../domain/input';
 import { useFailureMessage } from '../../hooks/ui/useFailureMessage';
 import { Banner } from '../ui/Banner';
 import { CODE_INPUT_PROPS } from '../ui/form/codeInputProps';
 import { TextField } from '../ui/form/TextField';
+import { ScanInvitationButton } from './ScanInvitationButton';
 
 interface JoinCodeFieldProps {
   /** The last attempt to join. Its error is shown until the code is changed. */
@@ -17,7 +19,10 @@ interface JoinCodeFieldProps {
   autoFocus?: boolean;
 }
 
-/** The `joinCode` field of the enclosing `FormProvider`, and a notice of what joining shares. */
+/**
+ * The `joinCode` field of the enclosing `FormProvider`, and a notice of what joining shares. A
+ * scanned or pasted invitation link fills in its code.
+ */
 export function JoinCodeField({
   attempt,
   onSubmit,
@@ -30,6 +35,12 @@ export function JoinCodeField({
   const isAttemptedCode = normalizeCode(value) === attempt.variables;
   const failureMessage = useFailureMessage(isAttemptedCode ? attempt.error : null);
   const lengthMessage = t('groups.joinCodeLength', { codeLength: JOIN_CODE_LENGTH });
+
+  function setText(text: string): void {
+    onChange(text);
+    onChangeText?.(text);
+  }
+
   return (
     <>
       <TextField
@@ -39,14 +50,12 @@ export function JoinCodeField({
         error={fieldState.invalid ? lengthMessage : failureMessage}
         variant="title"
         value={value}
-        onChangeText={(text) => {
-          onChange(text);
-          onChangeText?.(text);
-        }}
+        onChangeText={(text) => setText(findInvitationCode(text) ?? text)}
         onSubmitEditing={onSubmit}
         {...CODE_INPUT_PROPS}
         autoFocus={autoFocus}
       />
+      <ScanInvitationButton onScan={setText} />
       <Banner
         icon={ShieldCheck}
         color="info"

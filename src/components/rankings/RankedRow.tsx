@@ -25,6 +25,8 @@ export interface RankedRowProps {
   row: RankingRow;
   name: string;
   caption?: string;
+  /** Shown in place of the steps, for a row without a rank. */
+  status?: string;
   isOwn: boolean;
   isPinned?: boolean;
   hasAvatar?: boolean;
@@ -39,6 +41,7 @@ export function RankedRow({
   row,
   name,
   caption,
+  status,
   isOwn,
   isPinned = false,
   hasAvatar = !isPinned,
@@ -50,7 +53,11 @@ export function RankedRow({
   const maxScale = isPinned ? PINNED_MAX_TEXT_SCALE : undefined;
   const isStacked = isLargeText && !isPinned;
   const isAvatarShown = hasAvatar && !isLargeText && row.rank <= MAX_RANK_WITH_AVATAR;
-  const rankColor = row.rank <= MAX_MEDAL_RANK ? 'points' : 'onSurfaceVariant';
+  const isRanked = status === undefined;
+  const rankText = isPinned
+    ? t('rankings.rank', { rank: row.rank })
+    : formatter.formatNumber(row.rank);
+  const rankColor = isRanked && row.rank <= MAX_MEDAL_RANK ? 'points' : 'onSurfaceVariant';
   const ownFill = { backgroundColor: applyOpacity(colors.primary, OPACITY.tintFill) };
   const stepsText = isStacked
     ? t('units.stepCount', { count: row.avgSteps })
@@ -66,13 +73,13 @@ export function RankedRow({
           maxScale={RANK_MAX_TEXT_SCALE}
           style={[styles.number, styles.rank]}
         >
-          {isPinned ? t('rankings.rank', { rank: row.rank }) : formatter.formatNumber(row.rank)}
+          {isRanked ? rankText : '–'}
         </AppText>
         {isAvatarShown && <Avatar name={name} color={isOwn ? 'primary' : getAvatarColor(name)} />}
       </View>
       <RowText
-        rank={row.rank}
-        texts={[name, stepsText, caption]}
+        rank={isRanked ? row.rank : null}
+        texts={[name, status ?? stepsText, caption]}
         onPress={onPress}
         hitSlop={LEADING_HIT_SLOP}
         style={[styles.line, styles.content]}
@@ -84,10 +91,11 @@ export function RankedRow({
             </AppText>
             <AppText
               variant={isStacked ? 'body' : 'bodyStrong'}
+              color={isRanked ? 'onSurface' : 'onSurfaceVariant'}
               maxScale={maxScale}
               style={styles.number}
             >
-              {stepsText}
+              {status ?? stepsText}
             </AppText>
           </View>
           {caption !== undefined && (

@@ -4,7 +4,7 @@ import { View, type Insets, type StyleProp, type ViewStyle } from 'react-native'
 import { Touchable } from '../ui/Touchable';
 
 interface RowTextProps {
-  rank: number;
+  rank: number | null;
   /** What `children` show, in order, so that voice control finds the row by its visible text. */
   texts: (string | undefined)[];
   onPress?: () => void;
@@ -17,7 +17,7 @@ interface RowTextProps {
 /** The text of a row as one accessible element, which is a button when it has `onPress`. */
 export function RowText({ rank, texts, onPress, ...viewProps }: RowTextProps): ReactNode {
   const { t } = useTranslation();
-  const label = [t('rankings.spokenRank', { rank }), ...texts].filter(Boolean).join(', ');
+  const label = [rank && t('rankings.spokenRank', { rank }), ...texts].filter(Boolean).join(', ');
   const props = { ...viewProps, accessibilityHint: t('rankings.metric') };
 
   if (onPress === undefined) return <View accessible role="group" aria-label={label} {...props} />;

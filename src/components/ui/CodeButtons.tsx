@@ -11,10 +11,11 @@ interface CodeButtonsProps {
   code: string;
   /** Adds a button that opens the share sheet with `text`. */
   share?: { label: string; text: string };
+  onCopied?: () => void;
 }
 
 /** Copies or shares a transfer, recovery or join code. */
-export function CodeButtons({ code, share }: CodeButtonsProps): ReactNode {
+export function CodeButtons({ code, share, onCopied }: CodeButtonsProps): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useServices().platform;
   const { showToast, showError } = useToast();
@@ -22,6 +23,7 @@ export function CodeButtons({ code, share }: CodeButtonsProps): ReactNode {
   async function copyCode(): Promise<void> {
     await sharing.copyText(code);
     showToast({ tone: 'success', message: t('common.copied') });
+    onCopied?.();
   }
 
   return (

@@ -23,6 +23,9 @@ export const common = {
   clearSearch: 'Clear the search',
   copy: 'Copy',
   copied: 'Code copied',
+  scanAgain: 'Scan again',
+  cameraDeniedTitle: 'We can’t use the camera',
+  cameraDeniedMessage: 'Allow the camera in your phone’s settings, or type the code instead.',
 };
 
 export const units = {

@@ -23,6 +23,9 @@ export const common = {
   clearSearch: '入力を消す',
   copy: 'コピー',
   copied: 'コードをコピーしました',
+  scanAgain: 'もう一度読み取る',
+  cameraDeniedTitle: 'カメラを使えません',
+  cameraDeniedMessage: 'スマホの設定でカメラを許可するか、コードを入力してください。',
 };
 
 export const units = {

@@ -22,7 +22,7 @@ export function GroupSettingsScreen({ navigation }: ScreenProps<'GroupSettings'>
   const { t } = useTranslation();
   const account = useAccount();
   const { id: userId, groupId } = useUser();
-  const { data: group } = useGroup();
+  const { data: group, isFetching, isError, refetch } = useGroup();
   const [pendingAction, setPendingAction] = useState<keyof typeof ACTIONS | null>(null);
   const isOwner = group?.ownerUserId === userId;
 
@@ -30,7 +30,14 @@ export function GroupSettingsScreen({ navigation }: ScreenProps<'GroupSettings'>
     if (groupId === null && pendingAction === null) navigation.popTo('Group');
   }, [groupId, navigation, pendingAction]);
 
+  function openLeaveDialog(): void {
+    void refetch();
+    setPendingAction('leave');
+  }
+
+  /** Depends on `memberCount` and `ownerUserId` only once they have been refetched. */
   function getLeaveMessage(): string {
+    if (isFetching || isError) return t('groups.leave.unconfirmed');
     if (!isOwner) return t('groups.leave.asMember');
     return t(group.memberCount === 1 ? 'groups.leave.asLastMember' : 'groups.leave.asOwner');
   }
@@ -77,7 +84,7 @@ export function GroupSettingsScreen({ navigation }: ScreenProps<'GroupSettings'>
           leading={<IconTile icon={LogOut} color="error" />}
           title={t('groups.leave.action')}
           titleColor="error"
-          onPress={() => setPendingAction('leave')}
+          onPress={openLeaveDialog}
         />
       </ListGroup>
       {pendingAction !== null && renderDialog(pendingAction)}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -7,6 +8,7 @@ import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { joinCodeFormSchema } from '../../domain/groups/group';
+import { usePendingInvitation } from '../../hooks/groups/usePendingInvitation';
 import { useOnboardingDraft } from '../../hooks/onboarding/useOnboardingDraft';
 import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
 import { useServices } from '../../hooks/ui/useServices';
@@ -25,6 +27,10 @@ export function GroupStepScreen({ navigation }: ScreenProps<'GroupStep'>): React
   const submitForm = (): void =>
     void form.handleSubmit(({ joinCode }) => codeCheck.mutate(joinCode))();
   const openNextStep = (): void => navigation.navigate('HealthStep');
+  usePendingInvitation((joinCode) => {
+    form.setValue('joinCode', joinCode);
+    updateDraft({ joinCode, joinedGroupName: null });
+  }, useIsFocused());
 
   if (draft.joinedGroupName !== null) {
     return (

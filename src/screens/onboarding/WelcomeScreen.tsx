@@ -5,6 +5,7 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PendingInvitationBanner } from '../../components/groups/PendingInvitationBanner';
 import { TextSizeField } from '../../components/menu/TextSizeField';
 import { SessionEndBanner } from '../../components/transfer/SessionEndBanner';
 import { AppText } from '../../components/ui/AppText';
@@ -62,6 +63,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         </HeaderRow>
       </View>
       <SessionEndBanner />
+      <PendingInvitationBanner />
       <TextSizeField />
       {!isLargeText && <Landscape height={LANDSCAPE_HEIGHT} />}
       <View style={styles.headline}>

@@ -1,8 +1,9 @@
 import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
 import { doc, getDoc } from 'firebase/firestore/lite';
-import type { ListGroupMembersResult } from '../../domain/api/groups';
+import type { CheckJoinCodeResult, ListGroupMembersResult } from '../../domain/api/groups';
 import { MINUTE_MS } from '../../domain/dates';
 import type { Group } from '../../domain/groups/group';
+import type { PeriodType } from '../../domain/periods';
 import type { Account } from '../account/Account';
 import { reloadUser } from '../account/reloadUser';
 import type { Backend } from '../backend/Backend';
@@ -12,7 +13,7 @@ import type { CoreServices } from '../CoreServices';
 export const GROUP_QUERY_KEY = 'group';
 
 /** Short, because an organiser who has shared the code comes back to see who has joined. */
-export const GROUP_STALE_TIME_MS = MINUTE_MS;
+const GROUP_STALE_TIME_MS = MINUTE_MS;
 
 export async function fetchGroup(backend: Backend, id: string): Promise<Group> {
   const snapshot = await backend.applyRequestTimeout(getDoc(doc(backend.firestore, 'groups', id)));
@@ -56,11 +57,25 @@ export function getGroupQuery(account: Account, groupId: string | null): UseQuer
 export function getGroupMembersQuery(
   account: Account,
   groupId: string,
+  periodType: PeriodType = 'week',
 ): UseQueryOptions<ListGroupMembersResult> {
   return {
-    queryKey: [GROUP_QUERY_KEY, groupId, 'members'],
-    queryFn: () => waitForMemberRead(account, account.backend.callFunction('listGroupMembers', {})),
+    queryKey: [GROUP_QUERY_KEY, groupId, 'members', periodType],
+    queryFn: () =>
+      waitForMemberRead(account, account.backend.callFunction('listGroupMembers', { periodType })),
     staleTime: GROUP_STALE_TIME_MS,
+  };
+}
+
+/** A wrong `joinCode` counts against the limit on wrong codes. */
+export function getInvitedGroupQuery(
+  { backend }: CoreServices,
+  joinCode: string,
+): UseQueryOptions<CheckJoinCodeResult> {
+  return {
+    queryKey: ['invitedGroup', joinCode],
+    queryFn: () => backend.callFunction('checkJoinCode', { joinCode }),
+    gcTime: 0,
   };
 }
 
