@@ -49,21 +49,23 @@ service cloud.firestore {
         || (hasExactFields(target, ['systolic', 'diastolic']) && isValidPressure(target));
     }
 
-    function isDateKey(value) {
-      return value is string && value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
+    function isDateBefore(date, time) {
+      return date.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
+        && timestamp.date(int(date[0:4]), int(date[5:7]), int(date[8:10])) < time;
     }
 
     function isValidStepGoal(goal) {
       return goal == null || isIntegerBetween(goal, 1000, 30000);
     }
 
-    // The list is append-only, so that a change of goal rewrites no past day.
+    // The list is append-only, so that a change of goal rewrites no past day. A future endDate,
+    // from a clock that runs ahead, would keep every later goal from applying.
     function isValidGoalAppend(goals, storedGoals) {
       let entry = goals[goals.size() - 1];
       return goals.size() <= 1000
         && goals == storedGoals.concat([entry])
         && hasExactFields(entry, ['endDate', 'goal'])
-        && isDateKey(entry.endDate)
+        && isDateBefore(entry.endDate, request.time + duration.value(9, 'h'))
         && isValidStepGoal(entry.goal);
     }
 
@@ -75,12 +77,9 @@ service cloud.firestore {
 
     // A checkpoint is final, so it must end long before the days that can still change.
     function isValidCheckpoint(totals) {
-      let endDate = totals.endDate;
       return hasExactFields(totals, ['endDate', 'steps', 'distanceKm', 'kcal', 'yenSaved',
           'firstStampDates', 'lastStampDates'])
-        && isDateKey(endDate)
-        && timestamp.date(int(endDate[0:4]), int(endDate[5:7]), int(endDate[8:10]))
-          < request.time - duration.value(90, 'd')
+        && isDateBefore(totals.endDate, request.time - duration.value(90, 'd'))
         && isIntegerBetween(totals.steps, 0, 10000000000)
         && isNumberBetween(totals.distanceKm, 0, 10000000000)
         && isNumberBetween(totals.kcal, 0, 10000000000)

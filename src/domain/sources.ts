@@ -18,6 +18,8 @@ export const SOURCE_IDS_BY_TOPIC = {
   weight: ['bmi'],
   stepGoal: ['stepGuide'],
   estimates: ['calories', 'medicalCost'],
+  /** Its credits come from the prefecture's files. */
+  map: [],
 } satisfies Record<string, SourceId[]>;
 
 export type SourceTopic = keyof typeof SOURCE_IDS_BY_TOPIC;

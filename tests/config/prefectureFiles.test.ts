@@ -43,10 +43,7 @@ for (const course of courses) {
     it('has strictly ascending distances from 0 to lengthKm', () => {
       const distances = [...course.waypoints.map(({ distanceKm }) => distanceKm), course.lengthKm];
       const positiveDistances = [...new Set(distances)].filter((distanceKm) => distanceKm > 0);
-      expect(distances).toEqual([
-        0,
-        ...positiveDistances.map(Number).sort((first, second) => first - second),
-      ]);
+      expect(distances).toEqual([0, ...positiveDistances.sort((first, second) => first - second)]);
     });
 
     it('has one stamp for each municipality', () => {

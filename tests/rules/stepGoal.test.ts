@@ -44,6 +44,7 @@ it.each([
   ['a seenStampCount that is a string', { seenStampCount: '7' }],
   ['courseStartMunicipalityId', { courseStartMunicipalityId: '35204' }],
   ['pastStepGoals that is not a list', { pastStepGoals: PAST_GOAL }],
+  ['a past goal that ends in 2999', { pastStepGoals: [{ ...PAST_GOAL, endDate: '2999-01-01' }] }],
   ['a past goal of 999', { pastStepGoals: [{ ...PAST_GOAL, goal: 999 }] }],
   ['a past goal with a malformed endDate', { pastStepGoals: [{ ...PAST_GOAL, endDate: 'May' }] }],
   ['a past goal with an unknown field', { pastStepGoals: [{ ...PAST_GOAL, points: 1 }] }],

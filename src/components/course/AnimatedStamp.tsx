@@ -19,7 +19,10 @@ export function AnimatedStamp({ stamp, size }: { stamp: Stamp; size: number }): 
   const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
 
   useEffect(() => {
-    if (isMotionReduced) return platform.playHaptic('success');
+    if (isMotionReduced) {
+      platform.playHaptic('success');
+      return;
+    }
     Animated.timing(progress, {
       toValue: 1,
       delay: DELAY_MS,

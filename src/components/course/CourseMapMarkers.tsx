@@ -15,10 +15,10 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
 const MARKER_SIZE = 26;
-const WAYPOINT_SIZE = 14;
+const WAYPOINT_SIZE = 6;
+const LABEL_TARGET_SIZE = 10;
 /** The mean character widths of the `captionStrong` text variant. */
 const CHARACTER_WIDTHS = { ja: 13, en: 7.5 };
-const LABEL_OPACITY = 0.85;
 
 function getBoxStyle({ x, y, width, height }: Box): ViewStyle {
   return { left: x - width / 2, top: y - height / 2, width, height };
@@ -49,21 +49,27 @@ export function CourseMapMarkers({
 
   function createLabel(text: string, target: MapPoint, obstacles: Box[]): Box & { text: string } {
     const size = {
-      width: text.length * CHARACTER_WIDTHS[language] + SPACING.md,
+      width: text.length * CHARACTER_WIDTHS[language] + SPACING.sm,
       height: TYPOGRAPHY.captionStrong.lineHeight,
     };
-    return { ...positionLabel(size, createSquare(target, WAYPOINT_SIZE), obstacles, width), text };
+    return {
+      ...positionLabel(size, createSquare(target, LABEL_TARGET_SIZE), obstacles, width),
+      text,
+    };
   }
 
   const marker = createSquare(point, MARKER_SIZE);
   const startText = t('course.start', { name: getWaypointName(route.start) });
-  const nextSquare = createSquare(nextStamp.waypoint, WAYPOINT_SIZE / 2);
-  const startLabel = createLabel(startText, route.start, [marker, nextSquare]);
+  const obstacles = [
+    marker,
+    ...route.waypoints.map((waypoint) => createSquare(waypoint, WAYPOINT_SIZE)),
+  ];
+  const startLabel = createLabel(startText, route.start, obstacles);
   const nextText = getWaypointName(nextStamp.waypoint);
-  const nextLabel = createLabel(nextText, nextStamp.waypoint, [marker, startLabel]);
+  const nextLabel = createLabel(nextText, nextStamp.waypoint, [...obstacles, startLabel]);
   const labels = nextStamp.index === 0 ? [startLabel] : [startLabel, nextLabel];
 
-  const labelColor = applyOpacity(colors.surface, LABEL_OPACITY);
+  const labelStyle = { textShadowColor: colors.surface, textShadowRadius: SPACING.xs };
   const markerStyle = {
     backgroundColor: colors.primary,
     boxShadow: `0 0 0 ${SPACING.xs}px ${applyOpacity(colors.primary, OPACITY.tintBorder)}`,
@@ -71,11 +77,8 @@ export function CourseMapMarkers({
   return (
     <View aria-hidden style={styles.layer}>
       {labels.map((label) => (
-        <View
-          key={label.text}
-          style={[styles.box, getBoxStyle(label), { backgroundColor: labelColor }]}
-        >
-          <AppText variant="captionStrong" maxScale={1} numberOfLines={1}>
+        <View key={label.text} style={[styles.box, getBoxStyle(label)]}>
+          <AppText variant="captionStrong" maxScale={1} numberOfLines={1} style={labelStyle}>
             {label.text}
           </AppText>
         </View>

@@ -6,22 +6,31 @@ import type { CourseProgress } from '../../domain/course/courseProgress';
 import { estimateDayCount, estimateStepCount } from '../../domain/course/estimates';
 import { useUser } from '../../hooks/account/useAccount';
 import { useCourseText } from '../../hooks/course/useCourseText';
-import { useRecentAverageSteps } from '../../hooks/steps/useStepGoal';
+import { useRecentSteps } from '../../hooks/steps/useStepGoal';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { StampPicture } from './StampPicture';
 
 const STAMP_SIZE = 40;
+/** The unfinished today alone would understate the pace. */
+const MIN_PACE_DAY_COUNT = 2;
 
 export function NextWaypointRows({ progress }: { progress: CourseProgress }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { heightCm } = useUser();
-  const averageSteps = useRecentAverageSteps();
+  const recentSteps = useRecentSteps();
   const { getWaypointName, formatRemainingKm } = useCourseText();
   const { nextWaypoint, nextWaypointKm, nextStamp } = progress;
   const { waypoint, remainingKm } = nextStamp;
+
+  function describePace(): string {
+    if (recentSteps === null || recentSteps.dayCount < MIN_PACE_DAY_COUNT)
+      return t('course.noPace');
+    const count = estimateDayCount(remainingKm, recentSteps.averageSteps, heightCm);
+    return t('course.dayEstimate', { count });
+  }
 
   return (
     <ListGroup>
@@ -39,13 +48,7 @@ export function NextWaypointRows({ progress }: { progress: CourseProgress }): Re
           name: getWaypointName(waypoint),
           distance: formatRemainingKm(remainingKm),
         })}
-        subtitle={
-          averageSteps === null
-            ? t('course.noPace')
-            : t('course.dayEstimate', {
-                count: estimateDayCount(remainingKm, averageSteps, heightCm),
-              })
-        }
+        subtitle={describePace()}
         onPress={() => navigation.navigate('Stamp', { municipalityId: waypoint.municipalityId })}
       />
     </ListGroup>

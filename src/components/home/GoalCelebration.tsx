@@ -9,7 +9,7 @@ import { useTheme } from '../../theme/Theme';
 
 const GOAL_CELEBRATED_ON: Setting<DateKey | null> = { key: 'goalCelebratedOn', defaultValue: null };
 
-/** Lets the ring close before it pulses. */
+/** Delays the pulse until the ring's progress animation is nearly complete. */
 const PULSE_DELAY_MS = 500;
 const PULSE_GROWTH_MS = 220;
 const PULSE_SCALE = 1.08;

@@ -3,11 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useSaveStepGoal } from '../../hooks/steps/useSaveStepGoal';
-import {
-  useGoalSuggestion,
-  useRecentAverageSteps,
-  useStepGoal,
-} from '../../hooks/steps/useStepGoal';
+import { useGoalSuggestion, useRecentSteps, useStepGoal } from '../../hooks/steps/useStepGoal';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { useToast } from '../../hooks/ui/useToast';
 import { GOAL_REVIEWED_ON } from '../../services/steps/saveStepGoal';
@@ -20,7 +16,7 @@ export function GoalPrompt(): ReactNode {
   const { showError } = useToast();
   const today = useToday();
   const currentGoal = useStepGoal();
-  const averageSteps = useRecentAverageSteps();
+  const averageSteps = useRecentSteps()?.averageSteps;
   const { goal } = useGoalSuggestion();
   const save = useSaveStepGoal();
 

@@ -64,7 +64,7 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
     return t(`recordTiles.hints.${type}`, { points: RECORD_POINTS[type] });
   }
 
-  const title = t(`recordTypes.${type}`);
+  const title = t(type === 'checkup' ? 'home.checkupTile' : `recordTypes.${type}`);
   const detail = getDetailText();
   const labelParts = [t('recordTiles.label', { type: title }), detail];
   if (points > 0) labelParts.push(t('units.pointGain', { points }));

@@ -19,7 +19,7 @@ export function WeeklyMetrics({ week }: { week: LastWeek }): ReactNode {
   const points = sumPoints(usePointEntries(week.period));
   const ownRank = useWeekRank(week.period);
   const dayCounts = [
-    { label: t('weeklySummary.walkingDays'), count: week.days.length },
+    { label: t('weeklySummary.walkingDays'), count: week.dayCount },
     { label: t('weeklySummary.recordDays'), count: countRecordDays(useRecords(week.period)) },
     { label: t('weeklySummary.goalDays'), count: countGoalDays(week.days, useUser()) },
   ];

@@ -13,19 +13,14 @@ import { NewStampCard } from '../course/NewStampCard';
 import { Overlay } from '../ui/Overlay';
 import { MilestoneCard } from './MilestoneCard';
 
-/**
- * While its screen is focused, presents all new milestones and then all new stamps. Both use one
- * `Overlay` instance, because iOS cannot present a modal while it dismisses another.
- */
-export function MilestonePresenter(): ReactNode {
+/** Both cards use one `Overlay` instance: iOS cannot present a modal while it dismisses another. */
+function NewMilestoneDialog(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const { showError } = useToast();
-  const isFocused = useIsFocused();
   const { seenMilestoneIds, seenStampCount } = useSeenMilestones();
   const reachedMilestones = useReachedMilestones();
   const stamps = useCourseProgress()?.stamps ?? [];
-  if (!isFocused) return null;
 
   const [milestone, ...otherMilestones] = selectNewMilestones(reachedMilestones, seenMilestoneIds);
   if (milestone !== undefined) {
@@ -50,4 +45,9 @@ export function MilestonePresenter(): ReactNode {
       <NewStampCard stamp={stamp} otherStamps={otherStamps} onClose={closeCard} />
     </Overlay>
   );
+}
+
+/** While its screen is focused, presents all new milestones and then all new stamps. */
+export function MilestonePresenter(): ReactNode {
+  return useIsFocused() && <NewMilestoneDialog />;
 }

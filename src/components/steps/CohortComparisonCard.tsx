@@ -54,7 +54,7 @@ export function CohortComparisonCard({ month, totalSteps }: CohortComparisonCard
         {t('cohortComparison.title')}
       </AppText>
       {renderBar(t('cohortComparison.you'), ownAverage, 'primary')}
-      {renderBar(t(`cohortComparison.cohorts.${sex}`, { ages }), cohortAverage, 'weight')}
+      {renderBar(t(`cohortComparison.cohorts.${sex}`, { ages }), cohortAverage, 'blue')}
       <AppText>
         {t(`cohortComparison.results.${getStepTrend(difference)}`, { steps: Math.abs(difference) })}
       </AppText>

@@ -2,7 +2,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STEP_GUIDELINE } from '../../domain/steps/stepGoal';
-import { useGoalSuggestion, useRecentAverageSteps } from '../../hooks/steps/useStepGoal';
+import { useGoalSuggestion, useRecentSteps } from '../../hooks/steps/useStepGoal';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
@@ -14,7 +14,7 @@ interface GoalSuggestionProps {
 export function GoalSuggestion({ draftGoal, onSelect }: GoalSuggestionProps): ReactNode {
   const { t } = useTranslation();
   const { goal } = useGoalSuggestion();
-  const averageSteps = useRecentAverageSteps();
+  const averageSteps = useRecentSteps()?.averageSteps;
   const guideline = t('stepGoal.guideline', STEP_GUIDELINE);
   return (
     <Banner
@@ -22,7 +22,7 @@ export function GoalSuggestion({ draftGoal, onSelect }: GoalSuggestionProps): Re
       color="primary"
       title={t('stepGoal.suggestion', { goal })}
       message={
-        averageSteps === null
+        averageSteps === undefined
           ? guideline
           : t('stepGoal.averageAndGuideline', { averageSteps, guideline })
       }

@@ -17,7 +17,7 @@ it.each([
   [
     'on the left of such a target at the right edge',
     290,
-    [createSquare(290, 80)],
+    [createSquare(290, 80), createSquare(290, 100)],
     { x: 255, y: 100 },
   ],
 ])('positions a label %s', (_, targetX, obstacles, expected) => {

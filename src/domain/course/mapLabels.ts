@@ -15,22 +15,35 @@ function isOverlapping(first: Box, second: Box): boolean {
   );
 }
 
-/** Returns the first box above, beside or below `target` that is within `mapWidth` and unobstructed. */
+/** Covering a large obstacle, such as another label, costs more than covering several waypoints. */
+function calculateOverlapCost(label: Box, obstacles: Box[]): number {
+  return obstacles
+    .filter((obstacle) => isOverlapping(label, obstacle))
+    .reduce((area, { width, height }) => area + width * height, 0);
+}
+
+/** From the target to the label's centre, most preferred first. */
+const DIRECTIONS = [
+  [0, -1],
+  [1, 0],
+  [-1, 0],
+  [0, 1],
+  [-0.7, -1],
+  [0.7, -1],
+  [-0.7, 1],
+  [0.7, 1],
+  [0, -2],
+  [0, 2],
+] as const;
+
+/** Returns the box next to `target` and within `mapWidth` that covers the least of `obstacles`. */
 export function positionLabel(size: Size, target: Box, obstacles: Box[], mapWidth: number): Box {
-  const offsetX = (size.width + target.width) / 2;
-  const offsetY = (size.height + target.height) / 2;
   const clampX = (x: number): number =>
     Math.min(Math.max(x, size.width / 2), mapWidth - size.width / 2);
-  const above = { ...size, x: clampX(target.x), y: target.y - offsetY };
-  const candidates = [
-    above,
-    { ...size, x: target.x + offsetX, y: target.y },
-    { ...size, x: target.x - offsetX, y: target.y },
-    { ...above, y: target.y + offsetY },
-    { ...above, y: target.y - 2 * offsetY },
-    { ...above, y: target.y + 2 * offsetY },
-  ];
-  const isFree = (box: Box): boolean =>
-    box.x === clampX(box.x) && !obstacles.some((obstacle) => isOverlapping(box, obstacle));
-  return candidates.find(isFree) ?? above;
+  const getCost = (box: Box): number => calculateOverlapCost(box, obstacles);
+  return DIRECTIONS.map(([directionX, directionY]) => ({
+    ...size,
+    x: clampX(target.x + (directionX * (size.width + target.width)) / 2),
+    y: target.y + (directionY * (size.height + target.height)) / 2,
+  })).reduce((best, box) => (getCost(box) < getCost(best) ? box : best));
 }

@@ -5,6 +5,8 @@ type StepQuantity = 'steps' | 'distanceKm' | 'kcal' | 'yenSaved';
 
 export interface StepSummary {
   totals: Pick<DailySteps, StepQuantity>;
+  /** The number of days with steps. */
+  dayCount: number;
   /** Over the days with steps, rounded. The unfinished today counts only if it is the only one. */
   averageSteps: number;
   /** The earliest of the days with the most steps. */
@@ -40,7 +42,12 @@ export function summarizeSteps(storedDays: DailySteps[], today: DateKey): StepSu
     kcal: sumQuantity(days, 'kcal'),
     yenSaved: sumQuantity(days, 'yenSaved'),
   };
-  return { totals, averageSteps: calculateAverageSteps(days, today), bestDay };
+  return {
+    totals,
+    dayCount: days.length,
+    averageSteps: calculateAverageSteps(days, today),
+    bestDay,
+  };
 }
 
 export function getStepTrend(averageChange: number): StepTrend {

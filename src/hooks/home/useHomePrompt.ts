@@ -15,9 +15,12 @@ import {
 import { GOAL_REVIEWED_ON } from '../../services/steps/saveStepGoal';
 import { DISMISSED_RECOVERY_STATUS } from '../../services/transfer/transferSettings';
 import { useSetting, useUser } from '../account/useAccount';
-import { useGoalSuggestion, useRecentAverageSteps, useStepGoal } from '../steps/useStepGoal';
+import { useGoalSuggestion, useRecentSteps, useStepGoal } from '../steps/useStepGoal';
 import { useToday } from '../ui/useDeviceStatus';
 import { useLastWeek } from './useLastWeek';
+
+/** An average of fewer days with steps is too unreliable to question the goal. */
+const MIN_GOAL_REVIEW_DAY_COUNT = 5;
 
 export function useIsWelcomeDue(): boolean {
   const { createdAt } = useUser();
@@ -28,11 +31,10 @@ export function useIsWelcomeDue(): boolean {
 function useIsGoalPromptDue(): boolean {
   const goal = useStepGoal();
   const suggestion = useGoalSuggestion();
-  const averageSteps = useRecentAverageSteps();
+  const recentSteps = useRecentSteps();
   const isReviewDue = isGoalReviewDue(useSetting(GOAL_REVIEWED_ON), useToday());
-  return (
-    isReviewDue && averageSteps !== null && isGoalMismatched(goal, suggestion.goal, averageSteps)
-  );
+  if (recentSteps === null || recentSteps.dayCount < MIN_GOAL_REVIEW_DAY_COUNT) return false;
+  return isReviewDue && isGoalMismatched(goal, suggestion.goal, recentSteps.averageSteps);
 }
 
 export function useHomePrompt(): HomePromptKind | undefined {

@@ -1,6 +1,6 @@
 import { getTrailingRange } from '../../domain/dates';
 import { getGoalOnDate, suggestGoal, type GoalSuggestion } from '../../domain/steps/stepGoal';
-import { summarizeSteps } from '../../domain/steps/stepSummary';
+import { summarizeSteps, type StepSummary } from '../../domain/steps/stepSummary';
 import { useUser } from '../account/useAccount';
 import { useSteps } from '../sync/useLocalData';
 import { useToday } from '../ui/useDeviceStatus';
@@ -12,13 +12,13 @@ export function useStepGoal(): number {
 }
 
 /** Returns null when no recent day has steps. Days above the step limit are left out. */
-export function useRecentAverageSteps(): number | null {
+export function useRecentSteps(): StepSummary | null {
   const today = useToday();
   const days = [...useSteps(getTrailingRange(today, RECENT_DAY_COUNT)).values()];
   const plausibleDays = days.filter(({ exceedsStepLimit }) => !exceedsStepLimit);
-  return summarizeSteps(plausibleDays, today)?.averageSteps ?? null;
+  return summarizeSteps(plausibleDays, today);
 }
 
 export function useGoalSuggestion(): GoalSuggestion {
-  return suggestGoal(useRecentAverageSteps(), useUser().birthYear, useToday());
+  return suggestGoal(useRecentSteps()?.averageSteps ?? null, useUser().birthYear, useToday());
 }

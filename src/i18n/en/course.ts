@@ -12,7 +12,6 @@ export const course = {
   dayEstimate_one: 'About {{count, number}} day at your pace',
   dayEstimate_other: 'About {{count, number}} days at your pace',
   noPace: 'Every step brings it closer',
-  about: 'About this course',
   note: 'Wherever you walk, you move the same distance on the map. It is not a route to follow.',
 };
 

@@ -23,6 +23,7 @@ export const home = {
   saving: 'Est. saving',
   todayPoints: 'Today’s points',
   todayPointsLabel: 'Today’s points: {{points}} pt',
+  checkupTile: 'Check-up',
   capReached: 'Today’s point limit reached',
   capReachedCheckup: 'Earns from tomorrow',
   lastSevenDays: 'Last 7 days',

@@ -12,7 +12,6 @@ export const course = {
   dayEstimate_one: 'いまのペースで あと{{count, number}}日ほど',
   dayEstimate_other: 'いまのペースで あと{{count, number}}日ほど',
   noPace: '歩いた分だけ近づきます',
-  about: 'このコースについて',
   note: 'どこを歩いても、その距離だけ地図の上を進みます。実際に歩く道ではありません。',
 };
 

@@ -23,6 +23,7 @@ export const home = {
   saving: '医療費削減の目安',
   todayPoints: '今日のポイント',
   todayPointsLabel: '今日のポイント {{points}} pt',
+  checkupTile: '健診',
   capReached: 'ポイントは今日の上限です',
   capReachedCheckup: 'ポイントは明日以降に加算',
   lastSevenDays: '最近7日間',
@@ -59,8 +60,7 @@ export const weeklySummary = {
 
 export const welcomeCard = {
   title: 'ようこそ、{{nickname}}さん',
-  courseMessage:
-    '最初のスタンプです。{{start}}から{{prefecture}}を一周します。歩いた分だけ進みます。',
+  courseMessage: '最初のスタンプです。歩いた距離で、{{start}}から{{prefecture}}を一周します。',
   message: 'ご自分のペースで始めましょう。',
   dismiss: 'はじめの案内を非表示にする',
   points: 'もう {{points}}\u00a0pt たまりました',

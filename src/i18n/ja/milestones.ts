@@ -3,15 +3,15 @@ export const milestones = {
   empty: '目標の達成や血圧の記録、特典カードの獲得がここに並びます。',
   tier: {
     title: '{{name}}カード獲得',
-    message: '{{points, number}}ポイント達成です。\nカードを使っても減りません。',
+    message: '{{points, number}}ポイント達成です。カードを使っても減りません。',
   },
   bloodPressureDays: {
     title: '血圧の記録 {{days}}日達成',
-    message: 'よく続けていますね。\nグラフの画面から、\n受診用レポートも作れます。',
+    message: 'よく続けていますね。グラフの画面から、受診用レポートも作れます。',
   },
   firstGoalDay: {
     title: '初めての目標達成',
-    message: 'おめでとうございます。\nこの調子で歩きましょう。',
+    message: 'おめでとうございます。この調子で歩きましょう。',
   },
   openCard: 'カードを見る',
   later: 'あとで',

@@ -5,11 +5,11 @@ import { CheckpointDownloadState } from '../../components/course/CheckpointDownl
 import { CourseMapCard } from '../../components/course/CourseMapCard';
 import { NextWaypointRows } from '../../components/course/NextWaypointRows';
 import { StampGrid } from '../../components/course/StampGrid';
+import { SourcesLink } from '../../components/menu/SourcesLink';
 import { MilestonePresenter } from '../../components/milestones/MilestonePresenter';
 import { AppText } from '../../components/ui/AppText';
 import { HeaderRow } from '../../components/ui/HeaderRow';
 import { Screen } from '../../components/ui/Screen';
-import { SectionLabel } from '../../components/ui/SectionLabel';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { TextLink } from '../../components/ui/TextLink';
 import { isStampReached, type CourseProgress } from '../../domain/course/courseProgress';
@@ -43,10 +43,9 @@ function StampBookPreview({ progress }: { progress: CourseProgress }): ReactNode
 
 export function CourseScreen(): ReactNode {
   const { t } = useTranslation();
-  const { config, refresh } = useAccount();
+  const { refresh } = useAccount();
   const progress = useCourseProgress();
   const { courseName } = useCourseText();
-  const notes = [t('course.note'), config.map?.credit, config.course?.credit].filter(Boolean);
 
   return (
     <Screen header={<StackHeader title={courseName} />} onRefresh={refresh}>
@@ -57,12 +56,10 @@ export function CourseScreen(): ReactNode {
           <CourseMapCard progress={progress} />
           <NextWaypointRows progress={progress} />
           <StampBookPreview progress={progress} />
-          <SectionLabel>{t('course.about')}</SectionLabel>
-          {notes.map((note) => (
-            <AppText key={note} variant="caption" color="onSurfaceVariant">
-              {note}
-            </AppText>
-          ))}
+          <AppText variant="caption" color="onSurfaceVariant" align="center">
+            {t('course.note')}
+          </AppText>
+          <SourcesLink topic="map" />
           <MilestonePresenter />
         </>
       )}

@@ -19,11 +19,13 @@ export function SourcesScreen({ route }: ScreenProps<'Sources'>): ReactNode {
 
   return (
     <Screen header={<StackHeader title={t('sources.title')} />}>
-      <AppText color="onSurfaceVariant">{t('sources.disclaimer')}</AppText>
+      {sourceIds.length > 0 && (
+        <AppText color="onSurfaceVariant">{t('sources.disclaimer')}</AppText>
+      )}
       {sourceIds.map((sourceId) => (
         <SourceCitation key={sourceId} sourceId={sourceId} />
       ))}
-      {topic === undefined && credits.length > 0 && (
+      {(topic === undefined || topic === 'map') && credits.length > 0 && (
         <>
           <SectionLabel>{t('sources.mapData')}</SectionLabel>
           <Card>

@@ -44,11 +44,14 @@ describe('the welcome card', () => {
 
 describe('a goal that is far above the recent average', () => {
   const GOAL_PROMPT = 'Try a goal of 4,000 steps?';
+  /** Before last week, so that no weekly summary is due. */
+  const DAY_OFFSETS = [-24, -23, -22, -21, -20];
   let phone;
 
   beforeEach(async () => {
     phone = await createEstablishedPhone({ recoveryCodeStatus: 'active' });
-    await storeDailySteps(phone.server, phone.getDate(-20), 3500);
+    for (const dayOffset of DAY_OFFSETS)
+      await storeDailySteps(phone.server, phone.getDate(dayOffset), 3500);
     await launchApp(phone);
     await expectText(GOAL_PROMPT);
   });
@@ -66,7 +69,8 @@ describe('a goal that is far above the recent average', () => {
     network.setConnected(false);
 
     phone.clock.advanceTime(30 * DAY_MS);
-    await phone.account.steps.saveManualSteps(phone.getDate(), 3500);
+    for (const dayOffset of DAY_OFFSETS)
+      await phone.account.steps.saveManualSteps(phone.getDate(dayOffset), 3500);
 
     await expectText(GOAL_PROMPT);
   });

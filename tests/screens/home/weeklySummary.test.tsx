@@ -1,17 +1,19 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { handleAwardPoints } from '../../../functions/src/points/awardPoints';
 import { handleComputeRankings } from '../../../functions/src/rankings/computeRankings';
 import {
   getPagesCollection,
   getRankingsCollection,
 } from '../../../functions/src/rankings/rankingDocuments';
-import { DAY_MS, listDates } from '../../../src/domain/dates';
+import { WeeklyMetrics } from '../../../src/components/home/WeeklyMetrics';
+import { DAY_MS, getDayStart, getNextDayStart, listDates } from '../../../src/domain/dates';
 import { getPeriod, getPreviousPeriod } from '../../../src/domain/periods';
 import { getRankingId } from '../../../src/domain/rankings/ranking';
 import { createEstablishedPhone } from '../../support/phone/establishedPhone';
 import { network } from '../../support/phone/network';
 import { expectText, launchApp, pressControl, waitForSync } from '../../support/phone/screens';
 import { createSignedInPhone } from '../../support/phone/TestPhone';
+import { storeRecord } from '../../support/records/storedRecords';
 import { storeDailySteps } from '../../support/steps/storedSteps';
 
 const TITLE = 'Your week in review';
@@ -22,7 +24,10 @@ function getLastWeek(phone) {
 }
 
 async function createPhoneWithLastWeek(previousAverageSteps?) {
-  const phone = await createEstablishedPhone({ seenMilestoneIds: ['firstGoalDay'] });
+  const phone = await createEstablishedPhone({
+    seenMilestoneIds: ['firstGoalDay'],
+    seenStampCount: 2,
+  });
   const lastWeek = getLastWeek(phone);
   const dates = listDates(lastWeek);
   await Promise.all(
@@ -46,6 +51,40 @@ it('shows last week’s average, goal days and points', async () => {
   await launchWithLastWeek();
 
   for (const text of ['6,000', '3', '+35']) await expectText(text);
+});
+
+it('shows a slow walker the distance, places and record days, and no zero', async () => {
+  const phone = await createEstablishedPhone();
+  const dates = listDates(getLastWeek(phone));
+  await Promise.all(dates.map((date) => storeDailySteps(phone.server, date, 3500)));
+  for (const date of dates.slice(0, 2)) {
+    await storeRecord(phone.server, {
+      type: 'weight',
+      weightKg: 60,
+      recordedAt: getDayStart(date),
+    });
+  }
+
+  await launchApp(phone);
+
+  await expectText('You passed Sanmi, Ii, Nagato-Misumi.');
+  await expectText('18.7');
+  const figures = within(screen.UNSAFE_getByType(WeeklyMetrics)).getAllByText(/./);
+  expect(figures.map(({ props }) => props.children).join(' ')).toBe(
+    '7 days Walked 2 days Kept a record',
+  );
+});
+
+it('yields to the recovery code on the day after it was first shown', async () => {
+  const phone = await createPhoneWithLastWeek();
+  phone.clock.setTime(getNextDayStart(getLastWeek(phone).endDate));
+  await launchApp(phone);
+  await expectText(TITLE);
+  await phone.account.refresh();
+
+  phone.clock.advanceTime(DAY_MS);
+
+  await expectText('Protect your records');
 });
 
 it.each([

@@ -60,6 +60,10 @@ describe('the previous month', () => {
     for (const text of ['14,000', '10.71', '675', '¥854', '1 goal day']) await expectText(text);
   });
 
+  it('is in the 12-month chart with its daily average', () => {
+    expect(screen.getByRole('img', { name: /^\w+ \d{4} 7,000 steps$/ })).toBeVisible();
+  });
+
   it('shows the best day', async () => {
     await expectText(/^Best day \(20 \w+\)$/);
   });
@@ -74,6 +78,12 @@ describe('a month that the phone has evicted', () => {
 
   it('is downloaded', async () => {
     await openMonth(13);
+
+    await expectText(/^Best day \(10 /);
+  });
+
+  it('counts in the totals since sign-up without being opened', async () => {
+    await openMonth(0);
 
     await expectText('4,321');
   });
