@@ -137,6 +137,12 @@ export const ILLUSTRATIONS = {
     ${drawLine('M89 76h22m-9-9 9 9-9 9', GOLD, 5)}
     <path d="M145 86c-24-15-13-33 0-22 13-11 24 7 0 22" fill="${PINK}"/>`,
   ),
+  update: drawScene(
+    'purple',
+    `${drawPhone(75, INK)}
+    ${drawLine('M100 56v24m-10-9 10 10 10-10M89 94h22', MINT, 5)}
+    ${drawLine('M56 46v16M48 54h16M146 78v12M140 84h12', GOLD, 4)}`,
+  ),
   success: drawScene(
     'green',
     `<path d="M82 88l-10 36 16-6 10 10 4-36zM118 88l10 36-16-6-10 10-4-36z" fill="${PINK}"/>

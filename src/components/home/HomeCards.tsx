@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { ScheduledDeletionBanner } from '../account/ScheduledDeletionBanner';
 import { NextTierCard } from '../benefits/NextTierCard';
 import { CourseCard } from '../course/CourseCard';
 import { MilestonePresenter } from '../milestones/MilestonePresenter';
@@ -19,6 +20,7 @@ export function HomeCards(): ReactNode {
   const navigation = useNavigation();
   return (
     <>
+      <ScheduledDeletionBanner />
       <UrgentNoticeBanner />
       <SyncBanners />
       <HealthBanner />

@@ -10,6 +10,7 @@ import { useServices } from '../../hooks/ui/useServices';
 import { useToast } from '../../hooks/ui/useToast';
 import { useAreaName } from '../../hooks/useMunicipalities';
 import { SPACING } from '../../theme/dimensions';
+import { CancelDeletionButton } from '../account/CancelDeletionButton';
 import { AppText } from '../ui/AppText';
 import { Badge, BadgeRow } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -60,6 +61,7 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactNode {
           onPress={() => void links.openUrl(url).catch(showError)}
         />
       ) : null}
+      {notice.action === 'cancelDeletion' && <CancelDeletionButton />}
     </Card>
   );
 }

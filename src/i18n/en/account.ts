@@ -38,8 +38,7 @@ export const scheduledDeletion = {
   message: 'We received a request by email. Cancel it to keep your records and points.',
   cancel: 'Cancel the deletion',
   cancelled: 'The deletion is cancelled',
-  notScheduledTitle: 'This deletion was cancelled',
-  notScheduledMessage: 'Your records and points stay as they are.',
+  notScheduled: 'This deletion was cancelled',
 };
 
 export const appUpdate = {

@@ -35,8 +35,7 @@ export const scheduledDeletion = {
   message: 'メールで削除のご依頼がありました。記録とポイントを残す場合は、取り消してください。',
   cancel: '削除を取り消す',
   cancelled: '削除を取り消しました',
-  notScheduledTitle: 'この削除は取り消し済みです',
-  notScheduledMessage: '記録とポイントは、そのまま使えます。',
+  notScheduled: 'この削除は取り消し済みです',
 };
 
 export const appUpdate = {

@@ -29,7 +29,7 @@ export function UpdateRequiredScreen(): ReactNode {
       footer={<Button icon={ExternalLink} label={t('appUpdate.openStore')} onPress={openStore} />}
     >
       <EmptyState
-        illustration="transfer"
+        illustration="update"
         title={t('appUpdate.title')}
         message={t('appUpdate.message')}
       />

@@ -1,0 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount, useUser } from '../../hooks/account/useAccount';
+import { useToast } from '../../hooks/ui/useToast';
+import { cancelDeletion } from '../../services/account/accountActions';
+import { Button } from '../ui/Button';
+import { StatusLine } from '../ui/StatusLine';
+
+/** Becomes a confirmation once no deletion is scheduled. */
+export function CancelDeletionButton(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { deletionDueAt } = useUser();
+  const { showToast, showError } = useToast();
+  const cancellation = useMutation({
+    mutationFn: () => cancelDeletion(account),
+    onSuccess: () => showToast({ tone: 'success', message: t('scheduledDeletion.cancelled') }),
+    onError: showError,
+  });
+
+  if (!deletionDueAt) {
+    return (
+      <StatusLine
+        icon={CircleCheck}
+        color="primary"
+        message={t('scheduledDeletion.notScheduled')}
+      />
+    );
+  }
+  return (
+    <Button
+      label={t('scheduledDeletion.cancel')}
+      isBusy={cancellation.isPending}
+      onPress={cancellation.mutate}
+    />
+  );
+}
