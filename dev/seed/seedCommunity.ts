@@ -11,6 +11,8 @@ import { DEMO_JOIN_CODE, DEMO_RESIDENT_ID } from './testLogins';
 const UNGROUPED_RESIDENT_COUNT = 160;
 const MAX_GROUP_SIZE = 11;
 const DEMO_GROUP = { ownerUserId: DEMO_RESIDENT_ID, joinCode: DEMO_JOIN_CODE };
+/** A member of the demo group who is listed as "not sent yet". */
+const UNSYNCED_MEMBER_ID = 'member-0-10';
 
 export function listResidentIds(prefix: string, residentCount: number): string[] {
   return Array.from({ length: residentCount }, (_, index) => `${prefix}-${index}`);
@@ -35,6 +37,10 @@ export async function seedCommunity(context: ServerContext): Promise<void> {
     const group = await seedGroup(context, { name, residentIds, ...(index === 0 && DEMO_GROUP) });
     groupIds.push(group.id);
   }
+  await getUserRef(context.firestore, UNSYNCED_MEMBER_ID).update({
+    stepTotals: {},
+    rankedStepsByDate: {},
+  });
   await seedContests(context, groupIds);
   await handleComputeRankings(context);
 }

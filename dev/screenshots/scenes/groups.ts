@@ -1,6 +1,8 @@
-import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
+import { createAppInvitationUrl } from '../../../src/domain/groups/invitation';
+import { DEMO_JOIN_CODE, DEMO_RESIDENT_ID } from '../../seed/testLogins';
 import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
+import { scrollToText } from './scrollToText';
 
 const MEMBER_ROW_LABEL = /^([12]位,|Rank [12],)/;
 
@@ -9,12 +11,27 @@ async function openGroupScreen(phone: PreviewPhone): Promise<void> {
   await phone.pressControl(new RegExp(`^${phone.t('groups.title')},`));
 }
 
+function openInvitationLink({ page }: PreviewPhone): Promise<void> {
+  const link = createAppInvitationUrl(DEMO_JOIN_CODE);
+  return page.evaluate((url) => window.previewControls?.openLink(url), link);
+}
+
 export const showGroup: Scene = async (phone, capture) => {
   const { t } = phone;
+  await phone.waitForText(t('welcome.start'));
+  await openInvitationLink(phone);
+  await phone.waitForText(t('groups.invited.pendingTitle'));
+  await capture('group-invited-before-sign-up');
+
   await phone.signIn(DEMO_RESIDENT_ID);
   await openGroupScreen(phone);
   await phone.waitForText(t('rankings.metric'));
   await capture('group');
+  await phone.pressControl(new RegExp(`^${t('groups.invitation.open')}$`));
+  await capture('group-invitation');
+  await phone.pressControl(t('common.close'));
+  await scrollToText(phone, t('groups.unsyncedMembers.week'));
+  await capture('group-unsynced-members');
   await phone.pressControl(MEMBER_ROW_LABEL);
   await capture('group-member-actions');
   await phone.pressControl(t('common.close'));
@@ -37,6 +54,12 @@ export const showGroupCreation: Scene = async (phone, capture) => {
   await phone.pressControl(t('groups.joinWithCode'));
   await phone.pressControl(t('groups.join'));
   await capture('group-join-error');
+  await phone.pressControl(t('groups.scan.open'));
+  await capture('group-join-scanner');
+  await phone.pressControl(t('common.close'));
+  await openInvitationLink(phone);
+  await phone.waitForText(t('groups.invited.message'));
+  await capture('group-join-invited');
   await phone.pressControl(t('common.close'));
 
   await phone.pressControl(t('groups.createTitle'));
@@ -48,4 +71,7 @@ export const showGroupCreation: Scene = async (phone, capture) => {
   await phone.pressControl(t('groups.create'));
   await phone.waitForText(t('rankings.metric'));
   await capture('group-created');
+  await openInvitationLink(phone);
+  await phone.waitForText(t('groups.invited.memberTitle'));
+  await capture('group-invited-member');
 };

@@ -14,10 +14,12 @@ import * as progress from './progress';
 import * as rankings from './rankings';
 import * as records from './records';
 import * as reminders from './reminders';
+import * as sync from './sync';
 
 export const SCENES: Record<string, Scene> = {
   ...onboarding,
   ...home,
+  ...sync,
   ...course,
   ...records,
   ...points,

@@ -1,0 +1,24 @@
+import { DAY_MS } from '../../../src/domain/dates';
+import { getUserPrefix, USER_KEYS } from '../../../src/services/storage/storageKeys';
+import type { Scene } from '../Scene';
+
+export const showSyncWarnings: Scene = async (phone, capture) => {
+  const { t, page } = phone;
+  const userId = await phone.signInAsNewResident({ historyDayCount: 10 });
+  const outboxKey = getUserPrefix(userId) + USER_KEYS.outbox;
+  await page.evaluate((key) => localStorage.setItem(key, '{'), outboxKey);
+  await page.clock.setSystemTime(Date.now() - DAY_MS);
+  await page.reload();
+  await phone.waitForText(t('sync.wrongClock.title'));
+  await capture('sync-wrong-clock-and-lost-entries');
+
+  await phone.pressControl(t('common.close'));
+  await page.clock.setSystemTime(Date.now());
+  await phone.updateSimulator({});
+  await phone.getByText(t('sync.wrongClock.title')).waitFor({ state: 'hidden' });
+  await phone.updateSimulator({ network: 'offline', todaySteps: 9000 });
+  await page.clock.setSystemTime(Date.now() + 22 * DAY_MS);
+  await phone.updateSimulator({ todaySteps: 3200 });
+  await phone.waitForText(t('sync.pointsExpiring', { days: 30 }));
+  await capture('sync-points-expiring');
+};
