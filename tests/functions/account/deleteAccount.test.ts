@@ -1,3 +1,4 @@
+import { Timestamp } from 'firebase-admin/firestore';
 import { handleCreateAccount } from '../../../functions/src/account/createAccount';
 import {
   handleDeleteAccount,
@@ -28,7 +29,7 @@ beforeEach(async () => {
   resident = await createSyncedUser(
     context,
     { '2026-12-30': 8765, '2027-01-07': 8765 },
-    { nickname: NICKNAME },
+    { nickname: NICKNAME, createdAt: Timestamp.fromMillis(0) },
   );
   await context.auth.createUser({ uid: resident.userId });
   await storeRecord(resident, { type: 'weight', weightKg: 64.27 });

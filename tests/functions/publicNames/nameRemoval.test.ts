@@ -1,5 +1,6 @@
 import { getUserRef } from '../../../functions/src/firestore/collections';
 import { getGroupRef } from '../../../functions/src/groups/groupDocuments';
+import { handleRenameGroup } from '../../../functions/src/groups/manageGroup';
 import { getNameRemovalsCollection } from '../../../functions/src/publicNames/nameRemovals';
 import { handleSetAnonymity } from '../../../functions/src/publicNames/setAnonymity';
 import { handleComputeRankings } from '../../../functions/src/rankings/computeRankings';
@@ -9,7 +10,7 @@ import { createTestGroup } from '../../support/groups/testGroups';
 import { interleaveRankingRun } from '../../support/rankings/rankingRuns';
 import { readPublishedRows } from '../../support/rankings/storedRankings';
 import { setContextTime, createIsolatedContext } from '../../support/server/contexts';
-import { createSyncedUser } from '../../support/steps/syncSteps';
+import { createSyncedUser, syncSteps } from '../../support/steps/syncSteps';
 
 const USER_ID = 'removed-user';
 const CURRENT_RANKING_ID = 'individual_week_2027-01-04';
@@ -33,12 +34,14 @@ async function deleteResident() {
 }
 
 beforeEach(async () => {
-  const context = createIsolatedContext();
-  const stepsByDate = { '2026-12-20': 31_000, '2027-01-08': 5000 };
+  const context = setContextTime(createIsolatedContext(), '2026-12-20T12:00');
+  const stepsByDate = { '2026-12-20': 31_000 };
   resident = await createSyncedUser(context, stepsByDate, { id: USER_ID, nickname: 'Sakura' });
   await createSyncedUser(context, { '2026-12-20': 3100 }, { id: 'other' });
   group = await createTestGroup(resident, await createTestUsers(context, 2));
-  await handleComputeRankings(context);
+  resident = setContextTime(resident, '2027-01-08T12:00');
+  await syncSteps(resident, { '2027-01-08': 5000 });
+  await handleComputeRankings(resident);
 });
 
 describe('anonymity', () => {
@@ -124,6 +127,21 @@ describe('the run after staff set isNameHidden', () => {
 
   it('removes a group name from every stored page', async () => {
     await getGroupRef(resident.firestore, group.groupId).update({ isNameHidden: true });
+    await handleComputeRankings(resident);
+    expect(await serializeAllPages()).not.toContain('Morning Walkers');
+  });
+});
+
+describe('the run after a change of name', () => {
+  it('replaces a nickname in a final ranking', async () => {
+    await getUserRef(resident.firestore, USER_ID).update({ nickname: 'Natsu' });
+    await handleComputeRankings(resident);
+    const rows = await readPublishedRows(resident, FINAL_RANKING_ID);
+    expect(rows).toMatchObject([{ label: 'Natsu' }, { label: 'Haru' }]);
+  });
+
+  it('removes the former name of a group from every stored page', async () => {
+    await handleRenameGroup(resident, { name: 'Night Owls' });
     await handleComputeRankings(resident);
     expect(await serializeAllPages()).not.toContain('Morning Walkers');
   });

@@ -9,6 +9,7 @@ import {
   createTestUser,
 } from '../../support/account/testUsers';
 import { createTestGroup } from '../../support/groups/testGroups';
+import { publishRankingEntries } from '../../support/rankings/storedRankings';
 import { expectRefusal } from '../../support/server/expectRefusal';
 
 let reporter;
@@ -45,6 +46,15 @@ it('stores the name of a reported group', async () => {
   const { groupId } = await createTestGroup(target);
   await handleReportName(reporter, { scope: 'group', targetId: groupId });
   expect(await readReports()).toMatchObject([{ scope: 'group', name: 'Morning Walkers' }]);
+});
+
+it.each([
+  ['Former', 'Former'],
+  ['Forged', 'Reported'],
+])('with the label %p, while a ranking shows Former, stores %p', async (label, expectedName) => {
+  await publishRankingEntries(reporter, [{ targetId: 'target', label: 'Former', avgSteps: 1 }]);
+  await handleReportName(reporter, { scope: 'individual', targetId: 'target', label });
+  expect(await readReports()).toMatchObject([{ name: expectedName }]);
 });
 
 it('ignores an unknown targetId', async () => {

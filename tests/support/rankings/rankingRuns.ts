@@ -1,14 +1,29 @@
 import { Query, WriteBatch } from 'firebase-admin/firestore';
 import { handleComputeRankings } from '../../../functions/src/rankings/computeRankings';
+import { setContextTime } from '../server/contexts';
 
 afterEach(() => jest.restoreAllMocks());
 
-/** Runs the ranking job, and `action` after it has read the residents but before its first write. */
-export async function interleaveRankingRun(context, action: () => Promise<unknown>) {
-  const { commit } = WriteBatch.prototype;
-  jest.spyOn(WriteBatch.prototype, 'commit').mockImplementationOnce(async function () {
-    await action();
-    return commit.call(this);
+export function computeRankingsAt(context, dateTime: string) {
+  return handleComputeRankings(setContextTime(context, dateTime));
+}
+
+/**
+ * Runs the ranking job, and `action` just before the job commits its first batch with a document
+ * whose path matches `pathPattern`. By then the job has read the residents.
+ */
+export async function interleaveRankingRun(
+  context,
+  action: () => Promise<unknown>,
+  pathPattern = /\/pages\//,
+) {
+  const { set, commit } = WriteBatch.prototype;
+  const setSpy = jest.spyOn(WriteBatch.prototype, 'set').mockImplementation(function (ref, data) {
+    if (pathPattern.test(ref.path)) {
+      setSpy.mockRestore();
+      this.commit = () => action().then(() => commit.call(this));
+    }
+    return set.call(this, ref, data);
   });
   await handleComputeRankings(context);
 }

@@ -1,34 +1,30 @@
-import { publishRanking, stageRanking } from '../../../functions/src/rankings/publishRanking';
 import { DAY_MS } from '../../../src/domain/dates';
-import { getPeriod } from '../../../src/domain/periods';
-import { rankEntries } from '../../../src/domain/rankings/rankEntries';
 import { parseJapanTime } from '../parseJapanTime';
 import { launchApp, pressControl } from '../phone/screens';
 import { createSignedInPhone } from '../phone/TestPhone';
+import { setServerClock } from '../server/serverClock';
+import { createWalkerEntries, publishRankingEntries } from './storedRankings';
 
 let usedWeekCount = 0;
 
-/** Its clock is at 9:00 on the Wednesday of a future week that no other test in the file uses. */
+/** Its clock and the server's are at 9:00 on the Wednesday of a week that no other test uses. */
 export async function createPhoneInUnusedWeek() {
   const phone = await createSignedInPhone();
   phone.clock.setTime(parseJapanTime('2100-01-06T09:00') + usedWeekCount++ * 7 * DAY_MS);
+  setServerClock(phone.clock);
   return phone;
 }
 
 /** Row N is named `Walker N` and has rank N. `ownRank` gives that row to the phone's user. */
 export function createEntries(phone, rowCount: number, ownRank?: number) {
-  return Array.from({ length: rowCount }, (_, index) => ({
-    targetId: index + 1 === ownRank ? phone.server.userId : `walker-${index + 1}`,
-    label: index + 1 === ownRank ? 'Haru' : `Walker ${index + 1}`,
-    avgSteps: 20_000 - 12 * index,
-  }));
+  const ownFields = { targetId: phone.server.userId, label: 'Haru' };
+  return createWalkerEntries(rowCount).map((entry, index) =>
+    index + 1 === ownRank ? { ...entry, ...ownFields } : entry,
+  );
 }
 
-export async function publishEntries(phone, entries, keyFields = {}) {
-  const context = { ...phone.server, now: phone.clock.getTime() };
-  const key = { scope: 'individual', period: getPeriod('week', phone.getDate()), ...keyFields };
-  const ranking = { rows: rankEntries(entries), cohortAverages: {} };
-  await publishRanking(context.firestore, await stageRanking(context, key, ranking));
+export function publishEntries(phone, entries, keyFields = {}) {
+  return publishRankingEntries(phone.server, entries, keyFields);
 }
 
 export async function openRankingTab(phone) {
