@@ -73,9 +73,9 @@ describe('Delete account', () => {
   });
 });
 
-describe('after the reply to a deletion was dropped', () => {
+describe('after the replies to a deletion and its refetch were dropped', () => {
   beforeEach(async () => {
-    dropReplies(isCallTo('deleteAccount'));
+    dropReplies(() => true);
     await confirmDeletion();
     await expectText(/^Could not connect/);
     network.interceptor = null;
@@ -91,9 +91,10 @@ describe('after the reply to a deletion was dropped', () => {
     await expectText('Your account has been deleted');
   });
 
-  it('a launch without an Auth user erases the local data', async () => {
+  it('a launch without an Auth user erases the local data on confirmation', async () => {
     phone.keychain.items.clear();
     await launchApp(phone);
+    await pressControl('Erase and continue');
     await expectText('Get started');
     expect(dumpPhone()).not.toMatch(PERSONAL_DATA);
   });

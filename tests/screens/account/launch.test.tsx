@@ -6,7 +6,7 @@ import {
   stallRequests,
   waitForIdleNetwork,
 } from '../../support/phone/network';
-import { expectText, launchApp, waitForSync } from '../../support/phone/screens';
+import { expectText, launchApp, pressControl, waitForSync } from '../../support/phone/screens';
 import { createSignedInPhone } from '../../support/phone/TestPhone';
 
 const isAuthRequest = ({ url }) => /identitytoolkit|securetoken/.test(url);
@@ -62,12 +62,13 @@ describe('when Auth has no user at start-up', () => {
     await launchApp(phone);
   });
 
-  it('shows onboarding', async () => {
+  it('shows onboarding after the resident erases the local data', async () => {
+    await pressControl('Erase and continue');
     await expectText('Get started');
   });
 
   it('keeps the local data', async () => {
-    await screen.findByText('Get started');
+    await screen.findByText('Your account was moved or deleted');
     expect([...phone.plainStorage.items.values()].join()).toContain('"steps":5200');
   });
 });

@@ -1,7 +1,8 @@
+import { handleRotateJoinCode } from '../../../functions/src/groups/manageGroup';
 import { createTestUser, readUser } from '../../support/account/testUsers';
-import { createTestGroup } from '../../support/groups/testGroups';
+import { createTestGroup, readGroup } from '../../support/groups/testGroups';
 import { reachGroupStep } from '../../support/onboarding/onboardingScreens';
-import { dropReplies, isCallTo, network } from '../../support/phone/network';
+import { dropReplies, isCallTo, network, waitForIdleNetwork } from '../../support/phone/network';
 import {
   expectText,
   fillField,
@@ -13,6 +14,7 @@ import { TestPhone } from '../../support/phone/TestPhone';
 import { createTestContext } from '../../support/server/contexts';
 
 let phone;
+let owner;
 let group;
 
 async function submitJoinCode(joinCode) {
@@ -26,7 +28,8 @@ async function finishOnboarding() {
 }
 
 beforeEach(async () => {
-  group = await createTestGroup(await createTestUser(createTestContext()));
+  owner = await createTestUser(createTestContext());
+  group = await createTestGroup(owner);
   phone = new TestPhone();
   await launchApp(phone);
   await reachGroupStep();
@@ -52,11 +55,49 @@ describe('after a wrong code', () => {
   });
 });
 
-it('shows the group when a join is retried after a lost reply', async () => {
-  dropReplies(isCallTo('joinGroup'));
-  await submitJoinCode(group.joinCode);
-  await expectText(/^Could not connect/);
-  network.interceptor = null;
-  await pressControl('Join');
-  await expectText('Morning Walkers');
+describe('after a correct code', () => {
+  beforeEach(async () => {
+    await submitJoinCode(group.joinCode);
+    await expectText('Morning Walkers');
+  });
+
+  it('has not joined the group', async () => {
+    expect(await readGroup(createTestContext(), group.groupId)).toMatchObject({ memberCount: 1 });
+  });
+
+  it('resumes an edited draft after a restart, and joins with its nickname', async () => {
+    await pressControl('Back');
+    await pressControl('Back');
+    await fillField('Nickname', 'Walker');
+    await waitForIdleNetwork();
+
+    await launchApp(phone);
+    await pressControl('Continue');
+    await expectText('Where you live');
+    await pressControl('Continue');
+    await pressControl('Continue');
+    await finishOnboarding();
+
+    expect(await readUser(phone.server)).toMatchObject({
+      nickname: 'Walker',
+      groupId: group.groupId,
+    });
+  });
+
+  it('joins once when the last step is retried after a lost reply', async () => {
+    await pressControl('Continue');
+    dropReplies(isCallTo('joinGroup'));
+    await pressControl('Continue');
+    await expectText(/^Could not connect/);
+    network.interceptor = null;
+    await finishOnboarding();
+    expect(await readGroup(phone.server, group.groupId)).toMatchObject({ memberCount: 2 });
+  });
+
+  it('finishes with a message when the code is replaced before the last step', async () => {
+    await handleRotateJoinCode(owner);
+    await pressControl('Continue');
+    await pressControl('Continue');
+    await expectText(/^You could not join “Morning Walkers”/);
+  });
 });

@@ -8,6 +8,7 @@ import {
   isFirestoreWrite,
   network,
   stallRequests,
+  waitForIdleNetwork,
 } from '../../support/phone/network';
 import { expectText, launchApp, pressControl } from '../../support/phone/screens';
 import { createSignedInPhone, type TestPhone } from '../../support/phone/TestPhone';
@@ -18,6 +19,7 @@ import {
   enterWrongPins,
   issueTestCode,
   PIN,
+  redeemTestCode,
   transferAccount,
   WRONG_PIN,
 } from '../../support/transfer/transferCodes';
@@ -111,9 +113,28 @@ describe('Restore from old phone', () => {
     await expectText('Wrong code or PIN');
   });
 
-  it('leads from a locked code to Help', async () => {
+  it('names the other causes after a used code', async () => {
+    await redeemTestCode(phone.server, credentials);
+    await submitCredentials(credentials);
+    await expectText(/^The code may be used, replaced or expired.*sanpoint@pref\.example/);
+  });
+
+  it('says that the records are on this phone only after their download', async () => {
+    dropRequests(({ url }) => url.includes(':runQuery'));
+    await submitCredentials(credentials);
+    await expectText('Your records are not downloaded yet');
+    expect(screen.queryByText(/now on this phone/)).toBeNull();
+
+    network.interceptor = null;
+    await pressControl('Retry');
+
+    await expectText(/now on this phone/);
+  });
+
+  it('gives the contact address and opens Help after a locked code', async () => {
     await enterWrongPins(phone.server, credentials, 5);
     await submitCredentials(credentials);
+    await expectText(/contact sanpoint@pref\.example to unlock/);
     await pressControl('Open Help');
     await expectText('If a code is refused');
   });
@@ -196,10 +217,26 @@ describe('the old phone', () => {
     await expectText('Your account moved to another phone');
   });
 
-  it('explains the sign-out when Auth has no user at launch', async () => {
+  it('lists an unsent entry again after an offline restart', async () => {
+    await savePendingWeight(phone);
+    phone.lifecycle.enterForeground();
+    await expectText('Only on this phone');
+    await waitForIdleNetwork();
+    network.setConnected(false);
+
+    await launchApp(phone);
+
+    await expectText('Your account was moved or deleted');
+    await expectText('64.2 kg');
+  });
+
+  it('accepts a code when Auth has no user at launch', async () => {
+    const credentials = await issueTestCode({ ...phone.server, tokenVersion: 1 });
     phone.keychain.items.clear();
     await launchApp(phone);
-    await expectText('This phone has been signed out');
+    await pressControl('Restore with a code');
+    await submitCredentials(credentials);
+    await expectText('Your account is restored');
   });
 
   it('lists an entry that was never uploaded', async () => {
@@ -209,14 +246,21 @@ describe('the old phone', () => {
     await expectText('64.2 kg');
   });
 
-  it('shares an unsent reading with its time and pulse', async () => {
-    const fields = { type: 'bp', systolic: 128, diastolic: 82, pulse: 66 } as const;
+  it('shares an unsent reading with all its values', async () => {
+    const fields = {
+      type: 'bp',
+      systolic: 128,
+      diastolic: 82,
+      pulse: 66,
+      tookMedication: true,
+      note: 'Dizzy',
+    } as const;
     const value = createTestRecord(Date.parse('2027-01-08T07:05+09:00'), fields);
     await phone.account.localStore.saveEntries([{ kind: 'record', value }]);
     phone.lifecycle.enterForeground();
     await pressControl('Share this list');
     expect(phone.sharing.shareText).toHaveBeenCalledWith(
-      '8 Jan 2027 · 7:05 · Blood pressure: 128/82 mmHg · Pulse 66',
+      '8 Jan 2027 · 7:05 · Blood pressure: 128/82 mmHg · Pulse 66 · Took my medicine · Dizzy',
     );
   });
 
@@ -226,5 +270,29 @@ describe('the old phone', () => {
     await pressControl('Erase and continue');
     await expectText('Get started');
     expect([...phone.plainStorage.items.keys()].join()).not.toContain('users/');
+  });
+});
+
+describe('a phone whose user document is missing', () => {
+  beforeEach(async () => {
+    await savePendingWeight(phone);
+    await phone.account.refresh();
+    await phone.server.firestore.doc(`users/${phone.server.userId}`).delete();
+    await launchApp(phone);
+    await expectText('Your account was not found');
+  });
+
+  it('exports the local records', async () => {
+    await pressControl('Export my data');
+    expect(phone.sharing.shareCsv).toHaveBeenCalledWith(
+      expect.any(String),
+      expect.stringContaining('64.2'),
+    );
+  });
+
+  it('opens onboarding after a confirmation', async () => {
+    await pressControl('Start again');
+    await pressControl('Erase and continue');
+    await expectText('Get started');
   });
 });

@@ -116,6 +116,22 @@ describe('on a new install', () => {
     expect(phone.services.session.store.getState().status).toBe('unavailable');
   });
 
+  it('offers onboarding at an offline launch after a used code', async () => {
+    await redeemTestCode(server, credentials);
+    await failRestore(phone);
+    network.setConnected(false);
+    await phone.startApp();
+    expect(phone.services.session.store.getState().status).toBe('signedOut');
+  });
+
+  it('restores at launch after a dropped reply and then a wrong PIN', async () => {
+    dropReplies(isCallTo('redeemTransfer'));
+    await failRestore(phone);
+    await failRestore(phone, WRONG_PIN);
+    await phone.startApp();
+    expect(getOpenUserId(phone)).toBe(server.userId);
+  });
+
   it('does not resume over an account that was created after the attempt', async () => {
     dropReplies(isCallTo('redeemTransfer'));
     await failRestore(phone);
