@@ -1,6 +1,15 @@
+import { toDateKey } from '../../../src/domain/dates';
+import { generateHistoryDay, writeHistoryDay } from '../../seed/historyDay';
 import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
+import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
 import { scrollToText } from './scrollToText';
+
+const HEIGHT_CM = 158;
+
+function openWeeklySummary({ page }: PreviewPhone): Promise<void> {
+  return page.evaluate(() => window.previewControls?.tapReminder({ type: 'weeklySummary' }));
+}
 
 export const showHome: Scene = async (phone, capture) => {
   await phone.signIn(DEMO_RESIDENT_ID);
@@ -13,6 +22,8 @@ export const showHome: Scene = async (phone, capture) => {
   await capture('home');
   await scrollToText(phone, phone.t('home.lastSevenDays'));
   await capture('home-week-chart');
+  await openWeeklySummary(phone);
+  await capture('weekly-summary');
 };
 
 export const showHomePrompts: Scene = async (phone, capture) => {
@@ -20,6 +31,8 @@ export const showHomePrompts: Scene = async (phone, capture) => {
   await phone.signInAsNewResident();
   await scrollToText(phone, t('welcomeCard.title', { nickname: 'はる' }));
   await capture('home-welcome');
+  await openWeeklySummary(phone);
+  await capture('weekly-summary-empty');
 
   await phone.signInAsNewResident({
     historyDayCount: 8,
@@ -29,6 +42,22 @@ export const showHomePrompts: Scene = async (phone, capture) => {
   await phone.pressControl(t('weeklySummary.dismiss'));
   await scrollToText(phone, t('home.todayPoints'));
   await capture('home-goal-prompt');
+};
+
+export const showHomeTiles: Scene = async (phone, capture) => {
+  const userId = await phone.signInAsNewResident();
+  const today = toDateKey(Date.now());
+  const batch = phone.server.firestore.batch();
+  writeHistoryDay(
+    { ...phone.server, userId, tokenVersion: 0 },
+    batch,
+    generateHistoryDay(today, today, HEIGHT_CM),
+  );
+  await batch.commit();
+  await phone.signIn(userId);
+  await phone.pressControl(phone.t('welcomeCard.dismiss'));
+  await scrollToText(phone, phone.t('home.todayPoints'));
+  await capture('home-tiles');
 };
 
 export const showHomeWithLargeFigures: Scene = async (phone, capture) => {

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { applyOpacity, OPACITY } from '../../theme/colors';
@@ -17,8 +18,7 @@ interface StepBarChartProps {
   referenceSteps: number;
 }
 
-/** Hidden from screen readers: the parent supplies a text summary. */
-export function StepBarChart({ bars, referenceSteps }: StepBarChartProps): ReactNode {
+function Chart({ bars, referenceSteps }: StepBarChartProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
 
@@ -69,6 +69,15 @@ export function StepBarChart({ bars, referenceSteps }: StepBarChartProps): React
     </View>
   );
 }
+
+/**
+ * Hidden from screen readers: the parent supplies a text summary. Props are compared by value,
+ * because a sync renders the parent several times with the same steps.
+ */
+export const StepBarChart = memo(
+  Chart,
+  (previous, next) => replaceEqualDeep(previous, next) === previous,
+);
 
 const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT + SPACING.lg, pointerEvents: 'none', overflow: 'hidden' },

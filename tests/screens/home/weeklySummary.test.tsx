@@ -53,7 +53,7 @@ it('shows last week’s average, goal days and points', async () => {
   for (const text of ['6,000', '3', '+35']) await expectText(text);
 });
 
-it('shows a slow walker the distance, places and record days, and no zero', async () => {
+it('shows a slow walker the distance, places and record days, but not 0 goal days', async () => {
   const phone = await createEstablishedPhone();
   const dates = listDates(getLastWeek(phone));
   await Promise.all(dates.map((date) => storeDailySteps(phone.server, date, 3500)));
@@ -71,7 +71,7 @@ it('shows a slow walker the distance, places and record days, and no zero', asyn
   await expectText('18.7');
   const figures = within(screen.UNSAFE_getByType(WeeklyMetrics)).getAllByText(/./);
   expect(figures.map(({ props }) => props.children).join(' ')).toBe(
-    '7 days Walked 2 days Kept a record',
+    '7 days Walked 2 days Kept a record +4 pt Points',
   );
 });
 
@@ -122,6 +122,16 @@ it('stays dismissed after a restart', async () => {
   await waitForSync();
 
   expect(screen.queryByText(TITLE)).toBeNull();
+});
+
+it('opens from the Monday reminder after a dismissal', async () => {
+  const phone = await launchWithLastWeek();
+  await pressControl('Dismiss last week’s summary');
+
+  phone.notifications.tapNotification({ type: 'weeklySummary' });
+
+  await expectText('Last week');
+  await expectText(TITLE);
 });
 
 it('returns in the week after a dismissal', async () => {
