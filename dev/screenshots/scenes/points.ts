@@ -84,13 +84,6 @@ export const showBenefitCardNotReached: Scene = async (phone, capture) => {
   await capture('shop-search-empty');
 };
 
-export const showPointsEmpty: Scene = async (phone, capture) => {
-  await phone.updateSimulator({ healthReadResult: 'empty' });
-  await phone.signInAsNewResident();
-  await openPoints(phone);
-  await capture('points-empty');
-};
-
 /** The yearly tiers start in three years, so no other scene shows them. */
 export const showBenefitCardOffline: Scene = async (phone, capture) => {
   const { t, server } = phone;
@@ -118,5 +111,7 @@ export const showBenefitCardOffline: Scene = async (phone, capture) => {
 
   await setPhoneDate(phone, `${fiscalYear + 4}-04-20`);
   await phone.pressControl(t('common.back'));
-  await capture('points-yearly');
+  await phone.pressControl(t('common.back'));
+  await openPoints(phone);
+  await capture('points-yearly-empty');
 };

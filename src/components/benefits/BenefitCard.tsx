@@ -51,9 +51,7 @@ export function BenefitCard(): ReactNode {
       <EmptyState
         illustration="points"
         title={expiryNotice?.title ?? t('benefitCard.notReachedTitle')}
-        message={[expiryNotice?.message, t('benefitCard.noTiersMessage')]
-          .filter(Boolean)
-          .join('\n')}
+        message={[expiryNotice?.message, t('benefitCard.noTiersMessage')].filter(Boolean).join(' ')}
       />
     </Card>
   );

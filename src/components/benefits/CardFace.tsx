@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Tier } from '../../domain/benefits/tier';
 import { formatCode } from '../../domain/input';
 import { getLocalizedName } from '../../domain/language';
@@ -17,6 +17,8 @@ import { TierGradient } from './TierGradient';
 
 /** Keeps the card and the clock below it on one small screen, because staff check both. */
 const MAX_TEXT_SCALE = 1.25;
+/** On a narrower window, the tier's name is smaller, which leaves room for the motif. */
+const MIN_WIDE_WINDOW_WIDTH = 360;
 
 interface CardTextProps {
   variant: TextVariant;
@@ -42,6 +44,7 @@ function CardHeading({ tier, color }: { tier: Tier; color?: string }): ReactNode
   const { t } = useTranslation();
   const { language } = useFormatter();
   const { nickname } = useUser();
+  const nameVariant = useWindowDimensions().width < MIN_WIDE_WINDOW_WIDTH ? 'title' : 'display';
   const prefecture = getLocalizedName(useServices().config.prefecture, language);
   return (
     <>
@@ -54,7 +57,7 @@ function CardHeading({ tier, color }: { tier: Tier; color?: string }): ReactNode
         </CardText>
       </HeaderRow>
       <View style={styles.nameRow}>
-        <CardText variant="display" color={color}>
+        <CardText variant={nameVariant} color={color}>
           {getLocalizedName(tier, language)}
         </CardText>
         <CardMotif />

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import type { Shop } from '../../domain/benefits/shop';
@@ -6,6 +6,7 @@ import type { ShopFilter } from '../../domain/benefits/shopSearch';
 import { useShops } from '../../hooks/benefits/useShops';
 import { useTiers } from '../../hooks/benefits/useTiers';
 import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
+import { useSearchScroll } from '../../hooks/ui/useSearchScroll';
 import { SPACING } from '../../theme/dimensions';
 import { MunicipalityFilter } from '../municipalities/MunicipalityFilter';
 import { AppText } from '../ui/AppText';
@@ -38,20 +39,12 @@ export function ShopList({ initialMunicipalityId, children }: ShopListProps): Re
   const refreshControl = usePullToRefresh(() =>
     Promise.all([tiersQuery.refetch(), query.refetch()]),
   );
-
-  // The keyboard would cover the results, so a search scrolls the controls to the top. `minHeight`
-  // keeps them there when few rows match.
   const listRef = useRef<FlatList<Shop>>(null);
-  const [controlsOffset, setControlsOffset] = useState(0);
-  const [listHeight, setListHeight] = useState(0);
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
-  const minHeight = isSearchFocused || filter.searchText !== '' ? controlsOffset + listHeight : 0;
-  useEffect(() => {
-    if (isSearchFocused) listRef.current?.scrollToOffset({ offset: controlsOffset });
-  }, [isSearchFocused, controlsOffset]);
-  useEffect(() => {
-    if (openShop !== null) Keyboard.dismiss();
-  }, [openShop]);
+  const searchScroll = useSearchScroll(listRef, filter.searchText);
+  const openSheet = useCallback((shop: Shop) => {
+    Keyboard.dismiss();
+    setOpenShop(shop);
+  }, []);
 
   return (
     <>
@@ -64,7 +57,7 @@ export function ShopList({ initialMunicipalityId, children }: ShopListProps): Re
             <ShopRow
               shop={shop}
               hasMunicipalityName={filter.municipalityId === null}
-              onPress={setOpenShop}
+              onPress={openSheet}
             />
           </ListGroupItem>
         )}
@@ -73,15 +66,12 @@ export function ShopList({ initialMunicipalityId, children }: ShopListProps): Re
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         showsVerticalScrollIndicator={false}
-        onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
-        contentContainerStyle={[styles.content, { minHeight }]}
+        onLayout={searchScroll.onListLayout}
+        contentContainerStyle={[styles.content, { minHeight: searchScroll.minContentHeight }]}
         ListHeaderComponent={
           <>
             {children && (
-              <View
-                style={styles.section}
-                onLayout={({ nativeEvent }) => setControlsOffset(nativeEvent.layout.height)}
-              >
+              <View style={styles.section} onLayout={searchScroll.onHeaderLayout}>
                 {children}
               </View>
             )}
@@ -99,7 +89,7 @@ export function ShopList({ initialMunicipalityId, children }: ShopListProps): Re
                 label={t('shops.search')}
                 value={filter.searchText}
                 onChangeText={(searchText) => setFilter({ ...filter, searchText })}
-                onFocusChange={setIsSearchFocused}
+                onFocusChange={searchScroll.onFocusChange}
               />
               <CachedCopyNotice query={query} />
             </View>

@@ -25,7 +25,7 @@ export const benefitCard = {
   pace_other: 'About {{count, number}} days at your pace',
   deadline: 'This card can be earned until {{date}}.',
   expiringTitle: 'Your card expires soon',
-  expiringMessage: 'The {{name}} card is valid until {{date}}. Use its benefits before then.',
+  expiringMessage: 'The {{name}} card is valid until {{date}}.',
   expiredTitle: 'Your card has expired',
   expiredMessage: 'The {{name}} card was valid until {{date}}. You keep all your points.',
   noTiersMessage: 'New cards will appear here when they are issued.',
@@ -34,7 +34,7 @@ export const benefitCard = {
 export const shops = {
   title: 'Partner shops',
   screenTitle: 'Find a shop',
-  search: 'Search shops or benefits',
+  search: 'Search shops',
   wholePrefecture: 'Whole prefecture',
   withOwnCard: 'With your {{name}} card',
   withFirstCard: 'Once you have a card',

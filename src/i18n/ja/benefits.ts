@@ -1,7 +1,7 @@
 export const tiers = {
   next: '{{name}}まで',
   remainingUnit: 'pt',
-  remaining: '{{name}}まで あと{{points, number}} pt',
+  remaining: '{{name}}まで あと\u2060{{points, number}} pt',
   allReached: 'すべてのカードを獲得しました',
   reached: '獲得済み',
   notReached: '未獲得',
@@ -25,9 +25,9 @@ export const benefitCard = {
   pace_other: 'いまのペースで あと{{count, number}}日ほど',
   deadline: 'このカードを獲得できるのは、{{date}}までです。',
   expiringTitle: 'カードの有効期限が近づいています',
-  expiringMessage: '{{name}}カードが使えるのは{{date}}までです。特典はお早めにご利用ください。',
+  expiringMessage: '{{name}}カードは、{{date}}まで使えます。',
   expiredTitle: 'カードの有効期限が切れました',
-  expiredMessage: '{{name}}カードの有効期限は{{date}}でした。ポイントはそのまま残っています。',
+  expiredMessage: '{{name}}カードは、{{date}}まで有効でした。ポイントは残っています。',
   noTiersMessage: '新しいカードが用意されると、ここに表示されます。',
 };
 

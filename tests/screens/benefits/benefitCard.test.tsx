@@ -112,7 +112,7 @@ describe('the shop list', () => {
 
   it('offers all areas when the search has no match in the municipality', async () => {
     await openBenefitCard();
-    await fillField('Search shops or benefits', 'ﾌﾟｰﾙ');
+    await fillField('Search shops', 'ﾌﾟｰﾙ');
 
     await pressControl('Show all areas');
 
