@@ -15,6 +15,7 @@ import * as rankings from './rankings';
 import * as records from './records';
 import * as reminders from './reminders';
 import * as sync from './sync';
+import * as transfer from './transfer';
 
 export const SCENES: Record<string, Scene> = {
   ...onboarding,
@@ -32,5 +33,6 @@ export const SCENES: Record<string, Scene> = {
   ...reminders,
   ...menu,
   ...account,
+  ...transfer,
   ...progress,
 };

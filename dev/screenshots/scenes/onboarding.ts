@@ -43,8 +43,8 @@ export const showOnboarding: Scene = async (phone, capture) => {
   const group = await seedGroup(phone.server, { name: '総務課', residentIds: [randomUUID()] });
   await phone.fillField(t('groups.joinCode'), group.joinCode);
   await phone.pressControl(t('groups.join'));
-  await phone.waitForText(t('groups.joined'));
-  await capture('onboarding-group-joined');
+  await phone.waitForText(t('groups.onboarding.joinsAtEnd'));
+  await capture('onboarding-group-confirmed');
   await phone.pressControl(t('common.continue'));
 
   await capture('onboarding-health');
