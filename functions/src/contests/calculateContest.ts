@@ -26,9 +26,9 @@ export function calculateContest(
 ): CalculatedContest {
   const dayCount = countElapsedDays(contest, today);
   const totalKey = getContestRankingId(contest.id);
-  const stepsByUserId = new Map<string, number | undefined>();
-  for (const { id, stepTotals } of population.residents)
-    stepsByUserId.set(id, stepTotals[totalKey]);
+  const entrantIds = new Set([...rosters.values()].flat());
+  const entrants = population.residents.filter(({ id }) => entrantIds.has(id));
+  const stepsByUserId = new Map(entrants.map(({ id, stepTotals }) => [id, stepTotals[totalKey]]));
   const getSteps = (userId: string): number => stepsByUserId.get(userId) ?? 0;
 
   const entries: RankingEntry[] = [];

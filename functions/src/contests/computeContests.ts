@@ -13,6 +13,7 @@ import type { ServerContext } from '../runtime/serverContext';
 import { calculateContest } from './calculateContest';
 import {
   getContestsCollection,
+  getRoster,
   getTeamsCollection,
   readContests,
   readTeams,
@@ -43,13 +44,16 @@ export async function listDueContests(
 /** Only the first run reads the groups' members. Later runs take them from the team documents. */
 async function readTeamRosters(
   firestore: Firestore,
-  { startDate }: Contest,
+  contest: Contest,
   teams: TeamDocument[],
 ): Promise<Rosters> {
-  const isFixed = teams.every(({ memberIds }) => memberIds !== undefined);
-  const groupRosters = isFixed ? undefined : await readRosters(firestore, getDayStart(startDate));
+  const isFixed = teams.every((team) => getRoster(contest, team) !== undefined);
+  const rosters = isFixed ? null : await readRosters(firestore, getDayStart(contest.startDate));
   return new Map(
-    teams.map(({ groupId, memberIds }) => [groupId, memberIds ?? groupRosters?.get(groupId) ?? []]),
+    teams.map((team) => [
+      team.groupId,
+      getRoster(contest, team) ?? rosters?.get(team.groupId) ?? [],
+    ]),
   );
 }
 
@@ -67,6 +71,7 @@ export async function stageContest(
   const changedTeams = teams
     .map((team) => ({
       ...team,
+      rosterDate: contest.startDate,
       memberIds: rosters.get(team.groupId),
       rows: result.memberRowsByGroupId.get(team.groupId) ?? [],
     }))

@@ -1,5 +1,6 @@
 import type { DocumentSnapshot, Firestore, Query, Timestamp } from 'firebase-admin/firestore';
 import { contestSchema, type Contest } from '../../../src/domain/contests/contest';
+import type { DateKey } from '../../../src/domain/dates';
 import type { RankingRow } from '../../../src/domain/rankings/ranking';
 import { getCollection, type Collection } from '../firestore/collections';
 import { parseStaffSnapshots } from '../firestore/parseStaffSnapshots';
@@ -9,10 +10,17 @@ import type { OwnerContext } from '../runtime/callable';
 export interface TeamDocument {
   groupId: string;
   enteredAt: Timestamp;
-  /** The group's members when the contest started. Null is a member who is now deleted. */
+  /** The contest's `startDate` when `memberIds` was stored. */
+  rosterDate?: DateKey;
+  /** The group's members when `rosterDate` began. Null is a member who is now deleted. */
   memberIds?: (string | null)[];
   /** The capped average of each member who counts. Names are read on request, so none is stored. */
   rows?: RankingRow[];
+}
+
+/** Returns undefined until the team is fixed, and again if staff change `startDate`. */
+export function getRoster(contest: Contest, team?: TeamDocument): TeamDocument['memberIds'] {
+  return team?.rosterDate === contest.startDate ? team.memberIds : undefined;
 }
 
 export function getContestsCollection(firestore: Firestore): Collection<Omit<Contest, 'id'>> {

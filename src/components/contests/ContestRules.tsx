@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Contest } from '../../domain/contests/contest';
+import { getLastEntryDate, type Contest } from '../../domain/contests/contest';
 import { getLocalizedName } from '../../domain/language';
 import { getLastUploadDate } from '../../domain/periods';
 import { useFormatter } from '../../hooks/ui/useFormatter';
@@ -45,7 +45,7 @@ export function ContestRules({ contest }: { contest: Contest }): ReactNode {
     min: contest.minMemberCount,
     max: contest.maxMemberCount,
     cap: contest.dailyStepCap,
-    startDate: formatter.formatDate(contest.startDate, 'monthDay'),
+    lastEntryDate: formatter.formatDate(getLastEntryDate(contest), 'monthDay'),
     lastUploadDate: formatter.formatDate(getLastUploadDate(contest), 'monthDay'),
   };
   return (

@@ -37,6 +37,8 @@ export function ContestSummary({ status }: { status: ContestStatus }): ReactNode
     formatter.formatDateRange(contest, phase === 'final' ? 'yearMonthDay' : 'monthDay'),
     teamCount && t('contests.teamCount', { count: teamCount }),
   ];
+  // With large text the figures would fill the screen above the ranking. The rules repeat them.
+  const hasFigures = !isLargeText || phase === 'announced';
 
   return (
     <>
@@ -53,12 +55,12 @@ export function ContestSummary({ status }: { status: ContestStatus }): ReactNode
           <AppText variant="caption" color="onSurfaceVariant">
             {captionParts.filter(Boolean).join(' · ')}
           </AppText>
-          {phase !== 'running' && (
+          {(phase !== 'running' || !hasFigures) && (
             <Badge label={phaseLabel} color={phase === 'announced' ? 'info' : 'primary'} />
           )}
         </HeaderRow>
       </View>
-      <ContestFigures contest={contest} />
+      {hasFigures && <ContestFigures contest={contest} />}
       {notices.map((notice) => (
         <Card key={notice} tint="info" style={styles.notice}>
           {!isLargeText && <Icon icon={Info} color="info" />}

@@ -22,7 +22,7 @@ export function GroupRow(): ReactNode {
   }
 
   function getSubtitle(): string {
-    if (groupId === null) return t('contests.home.joinSubtitle');
+    if (groupId === null) return t('contests.openGroup');
     if (contest?.groupId !== groupId) return t('contests.home.noContest');
     const { rank } = contest;
     const name = rank === null ? t('contests.title') : t('contests.home.rank', { rank });

@@ -1,5 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coins from 'lucide-react-native/icons/coins';
+import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
 import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -8,6 +9,7 @@ import Target from 'lucide-react-native/icons/target';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { MAX_ENTRY_AGE_DAYS } from '../../domain/entryDates';
 import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups/group';
+import { LATE_UPLOAD_DAY_COUNT } from '../../domain/periods';
 import {
   DAILY_POINT_CAP,
   DEFERRED_DAILY_LIMIT,
@@ -21,6 +23,7 @@ import { MAX_PIN_ATTEMPT_COUNT, TRANSFER_CODE_LIFETIME_DAYS } from '../../domain
 export const HELP_TOPICS = [
   { topic: 'points', icon: Coins, color: 'points' },
   { topic: 'rankings', icon: Trophy, color: 'purple' },
+  { topic: 'contests', icon: Flag, color: 'cyan' },
   { topic: 'steps', icon: Footprints, color: 'primary' },
   { topic: 'course', icon: MapIcon, color: 'pink' },
   { topic: 'goals', icon: Target, color: 'primary' },
@@ -41,6 +44,7 @@ export const HELP_FIGURES = {
   deferredLimit: DEFERRED_DAILY_LIMIT,
   entryAgeDays: MAX_ENTRY_AGE_DAYS,
   minMemberCount: MIN_RANKED_MEMBER_COUNT,
+  lateUploadDays: LATE_UPLOAD_DAY_COUNT,
   stepLimit: DAILY_STEP_LIMIT,
   readDays: HEALTH_READ_DAY_COUNT,
   maxReadDays: MAX_HEALTH_READ_DAY_COUNT,

@@ -48,6 +48,10 @@ export function getContestPhase(contest: DateRange, today: DateKey): ContestPhas
   return today <= getLastUploadDate(contest) ? 'counting' : 'final';
 }
 
+export function getLastEntryDate({ startDate }: DateRange): DateKey {
+  return addDays(startDate, -1);
+}
+
 /** Counts the days after `today`, so it is 0 on the last day. */
 export function countRemainingDays({ endDate }: DateRange, today: DateKey): number {
   return countDays({ startDate: today, endDate }) - 1;

@@ -1,27 +1,31 @@
 import { useTranslation } from 'react-i18next';
-import { getContestPhase } from '../../domain/contests/contest';
+import { getContestPhase, getLastEntryDate } from '../../domain/contests/contest';
 import type { ContestStatus } from '../../domain/contests/contestStatus';
 import { useUser } from '../account/useAccount';
 import { useRowName } from '../publicNames/useRowName';
 import { useToday } from '../ui/useDeviceStatus';
 import { useFormatter } from '../ui/useFormatter';
 
-/** Says whether the resident's steps count. Undefined when they count for their current group. */
+/** Says whether the resident's steps count. Undefined when there is nothing to explain. */
 export function useParticipationMessage(status: ContestStatus): string | undefined {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { groupId } = useUser();
   const getRowName = useRowName('group');
   const { contest, participation, teamSize, ownRank } = status;
-  const isOpen = getContestPhase(contest, useToday()) === 'announced';
+  const phase = getContestPhase(contest, useToday());
   const bounds = { min: contest.minMemberCount, max: contest.maxMemberCount };
 
   switch (participation) {
     case 'none':
-      if (!isOpen) return t('contests.participation.closed');
-      return t(`contests.participation.${groupId === null ? 'noGroup' : 'notEntered'}`, bounds);
+      if (phase === 'running') return t('contests.participation.closed');
+      if (phase !== 'announced') return undefined;
+      if (groupId === null) return t('contests.participation.noGroup', bounds);
+      return t('contests.participation.notEntered', {
+        date: formatter.formatDate(getLastEntryDate(contest), 'monthDay'),
+      });
     case 'entered':
-      if (!isOpen) return t('contests.participation.awaitingRun');
+      if (phase !== 'announced') return t('contests.participation.awaitingRun');
       return t('contests.participation.entered', {
         date: formatter.formatDate(contest.startDate, 'monthDay'),
       });

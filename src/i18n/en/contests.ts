@@ -14,7 +14,7 @@ export const contests = {
   },
   participation: {
     noGroup: 'Join a group of {{min}} to {{max}} to take part.',
-    notEntered: 'Your group takes part once its organiser enters it.',
+    notEntered: 'To take part, your group’s organiser enters it by {{date}}.',
     entered: 'Whoever is in the group when {{date}} begins is in the team.',
     closed: 'Entry has closed. Anyone can follow the ranking.',
     awaitingRun: 'Your team’s rank will appear at the next hourly update.',
@@ -45,12 +45,13 @@ export const contests = {
   scoringTitle: 'How teams are ranked',
   rules: {
     gather: 'Form a group of {{min}} to {{max}} with colleagues or friends.',
-    enter: 'The organiser enters it on this screen before {{startDate}}.',
+    enter: 'The organiser enters it on this screen by {{lastEntryDate}}.',
     fixedTeam: 'The members at the start are the team. Joining or leaving later changes nothing.',
     average: 'The score is the average daily steps per member. A day without steps counts as 0.',
     cap: 'Up to {{cap, number}} steps count each day. Steps entered by hand do not count.',
     upload: 'After the last day, open the app by {{lastUploadDate}} to send your steps.',
   },
+  groupAndContests: 'Group & contests',
   openGroup: 'Join or create a group',
   enter: 'Enter the contest',
   entered: 'Your group has entered',
@@ -68,7 +69,6 @@ export const contests = {
   },
   home: {
     joinTitle: 'Walk with others',
-    joinSubtitle: 'Join or create a group',
     noContest: 'See the members’ steps',
     rank: 'No. {{rank, number}} in the contest',
   },

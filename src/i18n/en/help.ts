@@ -52,6 +52,28 @@ export const help = {
         },
       ],
     },
+    contests: {
+      title: 'Team contests',
+      summary: 'How to enter, and how teams are ranked',
+      sections: [
+        {
+          heading: 'Take part as a group',
+          body: 'Contests appear on the Group screen. The organiser enters the group by the day before the start.',
+        },
+        {
+          heading: 'The team is fixed at the start',
+          body: 'Joining or leaving the group later changes nothing. A team with too few or too many members at the start is not ranked.',
+        },
+        {
+          heading: 'Daily steps per member',
+          body: 'Each day counts up to the contest’s cap, and a day without steps counts as 0. Steady walking by everyone beats one long hike.',
+        },
+        {
+          heading: 'Final {{lateUploadDays}} days after the end',
+          body: 'Open the app by then to send your steps. You can look at the result at any time afterwards.',
+        },
+      ],
+    },
     steps: {
       title: 'If steps are missing',
       summary: 'Settings to check on your phone',

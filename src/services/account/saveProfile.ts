@@ -6,5 +6,6 @@ import { updateUser } from './userDocument';
 export async function saveProfile(account: Account, profile: Profile): Promise<void> {
   await updateUser(account, profile);
   await account.steps.recalculateRecentDays();
-  void account.sync.syncDueEntries();
+  // Only a sync records `municipalityId` for the recount of this week and month.
+  void account.sync.syncAllEntries();
 }

@@ -55,6 +55,13 @@ it('applies its own dates and cap to a contest that overlaps another', async () 
   expect(await computeAverages('2026-10-02T13:00', 'short')).toEqual([500]);
 });
 
+it('fixes the team again after staff postpone a contest that had started', async () => {
+  await handleComputeRankings(haru);
+  await seedContest(haru, { ...TEST_CONTEST, startDate: '2026-10-10' }, []);
+  await handleLeaveGroup(mika);
+  expect(await computeAverages('2026-10-10T00:00')).toEqual([]);
+});
+
 it('still counts day 1 of a 92-day contest on its last upload date', async () => {
   await seedContest(haru, { ...TEST_CONTEST, endDate: '2026-12-31' }, []);
   await syncSteps(setContextTime(haru, '2027-01-07T22:00'), { '2026-12-31': 10_400 });
