@@ -19,7 +19,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Quantity } from '../ui/Quantity';
 import { StampPicture } from './StampPicture';
 
-const STAMP_SIZE = 60;
+const STAMP_SIZE = 56;
 
 /** Home's summary of the course. Renders nothing when the prefecture has none. */
 export function CourseCard(): ReactNode {
@@ -45,20 +45,22 @@ export function CourseCard(): ReactNode {
   }
 
   const { nextStamp, nextWaypoint, nextWaypointKm, segmentFraction } = progress;
-  const caption = t('course.cardCaption', {
-    courseName,
-    name: getWaypointName(nextStamp.waypoint),
-  });
+  const caption = t('course.nextStamp', { name: getWaypointName(nextStamp.waypoint) });
   const title = t('course.cardTitle', { name: getWaypointName(nextWaypoint) });
   const distance = formatRemainingKm(nextWaypointKm);
-  const label = `${caption}, ${title} ${distance} ${t('units.km')}`;
+  const label = `${courseName}, ${caption}, ${title} ${distance} ${t('units.km')}`;
   return (
     <Card action={{ label, onPress: openCourse }} style={styles.card}>
       {!isLargeText && <StampPicture stamp={nextStamp} size={STAMP_SIZE} isColored={false} />}
       <View style={styles.text}>
-        <AppText variant="caption" color="onSurfaceVariant">
-          {caption}
-        </AppText>
+        <View style={styles.caption}>
+          <AppText variant="captionStrong" color="onSurfaceVariant">
+            {courseName}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {caption}
+          </AppText>
+        </View>
         <View style={styles.title}>
           <AppText variant="bodyStrong">{title}</AppText>
           <Quantity value={distance} unit={t('units.km')} />
@@ -71,8 +73,9 @@ export function CourseCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
-  text: { flex: 1 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
+  text: { flex: 1, paddingLeft: SPACING.xs },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   title: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,19 +11,25 @@ import { HeaderRow } from '../ui/HeaderRow';
 import { Quantity } from '../ui/Quantity';
 import { CourseMap } from './CourseMap';
 
+const MIN_WHOLE_DISTANCE_KM = 100;
+
 export function CourseMapCard({ progress }: { progress: CourseProgress }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { map } = useServices().config;
+  const { lapDistanceKm } = progress;
   // Rounded down, so that an unfinished lap never shows its full length.
-  const distanceKm = Math.floor(progress.lapDistanceKm * 10) / 10;
+  const distance =
+    lapDistanceKm < MIN_WHOLE_DISTANCE_KM
+      ? formatter.formatNumber(Math.floor(lapDistanceKm * 10) / 10, 1)
+      : formatter.formatNumber(Math.floor(lapDistanceKm));
   return (
     <Card style={styles.card}>
       <HeaderRow>
         <View accessible style={styles.distance}>
           <Quantity
             variant="display"
-            value={formatter.formatNumber(distanceKm, 1)}
+            value={distance}
             unit={t('course.lengthUnit', { lengthKm: progress.route.lengthKm })}
           />
         </View>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { CourseProgress } from '../../domain/course/courseProgress';
-import { positionLabel, type Box } from '../../domain/course/mapLabels';
+import { isOverlapping, positionLabel, type Box } from '../../domain/course/mapLabels';
 import type { MapPoint } from '../../domain/prefectureMap';
 import { useCourseText } from '../../hooks/course/useCourseText';
 import { usePreferences } from '../../hooks/ui/usePreferences';
@@ -44,21 +44,33 @@ export function CourseMapMarkers({
   const { route, nextStamp, point } = progress;
 
   function createSquare({ x, y }: MapPoint, size: number): Box {
-    return { x: x / unitsPerDp, y: y / unitsPerDp, width: size, height: size };
+    return {
+      x: Math.round(x / unitsPerDp),
+      y: Math.round(y / unitsPerDp),
+      width: size,
+      height: size,
+    };
   }
 
+  const marker = createSquare(point, MARKER_SIZE);
+
   function createLabel(text: string, target: MapPoint, obstacles: Box[]): Box & { text: string } {
+    const targetBox = createSquare(target, LABEL_TARGET_SIZE);
     const size = {
       width: text.length * CHARACTER_WIDTHS[language] + SPACING.sm,
       height: TYPOGRAPHY.captionStrong.lineHeight,
     };
     return {
-      ...positionLabel(size, createSquare(target, LABEL_TARGET_SIZE), obstacles, width),
+      ...positionLabel(
+        size,
+        isOverlapping(targetBox, marker) ? marker : targetBox,
+        obstacles,
+        width,
+      ),
       text,
     };
   }
 
-  const marker = createSquare(point, MARKER_SIZE);
   const startText = t('course.start', { name: getWaypointName(route.start) });
   const obstacles = [
     marker,

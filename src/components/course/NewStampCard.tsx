@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Stamp } from '../../domain/course/courseProgress';
 import { useCourseText } from '../../hooks/course/useCourseText';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
@@ -18,8 +18,9 @@ import { StampDescription } from './StampDescription';
 import { StampPicture } from './StampPicture';
 
 const STAMP_SIZE = 160;
-const LARGE_TEXT_STAMP_SIZE = 96;
+const COMPACT_STAMP_SIZE = 96;
 const OTHER_STAMP_SIZE = 40;
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 720;
 
 function OtherStamps({ stamps }: { stamps: Stamp[] }): ReactNode {
   const { t } = useTranslation();
@@ -49,7 +50,8 @@ export function NewStampCard({ stamp, otherStamps, onClose }: NewStampCardProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const { isLargeText } = useTheme();
+  const { height } = useWindowDimensions();
+  const isCompact = useTheme().isLargeText || height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   const { waypoint, index, lapCount, ordinal, lastDate } = stamp;
   const name = useCourseText().getWaypointName(waypoint);
   const title =
@@ -79,13 +81,13 @@ export function NewStampCard({ stamp, otherStamps, onClose }: NewStampCardProps)
       <AnimatedStamp
         key={ordinal}
         stamp={stamp}
-        size={isLargeText ? LARGE_TEXT_STAMP_SIZE : STAMP_SIZE}
+        size={isCompact ? COMPACT_STAMP_SIZE : STAMP_SIZE}
       />
       <View>
         <AppText variant="caption" color="onSurfaceVariant" align="center">
           {[t('newStamp.ordinal', { number: ordinal }), date].filter(Boolean).join(' · ')}
         </AppText>
-        <AppText role="heading" variant={isLargeText ? 'heading' : 'title'} align="center">
+        <AppText role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
           {title}
         </AppText>
       </View>

@@ -4,18 +4,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/account/useAccount';
 import { useAnimatedNumber } from '../../hooks/ui/useAnimatedNumber';
+import { useTheme } from '../../theme/Theme';
 import { Chip } from '../ui/Chip';
 
 export function BalanceButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const points = useUser().pointsBalance;
   const animatedPoints = useAnimatedNumber(points, points);
   return (
     <Chip
       label={t('units.pointAmount', { points: Math.round(animatedPoints) })}
       accessibilityLabel={t('home.balanceLabel', { points })}
-      icon={Coins}
+      icon={isLargeText ? undefined : Coins}
       iconColor="points"
       onPress={() => navigation.navigate('Points')}
     />

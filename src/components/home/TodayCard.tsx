@@ -8,7 +8,8 @@ import { useHealthStatus } from '../../hooks/steps/useHealthStatus';
 import { useStepGoal } from '../../hooks/steps/useStepGoal';
 import { useTodaySteps } from '../../hooks/steps/useTodaySteps';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
-import { SPACING } from '../../theme/dimensions';
+import { RADIUS, SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
 import { StepMetrics } from '../steps/StepMetrics';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -21,6 +22,7 @@ import { StepRing } from './StepRing';
 export function TodayCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const season = getSeason(useToday());
   const day = useTodaySteps();
   const goal = useStepGoal();
@@ -46,7 +48,11 @@ export function TodayCard(): ReactNode {
             <StepRing steps={day?.steps} goal={goal} />
           </GoalCelebration>
         </Touchable>
-        {day && <StepAwardBadge day={day} />}
+        {day && (
+          <View style={[styles.badgeBackground, { backgroundColor: colors.surface }]}>
+            <StepAwardBadge day={day} />
+          </View>
+        )}
       </View>
       <View style={styles.metrics}>
         <StepMetrics metrics={day} action={sourcesAction} />
@@ -70,5 +76,7 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     paddingTop: SPACING.lg,
   },
+  // The badge is translucent, and a long one covers the picture's trees.
+  badgeBackground: { maxWidth: '100%', borderRadius: RADIUS.pill },
   metrics: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScaledWindowWidth } from '../../hooks/ui/useScaledWindowWidth';
 import type { ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/dimensions';
-import { useTheme } from '../../theme/Theme';
 import { Card } from './Card';
+
+const MIN_FULL_SPACING_WIDTH = 360;
 
 interface DialogCardProps {
   tint?: ColorToken;
@@ -15,7 +17,7 @@ interface DialogCardProps {
 
 /** The card of a dialog, for content that `Dialog` cannot lay out. Its parent is an `Overlay`. */
 export function DialogCard({ tint, actions, children }: DialogCardProps): ReactNode {
-  const spacing = useTheme().isLargeText ? SPACING.md : SPACING.xl;
+  const spacing = useScaledWindowWidth() < MIN_FULL_SPACING_WIDTH ? SPACING.md : SPACING.xl;
   const marginBottom = useSafeAreaInsets().bottom + spacing;
   return (
     <Card

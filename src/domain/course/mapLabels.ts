@@ -8,7 +8,7 @@ interface Size {
 /** `x` and `y` are its centre. */
 export type Box = MapPoint & Size;
 
-function isOverlapping(first: Box, second: Box): boolean {
+export function isOverlapping(first: Box, second: Box): boolean {
   return (
     Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
     Math.abs(first.y - second.y) < (first.height + second.height) / 2
@@ -28,12 +28,10 @@ const DIRECTIONS = [
   [1, 0],
   [-1, 0],
   [0, 1],
-  [-0.7, -1],
-  [0.7, -1],
-  [-0.7, 1],
-  [0.7, 1],
-  [0, -2],
-  [0, 2],
+  [-0.8, -1],
+  [0.8, -1],
+  [-0.8, 1],
+  [0.8, 1],
 ] as const;
 
 /** Returns the box next to `target` and within `mapWidth` that covers the least of `obstacles`. */

@@ -1,5 +1,5 @@
 export const course = {
-  cardCaption: '{{courseName}} · Next stamp: {{name}}',
+  nextStamp: 'Next stamp: {{name}}',
   cardTitle: '{{name}} in',
   lengthUnit: 'km / {{lengthKm, number}}\u00a0km',
   lap: 'Lap {{lap}}',

@@ -1,5 +1,5 @@
 export const course = {
-  cardCaption: '{{courseName}} · 次のスタンプは{{name}}',
+  nextStamp: '次のスタンプは{{name}}',
   cardTitle: '{{name}}まで あと',
   lengthUnit: 'km / {{lengthKm, number}}\u00a0km',
   lap: '{{lap}}周目',

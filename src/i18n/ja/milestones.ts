@@ -3,7 +3,7 @@ export const milestones = {
   empty: '目標の達成や血圧の記録、特典カードの獲得がここに並びます。',
   tier: {
     title: '{{name}}カード獲得',
-    message: '{{points, number}}ポイント達成です。カードを使っても減りません。',
+    message: '{{points, number}}\u00a0pt 達成です。カードを使っても減りません。',
   },
   bloodPressureDays: {
     title: '血圧の記録 {{days}}日達成',

@@ -45,7 +45,7 @@ beforeAll(() =>
 it('shows the next waypoint in km and steps, and the next stamp at the resident’s pace', async () => {
   await launchWithSteps([3500, 3500]);
 
-  await pressControl('Around Yamaguchi · Next stamp: Nagato City, Sanmi in 1.2 km');
+  await pressControl('Around Yamaguchi, Next stamp: Nagato City, Sanmi in 1.2 km');
 
   await expectText('About 1,500 steps');
   await expectButton(/^Nagato City stamp in 15.6.km, About 6 days at your pace$/);

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
-import { DAY_MS } from '../../../src/domain/dates';
+import { combineDateAndTime, DAY_MS } from '../../../src/domain/dates';
 import { readUser } from '../../support/account/testUsers';
 import { createEstablishedPhone } from '../../support/phone/establishedPhone';
 import { network } from '../../support/phone/network';
@@ -96,6 +96,17 @@ it('shrinks the health banner to its title and link after steps are typed', asyn
   await expectButton('Open settings');
   await expectButton('Enter steps');
   expect(screen.queryByText(/^Allow access/)).toBeNull();
+});
+
+it('states on the blood pressure tile that only the morning has a reading', async () => {
+  const phone = await createEstablishedPhone();
+  const recordedAt = combineDateAndTime(phone.getDate(-1), { hour: 7, minute: 0 });
+  await storeRecord(phone.server, { type: 'bp', systolic: 128, diastolic: 82, recordedAt });
+  phone.clock.setTime(recordedAt);
+
+  await launchApp(phone);
+
+  await expectButton(/^Log: Blood pressure, Morning done, evening not yet/);
 });
 
 it('offers no points on a tile at the daily cap', async () => {
