@@ -8,15 +8,11 @@ import { seedGroup } from '../../seed/seedGroup';
 import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
 import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
+import { openGroupScreen } from './openScreens';
 import { PINNED_ROW_LABEL, waitForPinnedRow } from './pinnedRow';
 
 const [RUNNING_CONTEST, OPEN_CONTEST, FINAL_CONTEST] = DEMO_CONTESTS;
 type DemoContest = (typeof DEMO_CONTESTS)[number];
-
-async function openGroupScreen(phone: PreviewPhone): Promise<void> {
-  await phone.pressControl(phone.t('tabs.Menu'), 'tab');
-  await phone.pressControl(new RegExp(`^${phone.t('groups.title')},`));
-}
 
 function openContest(phone: PreviewPhone, contest: DemoContest): Promise<void> {
   return phone.pressControl(getContestTitle(contest, phone.variant.language));

@@ -2,14 +2,10 @@ import { createAppInvitationUrl } from '../../../src/domain/groups/invitation';
 import { DEMO_JOIN_CODE, DEMO_RESIDENT_ID } from '../../seed/testLogins';
 import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
+import { openGroupScreen } from './openScreens';
 import { scrollToText } from './scrollToText';
 
 const MEMBER_ROW_LABEL = /^([12]位,|Rank [12],)/;
-
-async function openGroupScreen(phone: PreviewPhone): Promise<void> {
-  await phone.pressControl(phone.t('tabs.Menu'), 'tab');
-  await phone.pressControl(new RegExp(`^${phone.t('groups.title')},`));
-}
 
 function openInvitationLink({ page }: PreviewPhone): Promise<void> {
   const link = createAppInvitationUrl(DEMO_JOIN_CODE);

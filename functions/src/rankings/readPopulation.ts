@@ -15,6 +15,8 @@ import type { Exclusions } from './exclusions';
 import type { Population, RankedGroup, Resident } from './population';
 
 const RESIDENT_FIELDS: (keyof UserDocument)[] = [
+  // `snapshot.id` is a slice that retains the whole document path, 96 bytes more per resident.
+  'id',
   'nickname',
   'isAnonymous',
   'isNameHidden',
@@ -46,8 +48,8 @@ function listResidentFields({ endedPeriods, contests }: PopulationRequest): (str
 }
 
 /** Reduces the daily counts to one total per contest, so that they are not retained. */
-function toResident(id: string, user: UserDocument, contests: Contest[]): Resident {
-  const { birthYear, sex, municipalityId, groupId, stepTotals } = user;
+function toResident(user: UserDocument, contests: Contest[]): Resident {
+  const { id, birthYear, sex, municipalityId, groupId, stepTotals } = user;
   // A projection omits a map in which it matches no key.
   const { rankedStepsByDate = {}, municipalityIdsByPeriod = {} } = user;
   for (const contest of contests) {
@@ -75,8 +77,8 @@ async function readResidents(
   const residents: Resident[] = [];
   for await (const snapshot of streamDocuments(query, listResidentFields(request))) {
     const user = snapshot.data();
-    if (user.deleted || request.exclusions.groupIdsByUserId.has(snapshot.id)) continue;
-    residents.push(toResident(snapshot.id, user, request.contests));
+    if (user.deleted || request.exclusions.groupIdsByUserId.has(user.id)) continue;
+    residents.push(toResident(user, request.contests));
   }
   return residents;
 }
