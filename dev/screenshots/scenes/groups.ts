@@ -3,7 +3,6 @@ import { DEMO_JOIN_CODE, DEMO_RESIDENT_ID } from '../../seed/testLogins';
 import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
 import { openGroupScreen } from './openScreens';
-import { scrollToText } from './scrollToText';
 
 const MEMBER_ROW_LABEL = /^([12]位,|Rank [12],)/;
 
@@ -26,8 +25,6 @@ export const showGroup: Scene = async (phone, capture) => {
   await phone.pressControl(new RegExp(`^${t('groups.invitation.open')}$`));
   await capture('group-invitation');
   await phone.pressControl(t('common.close'));
-  await scrollToText(phone, t('groups.unsyncedMembers.week'));
-  await capture('group-unsynced-members');
   await phone.pressControl(MEMBER_ROW_LABEL);
   await capture('group-member-actions');
   await phone.pressControl(t('common.close'));

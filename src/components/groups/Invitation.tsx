@@ -36,7 +36,11 @@ function Invitation({ group, shareLabel, onCopied }: InvitationProps): ReactNode
           {joinCode}
         </AppText>
       </View>
-      <CodeButtons code={group.joinCode} share={{ label: shareLabel, text }} onCopied={onCopied} />
+      <CodeButtons
+        code={group.joinCode}
+        share={{ label: shareLabel, variant: 'primary', text }}
+        onCopied={onCopied}
+      />
       <AppText variant="caption" color="onSurfaceVariant" align="center">
         {t('groups.invitation.hint')}
       </AppText>

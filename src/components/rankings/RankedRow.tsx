@@ -58,6 +58,7 @@ export function RankedRow({
     ? t('rankings.rank', { rank: row.rank })
     : formatter.formatNumber(row.rank);
   const rankColor = isRanked && row.rank <= MAX_MEDAL_RANK ? 'points' : 'onSurfaceVariant';
+  const avatarColor = isRanked ? getAvatarColor(name) : 'onSurfaceVariant';
   const ownFill = { backgroundColor: applyOpacity(colors.primary, OPACITY.tintFill) };
   const stepsText = isStacked
     ? t('units.stepCount', { count: row.avgSteps })
@@ -75,7 +76,7 @@ export function RankedRow({
         >
           {isRanked ? rankText : '–'}
         </AppText>
-        {isAvatarShown && <Avatar name={name} color={isOwn ? 'primary' : getAvatarColor(name)} />}
+        {isAvatarShown && <Avatar name={name} color={isOwn ? 'primary' : avatarColor} />}
       </View>
       <RowText
         rank={isRanked ? row.rank : null}

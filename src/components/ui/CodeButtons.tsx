@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/ui/useServices';
 import { useToast } from '../../hooks/ui/useToast';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { Columns } from './Columns';
 
 interface CodeButtonsProps {
   code: string;
   /** Adds a button that opens the share sheet with `text`. */
-  share?: { label: string; text: string };
+  share?: Pick<ButtonProps, 'label' | 'variant'> & { text: string };
   onCopied?: () => void;
 }
 
@@ -36,7 +36,7 @@ export function CodeButtons({ code, share, onCopied }: CodeButtonsProps): ReactN
       />
       {share && (
         <Button
-          variant="secondary"
+          variant={share.variant ?? 'secondary'}
           icon={Share}
           label={share.label}
           onPress={() => void sharing.shareText(share.text).catch(showError)}

@@ -43,6 +43,10 @@ export const help = {
           body: 'A group is ranked once it has {{minMemberCount}} members, by the average of all of them. A municipality’s average is over the residents who used the app in that period.',
         },
         {
+          heading: 'Inviting people to a group',
+          body: 'On the Group screen, press Invite to send a link or show a QR code. People join only when they press Join. Members who have not opened the app this week or month are listed as “Not sent yet”.',
+        },
+        {
           heading: 'Steps that are left out',
           body: 'Steps you type in, and days with more than {{stepLimit, number}} steps, are not ranked.',
         },
@@ -80,11 +84,15 @@ export const help = {
       sections: [
         {
           heading: 'Refresh your steps',
-          body: 'Pull down on Home to read your steps again. Each time you open the app it reads the last {{readDays}} days, or up to {{maxReadDays}} after a longer break. Open it at least once a week.',
+          body: 'Pull down on Home to read your steps again. Each time you open the app it reads the last {{readDays}} days, and once a day up to {{maxReadDays}}. Open it at least once a week.',
         },
         {
           heading: 'Phone settings that interfere',
           body: 'Battery saver and battery optimisation can stop your step-counting app, so exempt it from them. Flight mode and data saver delay uploads. Keep the date and time set automatically.',
+        },
+        {
+          heading: 'If you typed steps on the wrong day',
+          body: 'Choose that day under “Enter steps”, then remove its steps.',
         },
         {
           heading: 'If another app shows a different number',

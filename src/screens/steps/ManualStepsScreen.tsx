@@ -10,7 +10,7 @@ import { SelectField } from '../../components/ui/form/SelectField';
 import { UnsavedChangesGuard } from '../../components/ui/form/UnsavedChangesGuard';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
-import { getDayRange, listDates } from '../../domain/dates';
+import { getDayRange, listDates, SUPPORTED_DATE_RANGE } from '../../domain/dates';
 import { getEntryDateRange } from '../../domain/entryDates';
 import { MANUAL_STEP_BOUNDS, manualStepsSchema } from '../../domain/steps/manualSteps';
 import { useRemoveManualSteps, useSaveManualSteps } from '../../hooks/steps/useManualSteps';
@@ -28,8 +28,10 @@ export function ManualStepsScreen({ route }: ScreenProps<'ManualSteps'>): ReactN
   const [date, setDate] = useState(initialDate);
   const storedDay = useSteps(getDayRange(date)).get(date);
   const isMeasured = storedDay?.source === 'health';
-  // `initialDate` can be older than the range, so that any typed day can be corrected.
-  const dateOptions = [...new Set([initialDate, ...listDates(getEntryDateRange(today))])]
+  // Any typed day can be removed: an old one, and one typed while the clock ran ahead.
+  const laterDates = useSteps({ ...SUPPORTED_DATE_RANGE, startDate: today }).keys();
+  const dates = new Set([initialDate, ...listDates(getEntryDateRange(today)), ...laterDates]);
+  const dateOptions = [...dates]
     .sort()
     .reverse()
     .map((value) => ({ value, label: formatter.formatRelativeDate(value) }));

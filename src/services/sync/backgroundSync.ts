@@ -1,15 +1,21 @@
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { CoreServices } from '../CoreServices';
 import type { Session } from '../session/Session';
+import type { OutboxEntry } from '../storage/localData';
+import { isPermanentFailure } from './retryPolicy';
+
+function isRetryable({ failureReason }: OutboxEntry): boolean {
+  return failureReason === null || !isPermanentFailure(failureReason);
+}
 
 /** The job only uploads the outbox: Health Connect refuses reads from the background. */
 export function startBackgroundSync({ backgroundJobs }: CoreServices, session: Session): void {
-  const hasUnsentEntries = (): boolean =>
-    (session.getAccount()?.localStore.getData().outbox.length ?? 0) > 0;
+  const hasRetryableEntry = (): boolean =>
+    session.getAccount()?.localStore.getData().outbox.some(isRetryable) ?? false;
   const setHasWork = backgroundJobs.addJob(async () => {
-    if (hasUnsentEntries()) await session.getAccount()?.sync.syncAllEntries();
+    if (hasRetryableEntry()) await session.getAccount()?.sync.syncAllEntries();
   });
-  const reportWork = (): void => setHasWork(hasUnsentEntries());
+  const reportWork = (): void => setHasWork(hasRetryableEntry());
 
   let unsubscribeFromOutbox: Unsubscribe | undefined;
   session.store.subscribe(({ status }) => {

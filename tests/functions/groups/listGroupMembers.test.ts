@@ -3,10 +3,13 @@ import { handleJoinGroup } from '../../../functions/src/groups/joinGroup';
 import { handleLeaveGroup } from '../../../functions/src/groups/leaveGroup';
 import { handleListGroupMembers } from '../../../functions/src/groups/listGroupMembers';
 import { handleRemoveGroupMember } from '../../../functions/src/groups/manageGroup';
-import { readCachedMemberList } from '../../../functions/src/groups/memberListCache';
+import {
+  getMemberListRef,
+  readCachedMemberList,
+} from '../../../functions/src/groups/memberListCache';
 import { handleSetAnonymity } from '../../../functions/src/publicNames/setAnonymity';
 import { createTestUsers, createTestUser, readUser } from '../../support/account/testUsers';
-import { createTestGroup } from '../../support/groups/testGroups';
+import { createTestGroup, readGroup } from '../../support/groups/testGroups';
 import { setContextTime, createIsolatedContext } from '../../support/server/contexts';
 import { expectRefusal } from '../../support/server/expectRefusal';
 import { syncSteps } from '../../support/steps/syncSteps';
@@ -32,12 +35,33 @@ beforeEach(async () => {
   group = await createTestGroup(owner, [member]);
 });
 
-it('returns only the id, nickname, rank and average of each member', async () => {
+it('returns only the id, nickname, rank, average and sync status of each member', async () => {
   await syncSteps(member, { '2027-01-04': 10_000 });
   expect((await handleListGroupMembers(owner)).members).toEqual([
-    { targetId: 'member', label: 'Mika', avgSteps: 2000, rank: 1 },
-    { targetId: 'owner', label: 'Haru', avgSteps: 0, rank: 2 },
+    { targetId: 'member', label: 'Mika', avgSteps: 2000, rank: 1, hasSynced: true },
+    { targetId: 'owner', label: 'Haru', avgSteps: 0, rank: 2, hasSynced: false },
   ]);
+});
+
+it('averages over the 8 elapsed days when periodType is month', async () => {
+  await syncSteps(member, { '2027-01-02': 14_000, '2027-01-04': 10_000 });
+  const { members } = await handleListGroupMembers(owner, { periodType: 'month' });
+  expect(members[0]).toMatchObject({ targetId: 'member', avgSteps: 3000 });
+});
+
+it.each([
+  ['week', false],
+  ['month', true],
+])('a member who last synced on 2 January has synced this %s: %s', async (periodType, expected) => {
+  await syncSteps(setContextTime(member, '2027-01-02T12:00'), {});
+  const { members } = await handleListGroupMembers(owner, { periodType });
+  expect(members.find(({ targetId }) => targetId === 'member').hasSynced).toBe(expected);
+});
+
+it('lists a member who synced without steps before one who has not synced', async () => {
+  await syncSteps(owner, {});
+  const { members } = await handleListGroupMembers(owner);
+  expect(members.map(({ targetId }) => targetId)).toEqual(['owner', 'member']);
 });
 
 it('refuses a caller who has left', async () => {
@@ -77,10 +101,17 @@ describe('in a group of 21 whose list was read at 12:00', () => {
     expect(row.avgSteps).toBe(expectedAverage);
   });
 
-  it('includes a caller who joined since', async () => {
+  it('includes a member who joined since', async () => {
     const newMember = await createTestUser(context);
     await handleJoinGroup(newMember, group);
-    expect(await findListedMember(newMember, newMember.userId)).toBeDefined();
+    expect(await findListedMember(owner, newMember.userId)).toBeDefined();
+  });
+
+  it('ignores a stored list that has no memberCount', async () => {
+    const entries = [{ targetId: 'member', label: 'Mika', avgSteps: 0 }];
+    const storedList = { revision: 'first', entries, computedAt: new Date(context.now) };
+    await getMemberListRef(context.firestore, group.groupId).set(storedList);
+    expect((await handleListGroupMembers(owner)).members).toHaveLength(21);
   });
 
   it('omits a member who left since', async () => {
@@ -96,9 +127,9 @@ describe('in a group of 21 whose list was read at 12:00', () => {
 
   it('does not cache a list that was invalidated while it was computed', async () => {
     const caller = setContextTime(owner, '2027-01-08T14:00');
-    await readCachedMemberList(caller, group.groupId, async () => {
+    await readCachedMemberList(caller, await readGroup(context, group.groupId), async () => {
       await handleSetAnonymity(member, { isAnonymous: true });
-      const entries = [{ targetId: 'member', label: 'Mika', avgSteps: 0 }];
+      const entries = [{ targetId: 'member', label: 'Mika', avgSteps: { week: 0, month: 0 } }];
       return { entries, computedAt: caller.now };
     });
     expect(await serializeMembers(caller)).not.toContain('Mika');

@@ -72,6 +72,10 @@ describe('when the rules refuse one of seven entries', () => {
     ]);
   });
 
+  it('unregisters the background task', async () => {
+    await waitUntil(() => expect(phone.backgroundTask.isRegistered).toBe(false));
+  });
+
   it('reports the failure without personal data', () => {
     expect(phone.crashReporter.reportFailure.mock.calls).toEqual([
       ['upload_failed', { reason: 'permission_denied' }],
