@@ -1,5 +1,6 @@
 import { normalizeText } from '../../src/domain/input';
 
+const MAX_EXCERPT_LENGTH = 60;
 /** Control characters other than a tab or line feed, zero-width spaces and byte-order marks. */
 const INVISIBLE_CHARACTERS = /[^\P{Cc}\t\n]|[\u200b\u2060\ufeff]/gu;
 /** The apostrophe with which a CSV export keeps text from being a formula. */
@@ -7,7 +8,7 @@ const FORMULA_ESCAPE = /^'(?=[=+\-@＝＋－＠])/;
 /** Hand-kept sheets mark an empty cell with a dash. */
 const DASHES_ONLY = /^[-\u2010-\u2015−－ーｰ─]+$/;
 
-/** Returns the text as its author meant it, or '' for an empty cell. Keeps character widths. */
+/** Returns the trimmed, visible text, or '' for an empty cell. Keeps character widths. */
 export function cleanCellText(text: string): string {
   const cleanedText = text.replace(INVISIBLE_CHARACTERS, '').trim().replace(FORMULA_ESCAPE, '');
   return DASHES_ONLY.test(cleanedText) ? '' : cleanedText;
@@ -25,4 +26,11 @@ export function splitRange(text: string): string[] {
     .replace(/(?<=(から|[~〜]).*)まで$/, '')
     .split(/[~〜]|から| [-–] /)
     .map((bound) => bound.trim());
+}
+
+/** Returns the start of `text` on one line. */
+export function toExcerpt(text: string): string {
+  const characters = [...text.trim().replace(/\s+/g, ' ')];
+  const ellipsis = characters.length > MAX_EXCERPT_LENGTH ? '…' : '';
+  return characters.slice(0, MAX_EXCERPT_LENGTH).join('') + ellipsis;
 }

@@ -14,7 +14,7 @@ function describeResult(rowPlan: RowPlan, plan: ImportPlan, isApplied: boolean):
     return (isApplied ? APPLIED_RESULTS : PREVIEW_RESULTS)[rowPlan.status];
   }
   const reasons = rowPlan.problems.map((problem) => describeProblem(problem, rowPlan.row, plan).ja);
-  return ['取り込めません。', ...reasons].join('\n');
+  return ['取り込めません。', ...reasons].join('');
 }
 
 /** Returns the sender's rows at their own row numbers, with an id column and a result column. */

@@ -1,17 +1,9 @@
 import type { Language } from '../../src/domain/language';
 import type { Problem } from '../cells/CellError';
+import { toExcerpt } from '../cells/cellText';
 import type { SheetRow } from '../spreadsheets/sheet';
 import { selectCell } from './parseRow';
 import type { ImportPlan } from './planImport';
-
-const MAX_EXCERPT_LENGTH = 60;
-
-/** Returns the start of `text` on one line. */
-export function toExcerpt(text: string): string {
-  const characters = [...text.trim().replace(/\s+/g, ' ')];
-  const ellipsis = characters.length > MAX_EXCERPT_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_EXCERPT_LENGTH).join('') + ellipsis;
-}
 
 /** Names the heading, the value and the remedy. */
 export function describeProblem(

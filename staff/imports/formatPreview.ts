@@ -1,6 +1,7 @@
+import { toExcerpt } from '../cells/cellText';
 import { formatCell } from '../layouts/layouts';
 import type { Column, RowValues, SheetLayout } from '../layouts/SheetLayout';
-import { describeProblem, toExcerpt } from './describeProblem';
+import { describeProblem } from './describeProblem';
 import type { AcceptedRow } from './ImportPlanner';
 import { countRows, type ImportPlan } from './planImport';
 

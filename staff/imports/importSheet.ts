@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
+import { toExcerpt } from '../cells/cellText';
 import type { CollectionName } from '../layouts/collectionNames';
 import { readCollection } from '../layouts/readCollection';
 import { writeAuditEntry } from '../runtime/auditLog';
@@ -15,7 +16,6 @@ import {
 import { readSheet } from '../spreadsheets/readSheet';
 import { writeSheet } from '../spreadsheets/writeSheet';
 import { createResultRows } from './createResultRows';
-import { toExcerpt } from './describeProblem';
 import { formatPreview } from './formatPreview';
 import type { AcceptedRow } from './ImportPlanner';
 import { countRows, planImport, type ImportPlan, type PlanOptions } from './planImport';

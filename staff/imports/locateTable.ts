@@ -1,4 +1,4 @@
-import { toComparisonKey } from '../cells/cellText';
+import { toComparisonKey, toExcerpt } from '../cells/cellText';
 import { FIRST_STANDARD_CODE_HEADING, ID_COLUMN, SOURCE_ID_COLUMN } from '../layouts/columns';
 import type { Column, SheetLayout } from '../layouts/SheetLayout';
 import { CommandError } from '../runtime/CommandError';
@@ -71,23 +71,35 @@ function listAcceptedHeadings(column: Column): string[] {
   return column === ID_COLUMN ? column.headings : [...column.headings, column.field];
 }
 
+function createMissingHeaderError(
+  { rows, otherSheetNames }: Sheet,
+  layout: SheetLayout,
+): CommandError {
+  const start = rows[0] ? `starts with "${toExcerpt(rows[0].cells.join(' '))}"` : 'is empty';
+  const examples = layout.requiredFields.map((field) => getColumn(layout, field).headings[0]);
+  const sentences = [
+    `The sheet ${start}, and has no known heading.`,
+    `Use headings such as ${examples.join(', ')}, or pass --column field=heading.`,
+  ];
+  if (otherSheetNames.length > 0) {
+    sentences.push(`--sheet selects another sheet: ${otherSheetNames.join(', ')}.`);
+  }
+  return new CommandError(sentences.join(' '));
+}
+
 /** The header is the first of the top rows with the most known headings. */
-function findHeader({ rows }: Sheet, layout: SheetLayout, assignments: Assignment[]): SheetRow {
+function findHeader(sheet: Sheet, layout: SheetLayout, assignments: Assignment[]): SheetRow {
   const headings = [
     ...layout.columns.flatMap(listAcceptedHeadings),
     ...assignments.map(([, heading]) => heading),
   ];
   const keys = new Set(headings.filter(Boolean).map(toHeadingKey));
-  const matchCounts = rows
+  const matchCounts = sheet.rows
     .slice(0, MAX_HEADER_ROW_COUNT)
     .map(({ cells }) => cells.filter((cell) => keys.has(toHeadingKey(cell))).length);
-  const header = rows[matchCounts.indexOf(Math.max(1, ...matchCounts))];
-  if (header !== undefined) return header;
-
-  const examples = layout.requiredFields.map((field) => getColumn(layout, field).headings[0]);
-  throw new CommandError(
-    `The sheet has no heading row. Use headings such as ${examples.join(', ')}, or pass --column field=heading.`,
-  );
+  const header = sheet.rows[matchCounts.indexOf(Math.max(1, ...matchCounts))];
+  if (header === undefined) throw createMissingHeaderError(sheet, layout);
+  return header;
 }
 
 function listColumnIndexes(header: SheetRow, column: Column, assignedHeading?: string): number[] {

@@ -7,11 +7,14 @@ import { hasText, type SheetRow } from '../spreadsheets/sheet';
 import { getColumn, type Assignment, type ColumnMapping, type Table } from './locateTable';
 
 const MAX_CELL_LENGTH = 5000;
+/** In a table with this many columns, a data row has more than one cell. */
+const MIN_WIDE_TABLE_COLUMN_COUNT = 3;
 /** An empty cell keeps the stored value, so removing one takes this text. */
 const REMOVAL_MARK = /^[(（]削除[)）]$/;
+const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
 const TOTAL_OR_EXAMPLE_LABEL =
   /^[(【]?((合|小|総|総合)?計|total|以上|(記入|記載|入力)?例)[)】:]?(\d+[件店]舗?)?$/;
-const NOTE_LABEL = /^([※*#]|\(?(注\d*|備考|出典|資料|source|notes?)[):])/;
+const NOTE_LABEL = /^([※*#【■●<]|\(?(注\d*|備考|出典|資料|source|notes?)[):])/;
 
 /** Returns the first of the mapping's cells that is not empty, or else its first. */
 export function selectCell(
@@ -26,6 +29,12 @@ export function selectCell(
 function parseCell(column: Column, text: string): RowValues {
   if (text === '') return {};
   if (REMOVAL_MARK.test(text)) return { [column.field]: null };
+  if (FORMULA_ERROR.test(text)) {
+    throw new CellError({
+      en: 'It is a formula error. Enter the value itself.',
+      ja: '数式がエラーになっています。値を直接入力してください。',
+    });
+  }
   if (text.length > MAX_CELL_LENGTH) {
     throw new CellError({
       en: `Shorten it to ${MAX_CELL_LENGTH} characters.`,
@@ -48,22 +57,24 @@ function addCellValues(values: RowValues, column: Column, text: string): void {
   }
 }
 
-/** With defaults, a footer in the name column would otherwise be a valid row. */
-function isAnnotationRow({ cells }: SheetRow): boolean {
+/** With defaults, a subheading or footer in the name column would otherwise be a valid row. */
+function isAnnotationRow({ cells }: SheetRow, { mappings }: Table): boolean {
   const [label = '', ...otherCells] = cells.filter((cell) => cell.trim() !== '');
   const key = toComparisonKey(label);
-  return TOTAL_OR_EXAMPLE_LABEL.test(key) || (otherCells.length === 0 && NOTE_LABEL.test(key));
+  if (TOTAL_OR_EXAMPLE_LABEL.test(key)) return true;
+  const isWideTable = mappings.length >= MIN_WIDE_TABLE_COLUMN_COUNT;
+  return otherCells.length === 0 && (isWideTable || NOTE_LABEL.test(key));
 }
 
-function findShapeProblem(row: SheetRow, { header }: Table): Problem | undefined {
-  if (isAnnotationRow(row)) {
+function findShapeProblem(row: SheetRow, table: Table): Problem | undefined {
+  if (isAnnotationRow(row, table)) {
     const remedy = {
-      en: 'It looks like a total, an example or a note. Delete the row.',
-      ja: '合計、記入例、注記の行は取り込めません。行を削除してください。',
+      en: 'It looks like a subheading, a total, an example or a note. Delete or complete the row.',
+      ja: '小見出し、合計、記入例、注記の行のようです。行を削除するか、ほかの欄も記入してください。',
     };
     return { field: null, remedy };
   }
-  if (hasText(row.cells.slice(header.cells.length))) {
+  if (hasText(row.cells.slice(table.header.cells.length))) {
     const remedy = {
       en: 'It has more cells than the header. Put quotation marks around text with a comma.',
       ja: '見出しより列が多くなっています。列がずれていないか確認してください。',

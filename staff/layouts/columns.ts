@@ -22,6 +22,11 @@ export function createColumn(
   return { field, headings, parseCell: (text) => ({ [field]: parseValue(text) }) };
 }
 
+/** For a name or an address, whose line breaks only fit it to the cell. */
+export function createLineColumn(field: string, headings: Headings): Column {
+  return createColumn(field, headings, (text) => text.replace(/\s*[\n\t]\s*/g, ' '));
+}
+
 export function createIntegerColumn(field: string, headings: Headings): Column {
   return createColumn(field, headings, (text) => {
     const value = parseInteger(normalizeText(text).replace(INTEGER_SUFFIX, ''));
@@ -75,7 +80,7 @@ export function createMunicipalityColumn(municipalities: MunicipalityIndex): Col
     'municipality',
   ];
   function parseMunicipalityId(text: string): string {
-    const id = municipalities.findId(text);
+    const id = municipalities.findId(text.replace(/\.0$/, ''));
     if (id !== undefined) return id;
     throw new CellError({
       en: 'Write the code or name of one loaded municipality, or "all" for the whole prefecture.',
@@ -104,7 +109,7 @@ export const SOURCE_ID_COLUMN = createColumn('sourceId', ['提供元ID', 'ID'], 
   });
 });
 
-export const ADDRESS_COLUMN = createColumn('address', [
+export const ADDRESS_COLUMN = createLineColumn('address', [
   '住所',
   '所在地_連結表記',
   '所在地',

@@ -2,7 +2,7 @@ import type { DocumentData } from 'firebase-admin/firestore';
 import { contestSchema } from '../../src/domain/contests/contest';
 import { toDateKey, type DateKey } from '../../src/domain/dates';
 import type { Problem } from '../cells/CellError';
-import { createColumn, createIntegerColumn, ID_COLUMN } from './columns';
+import { createColumn, createIntegerColumn, createLineColumn, ID_COLUMN } from './columns';
 import { completeSchedule, createDateColumns } from './schedule';
 import type { LayoutContext, SheetLayout } from './SheetLayout';
 
@@ -28,13 +28,13 @@ export function createContestLayout(context: LayoutContext): SheetLayout {
     sheetName: '大会',
     columns: [
       ID_COLUMN,
-      createColumn('title', ['大会名', 'タイトル', '名称']),
+      createLineColumn('title', ['大会名', 'タイトル', '名称']),
       ...createDateColumns(context),
       createIntegerColumn('minMemberCount', ['最少人数', '最小人数']),
       createIntegerColumn('maxMemberCount', ['最大人数', '最多人数']),
       createIntegerColumn('dailyStepCap', ['1日の歩数上限', '歩数上限']),
       createColumn('description', ['説明', '概要', '内容']),
-      createColumn('titleEn', ['大会名_英語']),
+      createLineColumn('titleEn', ['大会名_英語']),
       createColumn('descriptionEn', ['説明_英語']),
     ],
     schema: contestSchema,

@@ -2,6 +2,7 @@ import { noticeDocumentSchema } from '../../functions/src/notices/noticeDocument
 import {
   createChoiceColumn,
   createColumn,
+  createLineColumn,
   createMunicipalityColumn,
   ID_COLUMN,
   URL_COLUMN,
@@ -20,7 +21,7 @@ export function createNoticeLayout(context: LayoutContext): SheetLayout {
     sheetName: 'お知らせ',
     columns: [
       ID_COLUMN,
-      createColumn('title', ['タイトル', '件名']),
+      createLineColumn('title', ['タイトル', '件名']),
       createColumn('body', ['本文', '内容']),
       ...createDateColumns(context, '掲載'),
       ...TIME_COLUMNS,
@@ -34,7 +35,7 @@ export function createNoticeLayout(context: LayoutContext): SheetLayout {
         ],
       ),
       URL_COLUMN,
-      createColumn('titleEn', ['タイトル_英語']),
+      createLineColumn('titleEn', ['タイトル_英語']),
       createColumn('bodyEn', ['本文_英語']),
     ],
     schema: noticeDocumentSchema,

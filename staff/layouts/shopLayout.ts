@@ -4,6 +4,7 @@ import { webUrlSchema } from '../../src/domain/links';
 import {
   ADDRESS_COLUMN,
   createColumn,
+  createLineColumn,
   createMunicipalityColumn,
   ID_COLUMN,
   PHONE_COLUMN,
@@ -62,7 +63,7 @@ export function createShopLayout({ municipalities, tierNames }: LayoutContext): 
     sheetName: '協力店',
     columns: [
       ID_COLUMN,
-      createColumn('name', [
+      createLineColumn('name', [
         '店舗名',
         '店名',
         '店舗名称',
@@ -71,7 +72,7 @@ export function createShopLayout({ municipalities, tierNames }: LayoutContext): 
         '名称',
         '事業所名',
       ]),
-      createColumn('nameKana', ['店舗名_カナ', '名称_カナ', 'フリガナ', 'ふりがな']),
+      createLineColumn('nameKana', ['店舗名_カナ', '名称_カナ', 'フリガナ', 'ふりがな']),
       createMunicipalityColumn(municipalities),
       ADDRESS_COLUMN,
       CATEGORY_COLUMN,
@@ -82,7 +83,7 @@ export function createShopLayout({ municipalities, tierNames }: LayoutContext): 
       createColumn('hoursText', ['営業時間']),
       PHONE_COLUMN,
       URL_COLUMN,
-      createColumn('nameEn', ['店舗名_英語', '名称_英語']),
+      createLineColumn('nameEn', ['店舗名_英語', '名称_英語']),
       createColumn('benefitTextEn', ['特典_英語']),
       ...tierNames.map((name) =>
         createColumn(`benefitsByTierEn.${name}`, [`特典（${name}）_英語`]),

@@ -5,6 +5,7 @@ import { CommandError } from '../runtime/CommandError';
 import { hasText, type Sheet } from './sheet';
 import {
   assertWorksheetSize,
+  listErrorCells,
   listMergedRanges,
   listWorksheets,
   type Worksheet,
@@ -13,6 +14,8 @@ import {
 /** Excel stores a time without a date on day 0 of its 1900 or 1904 date system. */
 const TIME_ONLY_DATES = ['1899-12-30', '1904-01-01'];
 const END_OF_DAY_DATES = ['1899-12-31', '1904-01-02'];
+/** The reader returns a formula error as an empty cell, which a default would fill. */
+const ERROR_TEXT = '#ERROR!';
 
 /** `cell` holds the displayed date and time as UTC, up to a millisecond early. */
 function formatDateCell(cell: Date): string {
@@ -44,6 +47,9 @@ async function readWorksheet(bytes: Uint8Array, sheetName?: string): Promise<She
 
   const data = await readSheet(bytes, worksheets.indexOf(worksheet) + 1);
   const rows = data.map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(formatCell) }));
+  for (const { columnIndex, rowNumber } of listErrorCells(worksheet)) {
+    rows[rowNumber - 1]?.cells.fill(ERROR_TEXT, columnIndex, columnIndex + 1);
+  }
   // A row that holds only the lower part of merged cells stays empty.
   const filledRows = rows.filter(({ cells }) => hasText(cells));
   for (const { columnIndex, firstRowNumber, lastRowNumber } of listMergedRanges(worksheet)) {

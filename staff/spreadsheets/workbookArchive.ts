@@ -10,12 +10,13 @@ import {
   toColumnLetters,
 } from './sheet';
 
-// read-excel-file has no size limit, and reports neither hidden sheets nor merged cells.
+// read-excel-file has no size limit, and reports no hidden sheet, merged cell or formula error.
 
 const MAX_EXPANDED_SIZE_MB = 100;
 /** The reader allocates every cell up to the last row and column that hold a value. */
 const MAX_CELL_COUNT = 10_000_000;
 const FILLED_CELL_TAG = /<(?:\w+:)?c\s[^<>]*?\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
+const ERROR_CELL_TAG = /<(?:\w+:)?c\s(?=[^<>]*\bt="e")[^<>]*?\br="([A-Z]+)(\d+)"/g;
 const MERGED_RANGE_TAG = /<(?:\w+:)?mergeCell\s+ref="([A-Z]+)(\d+):[A-Z]+(\d+)"/g;
 
 export interface Worksheet {
@@ -96,5 +97,12 @@ export function listMergedRanges({ xml }: Worksheet): MergedRange[] {
     columnIndex: toColumnIndex(letters),
     firstRowNumber: Number(firstRow),
     lastRowNumber: Number(lastRow),
+  }));
+}
+
+export function listErrorCells({ xml }: Worksheet): { columnIndex: number; rowNumber: number }[] {
+  return [...xml.matchAll(ERROR_CELL_TAG)].map(([, letters = '', digits]) => ({
+    columnIndex: toColumnIndex(letters),
+    rowNumber: Number(digits),
   }));
 }

@@ -39,7 +39,7 @@ export async function findSubject(
     isNameHidden: group.isNameHidden,
     isExcludedFromRankings: group.isExcludedFromRankings,
     target,
-    description: `group "${group.name}"`,
+    description: `${group.name} (group ${groupId})`,
     recipientId: (await getGroupRef(context.firestore, groupId).get()).data()?.ownerUserId,
     auditIds: { groupId },
   };
