@@ -8,10 +8,14 @@ const FORMULA_ESCAPE = /^'(?=[=+\-@＝＋－＠])/;
 /** Hand-kept sheets mark an empty cell with a dash. */
 const DASHES_ONLY = /^[-\u2010-\u2015−－ーｰ─]+$/;
 
-/** Returns the trimmed, visible text, or '' for an empty cell. Keeps character widths. */
+/** Returns the trimmed, visible text. Keeps character widths. */
+export function cleanText(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '').trim().replace(FORMULA_ESCAPE, '');
+}
+
+/** Returns '' for a cell that is empty or holds only dashes. */
 export function cleanCellText(text: string): string {
-  const cleanedText = text.replace(INVISIBLE_CHARACTERS, '').trim().replace(FORMULA_ESCAPE, '');
-  return DASHES_ONLY.test(cleanedText) ? '' : cleanedText;
+  return cleanText(text).replace(DASHES_ONLY, '');
 }
 
 /** Texts that differ only in width, letter case or white space have the same key. */

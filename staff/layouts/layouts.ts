@@ -1,5 +1,5 @@
 import type { DocumentData } from 'firebase-admin/firestore';
-import { cleanCellText } from '../cells/cellText';
+import { cleanText } from '../cells/cellText';
 import { WHOLE_PREFECTURE } from '../cells/MunicipalityIndex';
 import type { CollectionName } from './collectionNames';
 import { createContestLayout } from './contestLayout';
@@ -29,7 +29,7 @@ export function toRowValues(layout: SheetLayout, document: DocumentData): RowVal
   });
   const values: RowValues = {};
   for (const [field, storedValue] of entries) {
-    const value = typeof storedValue === 'string' ? cleanCellText(storedValue) : storedValue;
+    const value = typeof storedValue === 'string' ? cleanText(storedValue) : storedValue;
     if (value !== '' && value !== undefined && typeof value !== 'object') values[field] = value;
     else if (field === 'municipalityId') values[field] = WHOLE_PREFECTURE;
   }

@@ -50,7 +50,9 @@ export function createListSheet({ name, rows, headerRowNumber }: OutputSheet): W
   const data = rows.map((cells, index) =>
     index === headerRowNumber - 1
       ? createHeaderRow(cells)
-      : cells.map((value) => (typeof value === 'number' ? value : { value, format: TEXT_FORMAT })),
+      : cells.map((value) =>
+          typeof value === 'number' ? value : { value, type: String, format: TEXT_FORMAT },
+        ),
   );
   return { sheet: name, data, columns, stickyRowsCount: headerRowNumber };
 }

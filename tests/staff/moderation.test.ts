@@ -64,7 +64,7 @@ describe('hide-name and exclude-resident', () => {
   });
 
   it('hides the name of a group by its id', async () => {
-    const { id } = await createTestGroup(resident);
+    const { groupId: id } = await createTestGroup(resident);
     await applyCommand('hide-name', id);
     expect((await readGroup(resident, id)).isNameHidden).toBe(true);
   });
@@ -120,7 +120,7 @@ describe('list-reviews', () => {
   });
 
   it('lists a reported group with its id', async () => {
-    const { id } = await createTestGroup(resident);
+    const { groupId: id } = await createTestGroup(resident);
     await handleReportName(otherResident, { scope: 'group', targetId: id });
     expect(await listReviews()).toContain(`Morning Walkers (group ${id}): reported`);
   });
