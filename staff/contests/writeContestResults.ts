@@ -4,8 +4,12 @@ import { toTimeText } from '../cells/timeCells';
 import { CommandError } from '../runtime/CommandError';
 import { formatDate, formatDateRange } from '../runtime/japaneseDates';
 import type { StaffContext } from '../runtime/StaffContext';
-import { createNumberCell, createPrintSheet, createTextCell } from '../spreadsheets/printSheet';
-import { writeWorkbook } from '../spreadsheets/writeWorkbook';
+import {
+  createNumberCell,
+  createTextCell,
+  writePrintTables,
+  type PrintTable,
+} from '../spreadsheets/printTables';
 
 const STATUS_LABELS = {
   ranked: '',
@@ -33,8 +37,8 @@ export async function writeContestResults(
   }
 
   const { contest, isFinal, computedAt, teams } = results;
-  const sheet = createPrintSheet({
-    name: '大会結果',
+  const table: PrintTable = {
+    name: '対抗戦の結果',
     title: contest.title,
     subtitle: `${formatDateRange(contest)}（${describeProgress(isFinal, computedAt)}）`,
     columns: [
@@ -54,8 +58,8 @@ export async function writeContestResults(
       createTextCell(groupId),
     ]),
     footnote: `平均歩数は、1人1日${contest.dailyStepCap.toLocaleString('ja')}歩を上限とした合計を、人数と日数で割った値です。`,
-  });
-  await writeWorkbook(output, [sheet]);
+  };
+  await writePrintTables(output, [table]);
   const stage = isFinal ? 'final' : 'provisional';
   context.terminal.printLine(
     `Teams written to ${output}: ${teams.length}. The results are ${stage}.`,

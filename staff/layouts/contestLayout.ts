@@ -18,23 +18,23 @@ function findRestartProblem(
     field: 'startDate',
     remedy: {
       en: 'This contest has started, and its teams are fixed. Empty the id cell to add a new contest.',
-      ja: '始まった大会の開始日は変えられません。新しい大会は、IDを空欄にしてください。',
+      ja: '始まった対抗戦の開始日は変えられません。新しい対抗戦は、IDを空欄にしてください。',
     },
   };
 }
 
 export function createContestLayout(context: LayoutContext): SheetLayout {
   return {
-    sheetName: '大会',
+    sheetName: '対抗戦',
     columns: [
       ID_COLUMN,
-      createLineColumn('title', ['大会名', 'タイトル', '名称']),
+      createLineColumn('title', ['対抗戦名', '大会名', 'タイトル', '名称']),
       ...createDateColumns(context),
       createIntegerColumn('minMemberCount', ['最少人数', '最小人数']),
       createIntegerColumn('maxMemberCount', ['最大人数', '最多人数']),
       createIntegerColumn('dailyStepCap', ['1日の歩数上限', '歩数上限']),
       createColumn('description', ['説明', '概要', '内容']),
-      createLineColumn('titleEn', ['大会名_英語']),
+      createLineColumn('titleEn', ['対抗戦名_英語']),
       createColumn('descriptionEn', ['説明_英語']),
     ],
     schema: contestSchema,

@@ -19,16 +19,16 @@ const CONTENT = { x: 32, width: 531 };
 const CORNER_RADIUS = 16;
 const ICON_BOX: Box = { x: CONTENT.x, y: 26, width: 30, height: 30 };
 const HEADER_BOX: Box = { x: 70, y: 26, width: 493, height: 30 };
-const PICTURE_BOX: Box = { ...CONTENT, y: 66, height: 170 };
-const BADGE_BOX: Box = { x: 425, y: 90, width: 122, height: 122 };
+const PICTURE_BOX: Box = { x: CONTENT.x, y: 66, width: 397, height: 170 };
+const POINTS_BOX: Box = { ...PICTURE_BOX, x: 439, width: 124 };
 const TITLE_BOX: Box = { ...CONTENT, y: 244, height: 86 };
 const TIME_BOX: Box = { ...CONTENT, y: 332, height: 36 };
 const VENUE_BOX: Box = { ...CONTENT, y: 370, height: 44 };
 const PANEL_BOX: Box = { ...CONTENT, y: 424, height: 390 };
 const PANEL_TITLE_BOX: Box = { ...PANEL_BOX, height: 46 };
-const QR_CODE_BOX: Box = { x: 38, y: 472, width: 270, height: 270 };
+const QR_CODE_BOX: Box = { x: 34, y: 472, width: 270, height: 270 };
 const CODE_BOX: Box = { ...CONTENT, y: 744, height: 70 };
-const FIRST_STEP_BOX: Box = { x: 308, y: 482, width: 245, height: 83 };
+const FIRST_STEP_BOX: Box = { x: 300, y: 482, width: 245, height: 83 };
 
 const STEP_TEXTS = [
   `アプリを開き、下の\n「${tabs.Events}」を押す`,
@@ -63,24 +63,29 @@ function drawHeader(document: Document, prefectureName: string): void {
   });
 }
 
-function drawPointsBadge(document: Document, points: number): void {
-  addRoundedPath(document, BADGE_BOX, BADGE_BOX.width / 2)
-    .lineWidth(4)
-    .fillAndStroke(COLORS.dark.points, onPrimary);
+function drawPoints(document: Document, points: number): void {
+  addRoundedPath(document, POINTS_BOX).fill(COLORS.dark.points);
   const lines = [
-    { text: '参加で', offset: 27, fontSize: 15 },
-    { text: points.toLocaleString('ja'), offset: 60, fontSize: 44 },
-    { text: 'ポイント', offset: 94, fontSize: 16 },
+    { text: '参加で', top: 26, height: 28, fontSize: 20 },
+    { text: points.toLocaleString('ja'), top: 52, height: 66, fontSize: 56 },
+    { text: 'ポイント', top: 118, height: 28, fontSize: 20 },
   ];
-  for (const { text, offset, fontSize } of lines) {
+  for (const { text, top, height, fontSize } of lines) {
     const box = {
-      x: BADGE_BOX.x + 10,
-      y: BADGE_BOX.y + offset,
-      width: BADGE_BOX.width - 20,
-      height: 0,
+      x: POINTS_BOX.x + 8,
+      y: POINTS_BOX.y + top,
+      width: POINTS_BOX.width - 16,
+      height,
     };
-    drawText(document, text, box, { fontSize, align: 'center' });
+    drawText(document, text, box, { fontSize, align: 'center', isSingleLine: true });
   }
+}
+
+function drawPicture(document: Document, { category, points }: StaffEvent): void {
+  const box = points > 0 ? PICTURE_BOX : { ...PICTURE_BOX, ...CONTENT };
+  addRoundedPath(document.save(), box).clip();
+  drawSvgInBox(document, getEventPictureSvg(category), box);
+  document.restore();
 }
 
 function drawDetail(document: Document, label: string, text: string, box: Box): void {
@@ -147,10 +152,8 @@ export async function drawPoster(
   prefectureName: string,
 ): Promise<void> {
   drawHeader(document, prefectureName);
-  addRoundedPath(document.save(), PICTURE_BOX).clip();
-  drawSvgInBox(document, getEventPictureSvg(event.category), PICTURE_BOX);
-  document.restore();
-  if (event.points > 0) drawPointsBadge(document, event.points);
+  drawPicture(document, event);
+  if (event.points > 0) drawPoints(document, event.points);
 
   drawText(document, toSingleLine(event.title), TITLE_BOX, { fontSize: 40 });
   drawDetail(document, '日時', formatEventTime(event), TIME_BOX);

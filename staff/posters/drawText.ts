@@ -18,6 +18,7 @@ interface TextStyle {
   /** Reduced until the text fits. */
   fontSize: number;
   color?: string;
+  isSingleLine?: boolean;
   align?: keyof typeof ALIGNMENT_FRACTIONS;
 }
 
@@ -65,9 +66,10 @@ export function drawText(
   document: PDFKit.PDFDocument,
   text: string,
   box: Box,
-  { fontSize, color = COLORS.light.onSurface, align = 'left' }: TextStyle,
+  { fontSize, color = COLORS.light.onSurface, align = 'left', isSingleLine }: TextStyle,
 ): void {
-  const { lines, lineHeight } = fitText(document, text.replace(EMOJI, ''), box, fontSize);
+  const fitBox = isSingleLine ? { ...box, height: 0 } : box;
+  const { lines, lineHeight } = fitText(document, text.replace(EMOJI, ''), fitBox, fontSize);
   const top = box.y + (box.height - lines.length * lineHeight) / 2;
   document.fillColor(color);
   lines.forEach((line, index) => {

@@ -1,4 +1,4 @@
-import { NUMBER_FORMAT } from '../spreadsheets/printSheet';
+import { NUMBER_FORMAT } from '../spreadsheets/printTables';
 import type { ResidentSummary } from './readResidentSummary';
 import type { ResidentGroup } from './residentGroups';
 import { listSuppressionMarks } from './suppression';

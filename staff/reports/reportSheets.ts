@@ -4,17 +4,16 @@ import { COLORS } from '../../src/theme/colors';
 import { formatDate, formatDateRange, formatYear } from '../runtime/japaneseDates';
 import {
   createNumberCell,
-  createPrintSheet,
   createTextCell,
   type PrintColumn,
-} from '../spreadsheets/printSheet';
-import type { WorkbookSheet } from '../spreadsheets/writeWorkbook';
+  type PrintTable,
+} from '../spreadsheets/printTables';
 import { calculateFigure } from './figures';
 import type { ReportData } from './readReportData';
 import { REPORT_NOTES } from './reportNotes';
 import { listReportTables, type ReportTable } from './reportTables';
 import { getPrefectureGroup, listBreakdowns, type Breakdown } from './residentGroups';
-import { listSuppressionMarks } from './suppression';
+import { COMPLEMENT_MARK, listSuppressionMarks, SMALL_COUNT_MARK } from './suppression';
 
 /** In characters. With the two label columns, the figures fit an A4 landscape page. */
 const FIGURES_WIDTH = 108;
@@ -23,6 +22,7 @@ const SECTION_START_STYLE = {
   topBorderStyle: 'thin',
   topBorderColor: COLORS.light.outline,
 } as const;
+const SUPPRESSION_FOOTNOTE = `「${SMALL_COUNT_MARK}」「${COMPLEMENT_MARK}」は、個人が推測されないよう伏せた数値です。定義と限界は「注記」をご覧ください。`;
 
 function describePeriod({ period }: ReportData): string {
   return `集計期間：${formatDateRange(period)}（${formatDate(period.today)}作成）`;
@@ -40,10 +40,10 @@ function createSection(label: string, rows: CellObject[][]): CellObject[][] {
   );
 }
 
-function createSummarySheet(data: ReportData, tables: ReportTable[]): WorkbookSheet {
+function createSummarySheet(data: ReportData, tables: ReportTable[]): PrintTable {
   const { municipalities, period } = data;
   const prefecture = getPrefectureGroup(data);
-  return createPrintSheet({
+  return {
     name: '概要',
     title: `${municipalities.prefectureName} さんポイント ${formatYear(period.fiscalYear)}度 実績報告`,
     subtitle: describePeriod(data),
@@ -62,14 +62,14 @@ function createSummarySheet(data: ReportData, tables: ReportTable[]): WorkbookSh
       ),
     ),
     footnote: '歩数の変化には比較対照群がありません。定義と限界は「注記」をご覧ください。',
-  });
+  };
 }
 
 function createTableSheet(
   data: ReportData,
   breakdowns: Breakdown[],
   { name, title, figures }: ReportTable,
-): WorkbookSheet {
+): PrintTable {
   const figureWidth = Math.min(MAX_FIGURE_WIDTH, Math.floor(FIGURES_WIDTH / figures.length));
   const rows = breakdowns.flatMap(({ label, groups }) => {
     const valuesByFigure = figures.map((figure) => calculateFigure(figure, groups));
@@ -81,7 +81,7 @@ function createTableSheet(
     ]);
     return createSection(label, groupRows);
   });
-  return createPrintSheet({
+  return {
     name,
     title,
     subtitle: describePeriod(data),
@@ -91,13 +91,14 @@ function createTableSheet(
       ...figures.map(({ heading }): PrintColumn => [heading, figureWidth]),
     ],
     rows,
-  });
+    footnote: SUPPRESSION_FOOTNOTE,
+  };
 }
 
-function createEventSheet(data: ReportData): WorkbookSheet {
+function createEventSheet(data: ReportData): PrintTable {
   const { events, municipalities } = data;
   const marks = listSuppressionMarks(events.map(({ attendanceCount }) => attendanceCount));
-  return createPrintSheet({
+  return {
     name: 'イベント別',
     title: 'イベント別の参加者数',
     subtitle: describePeriod(data),
@@ -115,11 +116,12 @@ function createEventSheet(data: ReportData): WorkbookSheet {
       createNumberCell(marks[index] ?? event.attendanceCount),
       createTextCell(event.cancelledAt === undefined ? '' : '中止'),
     ]),
-  });
+    footnote: SUPPRESSION_FOOTNOTE,
+  };
 }
 
-function createNotesSheet(data: ReportData): WorkbookSheet {
-  return createPrintSheet({
+function createNotesSheet(data: ReportData): PrintTable {
+  return {
     name: '注記',
     title: '数値の定義と限界',
     subtitle: describePeriod(data),
@@ -134,10 +136,10 @@ function createNotesSheet(data: ReportData): WorkbookSheet {
         Object.entries(textsByTerm).map((texts) => texts.map(createTextCell)),
       ),
     ),
-  });
+  };
 }
 
-export function createReportSheets(data: ReportData): WorkbookSheet[] {
+export function createReportSheets(data: ReportData): PrintTable[] {
   const tables = listReportTables(data);
   const breakdowns = listBreakdowns(data);
   return [

@@ -2,7 +2,7 @@ import { mean, stdev, studentt } from 'jstat';
 import { getMonthRange, listMonths } from '../../src/domain/dates';
 import { CHECKUP_KINDS } from '../../src/domain/records/healthRecord';
 import { checkupKinds as CHECKUP_LABELS } from '../../src/i18n/ja/records';
-import { NUMBER_FORMAT } from '../spreadsheets/printSheet';
+import { NUMBER_FORMAT } from '../spreadsheets/printTables';
 import { createCountFigure, createRateFigure, isRegistered, type Figure } from './figures';
 import type { ReportData } from './readReportData';
 import { RETENTION_MONTH_COUNTS, type ResidentSummary } from './readResidentSummary';

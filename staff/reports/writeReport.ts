@@ -1,5 +1,5 @@
 import type { StaffContext } from '../runtime/StaffContext';
-import { writeWorkbook } from '../spreadsheets/writeWorkbook';
+import { writePrintTables } from '../spreadsheets/printTables';
 import { readReportData } from './readReportData';
 import { getReportPeriod } from './reportPeriod';
 import { createReportSheets } from './reportSheets';
@@ -9,7 +9,7 @@ export async function writeReport(
   { fiscalYear, output }: { fiscalYear: number; output: string },
 ): Promise<void> {
   const period = getReportPeriod(fiscalYear, context.now);
-  await writeWorkbook(output, createReportSheets(await readReportData(context, period)));
+  await writePrintTables(output, createReportSheets(await readReportData(context, period)));
   context.terminal.printLine(
     `Wrote the report for ${period.startDate} to ${period.endDate} to ${output}`,
   );

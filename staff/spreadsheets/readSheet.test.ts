@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { truncateSync } from 'node:fs';
 import { strToU8, zipSync } from 'fflate';
 import { writeCsv, writeTemporaryFile } from '../../tests/support/staff/temporaryFiles';
@@ -127,10 +128,10 @@ describe('workbook', () => {
     await expect(readSheet(filePath)).rejects.toThrow('extends to cell XFD1048576');
   });
 
-  it('refuses an archive that declares more than 100 MB', async () => {
-    const bytes = Buffer.from(createWorkbookBytes([{ rows: '' }]));
-    const expandedSizeOffset = bytes.indexOf('PK\x01\x02') + 24;
-    bytes.writeUInt32LE(100_000_001, expandedSizeOffset);
+  it('refuses an archive that expands to more than 100 MB', async () => {
+    // Setting the size in the central directory avoids compressing 100 MB.
+    const bytes = Buffer.from(zipSync({ 'xl/workbook.xml': randomBytes(100_000) }));
+    bytes.writeUInt32LE(100_000_001, bytes.lastIndexOf('PK\x01\x02') + 24);
     await expect(readSheet(writeTemporaryFile('.xlsx', bytes))).rejects.toThrow(
       'expands to more than 100 MB',
     );

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import writeExcelFile, {
   type CellObject,
+  type Feature,
   type FileContent,
   type Sheet,
 } from 'write-excel-file/universal-single-thread';
@@ -57,7 +58,11 @@ export function createListSheet({ name, rows, headerRowNumber }: OutputSheet): W
   return { sheet: name, data, columns, stickyRowsCount: headerRowNumber };
 }
 
-export async function writeWorkbook(filePath: string, sheets: WorkbookSheet[]): Promise<void> {
-  const workbook = writeExcelFile(sheets, { fontFamily: 'Yu Gothic', fontSize: 10 });
+export async function writeWorkbook(
+  filePath: string,
+  sheets: WorkbookSheet[],
+  features: Feature<FileContent | string>[] = [],
+): Promise<void> {
+  const workbook = writeExcelFile(sheets, { fontFamily: 'Yu Gothic', fontSize: 10, features });
   await writeFile(filePath, Buffer.from(await workbook.toArrayBuffer()));
 }

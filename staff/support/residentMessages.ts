@@ -53,28 +53,28 @@ const MODERATION_MESSAGES = {
   excluded: {
     title: 'ランキングの対象外になりました',
     titleEn: 'You are no longer ranked',
-    body: 'あなたの歩数は、ランキング、平均歩数、大会の集計に含まれなくなります。記録とポイントは、そのまま使えます。お心当たりがない場合は、お問い合わせください。',
+    body: 'あなたの歩数は、ランキング、平均歩数、対抗戦の集計に含まれなくなります。記録とポイントは、そのまま使えます。お心当たりがない場合は、お問い合わせください。',
     bodyEn:
       'Your steps will not count in rankings, averages or contests. Your records and points are unchanged. If you think this is a mistake, please contact us.',
   },
   included: {
     title: 'ランキングの対象に戻りました',
     titleEn: 'You are ranked again',
-    body: '次回の集計から、あなたの歩数がランキング、平均歩数、大会に含まれます。確定した結果は変わりません。',
+    body: '次回の集計から、あなたの歩数がランキング、平均歩数、対抗戦に含まれます。確定した結果は変わりません。',
     bodyEn:
       'From the next update, your steps count in rankings, averages and contests. Final results do not change.',
   },
   groupExcluded: {
     title: 'グループがランキングの対象外になりました',
     titleEn: 'Your group is no longer ranked',
-    body: 'あなたのグループは、ランキングと大会の集計に含まれなくなります。お心当たりがない場合は、お問い合わせください。',
+    body: 'あなたのグループは、ランキングと対抗戦の集計に含まれなくなります。お心当たりがない場合は、お問い合わせください。',
     bodyEn:
       'Your group will not count in rankings or contests. If you think this is a mistake, please contact us.',
   },
   groupIncluded: {
     title: 'グループがランキングの対象に戻りました',
     titleEn: 'Your group is ranked again',
-    body: '次回の集計から、あなたのグループがランキングと大会に含まれます。確定した結果は変わりません。',
+    body: '次回の集計から、あなたのグループがランキングと対抗戦に含まれます。確定した結果は変わりません。',
     bodyEn:
       'From the next update, your group counts in rankings and contests. Final results do not change.',
   },

@@ -173,7 +173,7 @@ it("writes a contest's final results", async () => {
 
   await runStaffOrThrow(finalContext, 'write-contest-results', 'winter', '--output', filePath);
 
-  const { 大会結果: rows } = await readWorkbook(filePath);
+  const { 対抗戦の結果: rows } = await readWorkbook(filePath);
   expect(rows.slice(1, 5).map((cells) => cells.slice(0, 4))).toEqual([
     ['令和9年1月9日〜令和9年1月10日（最終結果）', null, null, null],
     ['順位', 'チーム', '平均歩数（歩/日）', '人数'],

@@ -1,6 +1,13 @@
-import type { CellObject } from 'write-excel-file/universal-single-thread';
+import type { CellObject, Feature, FileContent } from 'write-excel-file/universal-single-thread';
+import { insertElementMarkupAccordingToOrderOfSiblings as insertElement } from 'write-excel-file/utility';
 import { COLORS } from '../../src/theme/colors';
-import { BODY_STYLE, createHeaderRow, measureTextWidth, type WorkbookSheet } from './writeWorkbook';
+import {
+  BODY_STYLE,
+  createHeaderRow,
+  measureTextWidth,
+  writeWorkbook,
+  type WorkbookSheet,
+} from './writeWorkbook';
 
 export const NUMBER_FORMAT = '#,##0';
 
@@ -9,11 +16,14 @@ const TITLE_STYLE = { fontWeight: 'bold', fontSize: 14, height: 24 } as const;
 const LINE_HEIGHT_PT = 16;
 /** The characters that fit across an A4 portrait page. */
 const PORTRAIT_WIDTH = 84;
+/** A longer table continues on further pages instead of shrinking to one. */
+const MAX_SINGLE_PAGE_ROW_COUNTS = { portrait: 60, landscape: 40 };
+const SHEET_PART = 'xl/worksheets/sheet{id}.xml';
 const HEADER_ROW_NUMBER = 3;
 
 export type PrintColumn = [heading: string, width: number];
 
-interface PrintTable {
+export interface PrintTable {
   name: string;
   title: string;
   subtitle: string;
@@ -42,11 +52,9 @@ function fitRowHeight(cells: CellObject[], columns: PrintColumn[]): CellObject[]
   return cells.map((cell) => ({ ...cell, height }));
 }
 
-/** Returns a titled table for reading and printing on A4. */
-export function createPrintSheet(table: PrintTable): WorkbookSheet {
+function createPrintSheet(table: PrintTable): WorkbookSheet {
   const { name, title, subtitle, columns, rows, footnote } = table;
   const header = createHeaderRow(columns.map(([heading]) => heading));
-  const totalWidth = columns.reduce((total, [, width]) => total + width, 0);
   return {
     sheet: name,
     data: [
@@ -58,6 +66,33 @@ export function createPrintSheet(table: PrintTable): WorkbookSheet {
     columns: columns.map(([, width]) => ({ width })),
     stickyRowsCount: HEADER_ROW_NUMBER,
     showGridLines: false,
-    orientation: totalWidth > PORTRAIT_WIDTH ? 'landscape' : undefined,
   };
+}
+
+function addPageSetup(sheetXml: string, { columns, rows }: PrintTable): string {
+  const totalWidth = columns.reduce((total, [, width]) => total + width, 0);
+  const orientation = totalWidth > PORTRAIT_WIDTH ? 'landscape' : 'portrait';
+  // Paper size 9 is A4, and a page count of 0 is unlimited.
+  const pageCount = rows.length > MAX_SINGLE_PAGE_ROW_COUNTS[orientation] ? 0 : 1;
+  return [
+    '<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>',
+    `<pageSetup paperSize="9" orientation="${orientation}" fitToHeight="${pageCount}"/>`,
+  ].reduce((xml, element) => insertElement(xml, SHEET_PART, 'worksheet', element), sheetXml);
+}
+
+/** Writes each table as a titled sheet that prints at the width of an A4 page. */
+export function writePrintTables(filePath: string, tables: PrintTable[]): Promise<void> {
+  const pageSetup: Feature<FileContent | string> = {
+    files: {
+      transform: {
+        [SHEET_PART]: {
+          transform(xml, _, { sheetIndex }) {
+            const table = tables[sheetIndex];
+            return table === undefined ? xml : addPageSetup(xml, table);
+          },
+        },
+      },
+    },
+  };
+  return writeWorkbook(filePath, tables.map(createPrintSheet), [pageSetup]);
 }
