@@ -37,6 +37,7 @@ describe.each([
   ['memberLists/ownersGroup', []],
   ['nameRemovals/owner', []],
   ['nameReports/otherUser_owner', []],
+  ['staffLog/entry', []],
   ['unlistedCollection/document', []],
 ])('%s', (path, readers) => {
   it.each(ACTORS.map((actor) => [actor, readers.includes(actor)]))(
@@ -68,6 +69,9 @@ describe.each(OWNER_PATHS)('session check on %s', (path) => {
   });
 });
 
-it.each(['users', 'groups', 'events', 'transferCodes'])('denies listing %s', async (path) => {
-  expect(await isAllowed(getDocs(collection(getDatabase('owner'), path)))).toBe(false);
-});
+it.each(['users', 'groups', 'events', 'transferCodes', 'staffLog'])(
+  'denies listing %s',
+  async (path) => {
+    expect(await isAllowed(getDocs(collection(getDatabase('owner'), path)))).toBe(false);
+  },
+);
