@@ -111,6 +111,7 @@ export function SampleCardFace({ tier }: { tier: Tier }): ReactNode {
 const styles = StyleSheet.create({
   card: {
     alignSelf: 'stretch',
+    gap: SPACING.xs,
     padding: SPACING.lg,
     borderRadius: RADIUS.pill,
     overflow: 'hidden',

@@ -8,7 +8,7 @@ import { useServices } from '../../hooks/ui/useServices';
 import { OPACITY } from '../../theme/colors';
 import { CARD_TEXT_COLOR } from '../../theme/tierColors';
 
-const MAX_SIZE = 108;
+const MAX_SIZE = 100;
 const STROKE_WIDTH = 1.25;
 
 /** The stamp drawing of the resident's municipality. It shrinks to the width that is left. */
@@ -37,5 +37,5 @@ export function CardMotif(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  motif: { flex: 1, maxWidth: MAX_SIZE, height: MAX_SIZE, opacity: OPACITY.tintBorder },
+  motif: { flex: 1, maxWidth: MAX_SIZE, aspectRatio: 1, opacity: OPACITY.tintBorder },
 });

@@ -19,10 +19,10 @@ export function useSearchScroll(
   const [listHeight, setListHeight] = useState(0);
   const [isFocused, setIsFocused] = useState(false);
 
-  // `listHeight` changes when the keyboard opens, and `searchText` changes the content's height.
+  // `listHeight` changes when the keyboard opens, which is after `minContentHeight` has applied.
   useEffect(() => {
     if (isFocused) listRef.current?.scrollToOffset({ offset: headerHeight });
-  }, [listRef, isFocused, headerHeight, listHeight, searchText]);
+  }, [listRef, isFocused, headerHeight, listHeight]);
 
   return {
     minContentHeight: isFocused || searchText !== '' ? headerHeight + listHeight : 0,

@@ -16,7 +16,7 @@ export const points = {
   deferredMessage:
     '健診のポイントの残りです。アプリを開いた日に、1日最大{{limit}}ポイントずつ加算されます。',
   emptyTitle: 'まだ履歴がありません',
-  emptyMessage: '歩いたり、記録をつけたりすると、\nポイントがたまります。',
+  emptyMessage: '歩いたり、記録をつけたりすると、ポイントがたまります。',
   entryDetails: {
     steps: '{{steps, number}}歩以上',
     bp: 'その日の最初の記録',
