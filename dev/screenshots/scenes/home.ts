@@ -100,4 +100,6 @@ export const showManualSteps: Scene = async (phone, capture) => {
   await phone.pressControl(t('common.save'));
   await phone.waitForText(t('manualSteps.saved'));
   await capture('manual-steps-saved-offline');
+  await phone.pressControl(t('manualSteps.title'));
+  await capture('manual-steps-removable');
 };
