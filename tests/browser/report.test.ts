@@ -1,6 +1,7 @@
 import { launchChromium } from '../../scripts/launchChromium';
 import { getTrailingRange, listDates } from '../../src/domain/dates';
-import { listReportDays } from '../../src/domain/reports/reportDays';
+import { getThreshold } from '../../src/domain/records/bloodPressure';
+import { createRecordPeriod } from '../../src/domain/records/recordPeriod';
 import { createI18n } from '../../src/i18n/createI18n';
 import { Formatter } from '../../src/i18n/Formatter';
 import { renderReportHtml } from '../../src/services/reports/reportHtml';
@@ -24,13 +25,13 @@ function createReading(japanTime, systolic, diastolic, pulse) {
   return createTestRecord(parseJapanTime(japanTime), { type: 'bp', systolic, diastolic, pulse });
 }
 
-function openReport({ records = RECORDS, nickname = 'Haru', dayCount = 30 } = {}) {
+function openReport({ records = RECORDS, nickname = 'Haru', dayCount = 30, target = null } = {}) {
   const { t } = createI18n('en');
   return page.setContent(
     renderReportHtml({
       profile: { ...TEST_ACCOUNT_INPUT, nickname },
-      range: getTrailingRange(TODAY, dayCount),
-      days: listReportDays(records),
+      ...createRecordPeriod(records, getTrailingRange(TODAY, dayCount)),
+      threshold: getThreshold(target),
       t,
       formatter: new Formatter('en', t, TODAY),
     }),
@@ -70,7 +71,52 @@ it('shows the first and latest weight, the change, the average and the BMI', asy
   await openReport();
 
   const cells = page.locator('section:has(h2:text-is("Weight (kg)")) td');
-  expect(await cells.allTextContents()).toEqual(['65.0', '64.2', '-0.8', '64.6', '22.2']);
+  expect(await cells.allTextContents()).toEqual(['65.0', '64.2', '−0.8', '64.6', '22.2']);
+});
+
+it('rounds the weights 64.2 and 64.25 half up before it subtracts them', async () => {
+  const [firstWeight, lastWeight] = RECORDS.slice(-2);
+  await openReport({
+    records: [
+      { ...firstWeight, weightKg: 64.2 },
+      { ...lastWeight, weightKg: 64.25 },
+    ],
+  });
+
+  const cells = page.locator('section:has(h2:text-is("Weight (kg)")) td');
+  expect((await cells.allTextContents()).slice(0, 3)).toEqual(['64.2', '64.3', '+0.1']);
+});
+
+it('lists a reading at 0:30 as the evening of the previous date', async () => {
+  await openReport({ records: [createReading('2027-01-08T00:30', 120, 70, 60)] });
+
+  expect(await readRow('Thu 7')).toEqual(['', '', '', '0:30', '120/70', '60', '–']);
+});
+
+it('shows a note as text', async () => {
+  await openReport({ records: [{ ...RECORDS[0], note: '<img src=x> & dizzy' }] });
+
+  expect(await readRow('Note')).toEqual(['7:00 <img src=x> & dizzy']);
+});
+
+it('names the time slots in which medicine was recorded', async () => {
+  await openReport({ records: [{ ...RECORDS[0], tookMedication: true }] });
+
+  expect((await readRow('Thu 7')).at(-2)).toBe('Morning');
+});
+
+describe('with a target of 125/75', () => {
+  beforeEach(() => openReport({ target: { systolic: 125, diastolic: 75 } }));
+
+  it('counts the readings at or above it', async () => {
+    expect(await readRow('Morning')).toEqual(['135/85', '65', '2', '2']);
+  });
+
+  it('labels its lines as the doctor’s target', async () => {
+    expect(await page.locator('.legend').first().textContent()).toContain(
+      'Doctor’s target 125/75 mmHg',
+    );
+  });
 });
 
 it.each(['bp', 'weight'])('draws one chart when every record has the type %s', async (type) => {
@@ -81,7 +127,7 @@ it.each(['bp', 'weight'])('draws one chart when every record has the type %s', a
 
 it.each([
   [30, 30],
-  [365, 53],
+  [365, 52],
 ])('plots %i days of readings as %i points a line', async (dayCount, expected) => {
   const dates = listDates(getTrailingRange(TODAY, dayCount));
   const records = dates.map((date) => createReading(`${date}T07:00`, 128, 82, 68));

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '../../src/domain/dates';
+import { createRecordInput } from '../../src/domain/records/recordInput';
 import { createRecordSchema } from '../../src/domain/records/recordSchema';
 import {
   createDiet,
@@ -58,7 +59,7 @@ describe.each([
 ])('%j', (fields, expected) => {
   it(`is valid in the schema: ${expected}`, () => {
     const schema = createRecordSchema(fields.type, { getNow: Date.now });
-    expect(schema.isValidSync({ ...fields, recordedAt: Date.now() })).toBe(expected);
+    expect(schema.isValidSync(createRecordInput(fields))).toBe(expected);
   });
 
   it(`is allowed by the rules: ${expected}`, async () => {

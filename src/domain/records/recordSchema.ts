@@ -9,7 +9,7 @@ import {
   type ObjectSchema,
   type ObjectShape,
 } from 'yup';
-import { getNextDayStart, toDateKey, type EpochMs } from '../dates';
+import { getNextDayStart, MINUTE_MS, toDateKey, type EpochMs } from '../dates';
 import { getEntryDateRange } from '../entryDates';
 import { countCodePoints } from '../input';
 import { createDecimalSchema, type Bounds } from '../validation';
@@ -66,13 +66,14 @@ function createTimeSchema(
 ): NumberSchema<EpochMs | null> {
   const now = getNow();
   const today = toDateKey(now);
-  // The form shows only the date of a check-up, so its time of day cannot be corrected.
-  const latestTime = type === 'checkup' ? getNextDayStart(today) - 1 : now;
+  // A picker keeps what it does not show: the seconds, and the time of day of a check-up.
+  const nextMinuteStart = now - (now % MINUTE_MS) + MINUTE_MS;
+  const futureStart = type === 'checkup' ? getNextDayStart(today) : nextMinuteStart;
   const storedDate = storedRecordedAt === undefined ? null : toDateKey(storedRecordedAt);
   return number()
     .nullable()
     .defined()
-    .max(latestTime, 'futureDate')
+    .lessThan(futureStart, 'futureDate')
     .test('age', 'dateTooOld', (time) => {
       const date = toDateKey(time ?? now);
       return date === storedDate || date >= getEntryDateRange(today).startDate;
@@ -82,6 +83,10 @@ function createTimeSchema(
 function getValueFields(type: RecordType, input: RecordInput): ObjectShape {
   const hasOneReading = type === 'bp' && !isReadingFilled(input.bp.second);
   return hasOneReading ? VALUE_SCHEMAS.bp.omit(['second']).fields : VALUE_SCHEMAS[type].fields;
+}
+
+export function hasValidValues(type: RecordType, input: RecordInput): boolean {
+  return object(getValueFields(type, input)).isValidSync(input[type]);
 }
 
 /** Validates every type that is filled in, and omits the others from its output. */

@@ -1,4 +1,9 @@
-import { getDayPart, getReadingDate, listRecordedDayParts } from './recordTime';
+import {
+  getDayPart,
+  getMissedMorningTime,
+  getReadingDate,
+  listRecordedDayParts,
+} from './recordTime';
 
 function createJapanTime(dateTime) {
   return { recordedAt: Date.parse(`${dateTime}+09:00`) };
@@ -47,4 +52,12 @@ it.each([
     { type: 'weight', ...createJapanTime('2027-01-08T06:00') },
   ];
   expect(listRecordedDayParts(records, createJapanTime(dateTime))).toEqual(expected);
+});
+
+it.each([
+  ['2027-01-08T09:00', null],
+  ['2027-01-08T20:00', Date.parse('2027-01-08T07:00+09:00')],
+  ['2027-01-09T01:00', Date.parse('2027-01-08T07:00+09:00')],
+])('at %s, suggests %p for a morning reading', (dateTime, expected) => {
+  expect(getMissedMorningTime(createJapanTime(dateTime))).toBe(expected);
 });

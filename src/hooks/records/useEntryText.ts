@@ -14,7 +14,6 @@ interface EntryText {
   details: string[];
   deferredText: string | null;
   stateText: string;
-  failureText: string | null;
 }
 
 export function useEntryText(record: LocalRecord, points: RecordPoints): EntryText {
@@ -54,5 +53,5 @@ export function useEntryText(record: LocalRecord, points: RecordPoints): EntryTe
     paidPoints > 0 ? t('units.pointGain', { points: paidPoints }) : null,
   ];
   const label = labelParts.filter(Boolean).join(', ');
-  return { label, details, deferredText, stateText, failureText };
+  return { label, details, deferredText, stateText };
 }

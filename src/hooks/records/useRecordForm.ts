@@ -12,7 +12,11 @@ import {
   listFilledTypes,
   type RecordInput,
 } from '../../domain/records/recordInput';
-import { createRecordSchema, type RecordFields } from '../../domain/records/recordSchema';
+import {
+  createRecordSchema,
+  hasValidValues,
+  type RecordFields,
+} from '../../domain/records/recordSchema';
 import { createFormRecords } from '../../services/records/createFormRecords';
 import { getRecordPointContext } from '../../services/records/recordPointContext';
 import { useAccount } from '../account/useAccount';
@@ -40,6 +44,8 @@ export interface PointLossPrompt {
 interface RecordFormState {
   form: UseFormReturn<RecordInput, unknown, RecordFields>;
   filledTypes: RecordType[];
+  /** The filled types that would block the save. */
+  invalidTypes: RecordType[];
   isSaving: boolean;
   isSaved: boolean;
   pointLossPrompt: PointLossPrompt | null;
@@ -60,7 +66,9 @@ export function useRecordForm(options: RecordFormOptions): RecordFormState {
     storedRecordedAt: storedRecord?.recordedAt,
   });
   const form = useSchemaForm(schema, createRecordInput(storedRecord, readingTime));
-  const filledTypes = useWatch({ control: form.control, compute: listFilledTypes });
+  const input = useWatch({ control: form.control }) as RecordInput;
+  const { errors } = form.formState;
+  const filledTypes = listFilledTypes(input);
   useRevalidation(form);
 
   function saveOnce(records: HealthRecord[]): void {
@@ -90,6 +98,7 @@ export function useRecordForm(options: RecordFormOptions): RecordFormState {
   return {
     form,
     filledTypes,
+    invalidTypes: filledTypes.filter((type) => type in errors || !hasValidValues(type, input)),
     isSaving: save.isPending,
     isSaved: save.isSuccess,
     pointLossPrompt,

@@ -94,7 +94,7 @@ export const recordForm = {
   checkupQuestion: 'Which check-up did you have?',
   checkupHint: 'Each kind earns {{points}} pt, once a fiscal year.',
   checkupCapHint:
-    'Those points fill today’s limit of {{cap}} pt. Save today’s blood pressure, weight and diet first, or together with it.',
+    'Earning them fills today’s limit of {{cap}} pt. Save today’s blood pressure, weight and diet first, or together with it.',
   changeTime: 'Change the date or time',
   timeSummaries: {
     bp: '{{date}} {{time}} ({{slot}})',
@@ -207,7 +207,7 @@ export const highAverage = {
 export const bloodPressureTarget = {
   open: { guide: 'Set doctor’s target', target: 'Change' },
   title: 'Your doctor’s target',
-  introduction: 'Enter the target that your doctor gave you for readings at home.',
+  introduction: 'Enter the target that your doctor gave you for readings at home, in mmHg.',
   note: 'It replaces the guide of {{guide}} mmHg in the High marks, the chart’s dashed lines and the report. It can differ from the target for readings at the clinic. If you are unsure, ask your doctor.',
   remove: 'Go back to the guide, {{guide}}',
 };

@@ -78,7 +78,7 @@ export const recordForm = {
   checkupQuestion: '受けた健診を選んでください',
   checkupHint: '種類ごとに年度に1回、{{points}}ポイントたまります。',
   checkupCapHint:
-    '健診のポイントで、今日の上限（{{cap}}ポイント）に達します。今日の血圧・体重・食事は、先に、または一緒に保存してください。',
+    'このポイントが付くと、今日の上限（{{cap}}ポイント）に達します。今日の血圧・体重・食事は、先に、または一緒に保存してください。',
   changeTime: '日時を変更',
   timeSummaries: {
     bp: '{{date}} {{time}}（{{slot}}）',
@@ -179,7 +179,7 @@ export const highAverage = {
 export const bloodPressureTarget = {
   open: { guide: '医師の目標値を入れる', target: '変更する' },
   title: '医師の目標値',
-  introduction: '医師から伝えられた、家庭で測る血圧の目標値を入力してください。',
+  introduction: '医師から伝えられた、家庭で測る血圧の目標値（mmHg）を入力してください。',
   note: '「高め」の表示、グラフの点線、受診用レポートで、目安（{{guide}} mmHg）の代わりに使います。診察室での目標値とは違うことがあります。わからないときは、医師にお尋ねください。',
   remove: '目安（{{guide}}）に戻す',
 };

@@ -18,13 +18,11 @@ export function AddRecordScreen({ route, navigation }: ScreenProps<'AddRecord'>)
   const { t } = useTranslation();
   const { type: selectedType, readingTime } = route.params;
   const selectType = (type: RecordType): void => navigation.setParams({ type });
-  const { form, filledTypes, isSaving, isSaved, submitForm } = useRecordForm({
+  const { form, filledTypes, invalidTypes, isSaving, isSaved, submitForm } = useRecordForm({
     selectedType,
     readingTime,
     onSelectType: selectType,
   });
-  const { errors } = form.formState;
-  const invalidTypes = filledTypes.filter((type) => type in errors);
 
   const hasHiddenInput = filledTypes.some((type) => type !== selectedType);
   const filledNames = filledTypes.map((type) => t(`recordForm.typeNames.${type}`));
@@ -35,7 +33,7 @@ export function AddRecordScreen({ route, navigation }: ScreenProps<'AddRecord'>)
   const canClear =
     selectedType === 'checkup'
       ? filledTypes.includes(selectedType)
-      : hasHiddenInput && invalidTypes.includes(selectedType);
+      : hasHiddenInput && selectedType in form.formState.errors;
 
   return (
     <Screen

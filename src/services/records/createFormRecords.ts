@@ -16,7 +16,7 @@ export function createFormRecords(
 
   function getTime(pickedTime: EpochMs | null): RecordTime {
     const { recordedAt, utcOffsetMinutes } = storedRecord ?? createRecordTime(clock, now);
-    // Only a check-up that is dated today can have a picked time later than `now`.
+    // A valid picked time can be later in the current minute or, for a check-up, later today.
     return {
       recordedAt: pickedTime === null ? recordedAt : Math.min(pickedTime, now),
       utcOffsetMinutes,

@@ -16,7 +16,7 @@ export const SERIES_STYLES = {
   morning: { color: colors.bloodPressure, marker: '●', lineWidth: 1.2 },
   evening: { color: colors.purple, marker: '□', lineWidth: 1.2 },
   daytime: { color: colors.outline, marker: '○', lineWidth: 1.2 },
-  weight: { color: colors.outline, marker: '○', lineWidth: 0.6 },
+  weight: { color: colors.weight, marker: '○', lineWidth: 0 },
   movingAverage: { color: colors.weight, marker: '━', lineWidth: 2.4 },
   weeklyAverage: { color: colors.weight, marker: '●', lineWidth: 1.2 },
 } as const satisfies Record<SeriesName, object>;

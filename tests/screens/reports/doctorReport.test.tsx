@@ -17,7 +17,7 @@ async function openReport(ageDays) {
   await phone.account.localStore.saveEntries([{ kind: 'record', value }]);
   await launchApp(phone);
   await pressControl('Records', 'tab');
-  await pressControl('Chart');
+  await pressControl(/^Blood pressure chart/);
   await pressControl('90 days', 'radio');
   await pressControl('Share a report with your doctor');
   return phone;

@@ -17,10 +17,15 @@ const PLOT_INSET = 10;
 const TOTAL_HEIGHT = PLOT_HEIGHT + 2 * PLOT_INSET;
 /** gifted-charts draws its SVG this far above its container, less `yAxisExtraHeight`. */
 const SVG_TOP_OFFSET = 11;
-const MARKER_RADIUS = { sparse: 2.5, dense: 1.25 };
-const MAX_SPARSE_POINT_COUNT = 30;
+const MARKER_RADIUS = { min: 1.25, max: 4 };
+/** The radii of a series add up to this, so that its markers do not overlap. */
+const TOTAL_MARKER_RADIUS = 80;
 const THRESHOLD_DASHES = [4, 4];
 const MAX_AXIS_STEP_COUNT = 6;
+
+function getMarkerRadius(pointCount: number): number {
+  return Math.max(MARKER_RADIUS.min, Math.min(MARKER_RADIUS.max, TOTAL_MARKER_RADIUS / pointCount));
+}
 
 interface TrendPlotProps {
   series: ChartSeries[];
@@ -63,8 +68,7 @@ export function TrendPlot({
   }
 
   const maxPointCount = Math.max(...series.map((line) => line.points.length));
-  const radius =
-    maxPointCount > MAX_SPARSE_POINT_COUNT ? MARKER_RADIUS.dense : MARKER_RADIUS.sparse;
+  const radius = getMarkerRadius(maxPointCount);
   const dataSet = series.map((line) => ({
     data: line.points.map(({ position, value }) => ({ x: position, value: value - min })),
     color: colors[SERIES_STYLES[line.name].color],

@@ -13,7 +13,7 @@ export const SERIES_STYLES: Record<SeriesName, SeriesStyle> = {
   morning: { color: TIME_SLOT_STYLES.morning.color, marker: 'dot', lineWidth: 2 },
   evening: { color: TIME_SLOT_STYLES.evening.color, marker: 'square', lineWidth: 2 },
   daytime: { color: TIME_SLOT_STYLES.daytime.color, marker: 'ring', lineWidth: 1 },
-  weight: { color: 'onSurfaceVariant', marker: 'ring', lineWidth: 1 },
+  weight: { color: 'weight', marker: 'ring', lineWidth: 0 },
   movingAverage: { color: 'weight', marker: 'none', lineWidth: 3 },
   weeklyAverage: { color: 'weight', marker: 'dot', lineWidth: 2 },
 };

@@ -21,7 +21,7 @@ const STATUS_STYLES = {
 interface RecordTypePickerProps {
   value: RecordType;
   filledTypes: RecordType[];
-  /** The filled types that block the save. */
+  /** The filled types that would block the save. */
   invalidTypes: RecordType[];
   onChange: (type: RecordType) => void;
 }
@@ -42,6 +42,8 @@ export function RecordTypePicker({
         const isSelected = type === value;
         const isFilled = filledTypes.includes(type);
         const status = invalidTypes.includes(type) ? 'invalid' : 'filled';
+        // The selected type is invalid while its digits are still being typed.
+        const showsStatus = isFilled && !(isSelected && status === 'invalid');
         const surfaceStyle = isSelected
           ? {
               backgroundColor: applyOpacity(colors[color], OPACITY.tintFill),
@@ -54,7 +56,7 @@ export function RecordTypePicker({
             role="radio"
             label={t(`recordTypes.${type}`)}
             aria-checked={isSelected}
-            accessibilityHint={isFilled ? t(`recordForm.typeStatuses.${status}`) : undefined}
+            accessibilityHint={showsStatus ? t(`recordForm.typeStatuses.${status}`) : undefined}
             onPress={() => {
               platform.playHaptic('selection');
               onChange(type);
@@ -69,7 +71,7 @@ export function RecordTypePicker({
             <AppText variant="captionStrong" maxScale={1.5}>
               {t(`records.shortTypes.${type}`)}
             </AppText>
-            {isFilled && (
+            {showsStatus && (
               <View style={styles.status}>
                 <Icon {...STATUS_STYLES[status]} size="sm" />
               </View>

@@ -49,53 +49,45 @@ export function EntryButton({ record, points, iconStyle }: EntryButtonProps): Re
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
-  const { label, details, deferredText, stateText, failureText } = useEntryText(record, points);
+  const { label, details, deferredText, stateText } = useEntryText(record, points);
   const { value, unit } = describeRecord(record, t);
   const isRow = iconStyle !== undefined && !isLargeText;
-  const syncBadge = record.syncState !== 'uploaded' && (
-    <Badge label={stateText} {...SYNC_BADGE_STYLES[record.syncState]} />
-  );
 
   return (
     <Touchable
       label={label}
       onPress={() => navigation.navigate('EditRecord', { record })}
-      style={iconStyle ? styles.rowEntry : styles.columnEntry}
+      style={[isRow ? styles.row : styles.stack, iconStyle ? styles.rowEntry : styles.columnEntry]}
     >
-      <View style={isRow ? styles.row : styles.stack}>
-        {isRow && <IconTile {...iconStyle} />}
-        <View style={isRow ? styles.rowText : styles.stackedText}>
-          {isBloodPressureRecord(record) ? (
-            <PressureValue pressure={record} variant="heading" />
-          ) : (
-            <Quantity variant="heading" value={value} unit={unit} />
-          )}
-          <DetailLine parts={details} />
-          {Boolean(record.note) && (
-            <AppText variant="caption" numberOfLines={3}>
-              {record.note}
-            </AppText>
-          )}
-          {deferredText !== null && (
-            <AppText variant="caption" color="points">
-              {deferredText}
-            </AppText>
-          )}
-        </View>
-        {syncBadge}
+      {isRow && <IconTile {...iconStyle} />}
+      <View style={isRow ? styles.rowText : styles.stackedText}>
+        {isBloodPressureRecord(record) ? (
+          <PressureValue pressure={record} variant="heading" />
+        ) : (
+          <Quantity variant="heading" value={value} unit={unit} />
+        )}
+        <DetailLine parts={details} />
+        {Boolean(record.note) && (
+          <AppText variant="caption" numberOfLines={3}>
+            {record.note}
+          </AppText>
+        )}
+        {deferredText !== null && (
+          <AppText variant="caption" color="points">
+            {deferredText}
+          </AppText>
+        )}
       </View>
-      {failureText !== null && (
-        <AppText variant="caption" color="error">
-          {failureText}
-        </AppText>
+      {record.syncState !== 'uploaded' && (
+        <Badge label={stateText} {...SYNC_BADGE_STYLES[record.syncState]} />
       )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  rowEntry: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  columnEntry: { gap: SPACING.xs, paddingVertical: SPACING.xs },
+  rowEntry: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  columnEntry: { paddingVertical: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stack: { alignItems: 'flex-start', gap: SPACING.xs },
   rowText: { flex: 1 },

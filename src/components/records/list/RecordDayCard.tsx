@@ -46,6 +46,11 @@ export function RecordDayCard({ day, now, canAddReadings }: RecordDayCardProps):
   const { paidPoints } = sumRecordPoints(records, pointState);
   const isUploaded =
     records.length > 0 && records.every(({ syncState }) => syncState === 'uploaded');
+  const failureReasons = new Set(
+    records.flatMap(({ syncState, failureReason }) =>
+      syncState === 'failed' && failureReason ? failureReason : [],
+    ),
+  );
   const hasColumns = canAddReadings || listReadings([day], DAY_PARTS).length > 0;
 
   function renderEntry(record: LocalRecord, iconStyle?: IconStyle): ReactElement {
@@ -84,6 +89,11 @@ export function RecordDayCard({ day, now, canAddReadings }: RecordDayCardProps):
         {[...readings.daytime, ...otherRecords].map((record) =>
           renderEntry(record, RECORD_TYPE_STYLES[record.type]),
         )}
+        {[...failureReasons].map((reason) => (
+          <AppText key={reason} variant="caption" color="error" style={styles.failure}>
+            {t(`failure.${reason}`)}
+          </AppText>
+        ))}
       </ListGroup>
     </>
   );
@@ -91,4 +101,5 @@ export function RecordDayCard({ day, now, canAddReadings }: RecordDayCardProps):
 
 const styles = StyleSheet.create({
   columns: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  failure: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });
