@@ -8,7 +8,7 @@ import {
 import { eraseLocalData } from '../../support/phone/reinstallApp';
 import { expectText, launchApp, pressControl } from '../../support/phone/screens';
 import { createSignedInPhone } from '../../support/phone/TestPhone';
-import { uploadRecord } from '../../support/records/phoneRecords';
+import { savePendingWeight, uploadRecord } from '../../support/records/phoneRecords';
 import { BLOOD_PRESSURE } from '../../support/records/testRecords';
 
 const isQuery = ({ url }) => url.includes(':runQuery');
@@ -21,9 +21,11 @@ beforeEach(async () => {
   await eraseLocalData(phone);
 });
 
+/** Records shows the chart's card only once the phone has a record. */
 async function openChart() {
+  await savePendingWeight(phone);
   await pressControl('Records', 'tab');
-  await pressControl('Chart');
+  await pressControl(/^Blood pressure chart/);
 }
 
 async function openReport() {
@@ -34,7 +36,7 @@ async function openReport() {
 describe.each([
   ['Home', () => pressControl('Home', 'tab'), 'Today’s points'],
   ['Records', () => pressControl('Records', 'tab'), '128/82'],
-  ['the chart', openChart, '30-day average'],
+  ['the chart', openChart, 'Morning average'],
   ['the report', openReport, '1 reading'],
   ['Points', () => pressControl(/^Points balance/), 'First reading of the day'],
 ])('%s, on a phone without local history,', (_name, openScreen, expectedText) => {

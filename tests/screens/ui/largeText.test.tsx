@@ -19,10 +19,10 @@ it.each([
   expect((await screen.findByLabelText(/^血圧・体重・食事を/)).props['aria-label']).toBe(expected);
 });
 
-it('shows the unit in both stacked blood pressure fields', async () => {
+it('shows the unit in the four stacked blood pressure fields', async () => {
   await launchWithPreferences({ textScale: 2 });
 
   await pressControl(/^Log: Blood pressure/);
 
-  expect(await screen.findAllByText('mmHg')).toHaveLength(2);
+  expect(await screen.findAllByText('mmHg')).toHaveLength(4);
 });

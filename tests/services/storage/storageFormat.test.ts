@@ -5,25 +5,11 @@ import {
   selectRecords,
   selectSteps,
 } from '../../../src/services/storage/localDataSelectors';
-import { parseJapanTime } from '../../support/parseJapanTime';
 import { network } from '../../support/phone/network';
-import { createSignedInPhone, type TestPhone } from '../../support/phone/TestPhone';
+import { startOfflineWithStorage } from '../../support/phone/startWithStorage';
+import type { TestPhone } from '../../support/phone/TestPhone';
 import { readRecords, storeRecord } from '../../support/records/storedRecords';
 import storageVersion1 from './fixtures/storageVersion1.json';
-
-async function startOfflineWithStorage(fixture: object) {
-  const phone = await createSignedInPhone();
-  const json = JSON.stringify(fixture).replaceAll('fixture-user', phone.server.userId);
-  await phone.killApp();
-  phone.plainStorage.items.clear();
-  for (const [key, value] of Object.entries(JSON.parse(json))) {
-    phone.plainStorage.items.set(key, JSON.stringify(value));
-  }
-  phone.clock.setTime(parseJapanTime('2027-01-08T12:00'));
-  network.setConnected(false);
-  await phone.startApp();
-  return phone;
-}
 
 function readVisibleData({ account, services }: TestPhone) {
   const data = account.localStore.getData();

@@ -1,3 +1,4 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, launchApp, pressControl } from '../phone/screens';
 import type { TestPhone } from '../phone/TestPhone';
 
@@ -19,4 +20,10 @@ export async function submitBloodPressure(systolic: string, diastolic: string) {
 export async function launchOnRecords(phone: TestPhone) {
   await launchApp(phone);
   await pressControl('Records', 'tab');
+}
+
+/** The form's time row must be expanded. Android's dialog closes when a value is picked. */
+export async function pickTime(fieldName: 'Date' | 'Time', time: number) {
+  await pressControl(new RegExp(`^${fieldName},`));
+  fireEvent(await screen.findByTestId('DateTimePicker'), 'change', time);
 }
