@@ -149,7 +149,7 @@ it('downloads records from before the retained months on request', async () => {
 
   await pressControl(/^Show before/);
 
-  await expectButton(/^128\/82 mmHg/);
+  await expectButton(/128\/82, .*Uploaded$/);
 });
 
 it('lists a record that was refused because the clock was days ahead', async () => {

@@ -18,6 +18,7 @@ import { usePointEntries } from '../../../hooks/sync/useLocalData';
 import type { LocalRecord } from '../../../services/storage/localDataSelectors';
 import { SPACING } from '../../../theme/dimensions';
 import { DayHeading } from '../../sync/DayHeading';
+import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
 import { Columns } from '../../ui/Columns';
 import { ListGroup } from '../../ui/ListGroup';
