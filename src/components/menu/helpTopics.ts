@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coins from 'lucide-react-native/icons/coins';
 import Flag from 'lucide-react-native/icons/flag';
 import Footprints from 'lucide-react-native/icons/footprints';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
 import MapIcon from 'lucide-react-native/icons/map';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -16,12 +17,17 @@ import {
   RECORD_POINTS,
 } from '../../domain/points/pointValues';
 import { MAX_STEP_POINTS } from '../../domain/points/stepPoints';
+import {
+  formatBloodPressure,
+  HOME_BLOOD_PRESSURE_THRESHOLD,
+} from '../../domain/records/bloodPressure';
 import { DAILY_STEP_LIMIT, YEN_SAVED_PER_STEP } from '../../domain/steps/dailySteps';
 import { HEALTH_READ_DAY_COUNT, MAX_HEALTH_READ_DAY_COUNT } from '../../domain/steps/stepImport';
 import { MAX_PIN_ATTEMPT_COUNT, TRANSFER_CODE_LIFETIME_DAYS } from '../../domain/transfer/transfer';
 
 export const HELP_TOPICS = [
   { topic: 'points', icon: Coins, color: 'points' },
+  { topic: 'records', icon: HeartPulse, color: 'bloodPressure' },
   { topic: 'rankings', icon: Trophy, color: 'purple' },
   { topic: 'contests', icon: Flag, color: 'cyan' },
   { topic: 'steps', icon: Footprints, color: 'primary' },
@@ -43,6 +49,7 @@ export const HELP_FIGURES = {
   checkupPoints: RECORD_POINTS.checkup,
   deferredLimit: DEFERRED_DAILY_LIMIT,
   entryAgeDays: MAX_ENTRY_AGE_DAYS,
+  pressureGuide: formatBloodPressure(HOME_BLOOD_PRESSURE_THRESHOLD),
   minMemberCount: MIN_RANKED_MEMBER_COUNT,
   lateUploadDays: LATE_UPLOAD_DAY_COUNT,
   stepLimit: DAILY_STEP_LIMIT,

@@ -26,6 +26,28 @@ export const help = {
         },
       ],
     },
+    records: {
+      title: 'Blood pressure and weight',
+      summary: 'Morning and evening, High marks and the report',
+      sections: [
+        {
+          heading: 'Save everything at once',
+          body: 'Enter two readings, your medicine and a note. Then tap Weight or Diet and fill those in too: one tap saves them all. To correct a value, tap it in Records.',
+        },
+        {
+          heading: 'Morning and evening are kept apart',
+          body: 'By your phone’s clock, 3:00–11:59 is morning and 18:00–2:59 is evening. A reading after midnight belongs to the evening before. The weight chart uses each day’s first weight.',
+        },
+        {
+          heading: '“High” is not a diagnosis',
+          body: 'It marks a systolic or diastolic value at or above the guide for home readings, {{pressureGuide}} mmHg. If your doctor gave you a target, tap “Set doctor’s target” below the blood pressure chart. Never change your medicine without asking your doctor.',
+        },
+        {
+          heading: 'Showing your doctor',
+          body: 'The chart screen makes a PDF of your readings, medicine, notes and weight, which you can print or send.',
+        },
+      ],
+    },
     rankings: {
       title: 'How rankings work',
       summary: 'Averages, and when they update',
