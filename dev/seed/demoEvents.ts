@@ -22,7 +22,6 @@ export const DEMO_EVENTS = {
     descriptionEn: 'Walk around the lake on any day you like. The code is at the main entrance.',
     venue: 'ときわ公園',
     venueEn: 'Tokiwa Park',
-    category: 'walk',
     url: 'https://example.jp/walking-week',
     points: 30,
   },

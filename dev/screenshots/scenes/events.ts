@@ -4,7 +4,6 @@ import { DEMO_CHECK_IN_CODE, DEMO_EVENTS } from '../../seed/demoEvents';
 import { DEMO_RESIDENT_ID } from '../../seed/testLogins';
 import type { PreviewPhone } from '../PreviewPhone';
 import type { Scene } from '../Scene';
-import { scrollToText } from './scrollToText';
 
 function getTitle({ variant }: PreviewPhone, name: keyof typeof DEMO_EVENTS): string {
   return variant.language === 'ja' ? DEMO_EVENTS[name].title : DEMO_EVENTS[name].titleEn;
@@ -35,16 +34,12 @@ export const showUpcomingEvents: Scene = async (phone, capture) => {
   await phone.updateSimulator({ network: 'online' });
   await phone.waitForText(getTitle(phone, 'townWalk'));
   await capture('events');
-  await scrollToText(phone, t('events.coming'));
-  await capture('events-coming');
   await phone.pressControl(t('events.statuses.cancelled'));
   await capture('event-cancelled');
   await phone.pressControl(t('common.back'));
   await phone.pressControl(getTitle(phone, 'cookingClass'));
-  await capture('event-upcoming');
   await phone.pressControl(t('reminders.markEvent'), 'switch');
-  await scrollToText(phone, t('events.application'));
-  await capture('event-details');
+  await capture('event-upcoming');
 };
 
 export const showPastEvents: Scene = async (phone, capture) => {
@@ -70,9 +65,9 @@ export const showMissingEvents: Scene = async (phone, capture) => {
   await phone.waitForText(t('events.notFound.title'));
   await capture('event-not-found');
   await phone.pressControl(t('events.notFound.action'));
-  await selectDay(phone, 7);
-  await phone.waitForText(t('events.emptyDay'));
-  await capture('events-empty-day');
+  await selectDay(phone, 27);
+  await phone.waitForText(t('events.emptyArea.action'));
+  await capture('events-empty-area');
 };
 
 export const showEventCheckIn: Scene = async (phone, capture) => {
@@ -105,4 +100,9 @@ export const showEventCheckIn: Scene = async (phone, capture) => {
   await capture('check-in-confirmation');
   await phone.pressControl(t('common.done'));
   await capture('event-checked-in');
+  await phone.pressControl(t('checkIn.enterAgain'));
+  await phone.fillField(t('checkIn.code'), DEMO_CHECK_IN_CODE);
+  await phone.pressControl(t('checkIn.submit'));
+  await phone.waitForText(t('checkIn.alreadyEarned'));
+  await capture('check-in-repeated');
 };

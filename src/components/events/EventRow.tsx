@@ -47,10 +47,9 @@ export function EventRow({ event, selectedDate, showsMunicipality }: EventRowPro
   const subtitle = [
     isLater ? formatEventDates(event, formatter) : formatEventRange(event, formatter, t),
     showsMunicipality ? location : getEventText(event, 'venue', language),
-    status === 'upcoming' && requiresApplication(event) && t('events.applicationRequired'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].join(' · ');
+  const applicationLabel =
+    status === 'upcoming' && requiresApplication(event) && t('events.applicationRequired');
   const pointsLabel =
     canAttend(status) && event.points > 0 && t('units.pointGain', { points: event.points });
   const badge = canAttend(status) ? (
@@ -61,7 +60,7 @@ export function EventRow({ event, selectedDate, showsMunicipality }: EventRowPro
 
   return (
     <Touchable
-      label={[title, subtitle, pointsLabel, t(`events.statuses.${status}`)]
+      label={[title, subtitle, applicationLabel, pointsLabel, t(`events.statuses.${status}`)]
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('Event', { eventId: event.id, month })}
@@ -73,6 +72,11 @@ export function EventRow({ event, selectedDate, showsMunicipality }: EventRowPro
           {status === 'running' && (
             <AppText variant="captionStrong" color="primary">
               {t('events.statuses.running')}
+            </AppText>
+          )}
+          {applicationLabel && (
+            <AppText variant="captionStrong" color="blue">
+              {applicationLabel}
             </AppText>
           )}
           <AppText variant="bodyStrong">{title}</AppText>

@@ -1,13 +1,12 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import type { NoticeList } from '../../domain/api/notices';
 import type { Versioned } from '../../domain/api/versioned';
-import { MINUTE_MS } from '../../domain/dates';
 import type { AccountStores } from '../account/AccountStores';
 import { fetchVersioned } from '../backend/fetchVersioned';
 import { PERMANENT_QUERY_META } from '../queryCache';
 import type { SyncEngine } from '../sync/SyncEngine';
 
-const STALE_TIME_MS = 5 * MINUTE_MS;
+const EMPTY_LIST: NoticeList = { notices: [], revision: null };
 
 export function getNoticesQuery({
   backend,
@@ -19,7 +18,7 @@ export function getNoticesQuery({
       fetchVersioned<NoticeList>(client.getQueryData(queryKey), (input) =>
         backend.callFunction('listNotices', input),
       ),
-    staleTime: STALE_TIME_MS,
+    staleTime: 0,
     meta: PERMANENT_QUERY_META,
   };
 }
@@ -30,9 +29,13 @@ export function startNoticeSync(stores: AccountStores, sync: SyncEngine): void {
   const query = getNoticesQuery(stores);
   sync.store.subscribe(({ isSyncing, failureReason }) => {
     if (isSyncing || failureReason !== null) return;
-    const { noticesRevision = null } = overview.get();
-    const cachedRevision = queryClient.getQueryData<NoticeList>(query.queryKey)?.revision ?? null;
-    if (noticesRevision !== cachedRevision)
-      void queryClient.prefetchQuery({ ...query, staleTime: 0 });
+    const { noticesRevision } = overview.get();
+    const cachedRevision = queryClient.getQueryData<NoticeList>(query.queryKey)?.revision;
+    if (noticesRevision === cachedRevision) return;
+    if (noticesRevision === null && cachedRevision === undefined) {
+      queryClient.setQueryData(query.queryKey, EMPTY_LIST);
+    } else {
+      void queryClient.prefetchQuery(query);
+    }
   });
 }

@@ -14,6 +14,7 @@ import {
   getCachedMonth,
   getEventByIdQuery,
   getEventsQuery,
+  mergeMonthEvents,
 } from '../events/eventsQuery';
 import { LAST_SYNCED_AT } from '../sync/SyncEngine';
 import { getReminderPreferences, storeReminderPreferences } from './reminderSettings';
@@ -26,6 +27,24 @@ function isMonthOutdated(account: Account, month: MonthKey, maxAgeMs: number): b
   const isOlderThanSync = fetchedAt < (account.settings.get(LAST_SYNCED_AT) ?? 0);
   if (isOlderThanSync && version !== syncedVersion) return true;
   return Math.abs(account.platform.clock.getTime() - fetchedAt) >= maxAgeMs;
+}
+
+/** Returns an override for each marked or reminded event that the copies of `months` lack. */
+function listMissingEvents(
+  account: Account,
+  months: MonthKey[],
+  remindedEvents: HealthEvent[],
+): EventOverride[] {
+  const { settings, user } = account;
+  const preferences = getReminderPreferences(settings);
+  const listedEvents = mergeMonthEvents(months.map((month) => getCachedMonth(account, month)));
+  const fetchedMonths = months.filter((month) => getCachedMonth(account, month) !== undefined);
+  return remindedEvents
+    .filter((event) => hasEventReminder(preferences, event, user.get().municipalityId))
+    .map((event) => createEventOverride(event, true))
+    .reduce(applyEventOverride, preferences.eventOverrides)
+    .filter(({ isEnabled, month }) => isEnabled && fetchedMonths.includes(month))
+    .filter(({ eventId }) => !listedEvents.some(({ id }) => id === eventId));
 }
 
 /** Moves the override to the event's new month, or removes it if the event was deleted. */
@@ -58,7 +77,7 @@ export async function refreshRemindedEvents(
   account: Account,
   remindedEvents: HealthEvent[],
 ): Promise<void> {
-  const { queryClient, settings, user, platform } = account;
+  const { queryClient, settings, platform } = account;
   const now = platform.clock.getTime();
   const months = listReminderMonths(getReminderPreferences(settings), now);
   const isReminderNear = remindedEvents.some((event) => getEventReminderTime(event) < now + DAY_MS);
@@ -71,14 +90,6 @@ export async function refreshRemindedEvents(
       ),
   );
 
-  const preferences = getReminderPreferences(settings);
-  const missingEvents = remindedEvents
-    .filter((event) => hasEventReminder(preferences, event, user.get().municipalityId))
-    .map((event) => createEventOverride(event, true))
-    .reduce(applyEventOverride, preferences.eventOverrides)
-    .filter(({ isEnabled, month }) => isEnabled && months.includes(month))
-    .filter(({ eventId, month }) =>
-      getCachedMonth(account, month)?.events.every(({ id }) => id !== eventId),
-    );
-  await Promise.all(missingEvents.map((override) => relocateEvent(account, override)));
+  const overrides = listMissingEvents(account, months, remindedEvents);
+  await Promise.all(overrides.map((override) => relocateEvent(account, override)));
 }

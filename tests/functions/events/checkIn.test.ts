@@ -44,7 +44,7 @@ describe('checkIn', () => {
   it('stores a point entry for the day of the check-in', async () => {
     await checkIn();
     expect(await readPointEntries(caller)).toMatchObject([
-      { date: '2027-01-08', reason: 'event', refId: 'walk', points: 20 },
+      { date: '2027-01-08', reason: 'event', refId: 'walk', points: 20, title: 'Morning walk' },
     ]);
   });
 
@@ -117,6 +117,11 @@ describe('checkIn', () => {
     const eventId = await storeEvent(caller, { points: 15 });
     await Promise.all([checkIn(), handleCheckIn(caller, { eventId, code: 'WALK25' })]);
     expect(await readUser(caller)).toMatchObject({ pointsBalance: 135 });
+  });
+
+  it.each([STARTS_AT - 1, STARTS_AT])('refuses a cancelled event at %i', async (now) => {
+    await storeWalkEvent({ cancelledAt: STARTS_AT - HOUR_MS });
+    await expectRefusal(checkIn({ now }), 'event_cancelled');
   });
 
   it('refuses an unknown eventId', async () => {

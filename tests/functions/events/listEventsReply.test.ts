@@ -24,3 +24,34 @@ it('listEvents returns neither checkInCode nor a field that staff added', async 
     points: 20,
   });
 });
+
+it('getEvent returns the optional fields, and no checkInCode', async () => {
+  const fields = {
+    startsAt: parseJapanTime('2020-06-10T09:00'),
+    endsAt: parseJapanTime('2020-06-10T12:00'),
+    category: 'walk',
+    address: '萩市江向552-2',
+    url: 'http://example.jp/',
+    phone: '083-000-0100',
+    feeText: '300円',
+    applicationText: '電話で申込',
+    cancelledAt: parseJapanTime('2020-06-09T12:00'),
+    cancellationReason: '台風のため',
+  };
+  const eventId = await storeEvent(createTestContext(), { ...fields, municipalityId: undefined });
+
+  const { event } = await callAsNewUser('getEvent', { eventId });
+
+  expect(event).toEqual({
+    ...fields,
+    id: eventId,
+    title: 'Morning walk',
+    titleEn: null,
+    description: 'An easy 4 km walk.',
+    descriptionEn: null,
+    venue: 'Central Park',
+    venueEn: null,
+    municipalityId: null,
+    points: 20,
+  });
+});

@@ -1,10 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { HOUR_MS } from '../../../src/domain/dates';
+import { HOUR_MS, MINUTE_MS } from '../../../src/domain/dates';
 import { createPhoneWithIsolatedEvents, getTwoHourWindow } from '../../support/events/eventPhone';
 import { storeEvent } from '../../support/events/storeEvent';
 import { parseJapanTime } from '../../support/parseJapanTime';
 import { isCallTo, network, waitForIdleNetwork } from '../../support/phone/network';
 import { expectText, launchApp, pressControl } from '../../support/phone/screens';
+import { pullToRefreshList } from '../../support/phone/scrolling';
+import { setServerClock } from '../../support/server/serverClock';
+
+const UBE_EVENT = { municipalityId: '35202', ...getTwoHourWindow('2027-01-20T14:00') };
 
 let phone;
 let staff;
@@ -31,12 +35,15 @@ beforeEach(async () => {
 
 describe('the calendar', () => {
   it.each([
-    ['2027-01-12T00:00', ['Sunday, 10 January, 1 event', 'Monday, 11 January, 1 event']],
+    [
+      '2027-01-12T00:00',
+      ['Sunday, 10 January, 1 event', 'Monday, 11 January, Public holiday, 1 event'],
+    ],
     [
       '2027-01-12T00:01',
       [
         'Sunday, 10 January, 1 event',
-        'Monday, 11 January, 1 event',
+        'Monday, 11 January, Public holiday, 1 event',
         'Tuesday, 12 January, 1 event',
       ],
     ],
@@ -48,26 +55,62 @@ describe('the calendar', () => {
     expect(await listMarkedDays()).toEqual(expectedLabels);
   });
 
-  it('lists only the events of the selected day', async () => {
+  it('omits the events before the selected day', async () => {
     await openCalendar({}, { title: 'Cooking class', ...getTwoHourWindow('2027-01-20T14:00') });
     await pressControl('Wednesday, 20 January, 1 event', 'radio');
     await expectText('Cooking class');
     expect(screen.queryByText('Morning walk')).toBeNull();
   });
 
-  it('leads from an empty day of the next month to its first event', async () => {
+  it('lists a coming event of the next month', async () => {
     await openCalendar(getTwoHourWindow('2027-02-14T09:00'));
-    await pressControl('Next month');
-    await pressControl('Next event: 14 Feb');
+    await expectText('Sunday, 14 February · Central Park');
+  });
+
+  it('opens on the resident’s municipality and prefecture-wide events', async () => {
+    await openCalendar({}, UBE_EVENT, {
+      municipalityId: undefined,
+      ...getTwoHourWindow('2027-01-21T14:00'),
+    });
+    expect(await listMarkedDays()).toEqual([
+      'Friday, 8 January, 1 event',
+      'Thursday, 21 January, 1 event',
+    ]);
+  });
+
+  it('marks only the days of the chosen municipality, also after a restart', async () => {
+    await openCalendar({}, UBE_EVENT);
+    await pressControl('Area, Hagi City');
+    await pressControl('Ube City', 'radio');
+    await openCalendar();
+    expect(await listMarkedDays()).toEqual(['Wednesday, 20 January, 1 event']);
+  });
+
+  it('offers all areas when the municipality has no event', async () => {
+    await openCalendar(UBE_EVENT);
+    await pressControl('Show all areas');
+    await expectText('Wednesday, 20 January · Central Park, Ube City');
+  });
+
+  it('lists an added event after a pull to refresh', async () => {
+    await openCalendar();
+    await expectText('No events this month');
+    await storeEvent(staff);
+    pullToRefreshList();
     await expectText('Morning walk');
   });
 
-  it('marks only the days of the selected municipality', async () => {
-    await openCalendar({}, { municipalityId: '35202', ...getTwoHourWindow('2027-01-20T14:00') });
-    await expectText('Central Park, Hagi City');
-    await pressControl('Area, All areas');
-    await pressControl('Ube City', 'radio');
-    expect(await listMarkedDays()).toEqual(['Wednesday, 20 January, 1 event']);
+  it('refetches at a foreground after six minutes in which no timer ran', async () => {
+    await openCalendar({ id: 'walk' });
+    await expectText('Morning walk');
+    await storeEvent(staff, { id: 'walk', cancelledAt: staff.now });
+    phone.clock.setTime(staff.now + 6 * MINUTE_MS);
+    const getNow = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + 6 * MINUTE_MS);
+
+    phone.lifecycle.enterForeground();
+    getNow.mockRestore();
+
+    await expectText('Cancelled');
   });
 
   it('says when a month has no events', async () => {
@@ -104,11 +147,62 @@ describe('the calendar', () => {
     phone.lifecycle.enterForeground();
     await waitForIdleNetwork();
 
-    expect(network.requests.filter(isCallTo('listEvents'))).toHaveLength(1);
+    expect(network.requests.filter(isCallTo('listEvents'))).toHaveLength(2);
   });
 });
 
+it('opens the next local event from Home', async () => {
+  await storeEvent(staff, getTwoHourWindow('2027-01-09T09:00'));
+  await launchApp(phone);
+  await pressControl('Morning walk, Tomorrow 9:00 · Central Park');
+  await expectText('An easy 4 km walk.');
+});
+
 describe('the event page', () => {
+  it('states the reason for a cancellation', async () => {
+    await openEvent({ cancelledAt: staff.now, cancellationReason: 'A typhoon is approaching.' });
+    await expectText('A typhoon is approaching.');
+  });
+
+  it('shows an event that has moved to another month', async () => {
+    await storeEvent(staff, { id: 'walk', ...getTwoHourWindow('2027-05-06T09:00') });
+    phone.notifications.tapNotification({ type: 'event', eventId: 'walk', month: '2027-01' });
+    await launchApp(phone);
+    await expectText('Thursday, 6 May');
+  });
+
+  it('dials a full-width phone number', async () => {
+    await openEvent({ phone: '０８３－０００－０１００（健康課）' });
+    await pressControl(/, Call$/);
+    expect(phone.links.openUrl).toHaveBeenCalledWith('tel:0830000100');
+  });
+
+  it('shares the title, time, venue and link', async () => {
+    await openEvent({ url: 'https://example.jp/' });
+    await pressControl('Share');
+    expect(phone.sharing.shareText).toHaveBeenCalledWith(
+      'Morning walk\nFriday, 8 January 11:00–13:00\nCentral Park, Hagi City\nhttps://example.jp/',
+    );
+  });
+
+  it('fills in the phone’s calendar form', async () => {
+    const times = getTwoHourWindow('2027-01-10T09:00');
+    await openEvent({ ...times, feeText: '300円' });
+    await pressControl('Add to calendar');
+    expect(phone.links.openCalendarForm).toHaveBeenCalledWith({
+      ...times,
+      title: 'Morning walk',
+      location: 'Central Park, Hagi City',
+      notes: 'An easy 4 km walk.\n300円',
+    });
+  });
+
+  it('enables check-in when the event has started by the server’s clock only', async () => {
+    setServerClock({ getTime: () => parseJapanTime('2027-01-08T12:08') });
+    await openEvent(getTwoHourWindow('2027-01-08T12:05'));
+    expect(await screen.findByRole('button', { name: 'Check in', disabled: false })).toBeVisible();
+  });
+
   it.each([
     ['2027-01-10T09:00', 'Check-in opens on 10 Jan at 9:00'],
     ['2027-01-08T09:00', 'Check-in has closed'],
