@@ -14,7 +14,7 @@ import type { Session } from '../session/Session';
 import { createEventNotification, listRemindedEvents } from './eventNotifications';
 import { PendingNotifications } from './PendingNotifications';
 import { createRecurringNotifications } from './recurringNotifications';
-import { refreshRemindedEvents } from './refreshRemindedEvents';
+import { refetchChangedMonths, refreshRemindedEvents } from './refreshRemindedEvents';
 import { storeReminderPreferences } from './reminderSettings';
 
 /** iOS keeps only 64 pending notifications. */
@@ -26,16 +26,14 @@ export interface ReminderStatus {
   remindedEvents: HealthEvent[];
 }
 
-function subscribeToAccount(
-  { user, sync, localStore }: Account,
-  listener: () => void,
-): Unsubscribe[] {
+function subscribeToAccount(account: Account, listener: () => void): Unsubscribe[] {
+  const { user, sync, localStore } = account;
   return [
     user.store.subscribe(({ municipalityId }, previous) => {
       if (municipalityId !== previous.municipalityId) listener();
     }),
-    sync.store.subscribe(({ isSyncing }) => {
-      if (!isSyncing) listener();
+    sync.store.subscribe(({ isSyncing, failureReason }) => {
+      if (!isSyncing && failureReason === null) refetchChangedMonths(account);
     }),
     localStore.store.subscribe(listener),
   ];

@@ -16,17 +16,26 @@ import {
   getEventsQuery,
   mergeMonthEvents,
 } from '../events/eventsQuery';
-import { LAST_SYNCED_AT } from '../sync/SyncEngine';
 import { getReminderPreferences, storeReminderPreferences } from './reminderSettings';
 
 const MAX_AGE_MS = 12 * HOUR_MS;
 
-function isMonthOutdated(account: Account, month: MonthKey, maxAgeMs: number): boolean {
-  const { version, fetchedAt = 0 } = getCachedMonth(account, month) ?? {};
-  const syncedVersion = account.overview.get().eventVersions?.[month] ?? version;
-  const isOlderThanSync = fetchedAt < (account.settings.get(LAST_SYNCED_AT) ?? 0);
-  if (isOlderThanSync && version !== syncedVersion) return true;
-  return Math.abs(account.platform.clock.getTime() - fetchedAt) >= maxAgeMs;
+function refetchMonth(account: Account, month: MonthKey): Promise<void> {
+  return account.queryClient.prefetchQuery({ ...getEventsQuery(account, month), staleTime: 0 });
+}
+
+/** Refetches each month that can have reminders and whose version differs from the last sync's. */
+export function refetchChangedMonths(account: Account): void {
+  const { settings, overview, platform } = account;
+  for (const month of listReminderMonths(
+    getReminderPreferences(settings),
+    platform.clock.getTime(),
+  )) {
+    const syncedVersion = overview.get().eventVersions?.[month];
+    if (syncedVersion === undefined || syncedVersion === getCachedMonth(account, month)?.version)
+      continue;
+    void refetchMonth(account, month);
+  }
 }
 
 /** Returns an override for each marked or reminded event that the copies of `months` lack. */
@@ -62,10 +71,7 @@ async function relocateEvent(account: Account, { eventId, month }: EventOverride
     await storeReminderPreferences(settings, {
       eventOverrides: applyEventOverride(eventOverrides, createEventOverride(event, true)),
     });
-    await queryClient.prefetchQuery({
-      ...getEventsQuery(account, getEventMonth(event)),
-      staleTime: 0,
-    });
+    await refetchMonth(account, getEventMonth(event));
   }
 }
 
@@ -77,17 +83,17 @@ export async function refreshRemindedEvents(
   account: Account,
   remindedEvents: HealthEvent[],
 ): Promise<void> {
-  const { queryClient, settings, platform } = account;
+  const { settings, platform } = account;
   const now = platform.clock.getTime();
   const months = listReminderMonths(getReminderPreferences(settings), now);
   const isReminderNear = remindedEvents.some((event) => getEventReminderTime(event) < now + DAY_MS);
   const maxAgeMs = isReminderNear ? EVENTS_STALE_TIME_MS : MAX_AGE_MS;
   await Promise.all(
     months
-      .filter((month) => isMonthOutdated(account, month, maxAgeMs))
-      .map((month) =>
-        queryClient.prefetchQuery({ ...getEventsQuery(account, month), staleTime: 0 }),
-      ),
+      .filter(
+        (month) => Math.abs(now - (getCachedMonth(account, month)?.fetchedAt ?? 0)) >= maxAgeMs,
+      )
+      .map((month) => refetchMonth(account, month)),
   );
 
   const overrides = listMissingEvents(account, months, remindedEvents);

@@ -1,4 +1,4 @@
-import { AggregateQuery, Query } from 'firebase-admin/firestore';
+import { Query } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import { handleListNotices, readNoticesRevision } from '../../../functions/src/notices/listNotices';
 import { sendMessage } from '../../../functions/src/notices/sendMessage';
@@ -127,7 +127,7 @@ describe('readNoticesRevision', () => {
 
   it('runs no query while the cache is fresh', async () => {
     await readRevision();
-    const spies = [Query, AggregateQuery].map(({ prototype }) => jest.spyOn(prototype, 'get'));
+    const spies = ['get', 'count'].map((method) => jest.spyOn(Query.prototype, method));
     await readRevision(3 * MINUTE_MS);
     expect(spies.flatMap(({ mock }) => mock.calls)).toEqual([]);
   });
