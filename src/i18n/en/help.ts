@@ -185,6 +185,10 @@ export const help = {
           body: 'We hold no name or email address for you, so the app cannot restore your account. If your recovery code is locked, contact us with your nickname and, if you have it, your card number.',
         },
         {
+          heading: 'What stays on the old phone',
+          body: 'Open Sanpoint on the old phone once more. It lists any entries that were never uploaded, so that you can enter them again, and erases its copy of your records.',
+        },
+        {
           heading: 'Before you remove the app',
           body: 'If you remove the app or reset your phone, you may lose your account. Issue a recovery code first.',
         },
