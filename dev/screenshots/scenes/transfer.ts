@@ -101,6 +101,8 @@ export const showRestore: Scene = async (phone, capture) => {
 
   await phone.pressControl(t('common.continue'));
   await phone.waitForSync();
+  await phone.pressControl(t('welcomeCard.dismiss'));
+  await phone.waitForText(t('recoveryCode.setUp'));
   await capture('recovery-suggestion');
   await phone.pressControl(t('recoveryCode.setUp'));
   await capture('recovery-issue');

@@ -6,6 +6,7 @@ import { deleteQueryResults } from '../rankings/writeInBatches';
 import { ignoreMissingAuthUser } from '../runtime/authErrors';
 import type { Caller, ServerContext } from '../runtime/serverContext';
 import { getUserCodesQuery } from '../transfer/transferCodes';
+import { redactStaffLog } from './redactStaffLog';
 import { startDueDeletions } from './scheduleDeletion';
 
 /** Removes all data of a user who is marked `deleted`. Every step is idempotent. */
@@ -13,10 +14,11 @@ export async function purgeAccount(context: ServerContext & Caller): Promise<voi
   const { firestore, auth, userId, tokenVersion, now } = context;
   const userRef = getUserRef(firestore, userId);
 
-  // What other residents can see goes first.
+  // Data that other residents can see is removed first.
   await removeUserFromRankings(context, userId);
   await removeUserFromGroup(context, userId);
   await deleteQueryResults(getUserCodesQuery(firestore, userId));
+  await redactStaffLog(firestore, userId);
   // At the default 500 deletes a second, years of history would exceed the app's request timeout.
   const bulkWriter = firestore.bulkWriter({ throttling: false });
   for (const collection of await userRef.listCollections()) {

@@ -7,8 +7,8 @@ export const editProfile = {
 export const deleteAccount = {
   warningTitle: 'This cannot be undone',
   warningMessage: 'Your transfer and recovery codes stop working too.',
-  lossesTitle: 'What you will lose',
-  losses: {
+  categoriesTitle: 'What you will lose',
+  categories: {
     records: {
       title: 'All steps and health records',
       detail: 'Blood pressure, weight, diet and check-ups',

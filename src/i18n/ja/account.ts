@@ -7,8 +7,8 @@ export const editProfile = {
 export const deleteAccount = {
   warningTitle: '削除すると元に戻せません',
   warningMessage: '引き継ぎコードや復旧コードも使えなくなります。',
-  lossesTitle: '削除されるもの',
-  losses: {
+  categoriesTitle: '削除されるもの',
+  categories: {
     records: { title: 'すべての歩数と健康記録', detail: '血圧、体重、食事、健診の記録' },
     points: {
       title: '{{points, number}}ポイントと特典カード',
@@ -32,7 +32,8 @@ export const deleteAccount = {
 
 export const scheduledDeletion = {
   title: '{{date}}にアカウントを削除します',
-  message: 'メールで削除のご依頼がありました。記録とポイントを残す場合は、取り消してください。',
+  message:
+    'メールで削除のご依頼がありました。記録とポイントを残すには、下のボタンを押してください。',
   cancel: '削除を取り消す',
   cancelled: '削除を取り消しました',
   notScheduled: 'この削除は取り消し済みです',
@@ -40,7 +41,7 @@ export const scheduledDeletion = {
 
 export const appUpdate = {
   title: 'アプリを更新してください',
-  message: 'このバージョンは使えなくなりました。更新しても、未送信のものを含めて記録は消えません。',
+  message: 'このバージョンは使えません。更新しても、記録や未送信のデータは消えません。',
   openStore: 'ストアで更新する',
   storeUnavailable:
     'ストアを開けませんでした。ストアのアプリで「さんポイント」を検索してください。',
@@ -48,8 +49,7 @@ export const appUpdate = {
 
 export const termsUpdate = {
   title: '規約の改定',
-  description:
-    '利用規約またはプライバシーポリシーを改定しました。内容をご確認のうえ、同意をお願いします。',
+  description: '利用規約などを改定しました。内容をご確認のうえ、同意をお願いします。',
   changes: '変更点',
   alternatives: '同意しなくても使える機能',
   postpone: 'あとで確認する',

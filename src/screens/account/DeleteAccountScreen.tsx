@@ -57,14 +57,14 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         title={t('deleteAccount.warningTitle')}
         message={t('deleteAccount.warningMessage')}
       />
-      <SectionLabel>{t('deleteAccount.lossesTitle')}</SectionLabel>
+      <SectionLabel>{t('deleteAccount.categoriesTitle')}</SectionLabel>
       <ListGroup>
         {DELETED_DATA_CATEGORIES.map(({ name, icon, color }) => (
           <ListRow
             key={name}
             leading={<IconTile icon={icon} color={color} />}
-            title={t(`deleteAccount.losses.${name}.title`, { points })}
-            subtitle={t(`deleteAccount.losses.${name}.detail`)}
+            title={t(`deleteAccount.categories.${name}.title`, { points })}
+            subtitle={t(`deleteAccount.categories.${name}.detail`)}
           />
         ))}
       </ListGroup>

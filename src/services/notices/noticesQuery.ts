@@ -2,22 +2,27 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 import type { NoticeList } from '../../domain/api/notices';
 import type { Versioned } from '../../domain/api/versioned';
 import type { AccountStores } from '../account/AccountStores';
+import { reloadUser } from '../account/reloadUser';
 import { fetchVersioned } from '../backend/fetchVersioned';
 import { PERMANENT_QUERY_META } from '../queryCache';
 import type { SyncEngine } from '../sync/SyncEngine';
 
 const EMPTY_LIST: NoticeList = { notices: [], revision: null };
 
-export function getNoticesQuery({
-  backend,
-  user,
-}: AccountStores): UseQueryOptions<Versioned<NoticeList>> {
+export function getNoticesQuery(stores: AccountStores): UseQueryOptions<Versioned<NoticeList>> {
+  const { backend, user } = stores;
   return {
     queryKey: ['notices', user.get().id],
-    queryFn: ({ client, queryKey }) =>
-      fetchVersioned<NoticeList>(client.getQueryData(queryKey), (input) =>
+    async queryFn({ client, queryKey }) {
+      const cachedList = client.getQueryData<Versioned<NoticeList>>(queryKey);
+      const list = await fetchVersioned(cachedList, (input) =>
         backend.callFunction('listNotices', input),
-      ),
+      );
+      // With an outdated `deletionDueAt`, a new deletion would be shown as cancelled.
+      const hasDeletionMessage = list.notices.some(({ action }) => action === 'cancelDeletion');
+      if (hasDeletionMessage && list !== cachedList) await reloadUser(stores);
+      return list;
+    },
     staleTime: 0,
     meta: PERMANENT_QUERY_META,
   };

@@ -75,6 +75,16 @@ describe('deleteAccount', () => {
     expect(await readUser(resident)).toEqual(TOMBSTONE);
   });
 
+  it('removes the card number and free text from the staff log', async () => {
+    const entry = { command: 'adjust-points', userId: resident.userId, points: 20 };
+    const personalFields = { cardNumber: '123456789012', reason: 'Check-up', title: 'Hello' };
+    const entryRef = await context.firestore
+      .collection('staffLog')
+      .add({ ...entry, ...personalFields });
+    await handleDeleteAccount(resident);
+    expect((await entryRef.get()).data()).toEqual(entry);
+  });
+
   it('deletes the Auth user', async () => {
     await handleDeleteAccount(resident);
     await expect(context.auth.getUser(resident.userId)).rejects.toMatchObject({

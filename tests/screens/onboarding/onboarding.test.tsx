@@ -10,6 +10,7 @@ import {
 } from '../../support/onboarding/onboardingScreens';
 import { dropReplies, isCallTo, network, waitForIdleNetwork } from '../../support/phone/network';
 import {
+  expectButton,
   expectText,
   fillField,
   launchApp,
@@ -49,7 +50,7 @@ it('keeps the refresh token out of plain storage', async () => {
 
 it('switches to Japanese on the welcome screen', async () => {
   await pressControl('日本語');
-  await expectText('はじめる');
+  await expectButton('はじめる');
 });
 
 it('accepts 14 kana that convert to an 8-character nickname', async () => {

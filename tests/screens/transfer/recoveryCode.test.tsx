@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { Timestamp } from 'firebase-admin/firestore';
+import { getUserRef } from '../../../functions/src/firestore/collections';
 import { DAY_MS } from '../../../src/domain/dates';
 import { openMenuRow } from '../../support/menu/openMenuRow';
 import { expectText, launchApp, pressControl, waitForSync } from '../../support/phone/screens';
@@ -16,8 +18,14 @@ beforeEach(async () => {
   phone = await createSignedInPhone();
 });
 
+function setAccountAge(dayCount: number) {
+  const { firestore, userId } = phone.server;
+  const createdAt = Timestamp.fromMillis(phone.clock.getTime() - dayCount * DAY_MS);
+  return getUserRef(firestore, userId).update({ createdAt });
+}
+
 async function launchWithAccountAge(dayCount: number) {
-  await phone.account.user.update({ createdAt: phone.clock.getTime() - dayCount * DAY_MS });
+  await setAccountAge(dayCount);
   await launchApp(phone);
   await waitForSync();
 }
@@ -85,6 +93,7 @@ describe('the suggestion on Home', () => {
 
   it('appears again once the code has been used', async () => {
     const credentials = await issueTestCode(phone.server, 'recovery');
+    await setAccountAge(7);
     await openRestoreScreen();
     await submitCredentials(credentials);
     await pressControl('Continue');
@@ -93,7 +102,7 @@ describe('the suggestion on Home', () => {
 
   it('appears once the code is locked', async () => {
     await enterWrongPins(phone.server, await issueTestCode(phone.server, 'recovery'), 5);
-    await launchApp(phone);
+    await launchWithAccountAge(7);
     await expectText('Your recovery code is locked');
   });
 });

@@ -8,6 +8,7 @@ import { createGroup, joinGroup } from '../../../src/services/groups/groupAction
 import { getNoticesQuery } from '../../../src/services/notices/noticesQuery';
 import { reportName, setAnonymity } from '../../../src/services/publicNames/publicNames';
 import { issueCode } from '../../../src/services/transfer/issueCode';
+import { scheduleTestDeletion } from '../../support/account/scheduleTestDeletion';
 import { createTestUser } from '../../support/account/testUsers';
 import { createTestGroup } from '../../support/groups/testGroups';
 import { dropReplies, isCallTo, network } from '../../support/phone/network';
@@ -51,6 +52,12 @@ it('keeps the recovery code valid when the issueRecoveryCode reply is lost', asy
   dropReplies(isCallTo('issueRecoveryCode'));
   await expect(issueCode(phone.account, 'recovery', PIN)).rejects.toThrow();
   await expectCustomToken(redeemTestCode(phone.server, request));
+});
+
+it('stores deletionDueAt when its message is fetched before the next sync', async () => {
+  const dueAt = await scheduleTestDeletion(phone.server);
+  await phone.account.queryClient.fetchQuery(getNoticesQuery(phone.account));
+  expect(phone.account.user.get().deletionDueAt).toBe(dueAt);
 });
 
 describe('after a join that the phone does not know of', () => {
