@@ -18,7 +18,7 @@ async function serveSixDigitRanks(phone: PreviewPhone, userId: string): Promise<
   const rows = ['a', 'b', 'c', 'd', userId].map((targetId, index) => ({
     targetId,
     label: LONG_NICKNAME,
-    rank: 234_501 + index,
+    rank: index < 3 ? index + 1 : 234_501 + index,
     avgSteps: 100_000 - 1234 * index,
     nextHigher: { rank: 234_500 + index, avgSteps: 100_000 },
   }));

@@ -5,7 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getContestTitle } from '../../domain/contests/contest';
 import { useUser } from '../../hooks/account/useAccount';
 import { useContestList } from '../../hooks/contests/useContests';
@@ -30,14 +30,16 @@ function LinkRow({ icon, title, detail, onPress }: LinkRowProps): ReactNode {
   return (
     <Touchable label={detail ? `${title}, ${detail}` : title} onPress={onPress} style={styles.row}>
       <Icon icon={icon} color="primary" />
-      <AppText variant="bodyStrong" maxScale={FIXED_TEXT_MAX_SCALE} style={styles.title}>
-        {title}
-      </AppText>
-      {detail !== undefined && (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {detail}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" maxScale={FIXED_TEXT_MAX_SCALE}>
+          {title}
         </AppText>
-      )}
+        {detail !== undefined && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {detail}
+          </AppText>
+        )}
+      </View>
       <Icon icon={ChevronRight} color="onSurfaceVariant" size="sm" />
     </Touchable>
   );
@@ -90,5 +92,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  title: { flex: 1 },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

@@ -4,8 +4,10 @@ import { StyleSheet } from 'react-native';
 import type { DateRange, EpochMs } from '../../domain/dates';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { SPACING } from '../../theme/dimensions';
-import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
+
+/** The metric and the time then fit on one line at 320 dp. */
+const MAX_TEXT_SCALE = 1.3;
 
 interface RankingCaptionProps {
   range?: DateRange;
@@ -26,7 +28,7 @@ export function RankingCaption({ range, metric, computedAt }: RankingCaptionProp
     <AppText
       variant="caption"
       color="onSurfaceVariant"
-      maxScale={FIXED_TEXT_MAX_SCALE}
+      maxScale={MAX_TEXT_SCALE}
       style={styles.caption}
     >
       {parts.filter(Boolean).join(' · ')}

@@ -54,7 +54,7 @@ export function RankingScreen({ route, navigation }: TabScreenProps<'Ranking'>):
     <>
       <RankingControls selection={selection} onChange={changeSelection} />
       {scope === 'group' && <GroupRankingLinks />}
-      <RankingCaption range={period} computedAt={view?.computedAt} />
+      <RankingCaption range={isLargeText ? undefined : period} computedAt={view?.computedAt} />
       <CachedCopyNotice query={query} />
       <RankingStatus kind={scope} query={query} />
       {hasPodium && <Podium rows={rows.slice(0, PODIUM_ROW_COUNT).map(getRowProps)} />}
