@@ -41,14 +41,17 @@ function expectSeenOnServer(phone, expectedIds) {
   );
 }
 
-it.each([7, 30])('celebrates readings on %i days that are not consecutive', async (dayCount) => {
-  const phone = await createEstablishedPhone();
-  await storeReadings(phone, dayCount);
+it.each([7, 30])(
+  'opens the dialog for readings on %i days that are not consecutive',
+  async (dayCount) => {
+    const phone = await createEstablishedPhone();
+    await storeReadings(phone, dayCount);
 
-  await launchApp(phone);
+    await launchApp(phone);
 
-  await expectText(`Blood pressure logged on ${dayCount} days`);
-});
+    await expectText(`Blood pressure logged on ${dayCount} days`);
+  },
+);
 
 it('counts two readings on one date as one day', async () => {
   const phone = await createEstablishedPhone();

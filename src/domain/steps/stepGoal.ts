@@ -17,7 +17,7 @@ export const stepGoalSchema = object({
   dailyStepGoal: createIntegerSchema(STEP_GOAL_BOUNDS).required('required'),
 });
 
-export interface PastStepGoal {
+interface PastStepGoal {
   /** The last date on which `goal` applied. */
   endDate: DateKey;
   /** Null if the resident had not chosen one. */

@@ -14,7 +14,7 @@ import { THEME_PREFERENCES, type DisplayPreferences } from '../../services/displ
 export function DisplayScreen(): ReactNode {
   const { t } = useTranslation();
   const { preferences } = useServices();
-  const { theme, language, textScale } = usePreferences();
+  const { theme, language } = usePreferences();
   const { showError } = useToast();
 
   function updatePreferences(changes: Partial<DisplayPreferences>): void {

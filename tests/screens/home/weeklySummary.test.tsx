@@ -53,7 +53,7 @@ it('shows last week’s average, goal days and points', async () => {
   for (const text of ['6,000', '3', '+35']) await expectText(text);
 });
 
-it('shows a slow walker the distance, places and record days, but not 0 goal days', async () => {
+it('for 3,500 steps a day shows the distance, places and record days, but not 0 goal days', async () => {
   const phone = await createEstablishedPhone();
   const dates = listDates(getLastWeek(phone));
   await Promise.all(dates.map((date) => storeDailySteps(phone.server, date, 3500)));
@@ -75,7 +75,7 @@ it('shows a slow walker the distance, places and record days, but not 0 goal day
   );
 });
 
-it('yields to the recovery code on the day after it was first shown', async () => {
+it('is replaced by the recovery code prompt on the day after it was first shown', async () => {
   const phone = await createPhoneWithLastWeek();
   phone.clock.setTime(getNextDayStart(getLastWeek(phone).endDate));
   await launchApp(phone);
@@ -134,7 +134,7 @@ it('opens from the Monday reminder after a dismissal', async () => {
   await expectText(TITLE);
 });
 
-it('returns in the week after a dismissal', async () => {
+it('is shown again in the week after a dismissal', async () => {
   const phone = await launchWithLastWeek();
   phone.healthStore.stepsByDate = { [phone.getDate()]: 3000 };
   await phone.account.refresh();
