@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Trans, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getEarningDeadline, type TierProgress } from '../../domain/benefits/tier';
 import { addDays, getTrailingRange } from '../../domain/dates';
@@ -24,15 +24,15 @@ export function CardProgress({ progress }: { progress: TierProgress }): ReactNod
   const recentEntries = usePointEntries(getTrailingRange(today, PACE_DAY_COUNT));
   const dayCount = estimateDayCount(remainingPoints, recentEntries, today);
   const deadline = getEarningDeadline(nextTier);
+  const name = getLocalizedName(nextTier, formatter.language);
+  const [prefix, suffix] = t('benefitCard.remaining', { name }).split('<points/>');
 
   return (
     <View style={styles.container}>
       <AppText variant="bodyStrong">
-        <Trans
-          i18nKey="benefitCard.remaining"
-          values={{ name: getLocalizedName(nextTier, formatter.language), points: remainingPoints }}
-          components={{ figure: <AppText variant="value" /> }}
-        />
+        {prefix}
+        <AppText variant="value">{formatter.formatNumber(remainingPoints)}</AppText>
+        {suffix}
       </AppText>
       <ProgressBar progress={fraction} color="points" />
       <AppText color="onSurfaceVariant">

@@ -20,7 +20,7 @@ export const benefitCard = {
   sampleNotice: 'Not valid in shops',
   notReachedTitle: 'No card yet',
   notReachedMessage: 'Walk and add records to earn a card for benefits at partner shops.',
-  remaining: '<figure>{{points, number}}</figure> pt to the {{name}} card',
+  remaining: '<points/> pt to the {{name}} card',
   pace_one: 'About {{count, number}} day at your pace',
   pace_other: 'About {{count, number}} days at your pace',
   deadline: 'This card can be earned until {{date}}.',

@@ -20,7 +20,7 @@ export const benefitCard = {
   sampleNotice: 'お店では使えません',
   notReachedTitle: 'カードはまだありません',
   notReachedMessage: '歩いたり記録をつけたりしてカードを獲得すると、協力店で特典を受けられます。',
-  remaining: '{{name}}カードまで あと <figure>{{points, number}}</figure> pt',
+  remaining: '{{name}}カードまで あと <points/> pt',
   pace_one: 'いまのペースで あと{{count, number}}日ほど',
   pace_other: 'いまのペースで あと{{count, number}}日ほど',
   deadline: 'このカードを獲得できるのは、{{date}}までです。',
