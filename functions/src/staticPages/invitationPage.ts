@@ -10,12 +10,12 @@ const INVITATION_TEXT = {
     introduction: '歩いてポイントがたまるアプリで、仲間といっしょに歩きませんか？',
     codeHeading: '参加コード',
     openApp: 'アプリで開く',
-    consent: 'アプリで「参加する」を押すまでは、参加になりません。',
+    consent: 'アプリで「参加する」を押すと参加できます。',
     missingCodeHeading: 'リンクに参加コードがありません',
     missingCodeBody: 'リンクが途中で切れているようです。招待した方に、参加コードをお尋ねください。',
     installHeading: 'アプリをお持ちでない方',
     installSteps: [
-      'アプリをインストールします（無料）。',
+      '無料のアプリをインストールします。',
       'このページに戻って「アプリで開く」を押すか、アプリで参加コードを入力します。',
     ],
     appStore: 'App Store（iPhone）',
@@ -55,7 +55,7 @@ function renderCodeSection({ language, joinCode }: PageOptions): string {
       <h2>${text.codeHeading}</h2>
       <strong class="code">${escapeHtml(formatCode(joinCode))}</strong>
       <a class="button primary" href="${escapeHtml(createAppInvitationUrl(joinCode))}">${text.openApp}</a>
-      <p class="caption">${text.consent} ${text.privacy}</p>
+      <p class="caption">${text.consent}<br>${text.privacy}</p>
     </section>`;
 }
 

@@ -35,7 +35,7 @@ export function renderStylesheet({ colorScheme, textScale }: PageOptions): strin
   main, section, ol { display: grid; gap: 12px; align-content: start; }
   section { padding: 16px; border: 1px solid var(--outline); border-radius: 16px; background: var(--surface); }
   h1 { font-size: min(1.5em, 36px); font-weight: 800; line-height: 1.35; }
-  h1, h2, strong { word-break: auto-phrase; }
+  main { word-break: auto-phrase; line-break: strict; }
   main > h1 { padding-top: 20px; }
   h2 { font-size: min(1.125em, 32px); line-height: 1.45; }
   p { color: var(--secondary-text); }

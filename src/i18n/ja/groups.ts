@@ -32,13 +32,13 @@ export const groups = {
     open: '招待',
     title: 'グループに招待',
     qrCode: '招待リンクのQRコード',
-    sendLink: 'リンクを送る',
+    sendLink: '送る',
     hint: '近くの方には、このQRコードをスマホのカメラで読み取ってもらいましょう。',
     message:
       'さんポイントのグループ「{{name}}」でいっしょに歩きませんか？\n{{url}}\n参加コード：{{joinCode}}',
   },
   invited: {
-    message: 'このグループに招待されています。',
+    message: 'このグループからの招待です。',
     failedTitle: '招待を確認できませんでした',
     expired: 'このリンクは使えなくなっています。新しいリンクを送ってもらってください。',
     pendingTitle: 'グループに招待されています',

@@ -15,7 +15,7 @@ export const GROUP_QUERY_KEY = 'group';
 /** Short, because an organiser who has shared the code comes back to see who has joined. */
 const GROUP_STALE_TIME_MS = MINUTE_MS;
 
-export async function fetchGroup(backend: Backend, id: string): Promise<Group> {
+async function fetchGroup(backend: Backend, id: string): Promise<Group> {
   const snapshot = await backend.applyRequestTimeout(getDoc(doc(backend.firestore, 'groups', id)));
   const { name, joinCode, ownerUserId, memberCount, isNameHidden, isExcludedFromRankings } =
     snapshot.data() as Group;
