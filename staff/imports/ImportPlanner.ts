@@ -24,7 +24,7 @@ export interface AcceptedRow {
   changes: DocumentData;
 }
 
-export interface RefusedRow {
+interface RefusedRow {
   status: 'refused';
   row: SheetRow;
   problems: Problem[];
