@@ -13,6 +13,7 @@ import { useFormatter } from '../../hooks/ui/useFormatter';
 import { RADIUS, SPACING } from '../../theme/dimensions';
 import { getEventPictureSvg } from '../../theme/eventPictures';
 import { useTheme } from '../../theme/Theme';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -52,7 +53,7 @@ export function ContestSummary({ status }: { status: ContestStatus }): ReactNode
           {getContestTitle(contest, formatter.language)}
         </AppText>
         <HeaderRow>
-          <AppText variant="caption" color="onSurfaceVariant">
+          <AppText variant="caption" color="onSurfaceVariant" maxScale={FIXED_TEXT_MAX_SCALE}>
             {captionParts.filter(Boolean).join(' · ')}
           </AppText>
           {(phase !== 'running' || !hasFigures) && (

@@ -10,7 +10,7 @@ export interface PeriodRankingKey {
   period: Period;
 }
 
-export interface ContestRankingKey {
+interface ContestRankingKey {
   /** `group` ranks the contest's teams, and `individual` the members of the viewer's team. */
   scope: 'group' | 'individual';
   contestId: string;

@@ -24,7 +24,7 @@ function scrollToEnd() {
   fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
 }
 
-function waitForLabel(label) {
+function expectLoadedLabel(label) {
   return waitFor(() => expect(listLoadedLabels()).toContain(label));
 }
 
@@ -92,7 +92,7 @@ describe('with the resident at rank 201 of 250', () => {
 
     it('loads the next page on scroll', async () => {
       scrollToEnd();
-      await waitForLabel('Walker 50');
+      await expectLoadedLabel('Walker 50');
     });
 
     it('retries a page that failed to load', async () => {
@@ -101,12 +101,12 @@ describe('with the resident at rank 201 of 250', () => {
       await expectText(/^Could not connect/);
       network.setConnected(true);
       await pressControl('Retry');
-      await waitForLabel('Walker 50');
+      await expectLoadedLabel('Walker 50');
     });
 
     it('discards a name on a later page when a refetch finds the first page unchanged', async () => {
       scrollToEnd();
-      await waitForLabel('Walker 30');
+      await expectLoadedLabel('Walker 30');
       await setRowLabels(phone.server.firestore, 'walker-30', null);
 
       pullToRefreshList();
