@@ -22,7 +22,7 @@ import { StepRing } from './StepRing';
 export function TodayCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const season = getSeason(useToday());
   const day = useTodaySteps();
   const goal = useStepGoal();
@@ -41,7 +41,7 @@ export function TodayCard(): ReactNode {
 
   return (
     <Card tint="primary" hasGradient style={styles.card}>
-      <View style={styles.ringSection}>
+      <View style={[styles.ringSection, isLargeText && styles.tallRingSection]}>
         <SeasonPicture season={season} />
         <Touchable label={label} onPress={() => navigation.navigate('StepHistory')}>
           <GoalCelebration isGoalMet={day !== undefined && day.steps >= goal}>
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     paddingTop: SPACING.lg,
   },
+  tallRingSection: { paddingBottom: SPACING.xxl + SPACING.lg },
   // The badge is translucent, and a long one covers the picture's trees.
   badgeBackground: { maxWidth: '100%', borderRadius: RADIUS.pill },
   metrics: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
