@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -8,31 +8,25 @@ import {
 } from '../../domain/records/bloodPressure';
 import { useThreshold } from '../../hooks/records/useThreshold';
 import { SPACING } from '../../theme/dimensions';
+import type { TextVariant } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
-
-/** Renders nothing unless `pressure` is at or above the resident's threshold. */
-export function HighMark({ pressure }: { pressure: BloodPressure | null }): ReactNode {
-  const { t } = useTranslation();
-  const threshold = useThreshold();
-  if (pressure === null || !isAtOrAboveThreshold(pressure, threshold)) return null;
-  return (
-    <AppText variant="captionStrong" color="warning">
-      {`▲${t('records.high')}`}
-    </AppText>
-  );
-}
 
 interface PressureValueProps {
   /** Null shows a dash. */
   pressure: BloodPressure | null;
-  variant: ComponentProps<typeof AppText>['variant'];
+  variant: TextVariant;
 }
 
+/** A value at or above the resident's threshold is marked in words. */
 export function PressureValue({ pressure, variant }: PressureValueProps): ReactNode {
+  const { t } = useTranslation();
+  const threshold = useThreshold();
   return (
     <View style={styles.row}>
       <AppText variant={variant}>{pressure ? formatBloodPressure(pressure) : '–'}</AppText>
-      <HighMark pressure={pressure} />
+      {pressure && isAtOrAboveThreshold(pressure, threshold) && (
+        <AppText variant="captionStrong" color="warning">{`▲${t('records.high')}`}</AppText>
+      )}
     </View>
   );
 }

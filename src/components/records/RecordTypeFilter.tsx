@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { RECORD_TYPES, type RecordType } from '../../domain/records/healthRecord';
 import { SPACING } from '../../theme/dimensions';
 import { Chip } from '../ui/Chip';
@@ -14,7 +14,13 @@ interface RecordTypeFilterProps {
 export function RecordTypeFilter({ value, onChange }: RecordTypeFilterProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('records.type')} style={styles.chips}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={t('records.type')}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+    >
       <Chip
         label={t('records.allTypes')}
         isSelected={value === null}
@@ -29,10 +35,10 @@ export function RecordTypeFilter({ value, onChange }: RecordTypeFilterProps): Re
           onPress={() => onChange(type)}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  chips: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs },
 });

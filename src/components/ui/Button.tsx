@@ -26,6 +26,8 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  /** Lowers the font scale limit, for a long label that does not scroll. */
+  maxScale?: number;
 }
 
 export function Button({
@@ -35,6 +37,7 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
+  maxScale,
 }: ButtonProps): ReactNode {
   const { colors, isLargeText } = useTheme();
   // In the dark theme, a dimmed primary fill still looks enabled.
@@ -55,7 +58,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
       {!isBusy && !isLargeText && icon && <Icon icon={icon} color={content} />}
-      <AppText variant="bodyStrong" color={content} align="center">
+      <AppText variant="bodyStrong" color={content} align="center" maxScale={maxScale}>
         {label}
       </AppText>
     </Touchable>

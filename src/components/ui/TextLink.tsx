@@ -21,5 +21,10 @@ export function TextLink({ label, onPress }: TextLinkProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  link: { alignItems: 'center', justifyContent: 'center', minWidth: MIN_TOUCH_SIZE },
+  link: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+  },
 });

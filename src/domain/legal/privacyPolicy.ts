@@ -1,4 +1,5 @@
 import { DELETION_DELAY_DAYS } from '../account/user';
+import { CONTEST_HISTORY_DAY_COUNT } from '../contests/contest';
 import type { Language } from '../language';
 import type { LegalSection } from './LegalSection';
 
@@ -31,7 +32,7 @@ export function getPrivacyPolicy(
       },
       {
         heading: '6. 保存期間、書き出しと削除',
-        body: '情報は、アカウントを削除するまで保管します。メニューから、データの書き出し、プロフィールの訂正、アカウントの削除ができます。削除すると、歩数、健康記録、ポイントは消去され、ランキングから名前がなくなります。過去のグループへの所属は、集計のため106日間保管します。対抗戦の確定した結果は、個人がわからない形で残ります。バックアップ内の写しは、その保存期間が終わると消去されます。事務局が行った操作の記録は、カード番号と理由を消したうえで保管します。',
+        body: `情報は、アカウントを削除するまで保管します。メニューから、データの書き出し、プロフィールの訂正、アカウントの削除ができます。削除すると、歩数、健康記録、ポイントは消去され、ランキングから名前がなくなります。過去のグループへの所属は、集計のため${CONTEST_HISTORY_DAY_COUNT}日間保管します。対抗戦の確定した結果は、個人がわからない形で残ります。バックアップ内の写しは、その保存期間が終わると消去されます。事務局が行った操作の記録は、カード番号と理由を消したうえで保管します。`,
       },
       {
         heading: '7. お問い合わせと削除の依頼',
@@ -61,7 +62,7 @@ export function getPrivacyPolicy(
       },
       {
         heading: '6. Retention, export and deletion',
-        body: 'We keep your information until you delete your account. From the Menu you can export your data, correct your profile and delete your account. Deletion erases your steps, health records and points, and removes your name from rankings. Past group memberships are kept for 106 days to count results. Final contest results are kept, without anything that identifies a deleted account. Copies in backups are erased when those backups expire. The log of changes made by the programme office is kept, without your card number or the reasons.',
+        body: `We keep your information until you delete your account. From the Menu you can export your data, correct your profile and delete your account. Deletion erases your steps, health records and points, and removes your name from rankings. Past group memberships are kept for ${CONTEST_HISTORY_DAY_COUNT} days to count results. Final contest results are kept, without anything that identifies a deleted account. Copies in backups are erased when those backups expire. The log of changes made by the programme office is kept, without your card number or the reasons.`,
       },
       {
         heading: '7. Contact and deletion requests',

@@ -7,8 +7,8 @@ export const doctorReport = {
   weightDayCount_one: '{{count}}日分の記録',
   weightDayCount_other: '{{count}}日分の記録',
   share: 'PDFを共有・印刷する',
-  emptyTitle: 'この期間の\n記録がありません',
-  emptyMessage: '血圧か体重を記録すると、\nレポートを作れます。',
+  emptyTitle: 'この期間の記録がありません',
+  emptyMessage: '血圧か体重を記録すると、レポートを作れます。',
 };
 
 /** The text of the PDF. It is inserted as HTML. */

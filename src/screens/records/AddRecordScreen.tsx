@@ -13,6 +13,7 @@ import { createRecordInput } from '../../domain/records/recordInput';
 import { useRecordForm } from '../../hooks/records/useRecordForm';
 import { joinNames } from '../../i18n/describeRecord';
 import type { ScreenProps } from '../../navigation/routes';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 
 export function AddRecordScreen({ route, navigation }: ScreenProps<'AddRecord'>): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +39,14 @@ export function AddRecordScreen({ route, navigation }: ScreenProps<'AddRecord'>)
   return (
     <Screen
       header={<StackHeader title={t('recordForm.addTitle')} dismissAction="close" />}
-      footer={<Button label={saveLabel} isBusy={isSaving} onPress={submitForm} />}
+      footer={
+        <Button
+          label={saveLabel}
+          maxScale={FIXED_TEXT_MAX_SCALE}
+          isBusy={isSaving}
+          onPress={submitForm}
+        />
+      }
     >
       <RecordTypePicker
         value={selectedType}

@@ -112,7 +112,7 @@ describe('the blood pressure chart, with mornings at 143/86 and evenings at 120/
 
   it('headlines both averages, and says that the morning one is high', async () => {
     await expectText('Your morning average is at or above the guide');
-    expect(screen.root).toHaveTextContent(/Morning average▲High143\/86Evening average120\/73/);
+    expect(screen.root).toHaveTextContent(/Morning average143\/86▲HighEvening average120\/73/);
   });
 
   it('averages the selected period', async () => {

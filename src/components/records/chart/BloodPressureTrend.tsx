@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatBloodPressure, isAtOrAboveThreshold } from '../../../domain/records/bloodPressure';
+import { isAtOrAboveThreshold } from '../../../domain/records/bloodPressure';
 import { listBloodPressureSeries, type ChartDayCount } from '../../../domain/records/chartSeries';
 import {
   calculateSlotAverage,
@@ -19,7 +19,7 @@ import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { HeaderRow } from '../../ui/HeaderRow';
 import { TextLink } from '../../ui/TextLink';
-import { HighMark } from '../PressureValue';
+import { PressureValue } from '../PressureValue';
 import { ChartEmptyState } from './ChartEmptyState';
 import { LegendItem } from './LegendItem';
 import { SeriesFigure } from './SeriesFigure';
@@ -27,14 +27,10 @@ import { TrendChart } from './TrendChart';
 
 function SlotAverage({ days, slot }: { days: RecordDay[]; slot: TimeSlot }): ReactNode {
   const { t } = useTranslation();
-  const average = calculateSlotAverage(days, slot);
   return (
-    <SeriesFigure
-      name={slot}
-      label={t(`recordChart.slotAverages.${slot}`)}
-      value={average && formatBloodPressure(average)}
-      mark={<HighMark pressure={average} />}
-    />
+    <SeriesFigure name={slot} label={t(`recordChart.slotAverages.${slot}`)}>
+      <PressureValue pressure={calculateSlotAverage(days, slot)} variant="title" />
+    </SeriesFigure>
   );
 }
 

@@ -17,14 +17,18 @@ const PLOT_INSET = 10;
 const TOTAL_HEIGHT = PLOT_HEIGHT + 2 * PLOT_INSET;
 /** gifted-charts draws its SVG this far above its container, less `yAxisExtraHeight`. */
 const SVG_TOP_OFFSET = 11;
-const MARKER_RADIUS = { min: 1.25, max: 4 };
-/** The radii of a series add up to this, so that its markers do not overlap. */
-const TOTAL_MARKER_RADIUS = 80;
+const MARKER_RADIUS = { min: 1.5, max: 4 };
+const MARKER_RADII_PER_GAP = 3.5;
 const THRESHOLD_DASHES = [4, 4];
 const MAX_AXIS_STEP_COUNT = 6;
 
-function getMarkerRadius(pointCount: number): number {
-  return Math.max(MARKER_RADIUS.min, Math.min(MARKER_RADIUS.max, TOTAL_MARKER_RADIUS / pointCount));
+/** Shrinks the markers until those of the two closest points are apart. */
+function getMarkerRadius(series: ChartSeries[], plotWidth: number): number {
+  const gaps = series.flatMap(({ points }) =>
+    points.map(({ position }, index) => (points[index + 1]?.position ?? Infinity) - position),
+  );
+  const radius = (Math.min(1, ...gaps) * plotWidth) / MARKER_RADII_PER_GAP;
+  return Math.min(Math.max(radius, MARKER_RADIUS.min), MARKER_RADIUS.max);
 }
 
 interface TrendPlotProps {
@@ -68,8 +72,10 @@ export function TrendPlot({
   }
 
   const maxPointCount = Math.max(...series.map((line) => line.points.length));
-  const radius = getMarkerRadius(maxPointCount);
-  const dataSet = series.map((line) => ({
+  const radius = getMarkerRadius(series, plotWidth);
+  // gifted-charts replaces a thickness of 0 with its default.
+  const lines = series.filter(({ name }) => SERIES_STYLES[name].lineWidth > 0);
+  const dataSet = lines.map((line) => ({
     data: line.points.map(({ position, value }) => ({ x: position, value: value - min })),
     color: colors[SERIES_STYLES[line.name].color],
     thickness: SERIES_STYLES[line.name].lineWidth,

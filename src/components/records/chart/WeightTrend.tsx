@@ -21,6 +21,7 @@ import { useFormatter } from '../../../hooks/ui/useFormatter';
 import { SourcesLink } from '../../menu/SourcesLink';
 import { AppText } from '../../ui/AppText';
 import { Columns } from '../../ui/Columns';
+import { Quantity } from '../../ui/Quantity';
 import { ChartEmptyState } from './ChartEmptyState';
 import { SeriesFigure } from './SeriesFigure';
 import { StatisticCard } from './StatisticCard';
@@ -37,12 +38,13 @@ function WeightFigure({ name, weightKg, label }: WeightFigureProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return (
-    <SeriesFigure
-      name={name}
-      label={label ?? t(`seriesNames.${name}`)}
-      value={weightKg === null ? null : formatter.formatNumber(weightKg, 1)}
-      unit={t('units.kg')}
-    />
+    <SeriesFigure name={name} label={label ?? t(`seriesNames.${name}`)}>
+      <Quantity
+        variant="title"
+        value={weightKg === null ? undefined : formatter.formatNumber(weightKg, 1)}
+        unit={t('units.kg')}
+      />
+    </SeriesFigure>
   );
 }
 

@@ -23,6 +23,11 @@ import { PressureFields } from './PressureFields';
 const FIELD_NAMES = [...PRESSURE_FIELDS, 'pulse'] as const;
 const READING_NAMES = ['first', 'second'] as const;
 
+const READING_TITLE_STYLES = {
+  table: { variant: 'caption', color: 'onSurfaceVariant' },
+  stacked: { variant: 'heading', color: 'bloodPressure' },
+} as const;
+
 /** Each field has its own label for screen readers. */
 function ColumnHeadings(): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +66,7 @@ export function ReadingsCard({ isNew }: { isNew: boolean }): ReactNode {
         {readingNames.map((reading) => (
           <Fragment key={reading}>
             {isNew && (
-              <AppText variant="caption" color="onSurfaceVariant">
+              <AppText {...READING_TITLE_STYLES[isLargeText ? 'stacked' : 'table']}>
                 {t(`recordForm.readings.${reading}`)}
               </AppText>
             )}

@@ -53,7 +53,7 @@ function TrendCard({ type, title, valueText, series, children }: TrendCardProps)
         </AppText>
         <Icon icon={ChevronRight} color="onSurfaceVariant" size="sm" />
       </View>
-      {children}
+      <View style={styles.value}>{children}</View>
       {series ? (
         <Sparkline series={series} minSpan={MIN_SPARKLINE_SPANS[type]} />
       ) : (
@@ -121,6 +121,7 @@ export function TrendCards(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between', gap: 0, padding: SPACING.md },
+  card: { flexGrow: 1, gap: 0, padding: SPACING.md },
+  value: { flexGrow: 1 },
   title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });
