@@ -8,7 +8,7 @@ import { logUndatedDocuments } from '../firestore/logUndatedDocuments';
 import type { OwnerContext } from '../runtime/callable';
 import { InstanceCache } from '../runtime/InstanceCache';
 import { calculateVersion, toVersionedResult } from '../runtime/versionedResult';
-import { noticeDocumentSchema, parseNotices } from './noticeDocuments';
+import { noticeDocumentSchema, parseMessages, parseNotices } from './noticeDocuments';
 import { getMessagesCollection } from './sendMessage';
 
 /** Across all municipalities, scheduled and expired notices included. */
@@ -43,10 +43,7 @@ async function readMessages({ firestore, userId }: OwnerContext): Promise<Notice
     .orderBy('sentAt', 'desc')
     .limit(MAX_LISTED_MESSAGE_COUNT)
     .get();
-  return docs.map((snapshot) => {
-    const { sentAt, ...content } = snapshot.data();
-    return { ...content, id: snapshot.id, startsAt: sentAt.toMillis(), isPrivate: true };
-  });
+  return parseMessages(docs);
 }
 
 function calculateRevision({ user }: OwnerContext, staffNotices: Notice[]): string | null {

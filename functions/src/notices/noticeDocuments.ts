@@ -26,6 +26,12 @@ export const noticeDocumentSchema = noticeContentSchema.shape({
   municipalityId: string().nullable(),
 });
 
+const messageDocumentSchema = noticeContentSchema.shape({
+  id: documentIdSchema,
+  sentAt: timestampSchema.required(),
+  action: string<'cancelDeletion'>(),
+});
+
 /** Returns the valid notices, without the fields that staff added for themselves. */
 export function parseNotices(snapshots: DocumentSnapshot[]): Notice[] {
   return parseStaffSnapshots('notices', snapshots, noticeDocumentSchema).map((document) => {
@@ -37,5 +43,12 @@ export function parseNotices(snapshots: DocumentSnapshot[]): Notice[] {
       startsAt: startsAt.toMillis(),
       ...(endsAt && { endsAt: endsAt.toMillis() }),
     };
+  });
+}
+
+export function parseMessages(snapshots: DocumentSnapshot[]): Notice[] {
+  return parseStaffSnapshots('messages', snapshots, messageDocumentSchema).map((document) => {
+    const { sentAt, ...fields } = messageDocumentSchema.cast(document, { stripUnknown: true });
+    return { ...fields, startsAt: sentAt.toMillis(), isPrivate: true };
   });
 }

@@ -88,7 +88,8 @@ export function filterEventsByRange(events: HealthEvent[], range: DateRange): He
 
 /** Municipalities also use `applicationText` to say that no application is needed. */
 export function requiresApplication({ applicationText }: HealthEvent): boolean {
-  return Boolean(applicationText) && !/不要|^なし/.test(applicationText ?? '');
+  if (!applicationText) return false;
+  return !/不要|^なし/.test(applicationText);
 }
 
 export function getEventText(

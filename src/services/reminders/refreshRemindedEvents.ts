@@ -20,21 +20,17 @@ import { getReminderPreferences, storeReminderPreferences } from './reminderSett
 
 const MAX_AGE_MS = 12 * HOUR_MS;
 
-function refetchMonth(account: Account, month: MonthKey): Promise<void> {
-  return account.queryClient.prefetchQuery({ ...getEventsQuery(account, month), staleTime: 0 });
+function refetchMonth(account: Account, month: MonthKey, staleTime = 0): Promise<void> {
+  return account.queryClient.prefetchQuery({ ...getEventsQuery(account, month), staleTime });
 }
 
 /** Refetches each month that can have reminders and whose version differs from the last sync's. */
 export function refetchChangedMonths(account: Account): void {
   const { settings, overview, platform } = account;
-  for (const month of listReminderMonths(
-    getReminderPreferences(settings),
-    platform.clock.getTime(),
-  )) {
-    const syncedVersion = overview.get().eventVersions?.[month];
-    if (syncedVersion === undefined || syncedVersion === getCachedMonth(account, month)?.version)
-      continue;
-    void refetchMonth(account, month);
+  const months = listReminderMonths(getReminderPreferences(settings), platform.clock.getTime());
+  for (const [month, version] of Object.entries(overview.get().eventVersions ?? {})) {
+    const isChanged = version !== getCachedMonth(account, month)?.version;
+    if (isChanged && months.includes(month)) void refetchMonth(account, month);
   }
 }
 
@@ -62,12 +58,17 @@ async function relocateEvent(account: Account, { eventId, month }: EventOverride
   const query = { ...getEventByIdQuery(account, eventId), staleTime: MINUTE_MS };
   // After a failure the override is unchanged, so the next refresh repeats the request.
   const event = await queryClient.fetchQuery(query).catch(() => undefined);
+  if (event === undefined) return;
+
   const { eventOverrides } = getReminderPreferences(settings);
   if (event === null) {
     await storeReminderPreferences(settings, {
       eventOverrides: eventOverrides.filter((override) => override.eventId !== eventId),
     });
-  } else if (event !== undefined && getEventMonth(event) !== month) {
+  } else if (getEventMonth(event) === month) {
+    // The copy predates the event. Each reply starts a refresh, so `staleTime` prevents a loop.
+    await refetchMonth(account, month, MINUTE_MS);
+  } else {
     await storeReminderPreferences(settings, {
       eventOverrides: applyEventOverride(eventOverrides, createEventOverride(event, true)),
     });
