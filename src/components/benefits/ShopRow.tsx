@@ -1,17 +1,12 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Shop } from '../../domain/benefits/shop';
-import { useShopBenefit } from '../../hooks/benefits/useShopBenefit';
 import { getLocalizedName } from '../../domain/language';
+import { useShopBenefit } from '../../hooks/benefits/useShopBenefit';
 import { usePreferences } from '../../hooks/ui/usePreferences';
 import { useMunicipalityName } from '../../hooks/useMunicipalities';
-import { SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
+import { ListRow } from '../ui/ListRow';
 import { ShopIcon } from './ShopIcon';
 
 interface ShopRowProps {
@@ -31,43 +26,17 @@ export const ShopRow = memo(function ShopRow({
   const name = getLocalizedName(shop, usePreferences().language);
   const { benefit, upgrade } = useShopBenefit(shop);
   const municipalityName = useMunicipalityName(shop.municipalityId ?? null);
-  const area = shop.municipalityId
-    ? hasMunicipalityName && municipalityName
-    : t('shops.wholePrefecture');
-  const detail = (upgrade ? [area, upgrade] : [area || shop.address, shop.hoursText])
-    .filter(Boolean)
-    .join(isLargeText ? '\n' : ' · ');
+  const listedMunicipality = hasMunicipalityName ? municipalityName : undefined;
+  const area = shop.municipalityId ? listedMunicipality : t('shops.wholePrefecture');
+  const details = upgrade ? [area, upgrade] : [area ?? shop.address, shop.hoursText];
 
   return (
-    <Touchable
-      label={[name, benefit, detail].filter(Boolean).join(', ')}
+    <ListRow
+      leading={<ShopIcon shop={shop} />}
+      title={name}
+      highlight={benefit}
+      subtitle={details.filter(Boolean).join(isLargeText ? '\n' : ' · ') || undefined}
       onPress={() => onPress(shop)}
-      style={styles.row}
-    >
-      {!isLargeText && <ShopIcon shop={shop} />}
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{name}</AppText>
-        <AppText variant="bodyStrong" color="primary">
-          {benefit}
-        </AppText>
-        {detail !== '' && (
-          <AppText variant="caption" color="onSurfaceVariant">
-            {detail}
-          </AppText>
-        )}
-      </View>
-      <Icon icon={ChevronRight} color="onSurfaceVariant" />
-    </Touchable>
+    />
   );
-});
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.md,
-    paddingLeft: SPACING.lg,
-  },
-  text: { flex: 1 },
 });

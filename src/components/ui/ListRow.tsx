@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   titleColor?: ColorToken;
+  /** A line in the primary colour, between `title` and `subtitle`. */
+  highlight?: string;
   subtitle?: string;
   subtitleVariant?: 'caption' | 'body';
   /** A decorative tile or avatar. It is omitted when the text is large. */
@@ -23,6 +25,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
+  highlight,
   subtitle,
   subtitleVariant = 'caption',
   leading,
@@ -37,6 +40,11 @@ export function ListRow({
         <AppText variant="bodyStrong" color={titleColor}>
           {title}
         </AppText>
+        {highlight !== undefined && (
+          <AppText variant="bodyStrong" color="primary">
+            {highlight}
+          </AppText>
+        )}
         {subtitle !== undefined && (
           <AppText variant={subtitleVariant} color="onSurfaceVariant">
             {subtitle}
@@ -48,7 +56,7 @@ export function ListRow({
   );
 
   if (onPress === undefined) return <View style={styles.row}>{content}</View>;
-  const label = subtitle === undefined ? title : `${title}, ${subtitle}`;
+  const label = [title, highlight, subtitle].filter(Boolean).join(', ');
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.row}>
       {content}
