@@ -19,7 +19,7 @@ export function CodeLockedDialog({ onClose, onOpenHelp }: CodeLockedDialogProps)
     <Dialog
       title={t('failure.code_locked')}
       message={t('restore.lockedMessage', { attemptCount: MAX_PIN_ATTEMPT_COUNT, email })}
-      illustration={<IconHalo icon={LockKeyhole} color="warning" />}
+      illustration={<IconHalo icon={LockKeyhole} color="info" />}
       onClose={onClose}
     >
       <Button label={t('restore.openHelp')} onPress={onOpenHelp} />

@@ -10,7 +10,7 @@ import type { CoreServices } from '../CoreServices';
 import type { OnboardingDraft } from '../onboarding/onboardingDraft';
 import type { JsonStorage } from '../storage/JsonStorage';
 import type { PersistedState } from '../storage/PersistedState';
-import { DEVICE_KEYS, QUERY_CACHE_KEY } from '../storage/storageKeys';
+import { DEVICE_KEYS, QUERY_CACHE_KEY, USER_KEYS } from '../storage/storageKeys';
 import { redeemCode, resumeRedemption } from '../transfer/redemption';
 import { decideSessionChange } from './decideSessionChange';
 import type { SessionEndCause, SessionState } from './SessionState';
@@ -128,7 +128,7 @@ export class Session {
   private async openAuthUser(oldAccount: Account | null): Promise<void> {
     this.setState({ status: 'loading' });
     // Entries that exist only on this phone stay hidden until their account returns.
-    if (oldAccount && !hasUnsentEntries(oldAccount)) await oldAccount.storage.removeAll();
+    await oldAccount?.storage.removeAll(hasUnsentEntries(oldAccount) ? [USER_KEYS.outbox] : []);
     await this.clearCurrentUser();
     try {
       const { user } = await this.services.backend.callFunction('getAccount', {});

@@ -80,8 +80,9 @@ export class JsonStorage {
     this.isClosed = true;
   }
 
-  async removeAll(): Promise<void> {
-    await Promise.all((await this.listKeys()).map((key) => this.remove(key)));
+  async removeAll(keptKeys: string[] = []): Promise<void> {
+    const keys = (await this.listKeys()).filter((key) => !keptKeys.includes(key));
+    await Promise.all(keys.map((key) => this.remove(key)));
   }
 
   private async writeText(key: string, text: string): Promise<void> {

@@ -30,12 +30,16 @@ describe.each(WRITE_ACTIONS)('$name', ({ isWrite, arrange, ...action }) => {
     });
   }
 
+  /** Also fills the query cache with the state that the action makes stale. */
+  async function expectPreviousState() {
+    expect(await action.readState(phone.account, fixture)).not.toEqual(action.expectedState);
+  }
+
   beforeEach(async () => {
     phone = await createSignedInPhone();
     fixture = await arrange?.(phone.server);
     await phone.account.sync.syncAllEntries();
-    // Also fills the query cache with the state that the action makes stale.
-    expect(await action.readState(phone.account, fixture)).not.toEqual(action.expectedState);
+    await expectPreviousState();
   });
 
   it('reports the outcome that the refetch shows after a lost reply', async () => {

@@ -2,6 +2,7 @@ import { registerAccount } from '../../../src/services/onboarding/registerAccoun
 import { readUser, TEST_ACCOUNT_INPUT } from '../../support/account/testUsers';
 import { dropReplies, dropRequests, isCallTo, network } from '../../support/phone/network';
 import { createSignedInPhone, TestPhone } from '../../support/phone/TestPhone';
+import { savePendingWeight } from '../../support/records/phoneRecords';
 import { readDailySteps } from '../../support/steps/storedSteps';
 import {
   issueTestCode,
@@ -182,6 +183,14 @@ describe('on a phone that has an account', () => {
     await phone.services.session.restoreAccount(credentials);
     await waitUntil(() => expect(getOpenUserId(phone)).toBe(server.userId));
     expect([...phone.plainStorage.items].join()).not.toContain(replacedAccount.userId);
+  });
+
+  it('keeps only the outbox of a replaced account with unsent entries', async () => {
+    await savePendingWeight(phone);
+    await phone.services.session.restoreAccount(credentials);
+    const prefix = `users/${replacedAccount.userId}/`;
+    const keys = [...phone.plainStorage.items.keys()].filter((key) => key.startsWith(prefix));
+    expect(keys).toEqual([`${prefix}outbox`]);
   });
 
   it('leaves the replaced account recoverable', async () => {
