@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/dimensions';
-import type { IconStyle } from '../records/recordTypeStyles';
+import type { IllustrationName } from '../../theme/illustrations';
 import { AppText } from '../ui/AppText';
-import { IconHalo } from '../ui/IconHalo';
+import { Illustration } from '../ui/Illustration';
 
-export function ExportIntroduction({
-  text,
-  ...iconStyle
-}: IconStyle & { text: string }): ReactNode {
+interface ExportIntroductionProps {
+  illustration: IllustrationName;
+  text: string;
+}
+
+export function ExportIntroduction({ illustration, text }: ExportIntroductionProps): ReactNode {
   return (
     <View style={styles.container}>
-      <IconHalo {...iconStyle} />
+      <Illustration name={illustration} />
       <AppText align="center">{text}</AppText>
     </View>
   );

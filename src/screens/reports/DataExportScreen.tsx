@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import Coins from 'lucide-react-native/icons/coins';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Footprints from 'lucide-react-native/icons/footprints';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Share from 'lucide-react-native/icons/share';
@@ -60,11 +59,7 @@ export function DataExportScreen(): ReactNode {
       }
     >
       {downloadFailure === undefined ? (
-        <ExportIntroduction
-          icon={FileSpreadsheet}
-          color="primary"
-          text={t('dataExport.introduction')}
-        />
+        <ExportIntroduction illustration="records" text={t('dataExport.introduction')} />
       ) : (
         <Banner title={t('dataExport.downloadFailed')} message={downloadFailure}>
           {hasLocalHistory && (

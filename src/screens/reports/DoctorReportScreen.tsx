@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import FileHeart from 'lucide-react-native/icons/file-heart';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
@@ -75,11 +74,7 @@ export function DoctorReportScreen({ route, navigation }: ScreenProps<'DoctorRep
           />
         ) : (
           <>
-            <ExportIntroduction
-              icon={FileHeart}
-              color="bloodPressure"
-              text={t('doctorReport.introduction')}
-            />
+            <ExportIntroduction illustration="chart" text={t('doctorReport.introduction')} />
             <ReportContents report={report} />
             <HealthDataNotice />
           </>

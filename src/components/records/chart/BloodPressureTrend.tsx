@@ -60,17 +60,20 @@ export function BloodPressureTrend({ dayCount }: { dayCount: ChartDayCount }): R
   const threshold = useThreshold();
   const period = useRecordPeriod(dayCount);
   const series = listBloodPressureSeries(period);
-  const targetLink = (
-    <TextLink
-      label={t(`bloodPressureTarget.open.${threshold.source}`)}
-      onPress={() => navigation.navigate('BloodPressureTarget')}
-    />
+  const thresholdRow = (
+    <HeaderRow>
+      <LegendItem name="threshold" label={describeThreshold(threshold, t)} />
+      <TextLink
+        label={t(`bloodPressureTarget.open.${threshold.source}`)}
+        onPress={() => navigation.navigate('BloodPressureTarget')}
+      />
+    </HeaderRow>
   );
   if (series.length === 0) {
     return (
       <>
         <ChartEmptyState type="bp" dayCount={dayCount} />
-        {targetLink}
+        {thresholdRow}
       </>
     );
   }
@@ -94,10 +97,7 @@ export function BloodPressureTrend({ dayCount }: { dayCount: ChartDayCount }): R
           slots.map((slot) => <SlotAverage key={slot} days={(bucket ?? period).days} slot={slot} />)
         }
       >
-        <HeaderRow>
-          <LegendItem name="threshold" label={describeThreshold(threshold, t)} />
-          {targetLink}
-        </HeaderRow>
+        {thresholdRow}
       </TrendChart>
       <HighAverageNotice days={period.days} />
       <AppText variant="caption" color="onSurfaceVariant">
