@@ -6,7 +6,7 @@ import { getMunicipalitiesQuery } from '../municipalities';
 import { getShopsQuery, getTiersQuery } from './benefitQueries';
 
 /** Long, because a changed list is a large download. A screen that shows the shops checks sooner. */
-const SHOP_PREFETCH_INTERVAL_MS = 30 * DAY_MS;
+export const SHOP_PREFETCH_INTERVAL_MS = 30 * DAY_MS;
 const UNVERSIONED_SHOPS_QUERY_KEY = ['shops'];
 
 /** Storage format 1 cached the shops as a bare array. */
