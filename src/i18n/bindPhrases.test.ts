@@ -8,6 +8,7 @@ it.each([
   ['今日のポイント', '今-日-のポ-イ-ン-ト'],
   ['ランキングのしくみ', 'ラ-ン-キ-ン-グ-のし-く-み'],
   ['あと 781 pt', 'あ-と 781_pt'],
+  ['お越しください。', 'お-越-しく-だ-さ-い-。'],
   ['8,000歩', '8,000-歩'],
 ])('binds the phrases of %s as %s', (text, expected) => {
   expect(showJoiners(text)).toBe(expected);

@@ -16,6 +16,8 @@ const SPACE_BEFORE_UNIT = /(\d) (?=(?:pt|km|kg|cm|kcal|mmHg)\b)/g;
 const NUMBER_AT_END = /\d[,.:\u00a0]?$/;
 /** Words of this app that BudouX's model splits. */
 const UNBREAKABLE_WORDS = /さんポイント|あと|しくみ|おすすめ|やまぐち|できるだけ|もう一度/g;
+/** With large text, a phrase that ends in one of these is often wider than the line. */
+const POLITE_ENDING = /(?=ください|いただ)/;
 
 const parser = new Parser(jaModel);
 
@@ -25,7 +27,7 @@ export function splitPhrases(text: string): string[] {
     const isInWord = words.some(
       (word) => boundary > word.index && boundary < word.index + word[0].length,
     );
-    return !isInWord && !NUMBER_AT_END.test(text.slice(0, boundary));
+    return boundary > 1 && !isInWord && !NUMBER_AT_END.test(text.slice(0, boundary));
   });
   return [0, ...boundaries].map((start, index) => text.slice(start, boundaries[index]));
 }
@@ -37,6 +39,7 @@ export function splitPhrases(text: string): string[] {
 export function bindPhrases(text: string): string {
   if (text.length > MAX_TEXT_LENGTH) return text;
   return splitPhrases(text.replace(SPACE_BEFORE_UNIT, `$1${NO_BREAK_SPACE}`))
+    .flatMap((phrase) => phrase.split(POLITE_ENDING))
     .map((phrase) => phrase.replace(CHARACTER_BEFORE_BREAK, `$&${WORD_JOINER}`))
     .join('');
 }

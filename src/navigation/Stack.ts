@@ -9,7 +9,7 @@ export const Stack = createNativeStackNavigator<StackParams>();
 /** Screens draw their own headers. */
 export const STACK_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
 
-/** A form slides up but is not a native modal, which would cover toasts on iOS. */
+/** A form slides up but is not a native modal, which iOS presents outside the app's root view. */
 export const FORM_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
 
 type RootStack = typeof Stack;

@@ -43,7 +43,6 @@ export function ListGroup({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   item: { borderWidth: BORDER_WIDTH, overflow: 'hidden' },
   firstItem: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  // The padding keeps the heights equal. FlashList ignores a difference of 1, which leaves gaps.
-  laterItem: { borderTopWidth: 0, paddingTop: BORDER_WIDTH },
+  laterItem: { borderTopWidth: 0 },
   lastItem: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 });

@@ -1,3 +1,4 @@
+import { WORD_JOINER } from '../../../src/i18n/bindPhrases';
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 
@@ -11,9 +12,18 @@ function passesLabelRuleInFullView(page: Page, selector: string): Promise<boolea
   }, LABEL_RULE_ID);
 }
 
+/** Runs in the browser. axe-core counts an invisible character as part of a control's visible text. */
+function removeCharacter(character: string) {
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    walker.currentNode.nodeValue = walker.currentNode.nodeValue.replaceAll(character, '');
+  }
+}
+
 /** Returns the serious and critical axe-core violations on the page, one line per element. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  await page.evaluate(axe.source);
+  if (await page.evaluate(() => window.axe === undefined)) await page.evaluate(axe.source);
+  await page.evaluate(removeCharacter, WORD_JOINER);
   const { violations } = await page.evaluate<axe.AxeResults>(
     `axe.run({ iframes: false, resultTypes: ['violations'] })`,
   );

@@ -20,6 +20,7 @@ interface OptionSheetProps<Value> extends OptionListProps<Value> {
   onClose: () => void;
 }
 
+/** `options` must not shrink while the sheet is open: FlashList can crash when a row is removed. */
 export function OptionSheet<Value>({
   title,
   options,
