@@ -34,7 +34,7 @@ export const events = {
   emptyDay: 'この日の開催はありません',
   emptyMonth: 'この月の開催はありません',
   emptyArea: {
-    title: '{{municipality}}では、しばらく予定がありません',
+    title: '{{municipality}}では、この日からしばらく予定がありません',
     message: 'ほかの地域のイベントもご覧ください。',
     action: '全地域の予定を見る',
   },
