@@ -9,25 +9,27 @@ import { endTimestampSchema, timestampSchema } from '../firestore/timestampSchem
 const MAX_TITLE_LENGTH = 200;
 const MAX_BODY_LENGTH = 4000;
 
-/** The fields that a notice and a private message share. */
-export const noticeContentSchema = object({
+export const noticeDocumentSchema = object({
+  id: documentIdSchema,
   title: string().required().max(MAX_TITLE_LENGTH),
   titleEn: string().nullable().max(MAX_TITLE_LENGTH),
   body: string().required().max(MAX_BODY_LENGTH),
   bodyEn: string().nullable().max(MAX_BODY_LENGTH),
   isUrgent: boolean().nullable(),
-});
-
-export const noticeDocumentSchema = noticeContentSchema.shape({
-  id: documentIdSchema,
   startsAt: timestampSchema.required(),
   endsAt: endTimestampSchema.nullable(),
   url: httpsUrlSchema,
   municipalityId: string().nullable(),
 });
 
-const messageDocumentSchema = noticeContentSchema.shape({
+/** Has no length limits, so that every message that `sendMessage` wrote is delivered. */
+const messageDocumentSchema = object({
   id: documentIdSchema,
+  title: string().defined(),
+  titleEn: string().nullable(),
+  body: string().defined(),
+  bodyEn: string().nullable(),
+  isUrgent: boolean().nullable(),
   sentAt: timestampSchema.required(),
   action: string<'cancelDeletion'>(),
 });

@@ -3,7 +3,6 @@ import {
   getNextDayStart,
   toDateKey,
   toMonthKey,
-  type DateKey,
   type DateRange,
   type EpochMs,
   type MonthKey,

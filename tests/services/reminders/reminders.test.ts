@@ -34,6 +34,10 @@ function enterForegroundAt(dateTime) {
   phone.lifecycle.enterForeground();
 }
 
+function waitForPersistedWalk() {
+  return waitUntil(() => expect(phone.plainStorage.items.get('queryCache')).toContain('"walk"'));
+}
+
 function countEventRequests() {
   return network.requests.filter(isCallTo('listEvents')).length;
 }
@@ -268,7 +272,7 @@ describe('event reminders', () => {
 
   describe('when the background task starts the app on the day of a cancelled event’s reminder', () => {
     beforeEach(async () => {
-      await waitUntil(() => expect(phone.plainStorage.items.get('queryCache')).toContain('"walk"'));
+      await waitForPersistedWalk();
       await storeWalk(undefined, { cancelledAt: staff.now });
       phone.clock.setTime(parseJapanTime('2027-01-19T15:00'));
       await phone.startApp();
@@ -302,7 +306,7 @@ describe('event reminders', () => {
   });
 
   it('survive an offline cold start', async () => {
-    await waitUntil(() => expect(phone.plainStorage.items.get('queryCache')).toContain('"walk"'));
+    await waitForPersistedWalk();
     await phone.killApp();
     network.setConnected(false);
     phone.clock.setTime(parseJapanTime('2027-01-09T08:00'));
@@ -316,6 +320,12 @@ describe('event reminders', () => {
     enterForegroundAt('2027-01-08T23:00');
     await waitForIdleNetwork();
     expect(countEventRequests()).toBe(2);
+  });
+
+  it('refetch each month only once after the phone’s clock is set back', async () => {
+    enterForegroundAt('2027-01-02T12:00');
+    await waitForIdleNetwork();
+    expect(countEventRequests()).toBe(4);
   });
 
   it('are limited to the soonest that fit into 60 notifications', async () => {
