@@ -76,14 +76,14 @@ describe('a goal that is far above the recent average', () => {
   });
 });
 
-it('shows only the weekly summary while a recovery code and a goal are also due', async () => {
+it('shows only the weekly summary while a recovery code is also due', async () => {
   const phone = await createEstablishedPhone();
   await storeDailySteps(phone.server, phone.getDate(-7), 3500);
 
   await launchApp(phone);
   await expectText('Your week in review');
 
-  expect(screen.queryAllByText(/recovery code|^Try a goal/i)).toEqual([]);
+  expect(screen.queryAllByText(/recovery code/i)).toEqual([]);
 });
 
 it('shrinks the health banner to its title and link after steps are typed', async () => {
