@@ -27,9 +27,8 @@ export function toComparisonKey(text: string): string {
 export function splitRange(text: string): string[] {
   return normalizeText(text)
     .replace(/\s+/g, ' ')
-    .replace(/(?<=(から|[~〜]).*)まで$/, '')
     .split(/[~〜]|から| [-–] /)
-    .map((bound) => bound.trim());
+    .map((bound, index) => (index === 0 ? bound : bound.replace(/まで$/, '')).trim());
 }
 
 /** Returns the start of `text` on one line. */

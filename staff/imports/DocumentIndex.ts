@@ -97,7 +97,7 @@ export class DocumentIndex {
   private isUnrelated(values: RowValues, stored: RowValues): boolean {
     const storedParts = this.listIdentityParts(stored);
     const [isRenamed = false, ...otherDifferences] = this.listIdentityParts(values).map(
-      (part, index) => part !== storedParts[index],
+      (part, index) => part !== '' && part !== storedParts[index],
     );
     return isRenamed && otherDifferences.includes(true);
   }

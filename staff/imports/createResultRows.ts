@@ -42,5 +42,8 @@ export function createResultRows(plan: ImportPlan, isApplied: boolean): string[]
     }
     resultRows[row.rowNumber - 1] = cells;
   }
-  return Array.from(resultRows, (cells) => cells ?? []);
+  // The workbook writer drops U+FFFD, which would hide a garbled cell from the next import.
+  return Array.from(resultRows, (cells = []) =>
+    cells.map((text) => text.replaceAll('\ufffd', '〓')),
+  );
 }

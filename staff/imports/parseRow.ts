@@ -11,6 +11,7 @@ const MAX_CELL_LENGTH = 5000;
 const MIN_WIDE_TABLE_COLUMN_COUNT = 3;
 /** An empty cell keeps the stored value, so removing one takes this text. */
 const REMOVAL_MARK = /^[(（]削除[)）]$/;
+const GARBLED_CHARACTER = /[\ufffd〓]/;
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
 const TOTAL_OR_EXAMPLE_LABEL =
   /^[(【]?((合|小|総|総合)?計|total|以上|(記入|記載|入力)?例)[)】:]?(\d+[件店]舗?)?$/;
@@ -33,6 +34,12 @@ function parseCell(column: Column, text: string): RowValues {
     throw new CellError({
       en: 'It is a formula error. Enter the value itself.',
       ja: '数式がエラーになっています。値を直接入力してください。',
+    });
+  }
+  if (GARBLED_CHARACTER.test(text)) {
+    throw new CellError({
+      en: 'A character was lost in an earlier conversion. Type the text again.',
+      ja: '文字化けしています。入力し直してください。',
     });
   }
   if (text.length > MAX_CELL_LENGTH) {

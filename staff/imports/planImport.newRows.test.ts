@@ -246,6 +246,11 @@ it.each([
     'events',
     { ...EVENT, 開始日: '2027/4/3〜5日', 終了日: '2027/4/9' },
   ],
+  [
+    'A character was lost in an earlier conversion.',
+    'shops',
+    { ...SHOP, 住所: '萩市1 \ufffd号館' },
+  ],
   ['特典 is "#N/A". It is a formula error.', 'shops', { ...SHOP, 特典: '#N/A' }],
   [
     '住所 is "益田市1". It starts with no loaded municipality.',
