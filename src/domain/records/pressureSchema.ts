@@ -34,7 +34,7 @@ function hasWrongOrder(input: PressureInput): boolean {
 }
 
 /** Swapped values, such as 95/165, get the order error in place of a range error. */
-export const pressureSchema: ObjectSchema<BloodPressure> = boundedPressureSchema.when('.', {
+const pressureSchema: ObjectSchema<BloodPressure> = boundedPressureSchema.when('.', {
   is: hasWrongOrder,
   then: (schema) =>
     schema.shape({

@@ -3,7 +3,7 @@ import type { HealthRecord } from './healthRecord';
 import { listRecordDays, type RecordDay } from './recordDays';
 import { calculateAverageWeight } from './weight';
 
-export const MOVING_AVERAGE_DAY_COUNT = 7;
+const MOVING_AVERAGE_DAY_COUNT = 7;
 
 /** The data of a trend card, a chart or the report. */
 export interface RecordPeriod {

@@ -16,7 +16,7 @@ import {
 } from '../../support/phone/screens';
 import { createSignedInPhone } from '../../support/phone/TestPhone';
 import { uploadRecord } from '../../support/records/phoneRecords';
-import { pickTime, submitWeight } from '../../support/records/recordScreens';
+import { submitWeight } from '../../support/records/recordScreens';
 import { readRecords } from '../../support/records/storedRecords';
 import { WEIGHT } from '../../support/records/testRecords';
 
