@@ -28,6 +28,10 @@ function countSentWrites() {
   return network.requests.filter(isFirestoreWrite).length;
 }
 
+function waitForSentWrites(writeCount) {
+  return waitUntil(() => expect(countSentWrites()).toBeGreaterThanOrEqual(writeCount));
+}
+
 it('stores an outbox of 630 entries once in an offline run', async () => {
   await createPhoneWithBacklog(630);
   network.setConnected(false);
@@ -42,7 +46,7 @@ describe('when the writes of 630 entries get no reply', () => {
     await createPhoneWithBacklog(630);
     stallRequests(isFirestoreWrite);
     const sync = phone.account.sync.syncAllEntries();
-    await waitUntil(() => expect(countSentWrites()).toBeGreaterThanOrEqual(4));
+    await waitForSentWrites(4);
     phone.clock.advanceTime(15 * SECOND_MS);
     await sync;
   });
