@@ -48,10 +48,11 @@ export function EventRow({ event, selectedDate, showsMunicipality }: EventRowPro
     isLater ? formatEventDates(event, formatter) : formatEventRange(event, formatter, t),
     showsMunicipality ? location : getEventText(event, 'venue', language),
   ].join(' · ');
+  const statusLabel = t(`events.statuses.${status}`);
   const applicationLabel =
     status === 'upcoming' && requiresApplication(event) && t('events.applicationRequired');
-  const pointsLabel =
-    canAttend(status) && event.points > 0 && t('units.pointGain', { points: event.points });
+  const overline = status === 'running' ? statusLabel : applicationLabel;
+  const pointsLabel = event.points > 0 && t('units.pointGain', { points: event.points });
   const badge = canAttend(status) ? (
     pointsLabel && <Badge color="points" label={`+${formatter.formatNumber(event.points)}`} />
   ) : (
@@ -60,7 +61,7 @@ export function EventRow({ event, selectedDate, showsMunicipality }: EventRowPro
 
   return (
     <Touchable
-      label={[title, subtitle, applicationLabel, pointsLabel, t(`events.statuses.${status}`)]
+      label={[overline, title, subtitle, canAttend(status) ? pointsLabel : statusLabel]
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('Event', { eventId: event.id, month })}
@@ -69,14 +70,9 @@ export function EventRow({ event, selectedDate, showsMunicipality }: EventRowPro
       {!isLargeText && <EventPicture event={event} variant="thumbnail" />}
       <View style={styles.content}>
         <View>
-          {status === 'running' && (
-            <AppText variant="captionStrong" color="primary">
-              {t('events.statuses.running')}
-            </AppText>
-          )}
-          {applicationLabel && (
-            <AppText variant="captionStrong" color="blue">
-              {applicationLabel}
+          {overline && (
+            <AppText variant="captionStrong" color={status === 'running' ? 'primary' : 'blue'}>
+              {overline}
             </AppText>
           )}
           <AppText variant="bodyStrong">{title}</AppText>
