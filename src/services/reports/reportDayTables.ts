@@ -106,7 +106,7 @@ function renderMonthTable(report: Report, month: MonthKey): string {
   return `
     <section>
       <h2>${report.formatter.formatDate(month, 'yearMonth')}</h2>
-      <table>
+      <table class="days">
         ${renderTableHead(report, columns)}
         <tbody>${rows.join('')}${renderAverageRow(report, columns, days)}</tbody>
       </table>

@@ -29,7 +29,9 @@ export const REPORT_STYLES = `
   tbody th { font-weight: normal; }
   thead th, .average > * { background: ${colors.surfaceVariant}; font-weight: bold; }
   .profile td { height: 7mm; overflow-wrap: anywhere; }
-  .notes { break-before: avoid; font-size: 8.5pt; }
+  /* A month with two readings in each slot fits one page. */
+  .days td { padding: 0.3mm 1mm; font-size: 9pt; line-height: 1.05; }
+  .notes { break-before: avoid; }
   .notes td { text-align: left; overflow-wrap: anywhere; }
   .high { color: ${colors.bloodPressure}; text-decoration: underline; }
   .note { margin: 1.5mm 0 0; color: ${colors.onSurfaceVariant}; font-size: 8.5pt; }
