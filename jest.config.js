@@ -34,8 +34,6 @@ function createProject(displayName, testPatterns, setupNames = []) {
     displayName,
     testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
     transform: { '\\.tsx?$': SWC_TRANSFORM, '\\.m?js$': SWC_JSX_TRANSFORM },
-    // BudouX loads this DOM library only under Node, and Jest ignores its `browser` field.
-    moduleNameMapper: { '^linkedom$': '<rootDir>/tests/support/setup/emptyModule.ts' },
     transformIgnorePatterns: [
       `/node_modules/(?!${[...BABEL_PACKAGES, ...SWC_PACKAGES].join('|')})`,
     ],

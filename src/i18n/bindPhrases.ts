@@ -1,4 +1,7 @@
-import { jaModel, Parser } from 'budoux';
+// The package root adds a DOM library and three other languages, 1 MB in all. From version 0.7
+// BudouX exports nothing else, so package.json pins 0.6.
+import { model as jaModel } from 'budoux/dist/data/models/ja';
+import { Parser } from 'budoux/dist/parser';
 
 export const WORD_JOINER = '\u2060';
 const NO_BREAK_SPACE = '\u00a0';
