@@ -137,6 +137,20 @@ export const ILLUSTRATIONS = {
     ${drawLine('M89 76h22m-9-9 9 9-9 9', GOLD, 5)}
     <path d="M145 86c-24-15-13-33 0-22 13-11 24 7 0 22" fill="${PINK}"/>`,
   ),
+  locked: drawScene(
+    'blue',
+    `${drawLine('M80 68V52a20 20 0 0 1 40 0v16', MIST, 10)}
+    <rect x="64" y="64" width="72" height="58" rx="10" fill="${GOLD}"/>
+    <circle cx="100" cy="87" r="8" fill="${INK}"/>
+    ${drawLine('M100 90v15', INK, 6)}`,
+  ),
+  deletion: drawScene(
+    'rose',
+    `<rect x="84" y="46" width="34" height="36" rx="4" fill="${SKY}" transform="rotate(14 101 64)"/>
+    <path d="M70 64h60l-5 51a8 8 0 0 1 -8 7H83a8 8 0 0 1 -8 -7z" fill="${WHITE}"/>
+    ${drawLine('M86 78l1 30M100 78v30M114 78l-1 30', MIST, 5)}
+    ${drawLine('M62 54l58-28M82 43l-4-9 17-8 4 9', WHITE, 7)}`,
+  ),
   update: drawScene(
     'purple',
     `${drawPhone(75, INK)}

@@ -15,12 +15,11 @@ export const showMenu: Scene = async (phone, capture) => {
   await capture('menu');
   await captureRow(t('menu.profile'), 'menu-profile');
   await captureRow(`${t('display.title')},`, 'menu-display');
-  await captureRow(t('legal.terms'), 'menu-terms');
   await captureRow(t('sources.title'), 'menu-sources');
 
   await phone.pressControl(t('menu.help'));
   await capture('help');
-  for (const topic of ['points', 'rankings', 'steps', 'transfer', 'estimates'] as const) {
+  for (const topic of ['points', 'transfer', 'estimates'] as const) {
     await captureRow(t(`help.topics.${topic}.title`), `help-${topic}`);
   }
 };

@@ -8,6 +8,8 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Target from 'lucide-react-native/icons/target';
 import Trophy from 'lucide-react-native/icons/trophy';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { DELETION_DELAY_DAYS } from '../../domain/account/user';
 import { MAX_ENTRY_AGE_DAYS } from '../../domain/entryDates';
 import { MIN_RANKED_MEMBER_COUNT } from '../../domain/groups/group';
 import { LATE_UPLOAD_DAY_COUNT } from '../../domain/periods';
@@ -35,6 +37,7 @@ export const HELP_TOPICS = [
   { topic: 'goals', icon: Target, color: 'primary' },
   { topic: 'events', icon: CalendarDays, color: 'cyan' },
   { topic: 'transfer', icon: Smartphone, color: 'blue' },
+  { topic: 'account', icon: UserRound, color: 'purple' },
   { topic: 'estimates', icon: JapaneseYen, color: 'cyan' },
 ] as const;
 
@@ -57,6 +60,7 @@ export const HELP_FIGURES = {
   maxReadDays: MAX_HEALTH_READ_DAY_COUNT,
   codeLifetimeDays: TRANSFER_CODE_LIFETIME_DAYS,
   attemptCount: MAX_PIN_ATTEMPT_COUNT,
+  deletionDelayDays: DELETION_DELAY_DAYS,
   yenPerStep: YEN_SAVED_PER_STEP,
   exampleSteps: EXAMPLE_STEP_COUNT,
   exampleYen: Math.round(EXAMPLE_STEP_COUNT * YEN_SAVED_PER_STEP),

@@ -1,11 +1,10 @@
-import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PIN_ATTEMPT_COUNT } from '../../domain/transfer/transfer';
 import { useServices } from '../../hooks/ui/useServices';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { IconHalo } from '../ui/IconHalo';
+import { Illustration } from '../ui/Illustration';
 
 interface CodeLockedDialogProps {
   onClose: () => void;
@@ -19,7 +18,7 @@ export function CodeLockedDialog({ onClose, onOpenHelp }: CodeLockedDialogProps)
     <Dialog
       title={t('failure.code_locked')}
       message={t('restore.lockedMessage', { attemptCount: MAX_PIN_ATTEMPT_COUNT, email })}
-      illustration={<IconHalo icon={LockKeyhole} color="info" />}
+      illustration={<Illustration name="locked" />}
       onClose={onClose}
     >
       <Button label={t('restore.openHelp')} onPress={onOpenHelp} />

@@ -15,7 +15,7 @@ export function RecoveryCodeStatusBanner(): ReactNode {
   return (
     <Banner
       icon={isActive ? ShieldCheck : TriangleAlert}
-      color={isActive ? 'weight' : 'warning'}
+      color={isActive ? 'info' : 'warning'}
       title={t(`recoveryCode.statuses.${status}.title`)}
       message={t(`recoveryCode.statuses.${status}.message`)}
     />

@@ -21,6 +21,10 @@ export const help = {
           body: 'When you reach a tier, you get a benefit card to show at partner shops. Using it does not spend your points. Some shops give more for a higher card.',
         },
         {
+          heading: 'Finding a shop',
+          body: 'Partner shops are listed below your benefit card. Search by name or benefit, and tap a shop for its hours, map and phone number.',
+        },
+        {
           heading: 'Cards expire, points do not',
           body: 'The app tells you when your card is about to expire. Some cards count only the points of one fiscal year, April to March. Last year’s card works until its own expiry date.',
         },
@@ -41,6 +45,10 @@ export const help = {
         {
           heading: '“High” is not a diagnosis',
           body: 'It marks a systolic or diastolic value at or above the guide for home readings, {{pressureGuide}} mmHg. If your doctor gave you a target, tap “Set doctor’s target” below the blood pressure chart. Never change your medicine without asking your doctor.',
+        },
+        {
+          heading: 'Reminders to measure',
+          body: 'Turn on the morning and evening reminders separately, in Menu → Notifications. A reminder is skipped once you have recorded that reading.',
         },
         {
           heading: 'Showing your doctor',
@@ -145,6 +153,10 @@ export const help = {
           body: 'We suggest a little more than your recent average, up to the national guide for your age. If your goal stops fitting, Home suggests another, at most once a month. A new goal applies from that day, and earlier goal days stay.',
         },
         {
+          heading: 'Your step history',
+          body: 'Open it from the chart on Home. It shows each day, the last 12 months and your totals since you joined.',
+        },
+        {
           heading: 'Last week',
           body: 'From Monday, Home looks back on your week. You can turn on a reminder for it in Menu, under Notifications.',
         },
@@ -191,6 +203,28 @@ export const help = {
         {
           heading: 'Before you remove the app',
           body: 'If you remove the app or reset your phone, you may lose your account. Issue a recovery code first.',
+        },
+      ],
+    },
+    account: {
+      title: 'Your account and data',
+      summary: 'Card number, updates, export and deletion',
+      sections: [
+        {
+          heading: 'Your card number',
+          body: 'It is near the top of Menu. Give it when you contact us. “Write an email” adds it for you.',
+        },
+        {
+          heading: 'When the app or its terms change',
+          body: 'The app may ask you to update it, or to agree to revised terms. Your records are kept, and you can still open your benefit card.',
+        },
+        {
+          heading: 'Keeping a copy',
+          body: 'Menu → Export my data saves your steps and health records as a file that a spreadsheet can open.',
+        },
+        {
+          heading: 'Deleting your account',
+          body: 'Menu → Delete account takes effect at once, and cannot be undone. A request by email waits {{deletionDelayDays}} days, and until then you can cancel it on Home.',
         },
       ],
     },

@@ -43,7 +43,7 @@ export const records = {
   },
   retryUpload: 'もう一度送信する',
   emptyTitle: 'まだ記録がありません',
-  emptyMessage: '血圧・体重・食事を記録すると、\n1日最大{{points}}ポイントたまります。',
+  emptyMessage: '血圧・体重・食事を記録すると、1日最大{{points}}ポイントたまります。',
   addFirst: '記録をはじめる',
   emptyTypeTitle: '{{type}}の記録はありません',
   emptyTypeMessage: '記録をつけると、ここに表示されます。',

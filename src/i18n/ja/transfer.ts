@@ -89,7 +89,7 @@ export const restore = {
   refusedMessage:
     '使用済み、期限切れ、再発行前のコードは使えません。引き継ぎコードの期限は{{dayCount}}日間です。前のスマホで再発行できます。前のスマホがない場合は、復旧コードを使うか、{{email}} へご連絡ください。',
   openHelp: 'ヘルプを見る',
-  unavailable: 'アカウントを\n確認できません',
+  unavailable: 'アカウントを確認できません',
   welcomeBack: 'おかえりなさい',
   completeTitle: '引き継ぎが完了しました',
   completeMessage: '{{nickname}}さんの記録と{{points, number}}ポイントを、このスマホで使えます。',

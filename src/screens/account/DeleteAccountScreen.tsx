@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import Coins from 'lucide-react-native/icons/coins';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +10,8 @@ import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Dialog } from '../../components/ui/Dialog';
 import { SubmitFooter } from '../../components/ui/form/SubmitFooter';
-import { IconHalo } from '../../components/ui/IconHalo';
 import { IconTile } from '../../components/ui/IconTile';
+import { Illustration } from '../../components/ui/Illustration';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
@@ -82,7 +81,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         <Dialog
           title={t('deleteAccount.confirmTitle')}
           message={t('deleteAccount.confirmMessage', { nickname, points })}
-          illustration={<IconHalo icon={Trash} color="error" />}
+          illustration={<Illustration name="deletion" />}
           tint="error"
           onClose={closeDialog}
         >

@@ -4,6 +4,7 @@ import { ContactCard } from '../../components/menu/ContactCard';
 import { HELP_FIGURES } from '../../components/menu/helpTopics';
 import { InstructionCard } from '../../components/menu/InstructionCard';
 import { PointValueList } from '../../components/menu/PointValueList';
+import { SourcesLink } from '../../components/menu/SourcesLink';
 import { TextSections } from '../../components/menu/TextSections';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
@@ -22,6 +23,7 @@ export function HelpTopicScreen({ route }: ScreenProps<'HelpTopic'>): ReactNode 
       {topic === 'steps' && <InstructionCard procedure={healthStore.provider} />}
       {topic === 'transfer' && <InstructionCard procedure="transfer" />}
       <TextSections sections={sections} />
+      {topic === 'estimates' && <SourcesLink topic="estimates" />}
       <ContactCard />
     </Screen>
   );
