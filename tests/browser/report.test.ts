@@ -105,6 +105,14 @@ it('names the time slots in which medicine was recorded', async () => {
   expect((await readRow('Thu 7')).at(-2)).toBe('Morning');
 });
 
+it('cites the source of the guide value', async () => {
+  await openReport();
+
+  expect(await page.locator('body').textContent()).toContain(
+    'Source of the guide: Japanese Society of Hypertension',
+  );
+});
+
 describe('with a target of 125/75', () => {
   beforeEach(() => openReport({ target: { systolic: 125, diastolic: 75 } }));
 

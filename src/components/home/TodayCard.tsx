@@ -10,6 +10,7 @@ import { useTodaySteps } from '../../hooks/steps/useTodaySteps';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { RADIUS, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
+import { SourcesLink } from '../menu/SourcesLink';
 import { StepMetrics } from '../steps/StepMetrics';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -34,10 +35,6 @@ export function TodayCard(): ReactNode {
   const label = day
     ? t('home.ringLabel', { steps: day.steps, goal })
     : t('home.ringEmptyLabel', { goal });
-  const sourcesAction = {
-    label: t('sources.link'),
-    onPress: () => navigation.navigate('Sources', { topic: 'estimates' }),
-  };
 
   return (
     <Card tint="primary" hasGradient style={styles.card}>
@@ -54,8 +51,11 @@ export function TodayCard(): ReactNode {
           </View>
         )}
       </View>
-      <View style={styles.metrics}>
-        <StepMetrics metrics={day} action={sourcesAction} />
+      <View style={[styles.metrics, !offersManualEntry && styles.metricsWithoutButton]}>
+        <View>
+          <StepMetrics metrics={day} />
+          <SourcesLink topic="estimates" />
+        </View>
         {offersManualEntry && (
           <Button
             variant="secondary"
@@ -80,4 +80,5 @@ const styles = StyleSheet.create({
   // The badge is translucent, and a long one covers the picture's trees.
   badgeBackground: { maxWidth: '100%', borderRadius: RADIUS.pill },
   metrics: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  metricsWithoutButton: { paddingBottom: SPACING.xs },
 });

@@ -7,6 +7,7 @@ import { useWalkTotals } from '../../hooks/course/useCourseProgress';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { CheckpointDownloadState } from '../course/CheckpointDownloadState';
+import { SourcesLink } from '../menu/SourcesLink';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Quantity } from '../ui/Quantity';
@@ -37,6 +38,7 @@ export function LifetimeTotalsCard(): ReactNode {
         unit={t('units.steps')}
       />
       <StepMetrics metrics={totals} />
+      <SourcesLink topic="estimates" />
     </Card>
   );
 }

@@ -6,7 +6,6 @@ import { BORDER_WIDTH, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 import { AppText } from '../ui/AppText';
 import { Quantity } from '../ui/Quantity';
-import { Touchable } from '../ui/Touchable';
 
 /** The window width that each character of a value needs in the `value` text variant. */
 const WINDOW_WIDTH_PER_CHARACTER = 30;
@@ -19,14 +18,8 @@ export interface Metric {
   color?: ColorToken;
 }
 
-export interface MetricRowProps {
-  metrics: Metric[];
-  /** Makes the row one button. A screen reader speaks `label` after the figures. */
-  action?: { label: string; onPress: () => void };
-}
-
 /** Up to three labelled figures across a card. Long figures use smaller text instead of wrapping. */
-export function MetricRow({ metrics, action }: MetricRowProps): ReactNode {
+export function MetricRow({ metrics }: { metrics: Metric[] }): ReactNode {
   const { colors, isLargeText } = useTheme();
   const width = useScaledWindowWidth();
   const characterCount = metrics.map(({ value }) => value).join('').length;
@@ -34,12 +27,12 @@ export function MetricRow({ metrics, action }: MetricRowProps): ReactNode {
   const variant = isLargeText || requiredWidth <= width ? 'value' : 'heading';
   const dividerColor = { borderColor: colors.outlineVariant };
 
-  const row = (
+  return (
     <View style={isLargeText ? styles.stack : styles.row}>
       {metrics.map(({ label, value, unit, color }) => (
         <View
           key={label}
-          accessible={action === undefined}
+          accessible
           style={isLargeText ? [styles.stackedItem, dividerColor] : styles.column}
         >
           <Quantity variant={variant} value={value} unit={unit} color={color} />
@@ -53,16 +46,6 @@ export function MetricRow({ metrics, action }: MetricRowProps): ReactNode {
         </View>
       ))}
     </View>
-  );
-  if (action === undefined) return row;
-
-  const figures = metrics.map(({ label, value, unit = '' }) =>
-    value === undefined ? label : `${value} ${unit} ${label}`,
-  );
-  return (
-    <Touchable label={[...figures, action.label].join(', ')} onPress={() => action.onPress()}>
-      {row}
-    </Touchable>
   );
 }
 

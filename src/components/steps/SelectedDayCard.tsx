@@ -7,6 +7,7 @@ import { getEntryDateRange } from '../../domain/entryDates';
 import { DAILY_STEP_LIMIT, type DailySteps } from '../../domain/steps/dailySteps';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
+import { SourcesLink } from '../menu/SourcesLink';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -58,6 +59,7 @@ export function SelectedDayCard({ date, day, goal }: SelectedDayCardProps): Reac
         unit={t('units.steps')}
       />
       <StepMetrics metrics={day} />
+      <SourcesLink topic="estimates" />
       {day.source === 'manual' && (
         <AppText variant="caption" color="onSurfaceVariant">
           {t('home.manualSteps')}

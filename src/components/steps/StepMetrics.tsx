@@ -2,18 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DailySteps } from '../../domain/steps/dailySteps';
 import { useFormatter } from '../../hooks/ui/useFormatter';
-import { MetricRow, type MetricRowProps } from './MetricRow';
+import { MetricRow } from './MetricRow';
 
 /** From this distance on, decimals would not fit beside the other two figures. */
 const MIN_WHOLE_DISTANCE_KM = 100;
 
-interface StepMetricsProps extends Pick<MetricRowProps, 'action'> {
+interface StepMetricsProps {
   /** Undefined shows dashes. */
   metrics: Pick<DailySteps, 'distanceKm' | 'kcal' | 'yenSaved'> | undefined;
 }
 
 /** Distance, calories and the estimated saving. */
-export function StepMetrics({ metrics, action }: StepMetricsProps): ReactNode {
+export function StepMetrics({ metrics }: StepMetricsProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const formatDistance = (distanceKm: number): string =>
@@ -21,7 +21,6 @@ export function StepMetrics({ metrics, action }: StepMetricsProps): ReactNode {
 
   return (
     <MetricRow
-      action={action}
       metrics={[
         {
           label: t('home.distance'),

@@ -27,6 +27,7 @@ export const report = {
     'Morning is 3:00–11:59 and evening is 18:00–2:59. An evening reading after midnight is listed under the previous day.',
   thresholdNote:
     '{{threshold}}. A reading is underlined when its systolic or diastolic value is at or above it.',
+  guideSourceNote: 'Source of the guide: {{publisher}}, {{title}}.',
   thresholdLine: 'Dashed lines: {{threshold}}',
   medicationNote_one:
     'Medicine was recorded on {{count}} day. A blank means only that none was recorded.',

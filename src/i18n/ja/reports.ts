@@ -25,6 +25,7 @@ export const report = {
   slotNote:
     '朝は3:00〜11:59、晩は18:00〜翌2:59の測定です。0時を過ぎた晩の測定は、前日の欄に記載しています。',
   thresholdNote: '下線は、上か下の血圧が「{{threshold}}」以上の値です。',
+  guideSourceNote: '目安の出典：{{publisher}}「{{title}}」',
   thresholdLine: '点線は{{threshold}}',
   medicationNote_one: '服薬の記録がある日：{{count}}日。空欄は、記録がないことを示します。',
   medicationNote_other: '服薬の記録がある日：{{count}}日。空欄は、記録がないことを示します。',

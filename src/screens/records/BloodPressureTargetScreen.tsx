@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SourcesLink } from '../../components/menu/SourcesLink';
 import { PressureFields } from '../../components/records/form/PressureFields';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -63,6 +64,7 @@ export function BloodPressureTargetScreen(): ReactNode {
       <AppText variant="caption" color="onSurfaceVariant">
         {t('bloodPressureTarget.note', { guide })}
       </AppText>
+      <SourcesLink topic="bloodPressure" />
       {storedTarget && (
         <Button
           variant="text"

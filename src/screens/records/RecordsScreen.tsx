@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HighPressureAdvice } from '../../components/records/HighPressureAdvice';
 import { RecordDayCard } from '../../components/records/list/RecordDayCard';
+import { ThresholdLegend } from '../../components/records/list/ThresholdLegend';
 import { TrendCards } from '../../components/records/list/TrendCards';
 import { RecordsEmptyState } from '../../components/records/RecordsEmptyState';
 import { RecordTypeFilter } from '../../components/records/RecordTypeFilter';
 import { RetryUploadButton } from '../../components/records/RetryUploadButton';
 import { HistoryList } from '../../components/sync/HistoryList';
-import { AppText } from '../../components/ui/AppText';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/TabHeader';
@@ -20,10 +20,8 @@ import { getReadingDate } from '../../domain/records/recordTime';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useCurrentRecordTime } from '../../hooks/records/useCurrentRecordTime';
 import { useRecordTypeFilter } from '../../hooks/records/useRecordTypeFilter';
-import { useThreshold } from '../../hooks/records/useThreshold';
 import { useHistoryPages } from '../../hooks/sync/useHistoryPages';
 import { useRecords } from '../../hooks/sync/useLocalData';
-import { describeThreshold } from '../../i18n/describeRecord';
 import type { TabParams } from '../../navigation/routes';
 import { SPACING } from '../../theme/dimensions';
 
@@ -31,7 +29,6 @@ export function RecordsScreen({ route }: { route: RouteProp<TabParams, 'Records'
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();
-  const threshold = useThreshold();
   const addedTypes = route.params?.addedTypes;
   const [typeFilter, setTypeFilter] = useRecordTypeFilter(addedTypes);
   const pages = useHistoryPages();
@@ -57,11 +54,7 @@ export function RecordsScreen({ route }: { route: RouteProp<TabParams, 'Records'
       {needsAdvice && <HighPressureAdvice reading={latestReading} />}
       <TrendCards />
       <RecordTypeFilter value={typeFilter} onChange={setTypeFilter} />
-      {showsReadings && threshold.source === 'target' && (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {t('records.highLegend', { threshold: describeThreshold(threshold, t) })}
-        </AppText>
-      )}
+      {showsReadings && <ThresholdLegend />}
     </View>
   );
 

@@ -80,8 +80,8 @@ export function StepGoalScreen(): ReactNode {
         />
       </Columns>
       <GoalSuggestion draftGoal={typedGoal} onSelect={setDraftGoal} />
-      <WeekChartCard draftGoal={draftGoal} />
       <SourcesLink topic="stepGoal" />
+      <WeekChartCard draftGoal={draftGoal} />
       <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
     </Screen>
   );

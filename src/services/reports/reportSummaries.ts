@@ -48,9 +48,14 @@ export function renderBloodPressureSummary(report: Report): string {
     renderAverageRow(report, t(`seriesNames.${slot}`), listReadings(days, [slot])),
   );
   const medicationDayCount = countMedicationDays(days);
+  const guideSourceNote = t('report.guideSourceNote', {
+    publisher: t('sources.entries.bloodPressureThreshold.publisher'),
+    title: t('sources.entries.bloodPressureThreshold.title'),
+  });
   const notes = [
     t('report.slotNote'),
     t('report.thresholdNote', { threshold: describeThreshold(threshold, t) }),
+    ...(threshold.source === 'guide' ? [guideSourceNote] : []),
     ...(medicationDayCount > 0 ? [t('report.medicationNote', { count: medicationDayCount })] : []),
   ];
   return `

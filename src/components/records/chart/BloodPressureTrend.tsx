@@ -74,6 +74,7 @@ export function BloodPressureTrend({ dayCount }: { dayCount: ChartDayCount }): R
       <>
         <ChartEmptyState type="bp" dayCount={dayCount} />
         {thresholdRow}
+        <SourcesLink topic="bloodPressure" />
       </>
     );
   }
@@ -100,10 +101,10 @@ export function BloodPressureTrend({ dayCount }: { dayCount: ChartDayCount }): R
         {thresholdRow}
       </TrendChart>
       <HighAverageNotice days={period.days} />
+      <SourcesLink topic="bloodPressure" />
       <AppText variant="caption" color="onSurfaceVariant">
         {t('recordChart.dayPartNote')}
       </AppText>
-      <SourcesLink topic="bloodPressure" />
     </>
   );
 }
