@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MINUTE_MS } from '../../domain/dates';
 import { getGreetingPeriod } from '../../domain/home/calendar';
+import { toWallClockTime } from '../../domain/records/recordTime';
 import { useUser } from '../../hooks/account/useAccount';
-import { useNow, useToday } from '../../hooks/ui/useDeviceStatus';
+import { useCurrentRecordTime } from '../../hooks/records/useCurrentRecordTime';
+import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { useScaledWindowWidth } from '../../hooks/ui/useScaledWindowWidth';
 import { SCREEN_GUTTER, SPACING } from '../../theme/dimensions';
@@ -19,7 +20,7 @@ const MIN_FULL_HEADER_WIDTH = 375;
 function Greeting(): ReactNode {
   const { t } = useTranslation();
   const { nickname } = useUser();
-  const period = getGreetingPeriod(useNow(MINUTE_MS));
+  const period = getGreetingPeriod(toWallClockTime(useCurrentRecordTime()));
   return (
     <AppText variant="caption" color="onSurfaceVariant" maxScale={FIXED_TEXT_MAX_SCALE}>
       {t(`home.greetings.${period}`, { nickname })}

@@ -13,11 +13,12 @@ function WeeklySummaryPrompt(): ReactNode {
   const account = useAccount();
   const { showError } = useToast();
   const week = useLastWeek();
+  const startDate = week?.period.startDate;
   useEffect(() => {
     markSummaryShown(account).catch((error: unknown) =>
       account.platform.crashReporter.reportError(error),
     );
-  }, [account]);
+  }, [account, startDate]);
   if (week === null) return null;
 
   const dismissSummary = (): void =>

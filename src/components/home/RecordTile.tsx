@@ -8,6 +8,7 @@ import { getDayRange } from '../../domain/dates';
 import { sumCappedPoints } from '../../domain/points/pointEntry';
 import { DAILY_POINT_CAP, RECORD_POINTS } from '../../domain/points/pointValues';
 import type { RecordType } from '../../domain/records/healthRecord';
+import { DAY_PARTS, getDayPart } from '../../domain/records/recordTime';
 import { useTodayPoints } from '../../hooks/points/useTodayPoints';
 import { useRecordedDayParts } from '../../hooks/records/useRecordedDayParts';
 import { usePointEntries, useRecords } from '../../hooks/sync/useLocalData';
@@ -51,8 +52,10 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
   const { icon, color } = RECORD_TYPE_STYLES[type];
 
   function getDetailText(): string {
-    if (type === 'bp' && recordedDayParts.length > 0) {
-      const [morning, evening] = (['morning', 'evening'] as const).map((dayPart) =>
+    // Last night's reading after midnight has today's date, and must not pass for the morning's.
+    const isLatestInDayPart = latestRecord !== undefined && getDayPart(latestRecord) !== null;
+    if (type === 'bp' && (recordedDayParts.length > 0 || isLatestInDayPart)) {
+      const [morning, evening] = DAY_PARTS.map((dayPart) =>
         t(recordedDayParts.includes(dayPart) ? 'home.dayPartDone' : 'home.dayPartMissing'),
       );
       return t('home.dayParts', { morning, evening });

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { countDays } from '../../domain/dates';
 import { sumPoints } from '../../domain/points/pointEntry';
-import { countRecordDays } from '../../domain/milestones/milestones';
 import { countGoalDays } from '../../domain/steps/stepGoal';
 import { useUser } from '../../hooks/account/useAccount';
 import type { LastWeek } from '../../hooks/home/useLastWeek';
 import { useWeekRank } from '../../hooks/rankings/useWeekRank';
-import { usePointEntries, useRecords } from '../../hooks/sync/useLocalData';
+import { useRecordPeriod } from '../../hooks/records/useRecordPeriod';
+import { usePointEntries } from '../../hooks/sync/useLocalData';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { MetricRow, type Metric } from '../steps/MetricRow';
 
@@ -18,9 +19,10 @@ export function WeeklyMetrics({ week }: { week: LastWeek }): ReactNode {
   const formatter = useFormatter();
   const points = sumPoints(usePointEntries(week.period));
   const ownRank = useWeekRank(week.period);
+  const recordDays = useRecordPeriod(countDays(week.period), week.period.endDate).days;
   const dayCounts = [
     { label: t('weeklySummary.walkingDays'), count: week.dayCount },
-    { label: t('weeklySummary.recordDays'), count: countRecordDays(useRecords(week.period)) },
+    { label: t('weeklySummary.recordDays'), count: recordDays.length },
     { label: t('weeklySummary.goalDays'), count: countGoalDays(week.days, useUser()) },
   ];
 

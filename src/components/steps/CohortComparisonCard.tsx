@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { getMonthRange, type MonthKey } from '../../domain/dates';
 import { countElapsedDays, type Period } from '../../domain/periods';
 import { calculateAverageSteps } from '../../domain/rankings/rankEntries';
-import { getStepTrend } from '../../domain/steps/stepSummary';
+import { omitDaysAboveLimit, type DailySteps } from '../../domain/steps/dailySteps';
+import { getStepTrend, sumQuantity } from '../../domain/steps/stepSummary';
 import { useCohortAverage } from '../../hooks/rankings/useCohortAverage';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import type { ColorToken } from '../../theme/colors';
@@ -16,11 +17,11 @@ import { ProgressBar } from '../ui/ProgressBar';
 
 interface CohortComparisonCardProps {
   month: MonthKey;
-  totalSteps: number;
+  days: DailySteps[];
 }
 
 /** Renders nothing unless an average is published for the resident's age band and sex. */
-export function CohortComparisonCard({ month, totalSteps }: CohortComparisonCardProps): ReactNode {
+export function CohortComparisonCard({ month, days }: CohortComparisonCardProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const cohort = useCohortAverage(month);
@@ -28,6 +29,7 @@ export function CohortComparisonCard({ month, totalSteps }: CohortComparisonCard
 
   const { sex, minAge, maxAge, avgSteps: cohortAverage } = cohort;
   const period: Period = { type: 'month', ...getMonthRange(month) };
+  const totalSteps = sumQuantity(omitDaysAboveLimit(days), 'steps');
   const ownAverage = calculateAverageSteps(totalSteps, countElapsedDays(period, today));
   const difference = ownAverage - cohortAverage;
   const ages =

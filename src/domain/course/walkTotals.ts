@@ -1,5 +1,5 @@
 import { addDays, type DateKey } from '../dates';
-import type { DailySteps } from '../steps/dailySteps';
+import { omitDaysAboveLimit, type DailySteps } from '../steps/dailySteps';
 import { countArrivals, type Route } from './route';
 
 /** The sums of a resident's days from sign-up to `endDate`. */
@@ -56,8 +56,8 @@ export function extendWalkTotals(
   endDate: DateKey,
   route: Route | null,
 ): WalkTotals {
-  return days
-    .filter((day) => day.date > totals.endDate && day.date <= endDate && !day.exceedsStepLimit)
+  return omitDaysAboveLimit(days)
+    .filter((day) => day.date > totals.endDate && day.date <= endDate)
     .sort((first, second) => (first.date < second.date ? -1 : 1))
     .reduce((sums, day) => addDay(sums, day, route), { ...totals, endDate });
 }

@@ -1,4 +1,9 @@
-import { isMilestoneGoalDay, listReachedMilestones, selectNewMilestones } from './milestones';
+import {
+  countReadingDays,
+  isMilestoneGoalDay,
+  listReachedMilestones,
+  selectNewMilestones,
+} from './milestones';
 
 const TIERS = [{ id: 'bronze' }, { id: 'silver' }];
 const NO_ACHIEVEMENTS = { tiers: [], bloodPressureDayCount: 0, hasGoalDay: false };
@@ -15,6 +20,17 @@ it.each([
   [30, ['bloodPressureDays30']],
 ])('for bloodPressureDayCount %i returns %j', (bloodPressureDayCount, expected) => {
   expect(listNewIds({ bloodPressureDayCount })).toEqual(expected);
+});
+
+it.each([
+  ['2027-01-07T21:00', 1],
+  ['2027-01-08T00:30', 1],
+  ['2027-01-08T07:00', 2],
+])('counts readings at 2027-01-07T07:00 and %s as %i days', (secondTime, expected) => {
+  const readings = ['2027-01-07T07:00', secondTime].map((time) => ({
+    recordedAt: Date.parse(`${time}+09:00`),
+  }));
+  expect(countReadingDays(readings)).toBe(expected);
 });
 
 it('returns the highest milestone of each kind, the tier first', () => {

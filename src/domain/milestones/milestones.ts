@@ -1,6 +1,6 @@
 import type { Tier } from '../benefits/tier';
 import { addDays } from '../dates';
-import { getRecordDate, type HealthRecord } from '../records/healthRecord';
+import { getReadingDate, type RecordTime } from '../records/recordTime';
 import type { StepReading } from '../steps/dailySteps';
 import { isGoalDay, type GoalOwner } from '../steps/stepGoal';
 
@@ -36,8 +36,8 @@ export function mergeSeenMilestones(
   };
 }
 
-export function countRecordDays(records: HealthRecord[]): number {
-  return new Set(records.map(getRecordDate)).size;
+export function countReadingDays(readings: RecordTime[]): number {
+  return new Set(readings.map(getReadingDate)).size;
 }
 
 /** Also requires the previous day's goal, so that lowering the goal reaches no milestone. */

@@ -18,7 +18,7 @@ export type DayPart = (typeof DAY_PARTS)[number];
 const JAPAN_UTC_OFFSET_MINUTES = 540;
 const MORNING_START_HOUR = 3;
 const MORNING_END_HOUR = 12;
-const EVENING_START_HOUR = 18;
+export const EVENING_START_HOUR = 18;
 const TYPICAL_MORNING_TIME = { hour: 7, minute: 0 };
 
 function getOffsetFromJapanMs(utcOffsetMinutes: number = JAPAN_UTC_OFFSET_MINUTES): number {

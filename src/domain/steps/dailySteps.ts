@@ -30,6 +30,10 @@ const CM_PER_KM = 100_000;
 const KCAL_PER_KG_KM = 1.05;
 const DEFAULT_WEIGHT_KG = 60;
 
+export function omitDaysAboveLimit(days: DailySteps[]): DailySteps[] {
+  return days.filter(({ exceedsStepLimit }) => !exceedsStepLimit);
+}
+
 export function calculateDistanceKm(steps: number, heightCm: number): number {
   return (steps * heightCm * STRIDE_TO_HEIGHT_RATIO) / CM_PER_KM;
 }

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { isTierReached, listValidTiers } from '../../domain/benefits/tier';
 import { getTrailingRange, toDateKey } from '../../domain/dates';
 import {
-  countRecordDays,
+  countReadingDays,
   isMilestoneGoalDay,
   listReachedMilestones,
   type Milestone,
@@ -25,7 +25,7 @@ export function useReachedMilestones(): Milestone[] {
   const range = getTrailingRange(today, COUNTED_DAY_COUNT);
   const records = useRecords(range);
   const bloodPressureDayCount = useMemo(
-    () => countRecordDays(records.filter(isBloodPressureRecord)),
+    () => countReadingDays(records.filter(isBloodPressureRecord)),
     [records],
   );
   // The first health read imports days from before the resident had a goal.

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { getTrailingRange } from '../../domain/dates';
+import { getTrailingRange, type DateKey } from '../../domain/dates';
 import {
   createRecordPeriod,
   getPeriodSourceRange,
@@ -8,10 +8,11 @@ import {
 import { useRecords } from '../sync/useLocalData';
 import { useToday } from '../ui/useDeviceStatus';
 
-/** Returns the last `dayCount` days. */
-export function useRecordPeriod(dayCount: number): RecordPeriod {
+/** Returns the `dayCount` days up to `endDate`, which defaults to today. */
+export function useRecordPeriod(dayCount: number, endDate?: DateKey): RecordPeriod {
   const today = useToday();
-  const range = useMemo(() => getTrailingRange(today, dayCount), [today, dayCount]);
+  const lastDate = endDate ?? today;
+  const range = useMemo(() => getTrailingRange(lastDate, dayCount), [lastDate, dayCount]);
   const records = useRecords(getPeriodSourceRange(range));
   return useMemo(() => createRecordPeriod(records, range), [records, range]);
 }

@@ -1,4 +1,5 @@
 import { getTrailingRange } from '../../domain/dates';
+import { omitDaysAboveLimit } from '../../domain/steps/dailySteps';
 import { getGoalOnDate, suggestGoal, type GoalSuggestion } from '../../domain/steps/stepGoal';
 import { summarizeSteps, type StepSummary } from '../../domain/steps/stepSummary';
 import { useUser } from '../account/useAccount';
@@ -11,12 +12,11 @@ export function useStepGoal(): number {
   return getGoalOnDate(useUser(), useToday());
 }
 
-/** Returns null when no recent day has steps. Days above the step limit are left out. */
+/** Returns null when no recent day has steps. */
 export function useRecentSteps(): StepSummary | null {
   const today = useToday();
   const days = [...useSteps(getTrailingRange(today, RECENT_DAY_COUNT)).values()];
-  const plausibleDays = days.filter(({ exceedsStepLimit }) => !exceedsStepLimit);
-  return summarizeSteps(plausibleDays, today);
+  return summarizeSteps(omitDaysAboveLimit(days), today);
 }
 
 export function useGoalSuggestion(): GoalSuggestion {

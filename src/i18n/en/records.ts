@@ -40,6 +40,7 @@ export const records = {
   highLegend: '▲High: {{threshold}} or above',
   medication: 'Medicine',
   addReading: 'Add',
+  eveningStart: 'From {{hour}}:00',
   noReading: 'No reading',
   deletedValue: 'Deleted record',
   type: 'Record type',

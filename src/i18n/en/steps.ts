@@ -53,7 +53,8 @@ export const cohortComparison = {
     steady: 'You are right around the average.',
     down: 'The average is {{steps, number}} more steps a day. Go at your own pace.',
   },
-  method: 'Averaged as in the rankings: today is included, and a day without steps counts as 0.',
+  method:
+    'Averaged as in the rankings: today is included, and a day without steps counts as 0. Yours also includes typed steps.',
 };
 
 export const health = {

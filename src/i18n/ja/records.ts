@@ -28,6 +28,7 @@ export const records = {
   highLegend: '▲高め：{{threshold}} 以上',
   medication: '服薬',
   addReading: '記録する',
+  eveningStart: '{{hour}}:00から',
   noReading: '記録なし',
   deletedValue: '削除した記録',
   type: '記録の種類',

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SourcesLink } from '../../components/menu/SourcesLink';
 import { CohortComparisonCard } from '../../components/steps/CohortComparisonCard';
 import { GoalMenuRow } from '../../components/steps/GoalMenuRow';
 import { LifetimeTotalsCard } from '../../components/steps/LifetimeTotalsCard';
@@ -49,7 +48,7 @@ function MonthDetails({ selectedDate }: { selectedDate: DateKey }): ReactNode {
         goal={getGoalOnDate(user, selectedDate)}
       />
       <MonthSummary summary={summary} goalDayCount={countGoalDays(days, user)} />
-      <CohortComparisonCard month={month} totalSteps={summary.totals.steps} />
+      <CohortComparisonCard month={month} days={days} />
     </>
   );
 }
@@ -100,7 +99,6 @@ export function StepHistoryScreen(): ReactNode {
       <ListGroup>
         <GoalMenuRow />
       </ListGroup>
-      <SourcesLink topic="estimates" />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
-import { combineDateAndTime, DAY_MS } from '../../../src/domain/dates';
+import { DAY_MS } from '../../../src/domain/dates';
 import { readUser } from '../../support/account/testUsers';
+import { parseJapanTime } from '../../support/parseJapanTime';
 import { createEstablishedPhone } from '../../support/phone/establishedPhone';
 import { network } from '../../support/phone/network';
 import {
@@ -13,6 +14,7 @@ import {
 } from '../../support/phone/screens';
 import { createSignedInPhone, TestPhone } from '../../support/phone/TestPhone';
 import { storeRecord } from '../../support/records/storedRecords';
+import { BLOOD_PRESSURE } from '../../support/records/testRecords';
 import { storeDailySteps } from '../../support/steps/storedSteps';
 
 describe('the welcome card', () => {
@@ -98,15 +100,19 @@ it('shrinks the health banner to its title and link after steps are typed', asyn
   expect(screen.queryByText(/^Allow access/)).toBeNull();
 });
 
-it('states on the blood pressure tile that only the morning has a reading', async () => {
+it.each([
+  ['07:00', 'Morning done, evening not yet'],
+  ['00:30', 'Morning not yet, evening not yet'],
+])('at 8:00 after a reading at %s, labels the pressure tile "%s"', async (time, expected) => {
   const phone = await createEstablishedPhone();
-  const recordedAt = combineDateAndTime(phone.getDate(-1), { hour: 7, minute: 0 });
-  await storeRecord(phone.server, { type: 'bp', systolic: 128, diastolic: 82, recordedAt });
-  phone.clock.setTime(recordedAt);
+  const date = phone.getDate(-1);
+  const recordedAt = parseJapanTime(`${date}T${time}`);
+  await storeRecord(phone.server, { ...BLOOD_PRESSURE, recordedAt });
+  phone.clock.setTime(parseJapanTime(`${date}T08:00`));
 
   await launchApp(phone);
 
-  await expectButton(/^Log: Blood pressure, Morning done, evening not yet/);
+  await expectButton(new RegExp(`^Log: Blood pressure, ${expected}`));
 });
 
 it('offers no points on a tile at the daily cap', async () => {

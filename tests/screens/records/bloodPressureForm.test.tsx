@@ -35,7 +35,9 @@ async function expectFocusMoves(expected) {
 
 it('saves two readings, medication and a weight with four taps from Home', async () => {
   await fillPressure('146', '88');
+  await fillField('Pulse (optional)', '68');
   await fillPressure('142', '86', 'Second reading, ');
+  await fillField('Second reading, Pulse (optional)', '67');
   await pressControl('Took my medicine', 'checkbox');
   await pressControl('Weight', 'radio');
   await fillField('Your weight', '５６．３');
@@ -45,8 +47,8 @@ it('saves two readings, medication and a weight with four taps from Home', async
   await expectText('Saved. +5 pt');
   const records = await readRecords(phone.server);
   expect(records.sort((first, second) => second.systolic - first.systolic)).toMatchObject([
-    { systolic: 146, diastolic: 88, tookMedication: true, utcOffsetMinutes: 540 },
-    { systolic: 142, diastolic: 86 },
+    { systolic: 146, diastolic: 88, pulse: 68, tookMedication: true, utcOffsetMinutes: 540 },
+    { systolic: 142, diastolic: 86, pulse: 67 },
     { weightKg: 56.3 },
   ]);
 });

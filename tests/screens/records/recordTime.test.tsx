@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { DAY_MS, MINUTE_MS } from '../../../src/domain/dates';
 import { parseJapanTime } from '../../support/parseJapanTime';
 import { createEstablishedPhone } from '../../support/phone/establishedPhone';
@@ -64,6 +65,15 @@ it('presets 7:00 for a morning reading that is added in the evening', async () =
   await pressControl('Morning pressure, Add');
 
   await expectButton('Time, 7:00');
+});
+
+it('offers no evening reading at 7:00, when it would be stored as a morning one', async () => {
+  await fillReadingAt('07:00');
+
+  await pressControl('Save');
+
+  await expectText('From 18:00');
+  expect(screen.queryByLabelText('Evening pressure, Add')).toBeNull();
 });
 
 describe('with the time row expanded at 7:00', () => {

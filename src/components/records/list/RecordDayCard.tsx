@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { addDays, toDateKey } from '../../../domain/dates';
 import { sumRecordPoints } from '../../../domain/points/recordPoints';
 import { listReadings, type RecordDay } from '../../../domain/records/recordDays';
-import {
-  DAY_PARTS,
-  getMissedMorningTime,
-  toWallClockTime,
-  type DayPart,
-  type RecordTime,
-} from '../../../domain/records/recordTime';
+import { DAY_PARTS, toWallClockTime, type RecordTime } from '../../../domain/records/recordTime';
 import { useUser } from '../../../hooks/account/useAccount';
 import { usePointEntries } from '../../../hooks/sync/useLocalData';
 import type { LocalRecord } from '../../../services/storage/localDataSelectors';
@@ -30,13 +23,12 @@ import { EntryButton } from './EntryButton';
 interface RecordDayCardProps {
   day: RecordDay<LocalRecord>;
   now: RecordTime;
-  /** Shows the morning and evening columns even without a reading, each with an Add button. */
+  /** Shows the morning and evening columns even without a reading, and offers to add one. */
   canAddReadings: boolean;
 }
 
 export function RecordDayCard({ day, now, canAddReadings }: RecordDayCardProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { date, readings, otherRecords } = day;
   const records = [...listReadings([day]), ...otherRecords];
   const pointState = {
@@ -59,11 +51,6 @@ export function RecordDayCard({ day, now, canAddReadings }: RecordDayCardProps):
     return <EntryButton key={record.id} record={record} points={points} iconStyle={iconStyle} />;
   }
 
-  function openForm(dayPart: DayPart): void {
-    const readingTime = dayPart === 'morning' ? getMissedMorningTime(now) : null;
-    navigation.navigate('AddRecord', { type: 'bp', readingTime });
-  }
-
   return (
     <>
       <DayHeading date={date} today={toDateKey(toWallClockTime(now))}>
@@ -81,7 +68,8 @@ export function RecordDayCard({ day, now, canAddReadings }: RecordDayCardProps):
                   key={dayPart}
                   dayPart={dayPart}
                   entries={readings[dayPart].map((reading) => renderEntry(reading))}
-                  onAdd={canAddReadings ? () => openForm(dayPart) : undefined}
+                  now={now}
+                  canAddReading={canAddReadings}
                 />
               ))}
             </Columns>
