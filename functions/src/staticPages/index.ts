@@ -52,7 +52,12 @@ export const serveStaticPage = onRequest(HTTPS_OPTIONS, (request, response) => {
     response.set('Allow', 'GET, HEAD').sendStatus(405);
     return;
   }
-  const html = renderPage(posix.basename(request.path), parsePageOptions(request));
+  const options = parsePageOptions(request);
+  if (options === null) {
+    response.sendStatus(400);
+    return;
+  }
+  const html = renderPage(posix.basename(request.path), options);
   if (html === null) response.sendStatus(404);
   else response.set(RESPONSE_HEADERS).send(html);
 });

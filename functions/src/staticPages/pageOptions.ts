@@ -18,14 +18,27 @@ function findLanguage(code: unknown): Language | undefined {
   return LANGUAGES.find((language) => language === code);
 }
 
-/** Reads the optional `lang`, `theme`, `scale` and `code` parameters. An invalid value is ignored. */
-export function parsePageOptions(request: Request): PageOptions {
-  const { lang, theme, scale, code } = request.query;
-  const textScale = typeof scale === 'string' ? Number(scale) : 1;
+/** `scale[key]=1` is parsed as an object by Express 4, and as the name `scale[key]` by Express 5. */
+function hasOnlyPlainStrings(query: Request['query']): query is Record<string, string> {
+  return Object.entries(query).every(
+    ([name, value]) => typeof value === 'string' && !name.includes('['),
+  );
+}
+
+/**
+ * Reads the optional `lang`, `theme`, `scale` and `code` parameters, and ignores an invalid value.
+ * Returns null when a parameter is an array or an object.
+ */
+export function parsePageOptions(request: Request): PageOptions | null {
+  const { query } = request;
+  if (!hasOnlyPlainStrings(query)) return null;
+
+  const { lang, theme, scale, code } = query;
+  const textScale = Number(scale);
   return {
     language: findLanguage(lang) ?? findLanguage(request.acceptsLanguages(...LANGUAGES)) ?? 'ja',
     colorScheme: theme === 'dark' || theme === 'light' ? theme : null,
     textScale: textScale >= 1 && textScale <= MAX_TEXT_SCALE ? textScale : 1,
-    joinCode: typeof code === 'string' ? parseJoinCode(code) : null,
+    joinCode: code === undefined ? null : parseJoinCode(code),
   };
 }
