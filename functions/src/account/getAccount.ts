@@ -2,6 +2,7 @@ import type { GetAccountResult } from '../../../src/domain/api/account';
 import { toUser } from '../firestore/userDocument';
 import { findCurrentUser } from '../runtime/currentUser';
 import type { CallerContext } from '../runtime/serverContext';
+import { confirmRedemption } from '../transfer/confirmRedemption';
 
 /**
  * Distinguishes a missing account from a revoked session. A direct read of the user document
@@ -9,5 +10,5 @@ import type { CallerContext } from '../runtime/serverContext';
  */
 export async function handleGetAccount(context: CallerContext): Promise<GetAccountResult> {
   const user = await findCurrentUser(context);
-  return { user: user === null ? null : toUser(user) };
+  return { user: user === null ? null : toUser(await confirmRedemption(context, user)) };
 }

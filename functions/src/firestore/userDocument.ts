@@ -3,12 +3,14 @@ import type { User } from '../../../src/domain/account/user';
 import type { CreateAccountInput } from '../../../src/domain/api/account';
 import type { DateKey, EpochMs } from '../../../src/domain/dates';
 import type { StepTotals } from '../../../src/domain/periods';
+import type { CheckupClaims } from '../../../src/domain/points/pointEntry';
 import { generateCode } from '../codes/generateCode';
+import { calculateVersion } from '../runtime/versionedResult';
 
 const CARD_NUMBER_LENGTH = 12;
 
 /** Check `deleted` first: a deleted user's document has none of the profile fields. */
-export interface UserDocument extends Omit<User, 'createdAt' | 'deletionDueAt'> {
+export interface UserDocument extends Omit<User, 'claimsVersion' | 'createdAt' | 'deletionDueAt'> {
   authUid: string;
   termsVersion: number;
   /** Absent when `termsVersion` was accepted at `createdAt`. */
@@ -74,6 +76,12 @@ export function createUserDocument(
   };
 }
 
+/** Independent of the order of keys, which Firestore does not preserve. */
+function calculateClaimsVersion(claims: CheckupClaims): string {
+  const rows = Object.entries(claims).map(([key, claim]) => [key, Object.entries(claim).sort()]);
+  return calculateVersion(rows.sort());
+}
+
 export function toUser(document: UserDocument): User {
   return {
     id: document.id,
@@ -81,6 +89,7 @@ export function toUser(document: UserDocument): User {
     pointsByFiscalYear: document.pointsByFiscalYear ?? {},
     deferredPoints: document.deferredPoints,
     checkupClaims: document.checkupClaims,
+    claimsVersion: calculateClaimsVersion(document.checkupClaims),
     groupId: document.groupId,
     isNameHidden: document.isNameHidden,
     isExcludedFromRankings: document.isExcludedFromRankings ?? false,

@@ -7,6 +7,7 @@ import { toUser, type UserDocument } from '../firestore/userDocument';
 import { readOverview } from '../home/readOverview';
 import { readCurrentUser } from '../runtime/currentUser';
 import type { CallerContext } from '../runtime/serverContext';
+import { confirmRedemption } from '../transfer/confirmRedemption';
 import { readSettlementInput } from './readSettlementInput';
 import { calculateRankedSteps } from './stepTotals';
 import { writePointChanges } from './writePointChanges';
@@ -62,11 +63,13 @@ export async function handleAwardPoints(
   context: CallerContext,
   input: AwardPointsInput,
 ): Promise<AwardPointsResult> {
-  const { user, settledDates, pointEntries } = await runSettlement(context, input);
+  const { user, ...settlement } = await runSettlement(context, input);
+  const confirmedUser = await confirmRedemption(context, user);
+  const { checkupClaims, claimsVersion, ...userFields } = toUser(confirmedUser);
   return {
-    ...toUser(user),
-    settledDates,
-    pointEntries,
+    ...userFields,
+    ...(claimsVersion !== input.knownClaimsVersion && { checkupClaims, claimsVersion }),
+    ...settlement,
     pointsRevision: user.pointsRevision,
     serverTime: context.now,
     overview: await readOverview({ ...context, user }),

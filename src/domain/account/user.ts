@@ -25,6 +25,8 @@ export interface User extends OwnerWritableFields, PointTotals {
   id: string;
   deferredPoints: number;
   checkupClaims: CheckupClaims;
+  /** A hash of `checkupClaims`. Absent in a copy that was stored with version 1. */
+  claimsVersion?: string;
   groupId: string | null;
   /** Set by staff to remove the nickname from rankings and member lists. */
   isNameHidden: boolean;

@@ -1,8 +1,4 @@
-import {
-  MAX_AWARD_DATE_COUNT,
-  type AwardPointsInput,
-  type AwardPointsResult,
-} from '../../domain/api/points';
+import { MAX_AWARD_DATE_COUNT, type AwardPointsResult } from '../../domain/api/points';
 import { isDateKey, listDates, toDateKey, type DateKey, type EpochMs } from '../../domain/dates';
 import { getEntryDateRange, getFirstEntryDate } from '../../domain/entryDates';
 import { hasCurrentClaim } from '../../domain/points/checkupClaims';
@@ -32,22 +28,17 @@ function listOpenDates({ localStore, user, platform }: AccountStores): DateKey[]
 }
 
 async function settleBatch(
-  { backend, localStore, user, overview }: AccountStores,
-  input: AwardPointsInput,
+  stores: AccountStores,
+  dates: DateKey[],
+  confirmedRevision: number,
 ): Promise<AwardPointsResult> {
-  const storeUser = user.beginRefresh();
-  const storeOverview = overview.beginRefresh();
-  const result = await backend.callFunction('awardPoints', input);
-  const {
-    settledDates,
-    pointEntries,
-    pointsRevision,
-    serverTime,
-    overview: serverOverview,
-    ...serverUser
-  } = result;
-  await localStore.replacePointEntries(settledDates, pointEntries);
-  await Promise.all([storeUser(serverUser), storeOverview(serverOverview)]);
+  const storeUser = stores.user.beginRefresh();
+  const storeOverview = stores.overview.beginRefresh();
+  const input = { dates, confirmedRevision, knownClaimsVersion: stores.user.get().claimsVersion };
+  const result = await stores.backend.callFunction('awardPoints', input);
+  const { settledDates, pointEntries, pointsRevision, serverTime, overview, ...user } = result;
+  await stores.localStore.replacePointEntries(settledDates, pointEntries);
+  await Promise.all([storeUser(user), storeOverview(overview)]);
   return result;
 }
 
@@ -63,10 +54,8 @@ export async function settleDates(stores: AccountStores, dates: DateKey[]): Prom
   const remainingDates = [...new Set([...dates, ...openDates])].filter(isDateKey).sort();
   let result: AwardPointsResult | undefined;
   do {
-    result = await settleBatch(stores, {
-      dates: remainingDates.splice(0, MAX_AWARD_DATE_COUNT),
-      confirmedRevision: result?.pointsRevision ?? storedRevision ?? 0,
-    });
+    const batch = remainingDates.splice(0, MAX_AWARD_DATE_COUNT);
+    result = await settleBatch(stores, batch, result?.pointsRevision ?? storedRevision ?? 0);
   } while (remainingDates.length > 0);
 
   // Stored last: until then, the server repeats the dates that it changed.

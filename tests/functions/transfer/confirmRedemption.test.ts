@@ -8,20 +8,25 @@ import { createTestContext } from '../../support/server/contexts';
 import { expectRefusal } from '../../support/server/expectRefusal';
 import { expectCustomToken, transferAccount } from '../../support/transfer/transferCodes';
 
+const CONFIRMING_CALLS = [
+  ['getAccount', {}],
+  ['awardPoints', { dates: [] }],
+];
+
 let owner;
 
 beforeEach(async () => {
   owner = await createTestUser(createTestContext());
 });
 
-it.each([
-  ['getAccount', {}],
-  ['awardPoints', { dates: [] }],
-])('refuses a replay after the new phone has called %s', async (functionName, input) => {
-  const { request, customToken } = await transferAccount(owner);
-  await callFunction(functionName, input, await exchangeCustomToken(customToken));
-  await expectRefusal(callFunction('redeemTransfer', request), 'invalid_credentials');
-});
+it.each(CONFIRMING_CALLS)(
+  'refuses a replay after the new phone has called %s',
+  async (functionName, input) => {
+    const { request, customToken } = await transferAccount(owner);
+    await callFunction(functionName, input, await exchangeCustomToken(customToken));
+    await expectRefusal(callFunction('redeemTransfer', request), 'invalid_credentials');
+  },
+);
 
 it('accepts a replay after a call from the old phone', async () => {
   const oldIdToken = await createIdToken(owner.userId);
@@ -30,7 +35,7 @@ it('accepts a replay after a call from the old phone', async () => {
   await expectCustomToken(callFunction('redeemTransfer', request));
 });
 
-it('raises the stored tokenVersion to that of a newer token', async () => {
-  await callFunction('getAccount', {}, await createIdToken(owner.userId, { tokenVersion: 2 }));
+it.each(CONFIRMING_CALLS)('%s stores the tokenVersion of a newer token', async (name, input) => {
+  await callFunction(name, input, await createIdToken(owner.userId, { tokenVersion: 2 }));
   expect((await readUser(owner)).tokenVersion).toBe(2);
 });

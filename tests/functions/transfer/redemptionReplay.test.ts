@@ -101,8 +101,10 @@ describe('with a second transfer', () => {
   });
 
   it('its replay succeeds after a late call from the previous phone', async () => {
+    const outdatedUser = await readUser(owner);
     await redeemTestCode(owner, secondRequest);
-    await confirmRedemption({ ...owner, tokenVersion: 1 });
+    const lateCall = confirmRedemption({ ...owner, tokenVersion: 1 }, outdatedUser);
+    await expectRefusal(lateCall, 'session_revoked');
     await expectCustomToken(redeemTestCode(owner, secondRequest));
   });
 });

@@ -4,6 +4,8 @@ import { createGroup } from '../../../src/services/groups/groupActions';
 import { settleDates } from '../../../src/services/sync/settleDates';
 import { isCallTo, network } from '../../support/phone/network';
 import { createSignedInPhone } from '../../support/phone/TestPhone';
+import { uploadRecord } from '../../support/records/phoneRecords';
+import { DENTAL_CHECKUP } from '../../support/records/testRecords';
 
 let phone;
 
@@ -31,6 +33,26 @@ it('does not revert a field that was saved after the reply was computed', async 
   await phone.account.sync.syncAllEntries();
 
   expect(phone.account.user.get()).toMatchObject({ nickname: 'Aki', isAnonymous: true });
+});
+
+describe('when checkupClaims is unchanged', () => {
+  let callFunction;
+
+  beforeEach(async () => {
+    await uploadRecord(phone, DENTAL_CHECKUP);
+    callFunction = jest.spyOn(phone.account.backend, 'callFunction');
+    await phone.account.sync.syncAllEntries();
+  });
+
+  it('omits it from the reply', async () => {
+    expect(await callFunction.mock.results[0].value).not.toHaveProperty('checkupClaims');
+  });
+
+  it('keeps the stored copy', () => {
+    expect(Object.values(phone.account.user.get().checkupClaims)).toMatchObject([
+      { remainingPoints: 20 },
+    ]);
+  });
 });
 
 it('keeps the overview across a restart', async () => {
