@@ -8,7 +8,7 @@ export const showHistoryDownload: Scene = async (phone, capture) => {
 
   for (const network of ['unresponsive', 'offline'] as const) {
     const stateName = network === 'offline' ? 'load-error' : 'loading';
-    await phone.updateSimulator({ network });
+    await phone.updateSimulator({ network, todaySteps: 4200 });
     await page.evaluate((key) => localStorage.removeItem(key), manifestKey);
     await page.reload();
     await openPoints(phone);

@@ -33,8 +33,10 @@ function createUserStorage({ platform }: CoreServices, userId: string): JsonStor
 
 async function refreshAccount(account: Account): Promise<void> {
   const { localStore, sync, steps, device, platform } = account;
-  // A reading replaces a day only after a comparison with the downloaded value.
-  if (localStore.getData().manifest === null) await sync.downloadHistory();
+  // A reading is saved only after a comparison with the downloaded value.
+  if (localStore.getData().manifest === null) {
+    await Promise.all([steps.readUnsavedDay(), sync.downloadHistory()]);
+  }
   if (localStore.getData().manifest === null) return;
 
   await steps.importHealthSteps();

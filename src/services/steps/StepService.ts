@@ -34,9 +34,15 @@ export const FULL_HEALTH_READ_DATE: Setting<DateKey | null> = {
   defaultValue: null,
 };
 
-/** Saves steps from the health store and from manual entry. Requires a filled local store. */
+interface StepState {
+  healthStatus: HealthStatus;
+  /** The result of `readUnsavedDay`. */
+  unsavedDay?: DailySteps;
+}
+
+/** Saves steps from the health store and from manual entry. Saving requires a filled local store. */
 export class StepService {
-  readonly store = createStore<{ healthStatus: HealthStatus }>(() => ({ healthStatus: 'unknown' }));
+  readonly store = createStore<StepState>(() => ({ healthStatus: 'unknown' }));
   private readonly stores: AccountStores;
   private readonly saveMutex = new Mutex();
 
@@ -55,6 +61,21 @@ export class StepService {
       this.store.setState({ healthStatus: 'readFailed' });
     }
   });
+
+  /** Reads today's steps for display while the local store is empty. Never rejects. */
+  async readUnsavedDay(): Promise<void> {
+    const { healthStore, lifecycle, clock, crashReporter } = this.stores.platform;
+    try {
+      if (lifecycle.isInBackground() || (await healthStore.getAccess()) !== 'granted') return;
+      const [stepCount] = await healthStore.readDailySteps(getDayRange(toDateKey(clock.getTime())));
+      if (stepCount === undefined) return;
+      const data = this.stores.localStore.getData();
+      const unsavedDay = this.calculateDay(data, { ...stepCount, source: 'health' });
+      this.store.setState({ unsavedDay });
+    } catch (error) {
+      crashReporter.reportError(error);
+    }
+  }
 
   /** 0 `steps` removes the day. Has no effect on a day with a health store value. */
   saveManualSteps(date: DateKey, steps: number): Promise<void> {

@@ -21,6 +21,15 @@ beforeEach(async () => {
   await eraseLocalData(phone);
 });
 
+it('shows today’s steps on Home while the download gets no reply', async () => {
+  phone.healthStore.stepsByDate = { [phone.getDate()]: 4200 };
+  stallRequests(isQuery);
+
+  await launchApp(phone);
+
+  expect(await screen.findByRole('button', { name: /4,200 steps/ })).toBeVisible();
+});
+
 /** Records shows the chart's card only once the phone has a record. */
 async function openChart() {
   await savePendingWeight(phone);

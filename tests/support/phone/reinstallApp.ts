@@ -8,8 +8,7 @@ export async function eraseLocalData(phone: TestPhone) {
 
 /** iOS keeps the keychain when an app is removed. */
 export async function reinstallApp(phone: TestPhone) {
-  await phone.killApp();
-  phone.plainStorage.items.clear();
+  await eraseLocalData(phone);
   await phone.startApp();
   await phone.account.refresh();
 }
