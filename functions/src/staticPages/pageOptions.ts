@@ -18,20 +18,17 @@ function findLanguage(code: unknown): Language | undefined {
   return LANGUAGES.find((language) => language === code);
 }
 
-/** `scale[key]=1` is parsed as an object by Express 4, and as the name `scale[key]` by Express 5. */
-function hasOnlyPlainStrings(query: Request['query']): query is Record<string, string> {
-  return Object.entries(query).every(
-    ([name, value]) => typeof value === 'string' && !name.includes('['),
-  );
+function hasOnlyStringValues(query: Request['query']): query is Record<string, string> {
+  return Object.values(query).every((value) => typeof value === 'string');
 }
 
 /**
  * Reads the optional `lang`, `theme`, `scale` and `code` parameters, and ignores an invalid value.
- * Returns null when a parameter is an array or an object.
+ * Returns null when a parameter is an array or an object, as in `scale[key]=1`.
  */
 export function parsePageOptions(request: Request): PageOptions | null {
   const { query } = request;
-  if (!hasOnlyPlainStrings(query)) return null;
+  if (!hasOnlyStringValues(query)) return null;
 
   const { lang, theme, scale, code } = query;
   const textScale = Number(scale);

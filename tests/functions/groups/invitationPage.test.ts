@@ -6,8 +6,8 @@ const STORE_URLS = {
   playStoreUrl: 'https://play.google.example/app',
 };
 
-function renderPage(code) {
-  const request = { query: { lang: 'en', code } };
+function renderPage(query) {
+  const request = { query: { lang: 'en', ...query } };
   return renderInvitationPage(parsePageOptions(request), STORE_URLS);
 }
 
@@ -18,12 +18,19 @@ it.each([
   ['the Google Play link', 'href="https://play.google.example/app"'],
   ['a language link that keeps the code', 'href="?lang=ja&amp;scale=1&amp;code=W4RK8N2P"'],
 ])('renders %s', (_name, expectedHtml) => {
-  expect(renderPage('w4rk-8n2p')).toContain(expectedHtml);
+  expect(renderPage({ code: 'w4rk-8n2p' })).toContain(expectedHtml);
 });
 
-it.each([undefined, 'W4RK', '"><b>ABC', ['W4RK8N2P', 'W4RK8N2P']].map((code) => [code]))(
-  'says that the link has no join code when code is %j',
-  (code) => {
-    expect(renderPage(code)).toContain('This link has no join code');
+it.each([{}, { code: 'W4RK' }, { code: '"><b>ABC' }])(
+  'says that the link has no join code when the query is %j',
+  (query) => {
+    expect(renderPage(query)).toContain('This link has no join code');
+  },
+);
+
+it.each([{ code: ['W4RK8N2P', 'W4RK8N2P'] }, { scale: { toString: '1' } }])(
+  'parsePageOptions returns null for the query %j',
+  (query) => {
+    expect(parsePageOptions({ query })).toBeNull();
   },
 );
