@@ -1,7 +1,6 @@
 import type { AwardPointsInput, AwardPointsResult } from '../../../src/domain/api/points';
-import { addDays, toDateKey, type DateKey } from '../../../src/domain/dates';
+import { addDays, toDateKey } from '../../../src/domain/dates';
 import { sumDeferredPoints } from '../../../src/domain/points/checkupClaims';
-import type { PointEntry } from '../../../src/domain/points/pointEntry';
 import { settleDays } from '../../../src/domain/points/settlement';
 import { toUser, type UserDocument } from '../firestore/userDocument';
 import { readOverview } from '../home/readOverview';
@@ -12,17 +11,13 @@ import { readSettlementInput } from './readSettlementInput';
 import { calculateRankedSteps } from './stepTotals';
 import { writePointChanges } from './writePointChanges';
 
-interface SettlementResult {
+interface SettlementResult extends Pick<AwardPointsResult, 'settledDates' | 'pointEntries'> {
   user: UserDocument;
-  settledDates: DateKey[];
-  pointEntries: PointEntry[];
 }
 
-/** Returns the dates that the call must settle although the phone may not name them. */
-function listImplicitDates(user: UserDocument, hasMissedChanges: boolean): DateKey[] {
-  // The rules accept an upload dated tomorrow, which the previous call could not settle.
-  const skippedDates = user.lastActiveDate === null ? [] : [addDays(user.lastActiveDate, 1)];
-  return hasMissedChanges ? [...skippedDates, ...user.unconfirmedPointDates] : skippedDates;
+/** Empties `unconfirmedPointDates` when the phone has stored every change up to `pointsRevision`. */
+function applyConfirmedRevision(user: UserDocument, revision = user.pointsRevision): UserDocument {
+  return revision === user.pointsRevision ? { ...user, unconfirmedPointDates: [] } : user;
 }
 
 function runSettlement(context: CallerContext, input: AwardPointsInput): Promise<SettlementResult> {
@@ -30,15 +25,17 @@ function runSettlement(context: CallerContext, input: AwardPointsInput): Promise
   const today = toDateKey(now);
 
   return firestore.runTransaction(async (transaction) => {
-    const user = await readCurrentUser(context, transaction);
-    const { confirmedRevision = user.pointsRevision } = input;
-    const isRevisionConfirmed = confirmedRevision === user.pointsRevision;
-    const dates = [...input.dates, ...listImplicitDates(user, !isRevisionConfirmed), today];
+    const storedUser = await readCurrentUser(context, transaction);
+    const user = applyConfirmedRevision(storedUser, input.confirmedRevision);
+    // The rules accept an upload dated tomorrow, which the previous call could not settle.
+    const skippedDate = addDays(user.lastActiveDate ?? today, 1);
+    const dates = [...input.dates, ...user.unconfirmedPointDates, skippedDate, today];
+    const dueDates = dates.filter((date) => date <= today);
     const { days, claims: assignedClaims } = await readSettlementInput(
       context,
       transaction,
       user,
-      dates.filter((date) => date <= today),
+      dueDates,
     );
     const signUpDate = toDateKey(user.createdAt.toMillis());
     const { entries, claims } = settleDays(days, assignedClaims, { userId, today, signUpDate });
@@ -46,7 +43,6 @@ function runSettlement(context: CallerContext, input: AwardPointsInput): Promise
     const updatedUser = await writePointChanges(context, transaction, user, {
       storedEntries: days.flatMap((day) => day.entries),
       entries,
-      isRevisionConfirmed,
       userFields: {
         deferredPoints: sumDeferredPoints(claims),
         checkupClaims: claims,

@@ -16,8 +16,6 @@ interface PointChanges {
   /** The entries that `entries` replaces. */
   storedEntries: PointEntry[];
   entries: PointEntry[];
-  /** True when the phone has stored every change up to the user's `pointsRevision`. */
-  isRevisionConfirmed?: boolean;
   /** Other fields to store in the same write of the user document. */
   userFields?: Partial<UserDocument>;
 }
@@ -42,7 +40,7 @@ export async function writePointChanges(
   context: PointsContext,
   transaction: Transaction,
   user: UserDocument,
-  { storedEntries, entries, isRevisionConfirmed, userFields }: PointChanges,
+  { storedEntries, entries, userFields }: PointChanges,
 ): Promise<UserDocument> {
   const storedTotals = await readPointsByFiscalYear(context, user);
   const removedEntries = storedEntries.filter(
@@ -60,14 +58,13 @@ export async function writePointChanges(
     ...storedEntries.map(({ date, points }) => ({ date, points: -points })),
   ];
   const changedDates = [...removedEntries, ...changedEntries].map(({ date }) => date);
-  const earlierDates = isRevisionConfirmed ? [] : user.unconfirmedPointDates;
   const changes = {
     ...userFields,
     pointsBalance: user.pointsBalance + sumPoints(differences),
     pointsByFiscalYear: addPointsByFiscalYear(storedTotals, differences),
     ...(changedDates.length > 0 && {
       pointsRevision: user.pointsRevision + 1,
-      unconfirmedPointDates: [...new Set([...earlierDates, ...changedDates])],
+      unconfirmedPointDates: [...new Set([...user.unconfirmedPointDates, ...changedDates])],
     }),
   };
   const updatedUser = { ...user, ...changes };
