@@ -16,7 +16,8 @@ export type ValidationCode =
   | 'notInteger'
   | 'outOfRange'
   | 'invalidLength'
-  | 'invalidCharacters';
+  | 'invalidCharacters'
+  | 'nameNotAllowed';
 
 const MAX_DOCUMENT_ID_LENGTH = 128;
 const RESERVED_DOCUMENT_ID = /^(\.\.?|__.*__)$/;

@@ -8,7 +8,6 @@ import {
   type ProfileInput,
 } from '../../domain/account/profile';
 import { countCodePoints } from '../../domain/input';
-import { isNameAllowed } from '../../domain/publicNames/publicNames';
 import { useValidationMessage } from '../../hooks/ui/useValidationMessage';
 import { Field } from '../ui/form/Field';
 import { FormTextField } from '../ui/form/FormTextField';
@@ -28,7 +27,6 @@ export function ProfileFields(): ReactNode {
         name="nickname"
         label={t('profile.nickname')}
         hint={t('profile.nicknameHint')}
-        error={isNameAllowed(nickname) ? undefined : t('editProfile.nicknameNotPublished')}
         bounds={NICKNAME_LENGTH_BOUNDS}
         suffix={`${countCodePoints(nickname.trim())} / ${NICKNAME_LENGTH_BOUNDS.max}`}
       />

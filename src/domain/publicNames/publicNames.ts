@@ -1,5 +1,3 @@
-import type { User } from '../account/user';
-import type { Group } from '../groups/group';
 import { normalizeText } from '../input';
 import {
   countVisibleCharacters,
@@ -12,7 +10,10 @@ export const NAME_SCOPES = ['individual', 'group'] as const;
 export type NameScope = (typeof NAME_SCOPES)[number];
 
 /** The fields of a user or group that only staff set. */
-export type ModerationFlags = Pick<User | Group, 'isNameHidden' | 'isExcludedFromRankings'>;
+export interface ModerationFlags {
+  isNameHidden: boolean;
+  isExcludedFromRankings?: boolean;
+}
 
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 const SEPARATORS = /[\s._*・!?,、。-]/;
@@ -60,7 +61,7 @@ export function getPublicName(name: string, flags: ModerationFlags): string | nu
 }
 
 export function getPublicNickname(
-  user: Pick<User, 'nickname' | 'isAnonymous'> & ModerationFlags,
+  user: { nickname: string; isAnonymous: boolean } & ModerationFlags,
 ): string | null {
   return user.isAnonymous ? null : getPublicName(user.nickname, user);
 }

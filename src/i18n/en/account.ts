@@ -1,6 +1,5 @@
 export const editProfile = {
   municipality: 'Municipality',
-  nicknameNotPublished: 'This name cannot be shown to others. You would appear anonymously.',
   saved: 'Profile saved',
 };
 

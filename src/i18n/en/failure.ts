@@ -36,4 +36,5 @@ export const validation = {
   outOfRange: 'Enter a value from {{min, number}} to {{max, number}}',
   invalidLength: 'Use {{min}} to {{max}} characters',
   invalidCharacters: 'Remove line breaks and other hidden characters',
+  nameNotAllowed: 'This has a blocked word or contact details. Choose another name',
 };

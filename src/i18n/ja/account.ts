@@ -1,6 +1,5 @@
 export const editProfile = {
   municipality: 'お住まいの市町村',
-  nicknameNotPublished: 'この名前は公開できません。ほかの人には匿名で表示されます。',
   saved: 'プロフィールを保存しました',
 };
 

@@ -35,4 +35,5 @@ export const validation = {
   outOfRange: '{{min, number}}〜{{max, number}}の範囲で入力してください',
   invalidLength: '{{min}}〜{{max}}文字で入力してください',
   invalidCharacters: '改行など、使えない文字が含まれています',
+  nameNotAllowed: '使えない言葉や連絡先が含まれています。別の名前にしてください',
 };
