@@ -260,10 +260,6 @@ service cloud.firestore {
       }
     }
 
-    match /groups/{groupId} {
-      allow get: if isSignedIn() && hasCurrentSession(getCaller()) && getCaller().groupId == groupId;
-    }
-
     match /municipalities/{municipalityId} {
       allow read: if true;
     }

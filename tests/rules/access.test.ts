@@ -16,7 +16,6 @@ const OWNER_PATHS = [
   'users/owner/records/record',
   'users/owner/points/entry',
   'users/owner/checkIns/event',
-  'groups/ownersGroup',
 ];
 
 beforeEach(() => seedUser('owner', { groupId: 'ownersGroup' }));
@@ -28,6 +27,7 @@ describe.each([
   ['shops/bakery', []],
   ['rankings/individual_week_2027-01-04', []],
   ['rankings/individual_week_2027-01-04/pages/page', []],
+  ['groups/ownersGroup', []],
   ['contests/autumn', []],
   ['contests/autumn/teams/ownersGroup', []],
   ['groupDepartures/departure', []],

@@ -12,6 +12,7 @@ import { getCollection, getUsersCollection, type Collection } from '../firestore
 import type { UserDocument } from '../firestore/userDocument';
 
 export interface GroupDocument extends Group {
+  ownerUserId: string;
   createdAt: Timestamp;
 }
 

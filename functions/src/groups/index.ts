@@ -9,6 +9,7 @@ import {
 } from '../runtime/callable';
 import { handleCheckJoinCode } from './checkJoinCode';
 import { handleCreateGroup } from './createGroup';
+import { handleGetGroup } from './getGroup';
 import { handleJoinGroup } from './joinGroup';
 import { handleLeaveGroup } from './leaveGroup';
 import { handleListGroupMembers } from './listGroupMembers';
@@ -34,6 +35,8 @@ export const joinGroup = defineSignedInCallable(
 );
 
 export const leaveGroup = defineOwnerCallable(object(), handleLeaveGroup);
+
+export const getGroup = defineOwnerCallable(object(), handleGetGroup);
 
 export const listGroupMembers = defineSignedInCallable(
   object({ periodType: string().oneOf(PERIOD_TYPES) }),

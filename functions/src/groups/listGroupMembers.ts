@@ -1,7 +1,9 @@
-import type {
-  GroupMember,
-  ListGroupMembersInput,
-  ListGroupMembersResult,
+import {
+  MEMBER_STATUSES,
+  type GroupMember,
+  type ListGroupMembersInput,
+  type ListGroupMembersResult,
+  type MemberStatus,
 } from '../../../src/domain/api/groups';
 import { toDateKey, type DateKey } from '../../../src/domain/dates';
 import {
@@ -14,9 +16,9 @@ import { getPublicNickname } from '../../../src/domain/publicNames/publicNames';
 import { calculateAverageSteps, rankEntries } from '../../../src/domain/rankings/rankEntries';
 import type { UserDocument } from '../firestore/userDocument';
 import { readCurrentUser } from '../runtime/currentUser';
-import { createRefusal } from '../runtime/refusal';
 import type { CallerContext, ServerContext } from '../runtime/serverContext';
-import { getGroupRef, getMembersQuery } from './groupDocuments';
+import { readOwnGroup } from './getGroup';
+import { getMembersQuery } from './groupDocuments';
 import { getMemberAlias } from './memberAliases';
 import { readCachedMemberList, type MemberEntry, type MemberList } from './memberListCache';
 
@@ -36,6 +38,7 @@ function toMemberEntry(user: UserDocument, today: DateKey): MemberEntry {
   return {
     targetId: label === null ? getMemberAlias(user) : user.id,
     label,
+    isExcluded: user.isExcludedFromRankings === true,
     avgSteps: {
       week: getAverageSteps(user, 'week', today),
       month: getAverageSteps(user, 'month', today),
@@ -52,14 +55,18 @@ async function computeMemberList(
   return { entries: users.map((user) => toMemberEntry(user, toDateKey(now))), computedAt: now };
 }
 
+function getMemberStatus(entry: MemberEntry, periodType: PeriodType): MemberStatus {
+  if (entry.isExcluded) return 'excluded';
+  return entry.avgSteps[periodType] === null ? 'unsynced' : 'ranked';
+}
+
 function rankMembers(entries: MemberEntry[], periodType: PeriodType): GroupMember[] {
-  const syncedIds = new Set(
-    entries.filter(({ avgSteps }) => avgSteps[periodType] !== null).map(({ targetId }) => targetId),
-  );
-  const members = rankEntries(
-    entries.map((entry) => ({ ...entry, avgSteps: entry.avgSteps[periodType] ?? 0 })),
-  ).map((member) => ({ ...member, hasSynced: syncedIds.has(member.targetId) }));
-  return members.sort((first, second) => Number(second.hasSynced) - Number(first.hasSynced));
+  return MEMBER_STATUSES.flatMap((status) => {
+    const averages = entries
+      .filter((entry) => getMemberStatus(entry, periodType) === status)
+      .map((entry) => ({ ...entry, avgSteps: entry.avgSteps[periodType] ?? 0 }));
+    return rankEntries(averages).map((member) => ({ ...member, status }));
+  });
 }
 
 export async function handleListGroupMembers(
@@ -67,8 +74,7 @@ export async function handleListGroupMembers(
   { periodType = 'week' }: ListGroupMembersInput = {},
 ): Promise<ListGroupMembersResult> {
   const user = await readCurrentUser(context);
-  const group = user.groupId && (await getGroupRef(context.firestore, user.groupId).get()).data();
-  if (!group) throw createRefusal('not_in_group', 'user.groupId matches no group');
+  const group = await readOwnGroup({ ...context, user });
 
   const computeList = (): Promise<MemberList> => computeMemberList(context, group.id);
   const { entries, computedAt } =

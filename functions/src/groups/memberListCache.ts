@@ -14,7 +14,8 @@ import type { ServerContext } from '../runtime/serverContext';
 export interface MemberEntry {
   targetId: string;
   label: string | null;
-  /** Null for a period in which the member has not synced. */
+  isExcluded: boolean;
+  /** Null for an excluded member, and for a period in which the member has not synced. */
   avgSteps: Record<PeriodType, number | null>;
 }
 

@@ -34,6 +34,11 @@ export function GroupDetails({ group }: { group: Group }): ReactNode {
     value,
     label: t(`rankings.periods.${RELATIVE_PERIODS_BY_TYPE[value]}`),
   }));
+  const sectionLabels = {
+    ranked: undefined,
+    unsynced: t(`groups.unsyncedMembers.${periodType}`),
+    excluded: t('groups.excludedMembers'),
+  };
 
   const header = (
     <>
@@ -73,11 +78,10 @@ export function GroupDetails({ group }: { group: Group }): ReactNode {
         getRowProps={(member) => ({
           ...getRowProps(member),
           caption: member.targetId === group.ownerUserId ? t('groups.owner') : undefined,
-          status: member.hasSynced ? undefined : t('groups.notSent'),
+          status:
+            member.status === 'ranked' ? undefined : t(`groups.memberStatus.${member.status}`),
         })}
-        getSectionLabel={({ hasSynced }) =>
-          hasSynced ? undefined : t(`groups.unsyncedMembers.${periodType}`)
-        }
+        getSectionLabel={({ status }) => sectionLabels[status]}
         header={header}
         footer={footer}
         onRefresh={() => Promise.all([invalidateGroup(account), invalidateRankings(account)])}

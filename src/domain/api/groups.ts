@@ -1,4 +1,5 @@
 import type { EpochMs } from '../dates';
+import type { Group } from '../groups/group';
 import type { PeriodType } from '../periods';
 import type { RankedEntry } from '../rankings/rankEntries';
 import type { EmptyPayload } from './emptyPayload';
@@ -26,14 +27,18 @@ export interface ListGroupMembersInput {
   periodType?: PeriodType;
 }
 
+/** In display order. An `unsynced` member has not synced in the period. */
+export const MEMBER_STATUSES = ['ranked', 'unsynced', 'excluded'] as const;
+export type MemberStatus = (typeof MEMBER_STATUSES)[number];
+
 /** `targetId` is the user id, or an alias for another member who has no public name. */
 export interface GroupMember extends RankedEntry {
-  /** When false, `avgSteps` is 0 and `rank` is the last one. */
-  hasSynced: boolean;
+  /** `rank` and `avgSteps` apply only to a `ranked` member. */
+  status: MemberStatus;
 }
 
 export interface ListGroupMembersResult {
-  /** Every member, by descending average. Those who have not synced in the period come last. */
+  /** Every member, by `status` and then by descending average. */
   members: GroupMember[];
   computedAt: EpochMs;
 }
@@ -47,6 +52,7 @@ export interface GroupCallables {
   createGroup: { input: GroupNameInput; result: CreateGroupResult };
   checkJoinCode: { input: JoinCodePayload; result: CheckJoinCodeResult };
   joinGroup: { input: JoinCodePayload; result: JoinGroupResult };
+  getGroup: { input: EmptyPayload; result: Group };
   leaveGroup: { input: EmptyPayload; result: EmptyPayload };
   listGroupMembers: { input: ListGroupMembersInput; result: ListGroupMembersResult };
   renameGroup: { input: GroupNameInput; result: EmptyPayload };

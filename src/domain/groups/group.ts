@@ -11,7 +11,8 @@ export interface Group {
   id: string;
   name: string;
   joinCode: string;
-  ownerUserId: string;
+  /** Null when the owner is another member who has no public name. */
+  ownerUserId: string | null;
   memberCount: number;
   /** Set by staff to remove the name from rankings. */
   isNameHidden: boolean;

@@ -1,12 +1,10 @@
 import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
-import { doc, getDoc } from 'firebase/firestore/lite';
 import type { CheckJoinCodeResult, ListGroupMembersResult } from '../../domain/api/groups';
 import { MINUTE_MS } from '../../domain/dates';
 import type { Group } from '../../domain/groups/group';
 import type { PeriodType } from '../../domain/periods';
 import type { Account } from '../account/Account';
 import { reloadUser } from '../account/reloadUser';
-import type { Backend } from '../backend/Backend';
 import { getFailureReason } from '../backend/failure';
 import type { CoreServices } from '../CoreServices';
 
@@ -15,20 +13,12 @@ export const GROUP_QUERY_KEY = 'group';
 /** Short, because an organiser who has shared the code comes back to see who has joined. */
 const GROUP_STALE_TIME_MS = MINUTE_MS;
 
-async function fetchGroup(backend: Backend, id: string): Promise<Group> {
-  const snapshot = await backend.applyRequestTimeout(getDoc(doc(backend.firestore, 'groups', id)));
-  const { name, joinCode, ownerUserId, memberCount, isNameHidden, isExcludedFromRankings } =
-    snapshot.data() as Group;
-  return { id, name, joinCode, ownerUserId, memberCount, isNameHidden, isExcludedFromRankings };
-}
-
-/** A refused read means that the owner has removed the resident, so the user is reloaded. */
+/** `not_in_group` means that the owner has removed the resident, so the user is reloaded. */
 async function waitForMemberRead<Result>(account: Account, read: Promise<Result>): Promise<Result> {
   try {
     return await read;
   } catch (error) {
-    const reason = getFailureReason(error);
-    if (reason === 'permission_denied' || reason === 'not_in_group') await reloadUser(account);
+    if (getFailureReason(error) === 'not_in_group') await reloadUser(account);
     throw error;
   }
 }
@@ -40,8 +30,8 @@ export function storeGroupName({ overview, platform }: Account, { id, name }: Gr
     .catch((error: unknown) => platform.crashReporter.reportError(error));
 }
 
-async function fetchOwnGroup(account: Account, groupId: string): Promise<Group> {
-  const group = await waitForMemberRead(account, fetchGroup(account.backend, groupId));
+async function fetchOwnGroup(account: Account): Promise<Group> {
+  const group = await waitForMemberRead(account, account.backend.callFunction('getGroup', {}));
   storeGroupName(account, group);
   return group;
 }
@@ -49,7 +39,7 @@ async function fetchOwnGroup(account: Account, groupId: string): Promise<Group> 
 export function getGroupQuery(account: Account, groupId: string | null): UseQueryOptions<Group> {
   return {
     queryKey: [GROUP_QUERY_KEY, groupId],
-    queryFn: groupId === null ? skipToken : () => fetchOwnGroup(account, groupId),
+    queryFn: groupId === null ? skipToken : () => fetchOwnGroup(account),
     staleTime: GROUP_STALE_TIME_MS,
   };
 }

@@ -35,11 +35,11 @@ beforeEach(async () => {
   group = await createTestGroup(owner, [member]);
 });
 
-it('returns only the id, nickname, rank, average and sync status of each member', async () => {
+it('returns only the id, nickname, rank, average and status of each member', async () => {
   await syncSteps(member, { '2027-01-04': 10_000 });
   expect((await handleListGroupMembers(owner)).members).toEqual([
-    { targetId: 'member', label: 'Mika', avgSteps: 2000, rank: 1, hasSynced: true },
-    { targetId: 'owner', label: 'Haru', avgSteps: 0, rank: 2, hasSynced: false },
+    { targetId: 'member', label: 'Mika', avgSteps: 2000, rank: 1, status: 'ranked' },
+    { targetId: 'owner', label: 'Haru', avgSteps: 0, rank: 1, status: 'unsynced' },
   ]);
 });
 
@@ -50,18 +50,25 @@ it('averages over the 8 elapsed days when periodType is month', async () => {
 });
 
 it.each([
-  ['week', false],
-  ['month', true],
-])('a member who last synced on 2 January has synced this %s: %s', async (periodType, expected) => {
+  ['week', 'unsynced'],
+  ['month', 'ranked'],
+])('this %s, a member who last synced on 2 January is %s', async (periodType, expected) => {
   await syncSteps(setContextTime(member, '2027-01-02T12:00'), {});
   const { members } = await handleListGroupMembers(owner, { periodType });
-  expect(members.find(({ targetId }) => targetId === 'member').hasSynced).toBe(expected);
+  expect(members.find(({ targetId }) => targetId === 'member').status).toBe(expected);
 });
 
 it('lists a member who synced without steps before one who has not synced', async () => {
   await syncSteps(owner, {});
   const { members } = await handleListGroupMembers(owner);
   expect(members.map(({ targetId }) => targetId)).toEqual(['owner', 'member']);
+});
+
+it('lists an excluded member last, without their name or steps', async () => {
+  await syncSteps(member, { '2027-01-04': 10_000 });
+  await getUserRef(context.firestore, 'member').update({ isExcludedFromRankings: true });
+  const { members } = await handleListGroupMembers(owner);
+  expect(members[1]).toMatchObject({ label: null, avgSteps: 0, status: 'excluded' });
 });
 
 it('refuses a caller who has left', async () => {

@@ -19,6 +19,7 @@ export const AUTHENTICATED_INPUTS = {
   getRanking: { rankingId: 'individual_week_2027-01-04', pageIndex: 0 },
   getTeamRanking: { contestId: 'autumn', pageIndex: 0 },
   getEvent: { eventId: 'walk' },
+  getGroup: {},
   issueRecoveryCode: { pin: PIN },
   issueTransfer: { pin: PIN },
   joinGroup: { joinCode: 'AAAAAAAA' },
