@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MINUTE_MS } from '../../domain/dates';
 import { getGreetingPeriod } from '../../domain/home/calendar';
-import { toWallClockTime } from '../../domain/records/recordTime';
 import { useUser } from '../../hooks/account/useAccount';
-import { useCurrentRecordTime } from '../../hooks/records/useCurrentRecordTime';
-import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { useNow, useToday } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { useScaledWindowWidth } from '../../hooks/ui/useScaledWindowWidth';
 import { SCREEN_GUTTER, SPACING } from '../../theme/dimensions';
@@ -16,30 +15,30 @@ import { BalanceButton } from './BalanceButton';
 
 /** Below this scaled window width, the greeting has its own row and the date is smaller. */
 const MIN_FULL_HEADER_WIDTH = 375;
-
-function Greeting(): ReactNode {
-  const { t } = useTranslation();
-  const { nickname } = useUser();
-  const period = getGreetingPeriod(toWallClockTime(useCurrentRecordTime()));
-  return (
-    <AppText variant="caption" color="onSurfaceVariant" maxScale={FIXED_TEXT_MAX_SCALE}>
-      {t(`home.greetings.${period}`, { nickname })}
-    </AppText>
-  );
-}
+/** A longer greeting would wrap beside the buttons, so it also has its own row. */
+const MAX_INLINE_GREETING_LENGTHS = { ja: 12, en: 20 };
 
 export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const today = useToday();
   const isCompact = useScaledWindowWidth() < MIN_FULL_HEADER_WIDTH;
+  const { nickname } = useUser();
+  const greetingText = t(`home.greetings.${getGreetingPeriod(useNow(MINUTE_MS))}`, { nickname });
+  const isGreetingInline =
+    !isCompact && greetingText.length <= MAX_INLINE_GREETING_LENGTHS[formatter.language];
+  const greeting = (
+    <AppText variant="caption" color="onSurfaceVariant" maxScale={FIXED_TEXT_MAX_SCALE}>
+      {greetingText}
+    </AppText>
+  );
 
   return (
     <View style={styles.header}>
-      {isCompact && <Greeting />}
+      {!isGreetingInline && greeting}
       <View style={styles.row}>
         <View style={styles.title}>
-          {!isCompact && <Greeting />}
+          {isGreetingInline && greeting}
           <View
             accessible
             role="heading"

@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    paddingVertical: SPACING.md,
     // The touch target extends into the gaps above and below the text.
     marginVertical: -SPACING.sm,
   },

@@ -21,7 +21,7 @@ export const stampBook = {
   seeAll: 'すべて見る',
   reached: '獲得済み',
   notReached: '未獲得',
-  firstDate: 'スタンプを獲得した日',
+  firstDate: '獲得した日',
   lapDate: '{{lap}}周目に獲得した日',
   remaining: 'あと{{distance}}\u00a0km',
   remainingHint: '到着するとスタンプがもらえます',

@@ -17,7 +17,7 @@ export const home = {
   nextAward_one: 'あと{{count, number}}歩で +{{points}}\u00a0pt',
   nextAward_other: 'あと{{count, number}}歩で +{{points}}\u00a0pt',
   maxAward: '今日の歩数で +{{points}}\u00a0pt',
-  manualSteps: '手入力の歩数（ポイント対象外）',
+  manualSteps: '手入力はポイント対象外',
   distance: '距離',
   calories: '消費カロリー',
   saving: '医療費削減の目安',
@@ -67,7 +67,7 @@ export const welcomeCard = {
   pointsDetail: '登録日までの1週間の歩数の分です',
   noPoints: '歩くとポイントがたまります',
   noPointsDetail: '1日{{minSteps, number}}歩で {{points}}\u00a0pt です',
-  goal: '目標は {{goal, number}}歩 がおすすめ',
+  goal: '目標は{{goal, number}}歩がおすすめ',
   goalBases: {
     average: '最近の平均より{{steps}}歩ほど多めです',
     guideline: '年齢に合わせた国の目安です',
@@ -79,7 +79,7 @@ export const welcomeCard = {
 };
 
 export const goalPrompt = {
-  title: '目標を{{goal, number}}歩にしませんか？',
+  title: '目標は{{goal, number}}歩がおすすめです',
   message:
     '最近は1日平均{{averageSteps, number}}歩です。いまの目標は{{currentGoal, number}}歩です。',
   dismiss: '変えない',
