@@ -59,6 +59,8 @@ async function readServerState({ server }: TestPhone) {
 export async function readCheckpoint(simulation: FaultSimulation, startDate: string) {
   const { phone, savedRecords, savedManualSteps } = simulation;
   simulation.areFaultsEnabled = false;
+  // A killed process's call can still be running with the `now` of an earlier simulated day.
+  await waitForIdleNetwork();
   await phone.account.refresh();
   await simulation.deliverDelayedRequests(Infinity);
   await waitForIdleNetwork();
