@@ -66,14 +66,28 @@ describe('Profile', () => {
   });
 });
 
+it('passes the chosen theme to platform.setColorScheme', async () => {
+  await openMenuRow(phone, /^Display/);
+  await pressControl('Light', 'radio');
+  await waitFor(() => expect(phone.setColorScheme.mock.calls).toEqual([['dark'], ['light']]));
+});
+
+it('opens the address of a citation from Sources', async () => {
+  await openMenuRow(phone, 'Sources');
+  await expectText(/^A home average of 135\/85 mmHg/);
+  await pressControl(/^e-Health Net: BMI/);
+  expect(phone.links.openUrl).toHaveBeenCalledWith(expect.stringMatching(/^https:.*mhlw\.go\.jp/));
+});
+
 describe('Help', () => {
   beforeEach(() => openMenuRow(phone, /^Help$/));
 
   it.each([
     [/^How points work/, 'Up to 30 pt a day'],
     [/^How rankings work/, /more than 100,000 steps/],
-    [/^If steps are missing/, /last 7 days, or up to 30/],
+    [/^If steps are missing/, /last 7 days, and once a day up to 30/],
     [/^Changing phones/, /Within 7 days/],
+    [/^Your account and data/, /waits 14 days/],
     [/^The yen estimate/, /¥0\.061 a step\. 10,000 steps come to ¥610/],
   ])('states the figures of %s', async (topic, expectedText) => {
     await pressControl(topic);
