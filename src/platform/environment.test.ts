@@ -3,7 +3,9 @@ import { parseEnv } from 'node:util';
 import { Platform } from 'react-native';
 import { readAppConfig, readSentryDsn } from './environment';
 
-jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
+jest.mock('expo-constants', () => ({
+  expoConfig: { version: '1.2.3', android: { package: 'jp.sanpoint.app' } },
+}));
 
 beforeEach(() => {
   Object.assign(process.env, parseEnv(readFileSync('.env.example', 'utf8')));
@@ -28,8 +30,8 @@ describe('readAppConfig', () => {
 
   it.each([
     ['android', 'https://play.google.com/store/apps/details?id=jp.sanpoint.app'],
-    ['ios', 'https://apps.apple.com/jp/app/id0000000000'],
-  ] as const)('on %s reads the store address %s', (platformName, expected) => {
+    ['ios', 'https://asia-northeast1-demo-sanpoint.cloudfunctions.net/serveStaticPage/app-store'],
+  ] as const)('on %s derives the store address %s', (platformName, expected) => {
     const replacement = jest.replaceProperty(Platform, 'OS', platformName);
     const { storeUrl } = readAppConfig();
     replacement.restore();
@@ -50,7 +52,6 @@ describe('readAppConfig', () => {
     'EXPO_PUBLIC_PREFECTURE_NAME',
     'EXPO_PUBLIC_PREFECTURE_NAME_EN',
     'EXPO_PUBLIC_CONTACT_EMAIL',
-    'EXPO_PUBLIC_APP_STORE_URL',
   ])('throws an error that names %s when it is empty', (name) => {
     process.env[name] = '';
 

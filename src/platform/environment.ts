@@ -31,10 +31,14 @@ function readPrefecture(): AppConfig['prefecture'] {
   };
 }
 
-function readStoreUrl(): string {
-  return Platform.OS === 'ios'
-    ? requireSetting('EXPO_PUBLIC_APP_STORE_URL', process.env.EXPO_PUBLIC_APP_STORE_URL)
-    : requireSetting('EXPO_PUBLIC_PLAY_STORE_URL', process.env.EXPO_PUBLIC_PLAY_STORE_URL);
+/** The App Store address is not derivable, so the functions redirect to their `APP_STORE_URL`. */
+function getStoreUrl(projectId: string): string {
+  if (Platform.OS === 'ios') return getStaticPageUrl(projectId, 'app-store');
+  const applicationId = requireSetting(
+    'expoConfig.android.package',
+    Constants.expoConfig?.android?.package,
+  );
+  return `https://play.google.com/store/apps/details?id=${applicationId}`;
 }
 
 export function readAppConfig(): AppConfig {
@@ -53,7 +57,7 @@ export function readAppConfig(): AppConfig {
       getStaticPageUrl(firebase.projectId, 'blood-pressure'),
     invitationPageUrl: getStaticPageUrl(firebase.projectId, 'join'),
     appVersion: requireSetting('expoConfig.version', Constants.expoConfig?.version),
-    storeUrl: readStoreUrl(),
+    storeUrl: getStoreUrl(firebase.projectId),
   };
 }
 

@@ -2,7 +2,7 @@ import { FUNCTIONS_REGION } from '../domain/api/callables';
 
 export function getStaticPageUrl(
   projectId: string,
-  page: 'blood-pressure' | 'join' | 'privacy',
+  page: 'app-store' | 'blood-pressure' | 'join' | 'privacy',
 ): string {
   return `https://${FUNCTIONS_REGION}-${projectId}.cloudfunctions.net/serveStaticPage/${page}`;
 }

@@ -3,7 +3,7 @@ import { renderPrivacyPage } from '../../functions/src/staticPages/privacyPage';
 
 function requestPage(path, { method = 'GET', headers = {} } = {}) {
   const url = getFunctionUrl(`serveStaticPage/${path}`);
-  return fetch(url, { method, headers: { connection: 'close', ...headers } });
+  return fetch(url, { method, redirect: 'manual', headers: { connection: 'close', ...headers } });
 }
 
 async function readPage(path, headers = {}) {
@@ -36,6 +36,11 @@ describe('serveStaticPage', () => {
     'five days or more',
   ])('states "%s" on the blood pressure page', async (fact) => {
     expect(await readPage('blood-pressure?lang=en')).toContain(fact);
+  });
+
+  it('redirects app-store to APP_STORE_URL', async () => {
+    const { status, headers } = await requestPage('app-store');
+    expect([status, headers.get('location')]).toEqual([302, 'https://apps.apple.example/sanpoint']);
   });
 
   it('names the configured prefecture in the privacy policy', async () => {

@@ -57,7 +57,10 @@ export const serveStaticPage = onRequest(HTTPS_OPTIONS, (request, response) => {
     response.sendStatus(400);
     return;
   }
-  const html = renderPage(posix.basename(request.path), options);
+  const pageName = posix.basename(request.path);
+  if (pageName === 'app-store') return response.redirect(appStoreUrl.value());
+
+  const html = renderPage(pageName, options);
   if (html === null) response.sendStatus(404);
   else response.set(RESPONSE_HEADERS).send(html);
 });
