@@ -47,7 +47,10 @@ export default defineConfig(
   globalIgnores(['**/build', 'functions/lib', '**/.expo', 'android', 'ios']),
   js.configs.recommended,
   typescript.configs.strict,
-  reactHooks.configs.flat.recommended,
+  {
+    files: ['**/*.tsx', 'src/{components,hooks,navigation,platform,theme}/**/*.ts'],
+    extends: [reactHooks.configs.flat.recommended],
+  },
   {
     rules: {
       eqeqeq: 'error',

@@ -1,10 +1,11 @@
 // Without this variable, jest-expo replaces fetch with a stub.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-/** These contain Flow types or rely on babel-preset-expo. */
-const BABEL_PACKAGES = ['(jest-)?react-native', '@react-native', '(jest-)?expo', '@expo'];
-/** These need only their ES modules converted, which SWC does many times faster than Babel. */
-const SWC_PACKAGES = [
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '(jest-)?expo',
+  '@expo',
   '@react-navigation',
   'standard-navigation',
   '@sentry/react-native',
@@ -17,26 +18,36 @@ const SWC_PACKAGES = [
   'uuid',
 ];
 
-const SWC_TRANSFORM = [
-  '@swc/jest',
-  { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } },
-];
-const SWC_JSX_TRANSFORM = [
-  '@swc/jest',
-  { jsc: { ...SWC_TRANSFORM[1].jsc, parser: { syntax: 'ecmascript', jsx: true } } },
-];
+/** Reading a global through Jest's sandbox is slow, and React reads these for every element. */
+const INJECTED_GLOBALS = ['Array', 'Error', 'JSON', 'Math', 'Object', 'Reflect'];
 
 const SERVER_SETUP = ['failOnUnindexedQuery', 'retryClosedTransactions'];
 const PHONE_SETUP = [...SERVER_SETUP, 'runCallablesInProcess', 'setupPhones'];
+
+/** SWC converts React Native's Flow source in a second; Babel needs half a minute per project. */
+function createTransform(platform) {
+  const transform = {
+    react: { runtime: 'automatic' },
+    useDefineForClassFields: false,
+    // babel-preset-expo inlines this variable.
+    optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+  };
+  const createOptions = (parser) => ['@swc/jest', { jsc: { target: 'es2022', parser, transform } }];
+  return {
+    // This package declares a top-level `module`, which only Babel renames.
+    '/expo-notifications/.*\\.js$': 'babel-jest',
+    '\\.tsx?$': createOptions({ syntax: 'typescript' }),
+    '\\.m?js$': createOptions({ syntax: 'flow', jsx: true, enums: true, components: true }),
+  };
+}
 
 function createProject(displayName, testPatterns, setupNames = []) {
   return {
     displayName,
     testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
-    transform: { '\\.tsx?$': SWC_TRANSFORM, '\\.m?js$': SWC_JSX_TRANSFORM },
-    transformIgnorePatterns: [
-      `/node_modules/(?!${[...BABEL_PACKAGES, ...SWC_PACKAGES].join('|')})`,
-    ],
+    transform: createTransform('node'),
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     setupFilesAfterEnv: [...setupNames, 'failOnConsole'].map(
       (name) => `<rootDir>/tests/support/setup/${name}.ts`,
     ),
@@ -44,16 +55,11 @@ function createProject(displayName, testPatterns, setupNames = []) {
 }
 
 function createNativeProject(platform, displayName, testPatterns, setupNames = []) {
-  const project = createProject(displayName, testPatterns, ['setupNative', ...setupNames]);
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
-    ...project,
+    ...createProject(displayName, testPatterns, ['setupNative', ...setupNames]),
     preset: `jest-expo/${platform}`,
     testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test\\.' : '\\.ios\\.test\\.'],
-    transform: {
-      [`/node_modules/(${BABEL_PACKAGES.join('|')}).*\\.[jt]sx?$`]: transform['\\.[jt]sx?$'],
-      ...project.transform,
-    },
+    transform: createTransform(platform),
   };
 }
 

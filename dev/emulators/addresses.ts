@@ -10,6 +10,7 @@ export const PORT_OFFSET = Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0);
 export const AUTH_PORT = firebaseConfig.emulators.auth.port + PORT_OFFSET;
 export const FIRESTORE_PORT = firebaseConfig.emulators.firestore.port + PORT_OFFSET;
 export const FUNCTIONS_PORT = firebaseConfig.emulators.functions.port + PORT_OFFSET;
+export const INSPECTOR_PORT = 9229 + PORT_OFFSET;
 export const METRO_PORT = 8081 + PORT_OFFSET;
 
 export function getFunctionUrl(functionName: string): string {

@@ -18,7 +18,7 @@ function writeEmulatorConfig(): void {
 }
 
 /** Builds the functions, and resolves once the Auth, Firestore and Functions emulators listen. */
-export function startEmulators(): Promise<void> {
+export function startEmulators(extraOptions: string[] = []): Promise<void> {
   console.log(`Starting the Firebase emulators (output in ${LOG_PATH})`);
   execFileSync('npm', ['run', '--silent', 'build', '--workspace', 'functions'], {
     stdio: 'inherit',
@@ -28,7 +28,7 @@ export function startEmulators(): Promise<void> {
   const options = ['--only', 'auth,firestore,functions', '--project', PROJECT_ID];
   const child = startProcess(
     'firebase',
-    ['emulators:start', ...options, '--config', CONFIG_PATH],
+    ['emulators:start', ...options, ...extraOptions, '--config', CONFIG_PATH],
     ['ignore', 'pipe', 'inherit'],
   );
   const { stdout } = child;

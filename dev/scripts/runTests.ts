@@ -1,4 +1,5 @@
 import { availableParallelism } from 'node:os';
+import { INSPECTOR_PORT } from '../emulators/addresses';
 import { startEmulators } from '../emulators/startEmulators';
 import { runProcess, runScript } from './processes';
 
@@ -21,7 +22,10 @@ async function runStages(stages: Stage[]): Promise<unknown[]> {
 }
 
 runScript(async () => {
-  const emulatorsStarted = startEmulators();
+  // The optimising compiler and concurrent collector would take cores from the tests.
+  process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xmn512m';
+  // With this option, all functions share one process instead of starting one each.
+  const emulatorsStarted = startEmulators(['--inspect-functions', String(INSPECTOR_PORT)]);
   const errorLists = await Promise.all([
     runStages([
       () => runProcess('npm', ['run', 'typecheck']),

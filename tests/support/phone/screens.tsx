@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -41,10 +42,15 @@ function expectValidTree() {
 export async function pressControl(name: string | RegExp, androidRole = 'button') {
   const role = Platform.OS === 'ios' ? 'button' : androidRole;
   const options = { name, disabled: false };
-  await screen.findByRole(role, options);
+  await setImmediate();
+  let controls = screen.queryAllByRole(role, options);
+  if (controls.length !== 1) {
+    await screen.findByRole(role, options);
+    // Queried again, because a list can recycle the element for another row during the await.
+    controls = screen.getAllByRole(role, options);
+  }
   expectValidTree();
-  // Queried again, because a list can recycle the element for another row during the await.
-  fireEvent.press(screen.getByRole(role, options));
+  fireEvent.press(controls[0]);
 }
 
 export async function fillField(label: string, text: string) {

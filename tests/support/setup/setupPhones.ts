@@ -1,3 +1,4 @@
+import { FIRESTORE_PORT } from '../../../dev/emulators/addresses';
 import { uploadRules } from '../../../dev/emulators/projects';
 import { seedMunicipalities } from '../../../dev/seed/seedMunicipalities';
 import { network, waitForIdleNetwork } from '../phone/network';
@@ -9,7 +10,9 @@ const nodeFetch = globalThis.fetch;
 globalThis.fetch = (input, init) => {
   if (/:run(Aggregation)?Query/.test(String(input))) checkQueryRequest(JSON.parse(init.body));
 
-  // A cold Babel cache blocks for longer than the emulators keep an idle connection open.
+  if (String(input).includes(`:${FIRESTORE_PORT}/`)) return nodeFetch(input, init);
+
+  // Loading modules can block for longer than the other emulators keep an idle connection open.
   const headers = new Headers(init?.headers);
   headers.set('connection', 'close');
   return nodeFetch(input, { ...init, headers });
