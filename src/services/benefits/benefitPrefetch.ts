@@ -9,7 +9,7 @@ import { getShopsQuery, getTiersQuery } from './benefitQueries';
 export const SHOP_PREFETCH_INTERVAL_MS = 30 * DAY_MS;
 const UNVERSIONED_SHOPS_QUERY_KEY = ['shops'];
 
-/** Storage format 1 cached the shops as a bare array. */
+/** App version 1.0.0 cached the shops as a bare array. */
 function migrateCachedShops(services: CoreServices): void {
   const { queryClient } = services;
   const state = queryClient.getQueryState<Shop[]>(UNVERSIONED_SHOPS_QUERY_KEY);
@@ -18,7 +18,7 @@ function migrateCachedShops(services: CoreServices): void {
   queryClient.setQueryData(getShopsQuery(services).queryKey, copy, {
     updatedAt: state.dataUpdatedAt,
   });
-  queryClient.removeQueries({ queryKey: UNVERSIONED_SHOPS_QUERY_KEY });
+  queryClient.removeQueries({ queryKey: UNVERSIONED_SHOPS_QUERY_KEY, exact: true });
 }
 
 function prefetchBenefits(services: CoreServices): void {

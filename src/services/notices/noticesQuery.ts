@@ -4,7 +4,7 @@ import type { Versioned } from '../../domain/api/versioned';
 import type { AccountStores } from '../account/AccountStores';
 import { reloadUser } from '../account/reloadUser';
 import { fetchVersioned } from '../backend/fetchVersioned';
-import { PERMANENT_QUERY_META } from '../queryCache';
+import { PERMANENT_QUERY_NAMES } from '../storage/storageKeys';
 import type { SyncEngine } from '../sync/SyncEngine';
 
 const EMPTY_LIST: NoticeList = { notices: [], revision: null };
@@ -12,7 +12,7 @@ const EMPTY_LIST: NoticeList = { notices: [], revision: null };
 export function getNoticesQuery(stores: AccountStores): UseQueryOptions<Versioned<NoticeList>> {
   const { backend, user } = stores;
   return {
-    queryKey: ['notices', user.get().id],
+    queryKey: [PERMANENT_QUERY_NAMES.notices, user.get().id],
     async queryFn({ client, queryKey }) {
       const cachedList = client.getQueryData<Versioned<NoticeList>>(queryKey);
       const list = await fetchVersioned(cachedList, (input) =>
@@ -24,7 +24,6 @@ export function getNoticesQuery(stores: AccountStores): UseQueryOptions<Versione
       return list;
     },
     staleTime: 0,
-    meta: PERMANENT_QUERY_META,
   };
 }
 

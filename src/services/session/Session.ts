@@ -10,7 +10,7 @@ import type { CoreServices } from '../CoreServices';
 import type { OnboardingDraft } from '../onboarding/onboardingDraft';
 import type { JsonStorage } from '../storage/JsonStorage';
 import type { PersistedState } from '../storage/PersistedState';
-import { DEVICE_KEYS, QUERY_CACHE_KEY, USER_KEYS } from '../storage/storageKeys';
+import { DEVICE_KEYS, USER_KEYS } from '../storage/storageKeys';
 import { redeemCode, resumeRedemption } from '../transfer/redemption';
 import { decideSessionChange } from './decideSessionChange';
 import type { SessionEndCause, SessionState } from './SessionState';
@@ -166,7 +166,6 @@ export class Session {
     await this.deviceStorage.remove(DEVICE_KEYS.currentUserId);
     await this.onboardingDraft.reset();
     queryClient.clear();
-    await platform.plainStorage.removeItem(QUERY_CACHE_KEY);
     await platform.sharing.deleteSharedFiles().catch((error: unknown) => this.reportError(error));
   }
 

@@ -1,6 +1,14 @@
 /** Every key in plain storage. docs/data-model.md describes the values. */
 
 export const QUERY_CACHE_KEY = 'queryCache';
+export const PERMANENT_QUERY_PREFIX = 'queryCache/';
+/** A query whose key starts with one of these has its own storage key, and never expires. */
+export const PERMANENT_QUERY_NAMES = {
+  municipalities: 'municipalities',
+  tiers: 'tiers',
+  shops: 'shops',
+  notices: 'notices',
+} as const;
 
 export const DEVICE_PREFIX = 'device/';
 export const DEVICE_KEYS = {

@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { seedBenefits, seedYearlyTiers } from '../../../dev/seed/seedBenefits';
 import { getDayStart, getFiscalYear, SECOND_MS } from '../../../src/domain/dates';
 import { formatCode } from '../../../src/domain/input';
-import { QUERY_CACHE_KEY } from '../../../src/services/storage/storageKeys';
 import { parseJapanTime } from '../../support/parseJapanTime';
 import { isCallTo, network, waitForIdleNetwork } from '../../support/phone/network';
 import {
@@ -84,8 +83,8 @@ describe('the card', () => {
   it('opens from Menu offline after a restart, although only Home was opened online', async () => {
     await launchWithBalance(phone, 1240);
     await waitFor(() => {
-      const storedCache = phone.plainStorage.items.get(QUERY_CACHE_KEY);
-      expect(['Silver', 'Harbour Bakery'].every((text) => storedCache.includes(text))).toBe(true);
+      expect(phone.plainStorage.items.get('queryCache/tiers')).toContain('Silver');
+      expect(phone.plainStorage.items.get('queryCache/shops')).toContain('Harbour Bakery');
     });
     await waitForIdleNetwork();
     network.setConnected(false);

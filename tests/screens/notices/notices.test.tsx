@@ -31,7 +31,9 @@ it('lists a notice under Unread when the bell is first opened', async () => {
 it('lists an opened notice under Read after an offline restart', async () => {
   await launchWithNotice();
   await pressControl('Notices, 1 unread');
-  await waitUntil(() => expect(phone.plainStorage.items.get('queryCache')).toContain('Typhoon'));
+  await waitUntil(() =>
+    expect(phone.plainStorage.items.get('queryCache/notices')).toContain('Typhoon'),
+  );
   network.setConnected(false);
 
   await launchApp(phone);
