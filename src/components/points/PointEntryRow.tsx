@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getDayRange } from '../../domain/dates';
 import type { PointEntry } from '../../domain/points/pointEntry';
 import { useUser } from '../../hooks/account/useAccount';
+import { usePastEvent } from '../../hooks/events/useEvents';
 import { useSteps } from '../../hooks/sync/useLocalData';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { describePointEntry, formatSignedPoints } from '../../i18n/describePointEntry';
@@ -12,7 +13,7 @@ import { ListRow } from '../ui/ListRow';
 import { Quantity } from '../ui/Quantity';
 import { POINT_REASON_STYLES } from './pointReasonStyles';
 
-export function PointEntryRow({ entry }: { entry: PointEntry }): ReactNode {
+function EntryRow({ entry }: { entry: PointEntry }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { date, reason, points } = entry;
@@ -33,4 +34,18 @@ export function PointEntryRow({ entry }: { entry: PointEntry }): ReactNode {
       />
     </View>
   );
+}
+
+/** Version 1.0.0 of the functions stored an event's entry without its title. */
+function UntitledEventRow({ entry, eventId }: { entry: PointEntry; eventId: string }): ReactNode {
+  const event = usePastEvent(eventId);
+  return <EntryRow entry={{ ...entry, title: event?.title, titleEn: event?.titleEn }} />;
+}
+
+export function PointEntryRow({ entry }: { entry: PointEntry }): ReactNode {
+  const { reason, refId, title } = entry;
+  if (reason === 'event' && refId !== null && title === undefined) {
+    return <UntitledEventRow entry={entry} eventId={refId} />;
+  }
+  return <EntryRow entry={entry} />;
 }

@@ -38,6 +38,11 @@ export function useEvent(eventId: string, month: MonthKey): UseQueryResult<Healt
   return isMissing ? idQuery : monthQuery;
 }
 
+/** Requests the event only while no copy is cached. Null if it was deleted. */
+export function usePastEvent(eventId: string): HealthEvent | null | undefined {
+  return useQuery({ ...getEventByIdQuery(useServices(), eventId), staleTime: Infinity }).data;
+}
+
 /** Returns the calendar's municipality, or null for all areas, and a function that stores another. */
 export function useEventArea(): [string | null, (municipalityId: string | null) => void] {
   const { settings } = useAccount();

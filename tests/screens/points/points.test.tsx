@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { seedBenefits } from '../../../dev/seed/seedBenefits';
+import { storeEvent } from '../../support/events/storeEvent';
 import { expectText, launchApp, pressControl, expectButton } from '../../support/phone/screens';
 import { createSignedInPhone } from '../../support/phone/TestPhone';
 import { launchWithBalance } from '../../support/points/pointScreens';
@@ -70,6 +71,14 @@ describe('Points', () => {
     for (const text of ['Castle walk', 'Paid twice', '−5', 'Other', '+36 pt'])
       await expectText(text);
     expect(screen.queryByText(/^The daily limit/)).toBeNull();
+  });
+
+  it('requests the title of an event entry that version 1.0.0 stored', async () => {
+    const refId = await storeEvent(phone.server, { title: 'Spring fair', startsAt: 0, endsAt: 1 });
+    await storePointEntry(phone.server, { reason: 'event', points: 20, refId });
+    await launchApp(phone);
+    await pressControl(/^Points balance/);
+    await expectText('Spring fair');
   });
 
   it('marks the tiers that are reached', async () => {
