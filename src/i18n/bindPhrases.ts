@@ -20,7 +20,9 @@ const NUMBER_AT_END = /\d[,.:\u00a0]?$/;
 /** Words of this app that BudouX's model splits. */
 const UNBREAKABLE_WORDS = /さんポイント|あと|しくみ|おすすめ|やまぐち|できるだけ|もう一度/g;
 /** With large text, a phrase that ends in one of these is often wider than the line. */
-const POLITE_ENDING = /(?=ください|いただ)/;
+const POLITE_ENDING = /(?=ください|いただ)|(?<=ません)(?=でした)|(?<=[ァ-ー]{4})(?=しま)/;
+/** BudouX treats a compound name, such as 萩城下町ウォーキング, as one phrase. */
+const KATAKANA_WORD_START = /(?<=[ぁ-ん\u4e00-\u9fff]{3})(?<!さん)(?=[ァ-ヶ][ァ-ー]{3})/;
 
 const parser = new Parser(jaModel);
 
@@ -43,6 +45,7 @@ export function bindPhrases(text: string): string {
   if (text.length > MAX_TEXT_LENGTH) return text;
   return splitPhrases(text.replace(SPACE_BEFORE_UNIT, `$1${NO_BREAK_SPACE}`))
     .flatMap((phrase) => phrase.split(POLITE_ENDING))
+    .flatMap((phrase) => phrase.split(KATAKANA_WORD_START))
     .map((phrase) => phrase.replace(CHARACTER_BEFORE_BREAK, `$&${WORD_JOINER}`))
     .join('');
 }
