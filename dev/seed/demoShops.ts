@@ -51,7 +51,7 @@ const TEMPLATES: ShopTemplate[] = [
     nameKana: 'ジョウカマチヤッキョク',
     category: 'health',
     benefitText: '血圧手帳を進呈',
-    benefitTextEn: 'Free pressure notebook',
+    benefitTextEn: 'Free blood pressure notebook',
     hoursText: '9:00〜19:00',
   },
 ];

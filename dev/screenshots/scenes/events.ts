@@ -50,9 +50,6 @@ export const showPastEvents: Scene = async (phone, capture) => {
   await phone.waitForText(t('events.statuses.checkedIn'));
   await phone.updateSimulator({ network: 'offline' });
   await capture('events-past-offline');
-  await phone.updateSimulator({ network: 'online' });
-  await phone.pressControl(t('events.statuses.ended'));
-  await capture('event-ended');
 };
 
 export const showMissingEvents: Scene = async (phone, capture) => {
@@ -74,9 +71,6 @@ export const showEventCheckIn: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signInAsNewResident();
   await phone.pressControl(t('tabs.Events'), 'tab');
-  await phone.pressControl(getTitle(phone, 'townWalk'));
-  await capture('event-running');
-  await phone.pressControl(t('common.back'));
   await phone.pressControl(getTitle(phone, 'walkingWeek'));
   await phone.updateSimulator({ network: 'offline' });
   await capture('event-offline');

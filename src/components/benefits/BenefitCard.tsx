@@ -51,7 +51,9 @@ export function BenefitCard(): ReactNode {
       <EmptyState
         illustration="points"
         title={expiryNotice?.title ?? t('benefitCard.notReachedTitle')}
-        message={[expiryNotice?.message, t('benefitCard.noTiersMessage')].filter(Boolean).join(' ')}
+        message={[expiryNotice?.message, t('benefitCard.noTiersMessage')]
+          .filter(Boolean)
+          .join('\n')}
       />
     </Card>
   );

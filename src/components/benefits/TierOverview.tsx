@@ -44,8 +44,25 @@ function TierTile({ tier, isNext }: { tier: Tier; isNext: boolean }): ReactNode 
   );
 }
 
+function RemainingPoints(): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useFormatter();
+  const { openTiers, progress } = useTierStatus();
+  if (openTiers.length === 0) return null;
+  return (
+    <AppText variant="caption" color="onSurfaceVariant">
+      {progress
+        ? t('tiers.remaining', {
+            name: getLocalizedName(progress.nextTier, language),
+            points: progress.remainingPoints,
+          })
+        : t('tiers.allReached')}
+    </AppText>
+  );
+}
+
 /** The tiers that today's points count towards, and the progress to the next of them. */
-export function TierOverview(): ReactNode {
+export function TierOverview({ balance }: { balance: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const user = useUser();
@@ -54,6 +71,10 @@ export function TierOverview(): ReactNode {
 
   return (
     <>
+      <HeaderRow>
+        {balance}
+        {!yearlyTier && <RemainingPoints />}
+      </HeaderRow>
       {yearlyTier && (
         <View accessible>
           <HeaderRow>
@@ -67,6 +88,7 @@ export function TierOverview(): ReactNode {
         </View>
       )}
       {progress && <ProgressBar progress={progress.fraction} color="points" />}
+      {yearlyTier && <RemainingPoints />}
       {openTiers.length > 0 && (
         <View style={styles.tiles}>
           {openTiers.map((tier) => (

@@ -3,19 +3,15 @@ import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getLocalizedName } from '../../domain/language';
 import { useUser } from '../../hooks/account/useAccount';
-import { useTierStatus } from '../../hooks/benefits/useTierStatus';
 import { useAnimatedNumber } from '../../hooks/ui/useAnimatedNumber';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { SPACING } from '../../theme/dimensions';
 import { ExpiryWarning } from '../benefits/ExpiryWarning';
 import { TierOverview } from '../benefits/TierOverview';
 import { SyncStatusLine } from '../sync/SyncStatusLine';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { HeaderRow } from '../ui/HeaderRow';
 import { Quantity } from '../ui/Quantity';
 
 function Balance(): ReactNode {
@@ -41,26 +37,11 @@ function Balance(): ReactNode {
 export function BalanceSummary(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { language } = useFormatter();
-  const { openTiers, progress } = useTierStatus();
 
   return (
     <View style={styles.container}>
       <Card>
-        <HeaderRow>
-          <Balance />
-          {openTiers.length > 0 && (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {progress
-                ? t('tiers.remaining', {
-                    name: getLocalizedName(progress.nextTier, language),
-                    points: progress.remainingPoints,
-                  })
-                : t('tiers.allReached')}
-            </AppText>
-          )}
-        </HeaderRow>
-        <TierOverview />
+        <TierOverview balance={<Balance />} />
         <Button
           icon={WalletCards}
           label={t('benefitCard.show')}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { DAILY_POINT_CAP } from '../../domain/points/pointValues';
 import { PointValueList } from '../menu/PointValueList';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 
 export function EarningGuideSheet({ onClose }: { onClose: () => void }): ReactNode {
@@ -15,7 +14,6 @@ export function EarningGuideSheet({ onClose }: { onClose: () => void }): ReactNo
         {t('earningGuide.capNote', { cap: DAILY_POINT_CAP })}
       </AppText>
       <AppText color="onSurfaceVariant">{t('earningGuide.cardNote')}</AppText>
-      <Button variant="secondary" label={t('common.close')} onPress={onClose} />
     </Sheet>
   );
 }

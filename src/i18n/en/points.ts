@@ -15,7 +15,7 @@ export const points = {
   deferredTitle: '{{points}} pt still to come',
   deferredMessage:
     'The rest of your check-up points: up to {{limit}} pt on each day that you open the app.',
-  emptyTitle: 'No points yet',
+  emptyTitle: 'No history yet',
   emptyMessage: 'Take a walk or add a record to earn points.',
   entryDetails: {
     steps: '{{steps, number}} steps or more',

@@ -40,7 +40,7 @@ export const events = {
   },
   notFound: {
     title: 'イベントが見つかりません',
-    message: 'このイベントは、現在掲載されていません。',
+    message: 'このイベントの掲載は、終了しました。',
     action: 'カレンダーを見る',
   },
 };
