@@ -4,6 +4,7 @@ import {
   createOutputParser,
   createTextParser,
   parseAssignment,
+  parseCount,
   parseId,
   parseMonth,
   parsePoints,
@@ -153,6 +154,18 @@ export const COMMANDS: Record<string, CommandDefinition> = {
     arguments: [CARD_NUMBER],
     options: [APPLY],
     loadHandler: async () => (await import('./support/accountRequests')).scheduleAccountDeletion,
+  },
+  'repeat-deletions': {
+    description: 'after restoring a backup, delete the accounts that were deleted since it',
+    options: [
+      new Option('--keep <cardNumbers...>', 'accounts that lost their Auth user in another way'),
+      new Option(
+        '--count <integer>',
+        'the previewed number of accounts; --apply requires it',
+      ).argParser(parseCount),
+      APPLY,
+    ],
+    loadHandler: async () => (await import('./support/repeatDeletions')).repeatDeletions,
   },
   'unlock-recovery-code': {
     description: 'allow new PIN attempts for a locked recovery code',

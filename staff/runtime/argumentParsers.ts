@@ -36,6 +36,12 @@ export function parsePoints(text: string): number {
   );
 }
 
+export function parseCount(text: string): number {
+  const count = parseInteger(text);
+  if (count >= 0) return count;
+  throw new InvalidArgumentError('Write a whole number, 0 or more.');
+}
+
 /** A slash would address a document in another collection. */
 export function parseId(text: string): string {
   if (/^[^/]+$/.test(text.trim())) return text.trim();
