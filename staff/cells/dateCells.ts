@@ -10,7 +10,7 @@ import { normalizeText } from '../../src/domain/input';
 import { getWeekdayName } from '../runtime/japaneseDates';
 import { CellError } from './CellError';
 import { splitRange } from './cellText';
-import { parseTime, type TimeText } from './timeCells';
+import { parseEndTime, parseTime, type TimeText } from './timeCells';
 
 export interface DateCell {
   date: DateKey;
@@ -25,7 +25,10 @@ const EXCEL_DAY_ZERO = '1899-12-30';
 const ERA_BASE_YEARS: Record<string, number> = { 令和: 2018, R: 2018, 平成: 1988, H: 1988 };
 
 const ERA_YEAR = /^(令和|平成|R|H)\.? ?(\d{1,2}|元)/i;
-const EXCEL_SERIAL_NUMBER = /^(\d{5})(\.\d+)?$/;
+/** Up to the year 2064, so that the era date 90403 is not read as one. */
+const EXCEL_SERIAL_NUMBER = /^([3-5]\d{4})(\.\d+)?$/;
+/** Excel stores a typed `5.10` as the number 5.1. */
+const AMBIGUOUS_DECIMAL = /^\d{1,2}\.[1-3]$/;
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
 const DATE = /^(?:(\d{4}) ?[年/.-] ?)?(\d{1,2}) ?[月/.-] ?(\d{1,2})(?![\d/.:-]) ?日?(.*)$/;
 const DAY_OF_MONTH = /^\d{1,2} ?日/;
@@ -97,8 +100,8 @@ function parseBound(text: string, fiscalYear: number | undefined): DateCell {
 }
 
 /** The end of a range may omit the fiscal year, month or date that it shares with the start. */
-function parseRangeEnd(text: string, startDate: DateKey): DateCell {
-  if (TIME_OF_DAY.test(text)) return { date: startDate, time: parseTime(text) };
+function parseRangeEnd(text: string, startText: string, startDate: DateKey): DateCell {
+  if (TIME_OF_DAY.test(text)) return { date: startDate, time: parseEndTime(text, startText) };
   const prefix = DAY_OF_MONTH.test(text) ? startDate.slice(0, -2) : '';
   return parseBound(prefix + text, getFiscalYear(startDate));
 }
@@ -109,9 +112,10 @@ export function parseDateRange(
   fiscalYear?: number,
 ): { start: DateCell; end?: DateCell } {
   const [startText = '', endText, ...otherBounds] = splitRange(text);
-  if (otherBounds.length > 0) throw createFormatError();
+  if (otherBounds.length > 0 || AMBIGUOUS_DECIMAL.test(text)) throw createFormatError();
   const start = parseBound(startText, fiscalYear);
-  return endText === undefined ? { start } : { start, end: parseRangeEnd(endText, start.date) };
+  if (endText === undefined) return { start };
+  return { start, end: parseRangeEnd(endText, startText, start.date) };
 }
 
 export function parseDate(text: string, fiscalYear?: number): DateCell {

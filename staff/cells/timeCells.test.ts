@@ -2,6 +2,8 @@ import { parseTime, parseTimeRange } from './timeCells';
 
 it.each([
   ['9:05', '09:05'],
+  ['01:30', '01:30'],
+  ['午前4時', '04:00'],
   ['１３：３０', '13:30'],
   ['13:30:00', '13:30'],
   ['13時', '13:00'],
@@ -30,4 +32,8 @@ it.each([
   ['13:30～', undefined],
 ])('reads the range %s', (text, endTime) => {
   expect(parseTimeRange(text)).toEqual({ startTime: '13:30', endTime });
+});
+
+it.each(['1:30', '10時〜3時', '6:30〜8:00 PM'])('refuses the ambiguous time %s', (text) => {
+  expect(() => parseTimeRange(text)).toThrow('before or after noon');
 });

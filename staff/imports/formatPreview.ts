@@ -1,6 +1,8 @@
+import type { DateKey } from '../../src/domain/dates';
 import { toExcerpt } from '../cells/cellText';
 import { formatCell } from '../layouts/layouts';
 import type { Column, RowValues, SheetLayout } from '../layouts/SheetLayout';
+import { toColumnLetters } from '../spreadsheets/sheet';
 import { describeProblem } from './describeProblem';
 import type { AcceptedRow } from './ImportPlanner';
 import { countRows, type ImportPlan } from './planImport';
@@ -11,11 +13,14 @@ const SCHEDULE_FIELDS = ['endDate', 'startTime', 'endTime'];
 
 function formatSource({ sheet, table }: ImportPlan): string[] {
   const { header, mappings, rows, excludedRowCount } = table;
-  const getHeading = (index: number): string => toExcerpt(header.cells[index] ?? '');
+  const getHeading = (index: number): string =>
+    toExcerpt(header.cells[index] ?? '') || `${toColumnLetters(index)} (no heading)`;
+  const isFilled = (index: number): boolean =>
+    [header, ...rows].some(({ cells }) => cells[index]?.trim());
   const usedIndexes = mappings.flatMap(({ columnIndexes }) => columnIndexes);
-  const unusedHeadings = header.cells
-    .map((_, index) => (usedIndexes.includes(index) ? '' : getHeading(index)))
-    .filter(Boolean);
+  const unusedHeadings = [...header.cells.keys()]
+    .filter((index) => !usedIndexes.includes(index) && isFilled(index))
+    .map(getHeading);
   const assignments = mappings.map(
     ({ column, columnIndexes }) => `${column.field}=${columnIndexes.map(getHeading).join(' or ')}`,
   );
@@ -80,15 +85,27 @@ function formatRefusals(plan: ImportPlan): string[] {
   });
 }
 
+/** Excel gives a typed `1/15` the current year, and then does not display that year. */
+function formatEndedRows({ rowPlans }: ImportPlan, today: DateKey): string[] {
+  const rowNumbers = rowPlans
+    .filter((plan) => plan.status === 'new' && String(plan.values.endDate ?? today) < today)
+    .map(({ row }) => row.rowNumber);
+  return rowNumbers.length === 0 ? [] : [`  ${rowNumbers.join(', ')}`];
+}
+
 function formatSection(title: string, lines: string[]): string[] {
   return lines.length === 0 ? [] : ['', title, ...lines];
 }
 
-export function formatPreview(plan: ImportPlan): string {
+export function formatPreview(plan: ImportPlan, today: DateKey): string {
   const counts = Object.entries(countRows(plan)).map(([status, count]) => `${count} ${status}`);
   return [
     ...formatSource(plan),
     ...formatSection('New:', formatAcceptedRows(plan, 'new')),
+    ...formatSection(
+      'New rows that have already ended (check the year):',
+      formatEndedRows(plan, today),
+    ),
     ...formatSection('Changed:', formatAcceptedRows(plan, 'changed')),
     ...formatSection('Refused:', formatRefusals(plan)),
     '',

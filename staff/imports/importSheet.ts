@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
+import { toDateKey } from '../../src/domain/dates';
 import { toExcerpt } from '../cells/cellText';
 import type { CollectionName } from '../layouts/collectionNames';
 import { readCollection } from '../layouts/readCollection';
@@ -89,7 +90,7 @@ export async function importSheet(
   }
   const { layout, documents } = await readCollection(context, collection, options.fiscalYear);
   const plan = planImport(sheet, layout, documents, options);
-  terminal.printLine(formatPreview(plan));
+  terminal.printLine(formatPreview(plan, toDateKey(context.now)));
 
   if (apply) await writeRows(context, plan, options);
   else terminal.printLine(PREVIEW_NOTICE);

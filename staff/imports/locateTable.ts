@@ -35,6 +35,8 @@ export interface Table {
   excludedRowCount: number;
 }
 
+type HeadingTest = (cell: string) => boolean;
+
 const REQUIRED_MARK = /[※*]|[(【](必須|任意)[)】]/g;
 
 function toHeadingKey(heading: string): string {
@@ -87,16 +89,20 @@ function createMissingHeaderError(
   return new CommandError(sentences.join(' '));
 }
 
-/** The header is the first of the top rows with the most known headings. */
-function findHeader(sheet: Sheet, layout: SheetLayout, assignments: Assignment[]): SheetRow {
+function createHeadingTest(layout: SheetLayout, assignments: Assignment[]): HeadingTest {
   const headings = [
     ...layout.columns.flatMap(listAcceptedHeadings),
     ...assignments.map(([, heading]) => heading),
   ];
   const keys = new Set(headings.filter(Boolean).map(toHeadingKey));
+  return (cell) => keys.has(toHeadingKey(cell));
+}
+
+/** The header is the first of the top rows with the most known headings. */
+function findHeader(sheet: Sheet, layout: SheetLayout, isHeading: HeadingTest): SheetRow {
   const matchCounts = sheet.rows
     .slice(0, MAX_HEADER_ROW_COUNT)
-    .map(({ cells }) => cells.filter((cell) => keys.has(toHeadingKey(cell))).length);
+    .map(({ cells }) => cells.filter(isHeading).length);
   const header = sheet.rows[matchCounts.indexOf(Math.max(1, ...matchCounts))];
   if (header === undefined) throw createMissingHeaderError(sheet, layout);
   return header;
@@ -119,6 +125,22 @@ function listColumnIndexes(header: SheetRow, column: Column, assignedHeading?: s
 /** A sheet laid out for printing repeats its header on each page. */
 export function isHeaderRow({ cells }: SheetRow, header: SheetRow): boolean {
   return header.cells.every((heading, index) => heading.trim() === (cells[index] ?? '').trim());
+}
+
+/** The columns of a second table may be in another order. */
+function assertSingleHeader(
+  { header, mappings, rows }: Omit<Table, 'excludedRowCount'>,
+  isHeading: HeadingTest,
+): void {
+  const indexes = mappings.flatMap(({ columnIndexes }) => columnIndexes);
+  const otherHeader = rows.find(({ cells }) => {
+    const texts = indexes.map((index) => cells[index] ?? '').filter(Boolean);
+    return texts.filter(isHeading).length > Math.max(1, texts.length / 2);
+  });
+  if (otherHeader === undefined) return;
+  throw new CommandError(
+    `Rows ${header.rowNumber} and ${otherHeader.rowNumber} hold different headings. Keep one table, with one row of headings, on each sheet.`,
+  );
 }
 
 /** A row must match every heading in `conditions`, with any of that heading's values. */
@@ -146,7 +168,8 @@ export function locateTable(
   const headingsByColumn = new Map(
     assignments.map(([field, heading]) => [getColumn(layout, field), heading]),
   );
-  const header = findHeader(sheet, layout, assignments);
+  const isHeading = createHeadingTest(layout, assignments);
+  const header = findHeader(sheet, layout, isHeading);
   const mappings = layout.columns
     .map((column) => ({
       column,
@@ -158,6 +181,7 @@ export function locateTable(
     (row) => row.rowNumber > header.rowNumber && !isHeaderRow(row, header),
   );
   if (dataRows.length > MAX_DATA_ROW_COUNT) throw createRowLimitError();
+  assertSingleHeader({ header, mappings, rows: dataRows }, isHeading);
 
   const rows = filterRows(header, dataRows, conditions);
   return { header, mappings, rows, excludedRowCount: dataRows.length - rows.length };

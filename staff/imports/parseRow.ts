@@ -1,21 +1,18 @@
 import { CellError, type Problem } from '../cells/CellError';
-import { cleanCellText, toComparisonKey } from '../cells/cellText';
+import { cleanCellText } from '../cells/cellText';
 import { ID_COLUMN } from '../layouts/columns';
 import type { Column, RowValues, SheetLayout } from '../layouts/SheetLayout';
 import { CommandError } from '../runtime/CommandError';
-import { hasText, type SheetRow } from '../spreadsheets/sheet';
+import type { SheetRow } from '../spreadsheets/sheet';
+import { findShapeRemedy } from './findShapeRemedy';
 import { getColumn, type Assignment, type ColumnMapping, type Table } from './locateTable';
 
 const MAX_CELL_LENGTH = 5000;
-/** In a table with this many columns, a data row has more than one cell. */
-const MIN_WIDE_TABLE_COLUMN_COUNT = 3;
 /** An empty cell keeps the stored value, so removing one takes this text. */
 const REMOVAL_MARK = /^[(（]削除[)）]$/;
 const GARBLED_CHARACTER = /[\ufffd〓]/;
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
-const TOTAL_OR_EXAMPLE_LABEL =
-  /^[(【]?((合|小|総|総合)?計|total|以上|(記入|記載|入力)?例)[)】:]?(\d+[件店]舗?)?$/;
-const NOTE_LABEL = /^([※*#【■●<]|\(?(注\d*|備考|出典|資料|source|notes?)[):])/;
+const DITTO_MARK = /^([〃″々]|同上|同左|上に同じ)$/;
 
 /** Returns the first of the mapping's cells that is not empty, or else its first. */
 export function selectCell(
@@ -42,6 +39,12 @@ function parseCell(column: Column, text: string): RowValues {
       ja: '文字化けしています。入力し直してください。',
     });
   }
+  if (DITTO_MARK.test(text)) {
+    throw new CellError({
+      en: 'It refers to another cell. Write the value itself.',
+      ja: '省略せずに、同じ内容を書いてください。',
+    });
+  }
   if (text.length > MAX_CELL_LENGTH) {
     throw new CellError({
       en: `Shorten it to ${MAX_CELL_LENGTH} characters.`,
@@ -64,33 +67,6 @@ function addCellValues(values: RowValues, column: Column, text: string): void {
   }
 }
 
-/** With defaults, a subheading or footer in the name column would otherwise be a valid row. */
-function isAnnotationRow({ cells }: SheetRow, { mappings }: Table): boolean {
-  const [label = '', ...otherCells] = cells.filter((cell) => cell.trim() !== '');
-  const key = toComparisonKey(label);
-  if (TOTAL_OR_EXAMPLE_LABEL.test(key)) return true;
-  const isWideTable = mappings.length >= MIN_WIDE_TABLE_COLUMN_COUNT;
-  return otherCells.length === 0 && (isWideTable || NOTE_LABEL.test(key));
-}
-
-function findShapeProblem(row: SheetRow, table: Table): Problem | undefined {
-  if (isAnnotationRow(row, table)) {
-    const remedy = {
-      en: 'It looks like a subheading, a total, an example or a note. Delete or complete the row.',
-      ja: '小見出し、合計、記入例、注記の行のようです。行を削除するか、ほかの欄も記入してください。',
-    };
-    return { field: null, remedy };
-  }
-  if (hasText(row.cells.slice(table.header.cells.length))) {
-    const remedy = {
-      en: 'It has more cells than the header. Put quotation marks around text with a comma.',
-      ja: '見出しより列が多くなっています。列がずれていないか確認してください。',
-    };
-    return { field: null, remedy };
-  }
-  return undefined;
-}
-
 /** Returns our id of the row, or '' when it has none. */
 export function readRowId(row: SheetRow, { mappings }: Table): string {
   const mapping = mappings.find(({ column }) => column === ID_COLUMN);
@@ -106,8 +82,8 @@ export function parseRow(
   table: Table,
   exportedValues: RowValues,
 ): { values: RowValues; problems: Problem[] } {
-  const shapeProblem = findShapeProblem(row, table);
-  if (shapeProblem !== undefined) return { values: {}, problems: [shapeProblem] };
+  const remedy = findShapeRemedy(row, table);
+  if (remedy !== undefined) return { values: {}, problems: [{ field: null, remedy }] };
 
   const values: RowValues = {};
   const problems: Problem[] = [];

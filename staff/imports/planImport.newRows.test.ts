@@ -90,6 +90,19 @@ describe('the table', () => {
     );
   });
 
+  it('stops for a second table with other headings', () => {
+    const lines = ['店舗名,住所,特典', 'A,萩市1,粗品', '特典,住所,店名', '粗品,萩市2,B'];
+    expect(() => planCsv('shops', lines)).toThrow('Rows 1 and 3 hold different headings');
+  });
+
+  it.each([
+    ['行事名,期間,,,住所,ポイント', 'refused'],
+    ['行事名,開始日,,終了日,住所,ポイント', 'new'],
+  ])('under the header %s, counts a range in three cells as %s', (header, expected) => {
+    const { rowPlans } = planCsv('events', [header, '展示,2027/6/1,〜,2027/6/30,萩市1,5']);
+    expect(rowPlans[0].status).toBe(expected);
+  });
+
   it('stops at 20,001 data rows', () => {
     expect(() => planCsv('shops', ['店舗名', ...Array(20_001).fill('A')])).toThrow(
       'more than 20,000 rows',
@@ -251,6 +264,8 @@ it.each([
     'shops',
     { ...SHOP, 住所: '萩市1 \ufffd号館' },
   ],
+  ['特典 is "0.05". It is only a number.', 'shops', { ...SHOP, 特典: '0.05' }],
+  ['場所名称 is "〃". It refers to another cell.', 'events', { ...EVENT, 場所名称: '〃' }],
   ['特典 is "#N/A". It is a formula error.', 'shops', { ...SHOP, 特典: '#N/A' }],
   [
     '住所 is "益田市1". It starts with no loaded municipality.',
@@ -284,10 +299,10 @@ it.each([
 });
 
 it('previews the columns, the rows and their counts', () => {
-  const lines = ['店舗名,住所,特典,担当', 'A,萩市1,5%引き,', 'B,萩市2,,', 'C,萩市3,,'];
-  expect(formatPreview(planCsv('shops', lines)).split('\n')).toEqual([
+  const lines = ['店舗名,住所,特典,担当,,', 'A,萩市1,5%引き,,,新規', 'B,萩市2,,', 'C,萩市3,,'];
+  expect(formatPreview(planCsv('shops', lines), '2027-01-08').split('\n')).toEqual([
     'Columns, from row 1: name=店舗名, address=住所, benefitText=特典',
-    'Columns not read: 担当',
+    'Columns not read: 担当, F (no heading)',
     'Rows read: 3',
     '',
     'New:',
@@ -298,4 +313,11 @@ it('previews the columns, the rows and their counts', () => {
     '',
     '1 new, 0 changed, 0 unchanged, 2 refused',
   ]);
+});
+
+it('previews the numbers of new rows that ended before today', () => {
+  const lines = ['行事名,開催日,住所,ポイント', 'A,2026/1/15,萩市1,5', 'B,2027/1/8,萩市1,5'];
+  expect(formatPreview(planCsv('events', lines), '2027-01-08')).toContain(
+    'already ended (check the year):\n  2\n',
+  );
 });

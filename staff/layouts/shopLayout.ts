@@ -1,6 +1,7 @@
 import type { DocumentData } from 'firebase-admin/firestore';
 import { shopSchema, type ShopCategory } from '../../src/domain/benefits/shop';
 import { webUrlSchema } from '../../src/domain/links';
+import { CellError } from '../cells/CellError';
 import {
   ADDRESS_COLUMN,
   createColumn,
@@ -33,6 +34,15 @@ const CATEGORY_COLUMN: Column = {
   ),
   formatValue: (value) => CATEGORY_LABELS.get(String(value))?.[0] ?? String(value),
 };
+
+/** Excel stores a typed `5%` as 0.05, and keeps a unit in the cell's format. */
+function parseBenefit(text: string): string {
+  if (!/^[\d.]+$/.test(text)) return text;
+  throw new CellError({
+    en: 'It is only a number. Write the benefit in words, such as 5%引き.',
+    ja: '数値だけになっています。「5%引き」のように、特典の内容を書いてください。',
+  });
+}
 
 /** Each entry of these maps is a column whose field is `<map field>.<tier name>`. */
 const TIER_MAP_FIELDS = ['benefitsByTier', 'benefitsByTierEn'];
@@ -76,17 +86,21 @@ export function createShopLayout({ municipalities, tierNames }: LayoutContext): 
       createMunicipalityColumn(municipalities),
       ADDRESS_COLUMN,
       CATEGORY_COLUMN,
-      createColumn('benefitText', ['特典', '特典内容', 'サービス内容']),
+      createColumn('benefitText', ['特典', '特典内容', 'サービス内容'], parseBenefit),
       ...tierNames.map((name) =>
-        createColumn(`benefitsByTier.${name}`, [`特典（${name}）`, `${name}特典`, `特典_${name}`]),
+        createColumn(
+          `benefitsByTier.${name}`,
+          [`特典（${name}）`, `${name}特典`, `特典_${name}`],
+          parseBenefit,
+        ),
       ),
       createColumn('hoursText', ['営業時間']),
       PHONE_COLUMN,
       URL_COLUMN,
       createLineColumn('nameEn', ['店舗名_英語', '名称_英語']),
-      createColumn('benefitTextEn', ['特典_英語']),
+      createColumn('benefitTextEn', ['特典_英語'], parseBenefit),
       ...tierNames.map((name) =>
-        createColumn(`benefitsByTierEn.${name}`, [`特典（${name}）_英語`]),
+        createColumn(`benefitsByTierEn.${name}`, [`特典（${name}）_英語`], parseBenefit),
       ),
       SOURCE_ID_COLUMN,
     ],
