@@ -79,7 +79,10 @@ export async function repeatDeletions(
   if (users.length === 0) return;
 
   const instruction = `Pass --keep for any that its resident did not delete. To delete all of these, which cannot be undone, pass --apply --count ${users.length}.`;
-  if (!apply) return terminal.printLine(`Preview only: nothing was changed. ${instruction}`);
+  if (!apply) {
+    terminal.printLine(`Preview only: nothing was changed. ${instruction}`);
+    return;
+  }
   if (count !== users.length) throw new CommandError(`Nothing was changed. ${instruction}`);
 
   await writeInBatches(firestore, users, (batch, user) => {
