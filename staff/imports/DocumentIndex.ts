@@ -61,10 +61,10 @@ export class DocumentIndex {
     const [candidate] = candidates;
     if (candidate === undefined) return { id: undefined };
     // Two towns can hold events of one name at the same time, each in its own 保健センター.
-    const isElsewhere =
+    const isInOtherMunicipality =
       statedMunicipalityId &&
       ![statedMunicipalityId, WHOLE_PREFECTURE].includes(String(candidate.municipalityId));
-    if (candidates.length > 1 || values.id || isElsewhere) {
+    if (candidates.length > 1 || values.id || isInOtherMunicipality) {
       return { problem: createAmbiguityProblem(candidates) };
     }
     if (this.isUnrelated(values, candidate)) {
@@ -93,7 +93,7 @@ export class DocumentIndex {
     return JSON.stringify(this.listIdentityParts(values));
   }
 
-  /** A new name together with a new place or date means that the publisher has reused an id. */
+  /** A new name together with a new venue, address or start means that the id was reused. */
   private isUnrelated(values: RowValues, stored: RowValues): boolean {
     const storedParts = this.listIdentityParts(stored);
     const [isRenamed = false, ...otherDifferences] = this.listIdentityParts(values).map(

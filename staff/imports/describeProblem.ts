@@ -2,8 +2,21 @@ import type { Language } from '../../src/domain/language';
 import type { Problem } from '../cells/CellError';
 import { toExcerpt } from '../cells/cellText';
 import type { SheetRow } from '../spreadsheets/sheet';
+import type { ColumnMapping, Table } from './locateTable';
 import { selectCell } from './parseRow';
 import type { ImportPlan } from './planImport';
+
+/** A field without its own column can come from a range in another field's cell. */
+const RANGE_SOURCE_FIELDS: Partial<Record<string, string[]>> = {
+  endDate: ['startDate'],
+  endTime: ['startTime', 'endDate', 'startDate'],
+};
+
+function findMapping({ mappings }: Table, field: string): ColumnMapping | undefined {
+  return [field, ...(RANGE_SOURCE_FIELDS[field] ?? [])]
+    .map((sourceField) => mappings.find(({ column }) => column.field === sourceField))
+    .find(Boolean);
+}
 
 /** Names the heading, the value and the remedy. */
 export function describeProblem(
@@ -15,7 +28,7 @@ export function describeProblem(
     const rowText = toExcerpt(row.cells.filter(Boolean).join(', '));
     return { en: `"${rowText}". ${remedy.en}`, ja: remedy.ja };
   }
-  const mapping = table.mappings.find(({ column }) => column.field === field);
+  const mapping = findMapping(table, field);
   if (mapping === undefined) {
     const heading = layout.columns.find((column) => column.field === field)?.headings[0] ?? field;
     return {

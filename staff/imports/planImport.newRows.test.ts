@@ -264,6 +264,7 @@ it.each([
     'shops',
     { ...SHOP, 住所: '萩市1 \ufffd号館' },
   ],
+  ['時間 is "13:00〜9:00". The end is before', 'events', { ...EVENT, 時間: '13:00〜9:00' }],
   ['特典 is "0.05". It is only a number.', 'shops', { ...SHOP, 特典: '0.05' }],
   ['場所名称 is "〃". It refers to another cell.', 'events', { ...EVENT, 場所名称: '〃' }],
   ['特典 is "#N/A". It is a formula error.', 'shops', { ...SHOP, 特典: '#N/A' }],

@@ -3,6 +3,8 @@ import { COLORS } from '../../src/theme/colors';
 
 const LINE_HEIGHT_RATIO = 1.3;
 const MIN_FONT_SIZE = 11;
+/** A smaller font is preferred to a last line with fewer characters. */
+const MIN_LAST_LINE_LENGTH = 3;
 /** The font has no emoji. */
 const EMOJI = /\p{Emoji_Presentation}|\p{Extended_Pictographic}\ufe0f|\u200d/gu;
 
@@ -54,8 +56,12 @@ function fitText(
   const lines = text.split('\n').flatMap((paragraph) => wrapText(document, paragraph, box.width));
   const lineHeight = fontSize * LINE_HEIGHT_RATIO;
   const maxLineCount = Math.max(1, Math.floor(box.height / lineHeight));
-  if (lines.length <= maxLineCount) return { lines, lineHeight };
-  if (fontSize > MIN_FONT_SIZE) return fitText(document, text, box, fontSize - 1);
+  const isOverflowing = lines.length > maxLineCount;
+  const hasShortLastLine = lines.length > 1 && (lines.at(-1) ?? '').length < MIN_LAST_LINE_LENGTH;
+  if ((isOverflowing || hasShortLastLine) && fontSize > MIN_FONT_SIZE) {
+    return fitText(document, text, box, fontSize - 1);
+  }
+  if (!isOverflowing) return { lines, lineHeight };
 
   const visibleText = lines.slice(0, maxLineCount).join('\n').replace(/.$/u, '…');
   return { lines: visibleText.split('\n'), lineHeight };

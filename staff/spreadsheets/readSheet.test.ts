@@ -42,6 +42,10 @@ function createRow(address, value, attributes = '') {
   return `<row r="${rowNumber}"><c r="${address}" ${attributes}><v>${value}</v></c></row>`;
 }
 
+it('refuses a missing file', async () => {
+  await expect(readSheet('missing.xlsx')).rejects.toThrow('There is no file at');
+});
+
 describe('CSV', () => {
   it.each([
     ['UTF-8', Buffer.from('店名,髙①')],

@@ -1,4 +1,5 @@
-import { readFile, stat } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { CommandError } from '../runtime/CommandError';
 import { BYTES_PER_MB, type Sheet } from './sheet';
@@ -9,7 +10,9 @@ const TEXT_EXTENSIONS = ['.csv', '.tsv', '.txt'];
 /** Reads a CSV file, or one sheet of a workbook, with every cell as text. */
 export async function readSheet(filePath: string, sheetName?: string): Promise<Sheet> {
   const extension = path.extname(filePath).toLowerCase();
-  if ((await stat(filePath)).size > MAX_FILE_SIZE_MB * BYTES_PER_MB) {
+  const stats = statSync(filePath, { throwIfNoEntry: false });
+  if (!stats?.isFile()) throw new CommandError(`There is no file at ${path.resolve(filePath)}.`);
+  if (stats.size > MAX_FILE_SIZE_MB * BYTES_PER_MB) {
     throw new CommandError(
       `${filePath} is larger than ${MAX_FILE_SIZE_MB} MB. Split it into smaller files.`,
     );

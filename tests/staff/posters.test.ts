@@ -63,6 +63,13 @@ it('prints the points, title, time, venue and code as text', async () => {
   );
 });
 
+it('shrinks a title whose second line would be one character', async () => {
+  const title = `${'健康'.repeat(8)} A`;
+  await storeEvent(context, { title });
+  const [page] = await printPages();
+  expect(page.getText()).toContain(title);
+});
+
 it('keeps very long texts on one A4 page', async () => {
   await storeEvent(context, { title: '健康教室'.repeat(200), venue: 'W'.repeat(500) });
   const sizes = (await printPages()).map((page) => page.getOriginalSize());
