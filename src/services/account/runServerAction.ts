@@ -23,21 +23,31 @@ async function refetchState(
   return isApplied?.(account.user.get()) ?? false;
 }
 
-/**
- * Runs a request that writes on the server. A failed one may have been applied, so the user and
- * `queryKeys` are refetched. Rejects with `unconfirmed` if the outcome is still unknown.
- */
-export async function runServerAction(account: AccountStores, action: ServerAction): Promise<void> {
-  const wasConnected = account.device.store.getState().isConnected;
+/** Rejects with `unconfirmed` when the connection fails, because the write may have been applied. */
+export async function sendWriteRequest<Result>(
+  { device }: AccountStores,
+  send: () => Promise<Result>,
+): Promise<Result> {
+  const wasConnected = device.store.getState().isConnected;
   try {
-    await action.send();
+    return await send();
   } catch (error) {
     const reason = getFailureReason(error);
-    // If the refetch fails too, the queries stay stale, and the next sync returns the user.
-    const isApplied = refetchState(account, action).catch(() => false);
-    // Awaiting the refetch after a timeout could double the time for which the form is busy.
-    if (reason !== 'timeout' && (await isApplied)) return;
     if (!wasConnected || !isConnectionFailure(reason)) throw error;
     throw new OperationError('unconfirmed', `no reply: ${reason}`, { cause: error });
   }
+}
+
+/** As `sendWriteRequest`, but a failure refetches the user and `queryKeys` to find the outcome. */
+export function runServerAction(account: AccountStores, action: ServerAction): Promise<void> {
+  return sendWriteRequest(account, async () => {
+    try {
+      await action.send();
+    } catch (error) {
+      // If the refetch fails too, the queries stay stale, and the next sync returns the user.
+      const isApplied = refetchState(account, action).catch(() => false);
+      // Awaiting the refetch after a timeout could double the time for which the form is busy.
+      if (getFailureReason(error) === 'timeout' || !(await isApplied)) throw error;
+    }
+  });
 }

@@ -1,6 +1,7 @@
 import type { IssuedCode } from '../../domain/api/transfer';
 import type { TransferCodeKind } from '../../domain/transfer/transfer';
 import type { Account } from '../account/Account';
+import { sendWriteRequest } from '../account/runServerAction';
 import { OperationError } from '../backend/failure';
 import { isPermanentFailure } from '../sync/retryPolicy';
 
@@ -31,5 +32,5 @@ export async function issueCode(
 ): Promise<IssuedCode> {
   await uploadPendingEntries(account);
   const functionName = kind === 'transfer' ? 'issueTransfer' : 'issueRecoveryCode';
-  return account.backend.callFunction(functionName, { pin });
+  return sendWriteRequest(account, () => account.backend.callFunction(functionName, { pin }));
 }

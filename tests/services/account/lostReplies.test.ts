@@ -18,14 +18,15 @@ describe.each(WRITE_ACTIONS)('$name', ({ isWrite, arrange, ...action }) => {
   let fixture;
 
   function runAction() {
-    return action.run(phone.account, fixture).then(
+    return action.run(phone.account, fixture, phone).then(
       () => 'success',
       (error) => error.reason,
     );
   }
 
-  function expectPhoneState() {
-    return waitUntil(async () => {
+  async function expectPhoneState() {
+    if (!action.readState) return;
+    await waitUntil(async () => {
       expect(await action.readState(phone.account, fixture)).toEqual(action.expectedState);
     });
   }
@@ -39,7 +40,7 @@ describe.each(WRITE_ACTIONS)('$name', ({ isWrite, arrange, ...action }) => {
     phone = await createSignedInPhone();
     fixture = await arrange?.(phone.server);
     await phone.account.sync.syncAllEntries();
-    await expectPreviousState();
+    if (action.readState) await expectPreviousState();
   });
 
   it('reports the outcome that the refetch shows after a lost reply', async () => {

@@ -10,15 +10,17 @@ import { getContestQuery } from '../../../src/services/contests/contestQueries';
 import { checkInToEvent } from '../../../src/services/events/checkIns';
 import * as groupActions from '../../../src/services/groups/groupActions';
 import { getGroupQuery } from '../../../src/services/groups/groupQueries';
-import { setAnonymity } from '../../../src/services/publicNames/publicNames';
+import { dismissStamps } from '../../../src/services/milestones';
+import { reportName, setAnonymity } from '../../../src/services/publicNames/publicNames';
 import { saveStepGoal } from '../../../src/services/steps/saveStepGoal';
 import { confirmRecoveryCode } from '../../../src/services/transfer/confirmRecoveryCode';
+import { issueCode } from '../../../src/services/transfer/issueCode';
 import { scheduleTestDeletion } from '../../support/account/scheduleTestDeletion';
 import { createTestUser } from '../../support/account/testUsers';
 import { storeEvent } from '../../support/events/storeEvent';
 import { createTestGroup } from '../../support/groups/testGroups';
 import { isCallTo, isFirestoreWrite } from '../../support/phone/network';
-import { issueUnconfirmedCode } from '../../support/transfer/transferCodes';
+import { issueUnconfirmedCode, PIN } from '../../support/transfer/transferCodes';
 
 const PROFILE = {
   nickname: 'Aki',
@@ -68,9 +70,16 @@ async function createGroupAndContest(owner) {
   return { ...(await createOwnGroup(owner)), contestId };
 }
 
+/** `dismissStamps` passes a failed upload to the crash reporter instead of rejecting. */
+async function dismissStampsOrThrow(account, _fixture, { crashReporter }) {
+  await dismissStamps(account, 2);
+  const [, failure] = crashReporter.reportFailure.mock.lastCall ?? [];
+  if (failure !== undefined) throw failure;
+}
+
 /**
- * The actions of an open account that change state which the phone shows. Sign-up, restore and
- * deletion change the session, and have their own lost-reply tests.
+ * Every action of an open account that writes. `readState` is absent when the phone stores no copy
+ * of what is written. Sign-up, restore, deletion and sync have their own lost-reply tests.
  */
 export const WRITE_ACTIONS = [
   {
@@ -93,6 +102,20 @@ export const WRITE_ACTIONS = [
     run: (account) => updateUser(account, { bloodPressureTarget: TARGET }),
     readState: createUserReader('bloodPressureTarget'),
     expectedState: TARGET,
+  },
+  {
+    name: 'uploadSeenMilestones',
+    isWrite: isFirestoreWrite,
+    run: dismissStampsOrThrow,
+    readState: createUserReader('seenStampCount'),
+    expectedState: 2,
+  },
+  {
+    name: 'reportName',
+    isWrite: isCallTo('reportName'),
+    arrange: createTestUser,
+    run: (account, { userId }) => reportName(account, { scope: 'individual', targetId: userId }),
+    expectedOutcome: 'unconfirmed',
   },
   {
     name: 'setAnonymity',
@@ -119,6 +142,18 @@ export const WRITE_ACTIONS = [
     run: cancelDeletion,
     readState: createUserReader('deletionDueAt'),
     expectedState: null,
+  },
+  {
+    name: 'issueTransfer',
+    isWrite: isCallTo('issueTransfer'),
+    run: (account) => issueCode(account, 'transfer', PIN),
+    expectedOutcome: 'unconfirmed',
+  },
+  {
+    name: 'issueRecoveryCode',
+    isWrite: isCallTo('issueRecoveryCode'),
+    run: (account) => issueCode(account, 'recovery', PIN),
+    expectedOutcome: 'unconfirmed',
   },
   {
     name: 'confirmRecoveryCode',
