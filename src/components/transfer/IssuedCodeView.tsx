@@ -61,7 +61,7 @@ export function IssuedCodeView({ code, expiresAt }: IssuedCode): ReactNode {
         >
           {formattedCode}
         </AppText>
-        <Badge icon={Clock} color="warning" label={validity} />
+        <Badge icon={Clock} color="info" label={validity} />
         <View style={styles.actions}>
           <CodeButtons code={formattedCode} share={kind === 'recovery' ? share : undefined} />
         </View>
