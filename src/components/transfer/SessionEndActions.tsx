@@ -66,7 +66,7 @@ export function SessionEndActions({ cause, unsentLines }: SessionEndActionsProps
       ) : (
         <Button variant="destructive" label={t('sessionEnd.erase')} onPress={eraseAccount} />
       )}
-      {cause === 'unknown' && (
+      {(cause === 'tokenRevoked' || cause === 'unknown') && (
         <Button
           variant="text"
           label={t('sessionEnd.restore')}

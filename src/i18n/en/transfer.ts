@@ -123,6 +123,11 @@ export const sessionEnd = {
     message:
       'Thank you for walking with us. You can start again at any time. If you did not ask for this, contact {{email}}.',
   },
+  tokenRevoked: {
+    title: 'Your account was moved or deleted',
+    message:
+      'This phone is signed out. If you did not expect this, enter your recovery code or contact {{email}}.',
+  },
   unknown: {
     title: 'Your account was moved or deleted',
     message:

@@ -35,7 +35,7 @@ export const transfer = {
     invalidPin: '数字{{pinLength}}けたで入力してください',
     pinMismatch: '暗証番号が一致しません',
   },
-  validity: '{{time}}まで・1回限り有効',
+  validity: '{{time}}まで、1回だけ有効',
   allUploaded: '記録はすべて送信済みです',
   reissue: 'コードを発行し直す',
   warningTitle: '暗証番号は誰にも教えないでください',
@@ -66,7 +66,7 @@ export const recoveryCode = {
   },
   setUp: '発行する',
   dismiss: '今はしない',
-  validity: '期限なし・1回限り有効',
+  validity: '期限なし、1回だけ有効',
   share: '共有',
   shareText:
     'さんポイントの復旧コード：{{code}}\n新しいスマホで「前のスマホから引き継ぐ」を押し、このコードと暗証番号を入力してください。',
@@ -84,7 +84,7 @@ export const restore = {
   submit: '引き継ぐ',
   help: 'コードがない場合',
   lockedMessage:
-    '違う暗証番号が{{attemptCount}}回入力されました。記録は消えていません。前のスマホで新しいコードを発行してください。前のスマホがない場合は、{{email}} へご連絡ください。復旧コードのロックを解除できます。',
+    '暗証番号の誤りが{{attemptCount}}回ありました。記録は消えていません。前のスマホで新しいコードを発行してください。前のスマホがない場合は、{{email}} へご連絡ください。復旧コードのロックを解除できます。',
   refusedTitle: '正しく入力しても使えないとき',
   refusedMessage:
     '使用済み、期限切れ、再発行前のコードは使えません。引き継ぎコードの期限は{{dayCount}}日間です。前のスマホで再発行できます。前のスマホがない場合は、復旧コードを使うか、{{email}} へご連絡ください。',
@@ -125,6 +125,11 @@ export const sessionEnd = {
     title: 'アカウントを削除しました',
     message:
       'ご利用ありがとうございました。いつでも新しく始められます。お心当たりがない場合は、{{email}} へご連絡ください。',
+  },
+  tokenRevoked: {
+    title: 'アカウントは引き継ぎ済みか、削除済みです',
+    message:
+      'このスマホでは使えなくなりました。お心当たりがない場合は、復旧コードを入力するか、{{email}} へご連絡ください。',
   },
   unknown: {
     title: 'アカウントは引き継ぎ済みか、削除済みです',

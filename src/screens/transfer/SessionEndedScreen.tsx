@@ -28,7 +28,7 @@ export function SessionEndedScreen({ route }: ScreenProps<'SessionEnded'>): Reac
   const header = (
     <>
       <EmptyState
-        illustration={cause === 'transferred' || cause === 'unknown' ? 'transfer' : 'records'}
+        illustration={cause === 'deleted' || cause === 'missing' ? 'records' : 'transfer'}
         title={title}
         message={t(`sessionEnd.${cause}.message`, { email: config.contactEmail })}
       />

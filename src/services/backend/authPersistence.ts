@@ -1,4 +1,4 @@
-import { getReactNativePersistence, type Persistence } from 'firebase/auth';
+import { getReactNativePersistence, type Auth, type Persistence } from 'firebase/auth';
 import type { SecureStorage } from '../../platform/PlatformServices';
 import { writeSecureItem } from '../storage/writeSecureItem';
 
@@ -18,6 +18,12 @@ function toStorageKey(authKey: string): string {
 /** If its start-up probe write fails, Auth silently keeps every later sign-in in memory only. */
 function isProbeKey(authKey: string): boolean {
   return !authKey.startsWith('firebase:');
+}
+
+/** Returns false when secure storage cannot be read. */
+export async function hasStoredSignIn(auth: Auth, secureStorage: SecureStorage): Promise<boolean> {
+  const key = toStorageKey(`firebase:authUser:${auth.config.apiKey}:${auth.name}`);
+  return (await secureStorage.getItem(key).catch(() => null)) !== null;
 }
 
 export function createAuthPersistence(secureStorage: SecureStorage): Persistence {

@@ -5,6 +5,7 @@ import type { User } from '../../domain/account/user';
 import type { TransferCredentials } from '../../domain/transfer/transfer';
 import { loadAccount, readStoredUser, type Account } from '../account/Account';
 import { runServerAction } from '../account/runServerAction';
+import { hasStoredSignIn } from '../backend/authPersistence';
 import { getFailureReason } from '../backend/failure';
 import type { CoreServices } from '../CoreServices';
 import type { OnboardingDraft } from '../onboarding/onboardingDraft';
@@ -13,7 +14,11 @@ import type { PersistedState } from '../storage/PersistedState';
 import { DEVICE_KEYS, USER_KEYS } from '../storage/storageKeys';
 import { redeemCode, resumeRedemption } from '../transfer/redemption';
 import { decideSessionChange } from './decideSessionChange';
+import { eraseHiddenAccounts, loadHiddenAccount } from './hiddenAccounts';
 import type { SessionEndCause, SessionState } from './SessionState';
+
+/** A server has confirmed that the account was moved or deleted. */
+const FINAL_CAUSES: SessionEndCause[] = ['transferred', 'deleted', 'tokenRevoked'];
 
 function hasUnsentEntries({ localStore }: Account): boolean {
   return localStore.getData().outbox.length > 0;
@@ -27,6 +32,8 @@ export class Session {
   private readonly onboardingDraft: PersistedState<OnboardingDraft>;
   private readonly mutex = new Mutex();
   private cleanups: (() => void)[] = [];
+  /** Whether Auth has had a user since launch. It removes one only for a revoked token. */
+  private wasSignedIn: Promise<boolean>;
 
   constructor(
     services: CoreServices,
@@ -36,6 +43,8 @@ export class Session {
     this.services = services;
     this.deviceStorage = deviceStorage;
     this.onboardingDraft = onboardingDraft;
+    // Read before Auth's start-up request can remove the sign-in.
+    this.wasSignedIn = hasStoredSignIn(services.backend.auth, services.platform.secureStorage);
   }
 
   getAccount(): Account | null {
@@ -56,7 +65,8 @@ export class Session {
       this.activateAccount(await loadAccount(this.services, user));
       resumeRedemption(this.services, user.id)
         .then((isSignedIn) => (isSignedIn ? this.runTransition(() => this.applyAuthUser()) : null))
-        .catch((error: unknown) => this.reportError(error));
+        .catch(this.reportError);
+      await eraseHiddenAccounts(this.services, user.id).catch(this.reportError);
     });
   }
 
@@ -65,6 +75,7 @@ export class Session {
     const account = await loadAccount(this.services, user);
     await account.user.update(user);
     await this.deviceStorage.write(DEVICE_KEYS.currentUserId, user.id);
+    this.wasSignedIn = Promise.resolve(true);
     this.activateAccount(account);
     await this.onboardingDraft.reset();
   }
@@ -113,6 +124,7 @@ export class Session {
     await backend.applyRequestTimeout(backend.auth.authStateReady()).catch((error: unknown) => {
       if (!isOnboarding) throw error;
     });
+    const endCause = (await this.wasSignedIn) ? 'tokenRevoked' : 'unknown';
     const account = this.getLoadedAccount();
     const change = decideSessionChange({
       authUser: backend.auth.currentUser,
@@ -120,9 +132,16 @@ export class Session {
       isOnboarding,
     });
 
-    if (change === 'openOnboarding') this.setState({ status: 'signedOut' });
-    if (change === 'revokeAccount' && account) this.revokeAccount(account, 'unknown');
+    if (change === 'openOnboarding') await this.openOnboarding(isOnboarding);
+    if (change === 'revokeAccount' && account) this.revokeAccount(account, endCause);
     if (change === 'openAuthUser') await this.openAuthUser(account);
+  }
+
+  /** A hidden account is shown first, unless that would interrupt a started onboarding. */
+  private async openOnboarding(isStarted: boolean): Promise<void> {
+    const account = isStarted ? null : await loadHiddenAccount(this.services);
+    if (account === null) this.setState({ status: 'signedOut' });
+    else this.revokeAccount(account, 'unknown');
   }
 
   private async openAuthUser(oldAccount: Account | null): Promise<void> {
@@ -151,9 +170,9 @@ export class Session {
     ];
   }
 
-  /** Erases at once only if the server has moved or deleted the account, and no entry is unsent. */
+  /** Erases at once only if `cause` is final and no entry is unsent. */
   private revokeAccount(account: Account, cause: SessionEndCause): void {
-    const isFinal = cause === 'transferred' || cause === 'deleted';
+    const isFinal = FINAL_CAUSES.includes(cause);
     if (isFinal && !hasUnsentEntries(account)) return void this.eraseAccount(account, cause);
 
     this.setState({ status: 'revoked', account, cause });
@@ -166,7 +185,7 @@ export class Session {
     await this.deviceStorage.remove(DEVICE_KEYS.currentUserId);
     await this.onboardingDraft.reset();
     queryClient.clear();
-    await platform.sharing.deleteSharedFiles().catch((error: unknown) => this.reportError(error));
+    await platform.sharing.deleteSharedFiles().catch(this.reportError);
   }
 
   private getLoadedAccount(): Account | null {
@@ -174,10 +193,10 @@ export class Session {
     return 'account' in state ? state.account : null;
   }
 
-  private reportError(error: unknown): void {
+  private readonly reportError = (error: unknown): void => {
     if (getFailureReason(error) !== 'unexpected') return;
     this.services.platform.crashReporter.reportError(error);
-  }
+  };
 
   /** Leaving `signedIn` stops that account's listeners, sync and writes. */
   private setState(state: SessionState): void {

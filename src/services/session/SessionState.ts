@@ -2,8 +2,11 @@ import type { RevocationCause } from '../../domain/api/refusalReason';
 import type { Account } from '../account/Account';
 import type { FailureReason } from '../backend/failure';
 
-/** `unknown`: Auth has no user, which follows a transfer, a deletion or a loss of secure storage. */
-export type SessionEndCause = RevocationCause | 'unknown';
+/**
+ * `tokenRevoked`: Auth's server rejected the stored sign-in, as after a transfer or a deletion.
+ * `unknown`: secure storage had no sign-in at launch, as after a restore of the phone's backup.
+ */
+export type SessionEndCause = RevocationCause | 'tokenRevoked' | 'unknown';
 
 export type SessionState =
   | { status: 'loading' }

@@ -18,8 +18,9 @@ export const DEVICE_KEYS = {
   currentUserId: 'currentUserId',
 } as const;
 
+export const USERS_PREFIX = 'users/';
 export function getUserPrefix(userId: string): string {
-  return `users/${userId}/`;
+  return `${USERS_PREFIX}${userId}/`;
 }
 export const USER_KEYS = {
   user: 'user',

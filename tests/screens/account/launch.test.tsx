@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { combineDateAndTime, MINUTE_MS } from '../../../src/domain/dates';
 import {
+  isAuthRequest,
   network,
   replyWithError,
   stallRequests,
@@ -8,8 +9,6 @@ import {
 } from '../../support/phone/network';
 import { expectText, launchApp, pressControl, waitForSync } from '../../support/phone/screens';
 import { createSignedInPhone } from '../../support/phone/TestPhone';
-
-const isAuthRequest = ({ url }) => /identitytoolkit|securetoken/.test(url);
 
 let phone;
 

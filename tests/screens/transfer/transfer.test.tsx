@@ -4,9 +4,11 @@ import { readUser } from '../../support/account/testUsers';
 import { openMenuRow } from '../../support/menu/openMenuRow';
 import {
   dropRequests,
+  isAuthRequest,
   isCallTo,
   isFirestoreWrite,
   network,
+  replyWithError,
   stallRequests,
   waitForIdleNetwork,
 } from '../../support/phone/network';
@@ -215,6 +217,13 @@ describe('the old phone', () => {
     phone.lifecycle.enterForeground();
     await expectText('Get started');
     await expectText('Your account moved to another phone');
+  });
+
+  it('opens the welcome screen when Auth rejects its token at launch', async () => {
+    replyWithError(isAuthRequest, 400, 'TOKEN_EXPIRED');
+    await launchApp(phone);
+    await expectText('Get started');
+    await expectText('Your account was moved or deleted');
   });
 
   it('lists an unsent entry again after an offline restart', async () => {

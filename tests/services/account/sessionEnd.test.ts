@@ -1,7 +1,14 @@
 import { getUserRef } from '../../../functions/src/firestore/collections';
 import { SECOND_MS } from '../../../src/domain/dates';
 import { readUser } from '../../support/account/testUsers';
-import { dropReplies, isCallTo, network, waitForIdleNetwork } from '../../support/phone/network';
+import {
+  dropReplies,
+  isAuthRequest,
+  isCallTo,
+  network,
+  replyWithError,
+  waitForIdleNetwork,
+} from '../../support/phone/network';
 import { createSignedInPhone, TestPhone } from '../../support/phone/TestPhone';
 import { savePendingWeight } from '../../support/records/phoneRecords';
 import { readRecords } from '../../support/records/storedRecords';
@@ -53,6 +60,28 @@ describe.each([
   it(`deleteAccount ends the session as ${cause}`, async () => {
     await Promise.allSettled([phone.services.session.deleteAccount(phone.account)]);
     await expectSessionState({ status: 'signedOut', endCause: cause });
+  });
+});
+
+// The Auth emulator accepts revoked tokens.
+describe('when Auth replies TOKEN_EXPIRED', () => {
+  beforeEach(() => replyWithError(isAuthRequest, 400, 'TOKEN_EXPIRED'));
+
+  it('a launch erases the local data when no entry is unsent', async () => {
+    await phone.startApp();
+    await expectSessionState({ status: 'signedOut', endCause: 'tokenRevoked' });
+    expect(hasLocalData()).toBe(false);
+  });
+
+  it('a launch keeps the account loaded when an entry is unsent', async () => {
+    await savePendingWeight(phone);
+    await phone.startApp();
+    await expectSessionState({ status: 'revoked', cause: 'tokenRevoked' });
+  });
+
+  it('a token refresh ends the session', async () => {
+    await expect(phone.services.backend.auth.currentUser.getIdToken(true)).rejects.toThrow();
+    await expectSessionState({ status: 'signedOut', endCause: 'tokenRevoked' });
   });
 });
 

@@ -20,6 +20,10 @@ export function isFirestoreWrite({ url }: RecordedRequest) {
   return url.includes('documents:commit');
 }
 
+export function isAuthRequest({ url }: RecordedRequest) {
+  return /identitytoolkit|securetoken/.test(url);
+}
+
 export function isCallTo(functionName: string) {
   return ({ url }: RecordedRequest) => url.endsWith(`/${functionName}`);
 }
