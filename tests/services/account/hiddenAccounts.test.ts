@@ -27,7 +27,10 @@ describe('an account that format version 1 stored without currentUserId', () => 
   it('is loaded as revoked, with its unsent entries', () => {
     const { status, account } = getSessionState();
     expect(status).toBe('revoked');
-    expect(account.localStore.getData().outbox).toMatchObject([{ value: { weightKg: 64.2 } }]);
+    expect(account.localStore.getData().outbox).toMatchObject([
+      { value: { weightKg: 64.2 } },
+      { value: { deleted: true } },
+    ]);
   });
 
   it('is removed by eraseAccount', async () => {
