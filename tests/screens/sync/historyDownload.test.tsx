@@ -27,7 +27,7 @@ it('shows today’s steps on Home while the download gets no reply', async () =>
 
   await launchApp(phone);
 
-  expect(await screen.findByRole('button', { name: /4,200 steps/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /^Today: 4,200 of/ })).toBeVisible();
 });
 
 /** Records shows the chart's card only once the phone has a record. */
