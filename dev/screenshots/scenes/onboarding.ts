@@ -24,7 +24,6 @@ export const showOnboarding: Scene = async (phone, capture) => {
   await capture('onboarding-birth-year');
   // From age 65 the preview's steps meet the default goal, and a milestone dialog covers Home.
   await phone.pressControl(String(getYear(toDateKey(Date.now())) - 64), 'radio');
-  await capture('onboarding-profile');
 
   await phone.updateSimulator({ network: 'offline' });
   await phone.pressControl(t('common.continue'));
@@ -35,7 +34,6 @@ export const showOnboarding: Scene = async (phone, capture) => {
   await capture('onboarding-municipality');
   await phone.pressControl(t('common.continue'));
 
-  await capture('onboarding-group');
   await phone.fillField(t('groups.joinCode'), '0000 0000');
   await phone.pressControl(t('groups.join'));
   await phone.waitForText(t('failure.invalid_code'));

@@ -25,9 +25,11 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const { colors, language } = useTheme();
   const textStyle = useTypography(variant, maxScale);
+  // Selectable text is prose, and a copy of it must not contain word joiners.
+  const hasPhraseBreaks = language === 'ja' && !textProps.selectable;
   const content = useMemo(
-    () => (language === 'ja' && typeof children === 'string' ? bindPhrases(children) : children),
-    [children, language],
+    () => (hasPhraseBreaks && typeof children === 'string' ? bindPhrases(children) : children),
+    [children, hasPhraseBreaks],
   );
   return (
     <Text

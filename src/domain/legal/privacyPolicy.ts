@@ -16,7 +16,7 @@ export function getPrivacyPolicy(
       },
       {
         heading: '2. ヘルスケア・ヘルスコネクトとカメラ',
-        body: '許可をいただいた場合に限り、歩数だけを読み取ります。書き込みは行いません。許可は、スマートフォンの設定からいつでも取り消せます。カメラはイベントのQRコードの読み取りだけに使い、画像は保存も送信もしません。Android では、読み取りに使う Google の ML Kit が、端末と利用状況の情報を Google に送ることがあります。',
+        body: '許可をいただいた場合に限り、歩数だけを読み取ります。書き込みは行いません。許可は、スマートフォンの設定からいつでも取り消せます。カメラはイベントとグループのQRコードの読み取りだけに使い、画像は保存も送信もしません。Android では、読み取りに使う Google の ML Kit が、端末と利用状況の情報を Google に送ることがあります。',
       },
       {
         heading: '3. 利用目的',
@@ -46,7 +46,7 @@ export function getPrivacyPolicy(
       },
       {
         heading: '2. Apple Health, Health Connect and the camera',
-        body: 'With your permission, we read your steps and nothing else. We write nothing. You can withdraw permission at any time in your phone’s settings. The camera is used only to scan event QR codes; no image is stored or sent. On Android, scanning uses Google’s ML Kit, which may send device and usage data to Google.',
+        body: 'With your permission, we read your steps and nothing else. We write nothing. You can withdraw permission at any time in your phone’s settings. The camera is used only to scan event and group QR codes; no image is stored or sent. On Android, scanning uses Google’s ML Kit, which may send device and usage data to Google.',
       },
       {
         heading: '3. How we use it',

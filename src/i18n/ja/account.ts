@@ -5,7 +5,7 @@ export const editProfile = {
 
 export const deleteAccount = {
   warningTitle: '削除すると元に戻せません',
-  warningMessage: '引き継ぎコードや復旧コードも使えなくなります。',
+  warningMessage: '引き継ぎや復旧のコードも無効になります。',
   categoriesTitle: '削除されるもの',
   categories: {
     records: { title: 'すべての歩数と健康記録', detail: '血圧、体重、食事、健診の記録' },

@@ -23,7 +23,7 @@ export const sources = {
       summary:
         '少し休んでから測り直します。高いままのときや症状があるときは、すぐに医療機関に連絡します。',
       title: 'When To Call 911 About High Blood Pressure',
-      publisher: 'アメリカ心臓協会（英語）',
+      publisher: 'アメリカ心臓協会（英語）。日本の救急は119番',
     },
     bmi: {
       heading: 'BMI',
