@@ -18,7 +18,8 @@ interface SparklineProps {
 
 /** Decorative: its card states the figures. */
 export function Sparkline({ series: { name, points }, minSpan }: SparklineProps): ReactNode {
-  const color = useTheme().colors[SERIES_STYLES[name].color];
+  const { colors } = useTheme();
+  const color = colors[SERIES_STYLES[name].color];
   const values = points.map(({ value }) => value);
   const middle = (Math.max(...values) + Math.min(...values)) / 2;
   const span = Math.max(Math.max(...values) - Math.min(...values), minSpan);
@@ -30,6 +31,9 @@ export function Sparkline({ series: { name, points }, minSpan }: SparklineProps)
   return (
     <View aria-hidden>
       <Svg width="100%" height={HEIGHT}>
+        {points.length === 1 && (
+          <Line x2="100%" y1="50%" y2="50%" stroke={colors.outline} strokeDasharray={[2, 4]} />
+        )}
         {vertices.map(({ x, y }, index) => {
           const next = vertices[index + 1];
           if (!next) return <Circle key={x} cx={x} cy={y} r={DOT_RADIUS} fill={color} />;
