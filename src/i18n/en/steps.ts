@@ -1,6 +1,6 @@
 export const stepGoal = {
   title: 'Daily goal',
-  notChosen: '{{goal, number}} steps suggested. Choose your own',
+  notChosen: '{{goal, number}} steps for now. Choose your own',
   field: 'Steps a day',
   hint: 'It applies from today, and does not change how you earn points.',
   decrease: 'Lower',

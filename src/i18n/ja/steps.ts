@@ -7,7 +7,7 @@ export const stepGoal = {
   increase: '増やす',
   suggestion: 'おすすめは{{goal, number}}歩です',
   guideline:
-    '国の身体活動・運動ガイド2023の目安は1日{{adultSteps, number}}歩、{{seniorAge}}歳以上は{{seniorSteps, number}}歩です。体調に合わせて、無理のない歩数を選びましょう。',
+    '国の目安は1日{{adultSteps, number}}歩、{{seniorAge}}歳以上は{{seniorSteps, number}}歩です。体調に合わせて、無理のない歩数を選びましょう。',
   averageAndGuideline: '最近は1日平均{{averageSteps, number}}歩です。{{guideline}}',
   useSuggestion: '{{goal, number}}歩にする',
   saved: '目標を保存しました',
