@@ -9,9 +9,8 @@ import { useGroup } from '../../hooks/groups/useGroup';
 import { useToast } from '../../hooks/ui/useToast';
 import { setContestEntry } from '../../services/contests/contestEntry';
 import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
-import { ConfirmationButtons } from '../groups/ConfirmationButtons';
 import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
+import { ConfirmationDialog } from '../ui/Confirmation';
 import { FieldError } from '../ui/form/FieldError';
 
 function EnterButton({
@@ -58,13 +57,11 @@ function WithdrawButton({ contestId }: { contestId: string }): ReactNode {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Dialog
+        <ConfirmationDialog
           title={t('contests.withdraw.title')}
-          message={confirmation.message}
+          confirmation={confirmation}
           onClose={closeDialog}
-        >
-          <ConfirmationButtons confirmation={confirmation} onClose={closeDialog} />
-        </Dialog>
+        />
       )}
     </>
   );

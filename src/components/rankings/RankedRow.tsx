@@ -58,7 +58,7 @@ export function RankedRow({
     ? t('rankings.rank', { rank: row.rank })
     : formatter.formatNumber(row.rank);
   const rankColor = isRanked && row.rank <= MAX_MEDAL_RANK ? 'points' : 'onSurfaceVariant';
-  const avatarColor = isRanked ? getAvatarColor(name) : 'onSurfaceVariant';
+  const avatarColor = isRanked && row.label !== null ? getAvatarColor(name) : 'onSurfaceVariant';
   const ownFill = { backgroundColor: applyOpacity(colors.primary, OPACITY.tintFill) };
   const stepsText = isStacked
     ? t('units.stepCount', { count: row.avgSteps })

@@ -41,7 +41,7 @@ export const groups = {
     message: 'このグループからの招待です。',
     failedTitle: '招待を確認できませんでした',
     expired: 'このリンクは使えなくなっています。新しいリンクを送ってもらってください。',
-    pendingTitle: 'グループに招待されています',
+    pendingTitle: 'グループへの招待があります',
     pendingMessage: '参加コードは、登録の途中で自動で入力されます。',
     memberTitle: 'すでにグループに参加しています',
     memberMessage:
@@ -53,7 +53,7 @@ export const groups = {
     hint: '招待のQRコードを、枠の中に写してください。',
     invalid: 'グループの招待のQRコードではありません。',
   },
-  weekRank: '今週は{{rowCount, number}}組中 {{rank, number}}位 · 平均 {{avgSteps, number}}歩',
+  weekRank: '今週は{{rowCount, number}}組中 {{rank, number}}位 · 平均\u00A0{{avgSteps, number}}歩',
   members: 'メンバー',
   unsyncedMembers: {
     week: '今週の歩数がまだ届いていない人',

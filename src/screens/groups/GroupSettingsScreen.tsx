@@ -3,8 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmationButtons } from '../../components/groups/ConfirmationButtons';
-import { Dialog } from '../../components/ui/Dialog';
+import { ConfirmationDialog } from '../../components/ui/Confirmation';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
@@ -51,13 +50,11 @@ export function GroupSettingsScreen({ navigation }: ScreenProps<'GroupSettings'>
       runAction: () => ACTIONS[action](account),
     };
     return (
-      <Dialog
+      <ConfirmationDialog
         title={t(`groups.${action}.title`)}
-        message={confirmation.message}
+        confirmation={confirmation}
         onClose={closeDialog}
-      >
-        <ConfirmationButtons confirmation={confirmation} onClose={closeDialog} />
-      </Dialog>
+      />
     );
   }
 

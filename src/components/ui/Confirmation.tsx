@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useFailureMessage } from '../../hooks/ui/useFailureMessage';
 import { useToast } from '../../hooks/ui/useToast';
 import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
-import { Button } from '../ui/Button';
-import { FieldError } from '../ui/form/FieldError';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { FieldError } from './form/FieldError';
 
 export interface Confirmation {
   message: string;
@@ -14,16 +15,13 @@ export interface Confirmation {
   runAction: () => Promise<void>;
 }
 
-interface ConfirmationButtonsProps {
+interface ConfirmationProps {
   confirmation: Confirmation;
   onClose: () => void;
 }
 
 /** For a dialog or sheet. A failure is shown in place, because the modal would cover a toast. */
-export function ConfirmationButtons({
-  confirmation,
-  onClose,
-}: ConfirmationButtonsProps): ReactNode {
+export function ConfirmationButtons({ confirmation, onClose }: ConfirmationProps): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const action = useMutation({
@@ -49,5 +47,17 @@ export function ConfirmationButtons({
         onPress={onClose}
       />
     </>
+  );
+}
+
+export function ConfirmationDialog({
+  title,
+  confirmation,
+  onClose,
+}: ConfirmationProps & { title: string }): ReactNode {
+  return (
+    <Dialog title={title} message={confirmation.message} onClose={onClose}>
+      <ConfirmationButtons confirmation={confirmation} onClose={onClose} />
+    </Dialog>
   );
 }
