@@ -47,6 +47,7 @@ export class PreviewPhone {
 
     const page = await browser.newPage({
       viewport: { width, height },
+      timezoneId: 'Asia/Tokyo',
       reducedMotion: 'reduce',
       permissions: ['clipboard-write'],
       storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
