@@ -57,7 +57,6 @@ export const showRankings: Scene = async (phone, capture) => {
   await waitForPinnedRow(phone);
   await capture('ranking-group');
   await phone.pressControl(FIRST_ROW_LABEL);
-  await capture('ranking-name-actions');
   await phone.pressControl(t('publicNames.report'));
   await capture('ranking-name-report');
   await phone.pressControl(t('common.cancel'));
