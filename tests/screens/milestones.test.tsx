@@ -5,7 +5,7 @@ import { readUser } from '../support/account/testUsers';
 import { createEstablishedPhone } from '../support/phone/establishedPhone';
 import { network } from '../support/phone/network';
 import { eraseLocalData } from '../support/phone/reinstallApp';
-import { expectText, launchApp, pressControl, waitForSync } from '../support/phone/screens';
+import { expectText, launchApp, pressControl } from '../support/phone/screens';
 import { createSignedInPhone } from '../support/phone/TestPhone';
 import { storeRecord } from '../support/records/storedRecords';
 import { createTestContext } from '../support/server/contexts';
