@@ -77,7 +77,7 @@ export const recordForm = {
   dietChoices: { vegetables: '野菜を食べた', breakfast: '朝食を食べた', lessSalt: '塩分を控えた' },
   dietHint: '1つにつき{{itemPoints}}ポイントたまります。',
   checkupQuestion: '受けた健診を選んでください',
-  checkupHint: '種類ごとに年度に1回、{{points}}ポイントたまります。',
+  checkupHint: '種類ごとに年度に1回、{{points}}ポイントがたまります。',
   checkupCapHint:
     'このポイントが付くと、今日の上限（{{cap}}ポイント）に達します。今日の血圧・体重・食事は、先に、または一緒に保存してください。',
   changeTime: '日時を変更',
@@ -85,7 +85,7 @@ export const recordForm = {
     bp: '{{date}} {{time}}（{{slot}}）',
     weight: '{{date}} {{time}}',
     diet: '{{date}} {{time}}',
-    checkup: '受けた日：{{date}}',
+    checkup: '受けた日 {{date}}',
   },
   date: '日付',
   checkupDate: '受けた日',

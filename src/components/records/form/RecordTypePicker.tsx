@@ -67,11 +67,13 @@ export function RecordTypePicker({
               icon={icon}
               color={isSelected || isFilled ? color : 'onSurfaceVariant'}
               size="lg"
+              // With large text, a status in the corner would cover the label.
+              {...(showsStatus && isLargeText && STATUS_STYLES[status])}
             />
             <AppText variant="captionStrong" maxScale={1.5}>
               {t(`records.shortTypes.${type}`)}
             </AppText>
-            {showsStatus && (
+            {showsStatus && !isLargeText && (
               <View style={styles.status}>
                 <Icon {...STATUS_STYLES[status]} size="sm" />
               </View>
