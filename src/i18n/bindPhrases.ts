@@ -23,6 +23,7 @@ const UNBREAKABLE_WORDS = /さんポイント|あと|しくみ|おすすめ|や�
 const POLITE_ENDING = /(?=ください|いただ)|(?<=ません)(?=でした)|(?<=[ァ-ー]{4})(?=しま)/;
 /** BudouX treats a compound name, such as 萩城下町ウォーキング, as one phrase. */
 const KATAKANA_WORD_START = /(?<=[ぁ-ん\u4e00-\u9fff]{3})(?<!さん)(?=[ァ-ヶ][ァ-ー]{3})/;
+const COMPOUND_PART_END = /(?<=・|プライバシー(?=ポリシー))/;
 const END_DATE_START = /(?<=[日）]〜)/;
 
 const parser = new Parser(jaModel);
@@ -47,6 +48,7 @@ export function bindPhrases(text: string): string {
   return splitPhrases(text.replace(SPACE_BEFORE_UNIT, `$1${NO_BREAK_SPACE}`))
     .flatMap((phrase) => phrase.split(POLITE_ENDING))
     .flatMap((phrase) => phrase.split(KATAKANA_WORD_START))
+    .flatMap((phrase) => phrase.split(COMPOUND_PART_END))
     .flatMap((phrase) => phrase.split(END_DATE_START))
     .map((phrase) => phrase.replace(CHARACTER_BEFORE_BREAK, `$&${WORD_JOINER}`))
     .join('');
