@@ -61,9 +61,6 @@ export const showTransfer: Scene = async (phone, capture) => {
   await phone.updateSimulator({ network: 'online' });
   await phone.waitForText(t('sessionEnd.unsentMessage'));
   await capture('transfer-unsent-entries');
-  await phone.pressControl(t('sessionEnd.erase'));
-  await phone.waitForText(t('restore.link'));
-  await capture('transfer-old-phone');
 };
 
 export const showRestore: Scene = async (phone, capture) => {
