@@ -7,17 +7,13 @@ import {
   type StepTotals,
 } from '../../../src/domain/periods';
 import type { StoredDay } from '../../../src/domain/points/settlement';
-import { DAILY_STEP_LIMIT } from '../../../src/domain/steps/dailySteps';
+import { getRankedStepCount } from '../../../src/domain/steps/dailySteps';
 import type { UserDocument } from '../firestore/userDocument';
 
 type RankedSteps = Pick<
   UserDocument,
   'rankedStepsByDate' | 'stepTotals' | 'municipalityIdsByPeriod'
 >;
-
-function getRankedStepCount({ steps: reading }: StoredDay): number {
-  return reading?.source === 'health' && reading.steps <= DAILY_STEP_LIMIT ? reading.steps : 0;
-}
 
 /**
  * Applies `days` to the user's copy of the daily counts, and sums each period that contains one of
@@ -31,7 +27,7 @@ export function calculateRankedSteps(
   const keptRange = getTrailingRange(today, CONTEST_HISTORY_DAY_COUNT);
   const rankedDays = Object.entries({
     ...stored.rankedStepsByDate,
-    ...Object.fromEntries(days.map((day) => [day.date, getRankedStepCount(day)])),
+    ...Object.fromEntries(days.map((day) => [day.date, getRankedStepCount(day.steps)])),
   }).filter(([date, steps]) => steps > 0 && isInRange(date, keptRange));
 
   const currentPeriods = listCurrentPeriods(today);

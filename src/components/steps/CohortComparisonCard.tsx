@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { getMonthRange, type MonthKey } from '../../domain/dates';
 import { countElapsedDays, type Period } from '../../domain/periods';
 import { calculateAverageSteps } from '../../domain/rankings/rankEntries';
-import { omitDaysAboveLimit, type DailySteps } from '../../domain/steps/dailySteps';
-import { getStepTrend, sumQuantity } from '../../domain/steps/stepSummary';
+import { getRankedStepCount, type DailySteps } from '../../domain/steps/dailySteps';
+import { getStepTrend } from '../../domain/steps/stepSummary';
 import { useCohortAverage } from '../../hooks/rankings/useCohortAverage';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import type { ColorToken } from '../../theme/colors';
@@ -29,7 +29,7 @@ export function CohortComparisonCard({ month, days }: CohortComparisonCardProps)
 
   const { sex, minAge, maxAge, avgSteps: cohortAverage } = cohort;
   const period: Period = { type: 'month', ...getMonthRange(month) };
-  const totalSteps = sumQuantity(omitDaysAboveLimit(days), 'steps');
+  const totalSteps = days.reduce((total, day) => total + getRankedStepCount(day), 0);
   const ownAverage = calculateAverageSteps(totalSteps, countElapsedDays(period, today));
   const difference = ownAverage - cohortAverage;
   const ages =

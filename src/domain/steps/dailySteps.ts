@@ -53,3 +53,7 @@ export function calculateDailySteps(
     exceedsStepLimit: steps > DAILY_STEP_LIMIT,
   };
 }
+
+export function getRankedStepCount(reading: Pick<StepReading, 'source' | 'steps'> | null): number {
+  return reading?.source === 'health' && reading.steps <= DAILY_STEP_LIMIT ? reading.steps : 0;
+}

@@ -54,7 +54,7 @@ export const cohortComparison = {
     down: 'The average is {{steps, number}} more steps a day. Go at your own pace.',
   },
   method:
-    'Averaged as in the rankings: today is included, and a day without steps counts as 0. Yours also includes typed steps.',
+    'Averaged as in the rankings: today is included, and a day without steps counts as 0. Typed steps do not count.',
 };
 
 export const health = {

@@ -113,8 +113,7 @@ it('compares the month with residents of the same age band and sex', async () =>
     });
   }
   await handleComputeRankings(createTestContext());
-  // Manual steps keep this resident out of the published average.
-  await phone.account.steps.saveManualSteps(today, 1500 * dayCount);
+  phone.healthStore.stepsByDate = { [today]: 1500 * dayCount };
   await launchApp(phone);
 
   await pressControl('Last 7 days, Step history');
