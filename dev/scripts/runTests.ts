@@ -22,22 +22,22 @@ async function runStages(stages: Stage[]): Promise<unknown[]> {
 }
 
 runScript(async () => {
+  const staticChecks = runStages([
+    () => runProcess('npm', ['run', 'typecheck']),
+    () => runProcess('npm', ['run', 'lint']),
+  ]);
+
   // The optimising compiler and concurrent collector would take cores from the tests.
   process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xmn512m';
   // With this option, all functions share one process instead of starting one each.
-  const emulatorsStarted = startEmulators(['--inspect-functions', String(INSPECTOR_PORT)]);
+  await startEmulators(['--inspect-functions', String(INSPECTOR_PORT)]);
+
   const errorLists = await Promise.all([
+    staticChecks,
+    staticChecks.then(() => runStages([() => runJest(1, ['--selectProjects', ...HTTP_PROJECTS])])),
+    runStages([() => runJest(1, ['--selectProjects', 'browser'])]),
     runStages([
-      () => runProcess('npm', ['run', 'typecheck']),
-      () => runProcess('npm', ['run', 'lint']),
-      () => emulatorsStarted.then(() => runJest(1, ['--selectProjects', ...HTTP_PROJECTS])),
-    ]),
-    runStages([() => emulatorsStarted.then(() => runJest(1, ['--selectProjects', 'browser']))]),
-    runStages([
-      () =>
-        emulatorsStarted.then(() =>
-          runJest(WORKER_COUNT, ['--ignoreProjects', 'benchmark', 'browser', ...HTTP_PROJECTS]),
-        ),
+      () => runJest(WORKER_COUNT, ['--ignoreProjects', 'benchmark', 'browser', ...HTTP_PROJECTS]),
     ]),
   ]);
   const errors = errorLists.flat();
