@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import seedrandom from 'seedrandom';
 import type { DateKey } from '../../../../src/domain/dates';
 import type { HealthRecord } from '../../../../src/domain/records/healthRecord';
@@ -25,6 +26,8 @@ export class FaultSimulation {
     Object.keys(FAULT_PROBABILITIES).map((fault) => [fault, 0]),
   );
   areFaultsEnabled = true;
+  /** The record that the current operation saves or deletes. */
+  attemptedRecord: HealthRecord | null = null;
   private readonly operationRandom;
   private readonly faultRandom;
   private operationCount = 0;
@@ -58,7 +61,21 @@ export class FaultSimulation {
     await this.deliverDelayedRequests(this.operationCount);
 
     const crash = new Promise((resolve) => (this.signalCrash = () => resolve('crashed')));
-    if ((await Promise.race([operation(this), crash])) === 'crashed') await this.restartApp();
+    this.attemptedRecord = null;
+    if ((await Promise.race([operation(this), crash])) !== 'crashed') return;
+
+    // A crash can fall between a save's storage write and its result. The save then counts.
+    const killedStore = this.phone.account?.localStore;
+    await this.restartApp();
+    const isStored = killedStore
+      ?.getData()
+      .outbox.some(({ value }) => isDeepStrictEqual(value, this.attemptedRecord));
+    if (isStored) this.applySavedRecord(this.attemptedRecord);
+  }
+
+  applySavedRecord(record: HealthRecord) {
+    if (record.deleted) this.savedRecords.delete(record.id);
+    else this.savedRecords.set(record.id, record);
   }
 
   /** Does not wait for the requests of the killed process, which can still reach the server. */

@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, getTrailingRange, MINUTE_MS } from '../../../../src/domain/dates';
 import {
   CHECKUP_KINDS,
+  createHealthRecord,
   DIET_ITEMS,
   RECORD_TYPES,
+  toDeletedRecord,
 } from '../../../../src/domain/records/healthRecord';
-import { deleteRecord, saveRecord } from '../../../../src/services/records/recordService';
+import { saveRecords } from '../../../../src/services/records/recordService';
 import { selectRecords } from '../../../../src/services/storage/localDataSelectors';
 import type { FaultSimulation } from './FaultSimulation';
 
@@ -31,11 +33,16 @@ function getRandomVisibleRecord(simulation: FaultSimulation) {
   return simulation.getRandomElement(selectRecords(phone.account.localStore.getData(), range));
 }
 
-async function saveDraft({ phone, savedRecords }: FaultSimulation, draft) {
-  await saveRecord(phone.account, draft).then(
-    (record) => savedRecords.set(record.id, record),
+async function saveRecord(simulation: FaultSimulation, record) {
+  simulation.attemptedRecord = record;
+  await saveRecords(simulation.phone.account, [record]).then(
+    () => simulation.applySavedRecord(record),
     ignoreStorageFailure,
   );
+}
+
+function saveDraft(simulation: FaultSimulation, draft) {
+  return saveRecord(simulation, createHealthRecord(draft, simulation.phone.clock.getTime()));
 }
 
 function addRecord(simulation: FaultSimulation) {
@@ -52,10 +59,7 @@ async function editRecord(simulation: FaultSimulation) {
 async function removeRecord(simulation: FaultSimulation) {
   const record = getRandomVisibleRecord(simulation);
   if (record === undefined) return;
-  await deleteRecord(simulation.phone.account, record).then(
-    () => simulation.savedRecords.delete(record.id),
-    ignoreStorageFailure,
-  );
+  await saveRecord(simulation, toDeletedRecord(record, simulation.phone.clock.getTime()));
 }
 
 async function enterManualSteps(simulation: FaultSimulation) {
