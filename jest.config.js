@@ -93,7 +93,12 @@ module.exports = {
       // Selects the builds of the Firebase SDK that a phone runs.
       testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     },
-    createNativeProject('android', 'screens', ['tests/screens/**/*.test.tsx'], PHONE_SETUP),
+    {
+      ...createNativeProject('android', 'screens', ['tests/screens/**/*.test.tsx'], PHONE_SETUP),
+      moduleNameMapper: {
+        '^lucide-react-native/icons/': '<rootDir>/tests/support/setup/mockIcon.ts',
+      },
+    },
     createAcceptanceProject('ios'),
     createAcceptanceProject('android'),
     {

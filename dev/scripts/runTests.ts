@@ -1,5 +1,4 @@
 import { availableParallelism } from 'node:os';
-import { INSPECTOR_PORT } from '../emulators/addresses';
 import { startEmulators } from '../emulators/startEmulators';
 import { runProcess, runScript } from './processes';
 
@@ -29,8 +28,7 @@ runScript(async () => {
 
   // The optimising compiler and concurrent collector would take cores from the tests.
   process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xmn512m';
-  // With this option, all functions share one process instead of starting one each.
-  await startEmulators(['--inspect-functions', String(INSPECTOR_PORT)]);
+  await startEmulators({ hasSharedFunctionProcess: true, hasDefaultRules: false });
 
   const errorLists = await Promise.all([
     staticChecks,

@@ -1,5 +1,6 @@
 import { EMULATOR_HOST, FIRESTORE_PORT } from '../../../dev/emulators/addresses';
 import { CALLABLE_NAMES } from '../../../dev/emulators/inProcessCallables';
+import { uploadRules } from '../../../dev/emulators/projects';
 import { createTestUser } from '../../support/account/testUsers';
 import { AUTHENTICATED_INPUTS, VALID_INPUTS } from '../../support/server/callableInputs';
 import {
@@ -42,6 +43,7 @@ let oldIdToken: string;
 let newIdToken: string;
 
 beforeAll(async () => {
+  await uploadRules(TEST_PROJECT_ID);
   const owner = await createTestUser(createTestContext());
   userId = owner.userId;
   oldIdToken = await createIdToken(userId);
