@@ -4,8 +4,6 @@ import { runProcess, runScript } from './processes';
 
 /** These share the one project that the Functions emulator serves, so their files run serially. */
 const HTTP_PROJECTS = ['http', 'acceptance-ios', 'acceptance-android'];
-/** The emulators and the serial stages need the remaining core. */
-const WORKER_COUNT = Math.max(1, availableParallelism() - 1);
 
 type Stage = () => Promise<void>;
 
@@ -35,7 +33,13 @@ runScript(async () => {
     staticChecks.then(() => runStages([() => runJest(1, ['--selectProjects', ...HTTP_PROJECTS])])),
     runStages([() => runJest(1, ['--selectProjects', 'browser'])]),
     runStages([
-      () => runJest(WORKER_COUNT, ['--ignoreProjects', 'benchmark', 'browser', ...HTTP_PROJECTS]),
+      () =>
+        runJest(availableParallelism(), [
+          '--ignoreProjects',
+          'benchmark',
+          'browser',
+          ...HTTP_PROJECTS,
+        ]),
     ]),
   ]);
   const errors = errorLists.flat();

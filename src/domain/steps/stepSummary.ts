@@ -18,7 +18,7 @@ export type StepTrend = 'up' | 'steady' | 'down';
 /** A smaller change in the daily average is not reported as a rise or a fall. */
 const MIN_TREND_STEPS = 100;
 
-export function sumQuantity(days: DailySteps[], quantity: StepQuantity): number {
+function sumQuantity(days: DailySteps[], quantity: StepQuantity): number {
   return days.reduce((total, day) => total + day[quantity], 0);
 }
 

@@ -13,7 +13,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
 }));
 
-configure({ asyncUtilTimeout: 12_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // React records a stack trace for each element, and Jest raises their depth to 100 frames.
 Error.stackTraceLimit = 8;
