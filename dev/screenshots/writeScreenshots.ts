@@ -4,6 +4,7 @@ import { launchChromium } from '../../scripts/launchChromium';
 import { startEmulators } from '../emulators/startEmulators';
 import { runScript } from '../scripts/processes';
 import { captureScreen } from './captureScreen';
+import { listSplitWords } from './listSplitWords';
 import { PreviewPhone } from './PreviewPhone';
 import { exportPreview, servePreview } from './previewServer';
 import type { Scene } from './Scene';
@@ -21,6 +22,9 @@ async function captureScene(phone: PreviewPhone, scene: Scene): Promise<Map<stri
   try {
     await scene(phone, async (name) => {
       images.set(name, await captureScreen(phone, `${directory}/${name}.png`));
+      for (const word of await listSplitWords(phone.page)) {
+        console.warn(`${directory}/${name}.png splits a word: ${word}`);
+      }
     });
     return images;
   } catch (cause) {

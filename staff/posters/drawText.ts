@@ -1,4 +1,4 @@
-import { splitPhrases } from '../../src/i18n/bindPhrases';
+import { splitPhrases } from '../../src/i18n/splitPhrases';
 import { COLORS } from '../../src/theme/colors';
 
 const LINE_HEIGHT_RATIO = 1.3;
@@ -26,10 +26,10 @@ interface TextStyle {
 
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
-/** Breaks between phrases, and inside one only when it is wider than a line. */
+/** Breaks between phrases or words, and inside a word only when it is wider than a line. */
 function wrapText(document: PDFKit.PDFDocument, text: string, width: number): string[] {
   const isTooWide = (line: string): boolean => document.widthOfString(line.trim()) > width;
-  const segments = splitPhrases(text)
+  const segments = splitPhrases(text, width / document.widthOfString('あ'))
     .flatMap((phrase) => phrase.split(/(?<= )/))
     .flatMap((phrase) => (isTooWide(phrase) ? [...phrase] : phrase));
 

@@ -28,8 +28,11 @@ export function AppText({
   // Selectable text is prose, and a copy of it must not contain word joiners.
   const hasPhraseBreaks = language === 'ja' && !textProps.selectable;
   const content = useMemo(
-    () => (hasPhraseBreaks && typeof children === 'string' ? bindPhrases(children) : children),
-    [children, hasPhraseBreaks],
+    () =>
+      hasPhraseBreaks && typeof children === 'string'
+        ? bindPhrases(children, textStyle.fontSize)
+        : children,
+    [children, hasPhraseBreaks, textStyle.fontSize],
   );
   return (
     <Text

@@ -9,7 +9,7 @@ import { TYPOGRAPHY, type TextVariant } from '../../theme/typography';
 export function useTypography(
   variant: TextVariant,
   maxScale: number = TYPOGRAPHY[variant].maxScale,
-): TextStyle {
+): TextStyle & { fontSize: number } {
   const { fontSize, lineHeight, fontWeight } = TYPOGRAPHY[variant];
   const scale = Math.min(useTheme().textScale, maxScale);
   return { fontSize: fontSize * scale, lineHeight: lineHeight * scale, fontWeight };
