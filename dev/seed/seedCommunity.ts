@@ -1,6 +1,6 @@
 import { getUserRef } from '../../functions/src/firestore/collections';
+import { writeInBatches } from '../../functions/src/firestore/writeInBatches';
 import { handleComputeRankings } from '../../functions/src/rankings/computeRankings';
-import { writeInBatches } from '../../functions/src/rankings/writeInBatches';
 import type { ServerContext } from '../../functions/src/runtime/serverContext';
 import { groupNames } from './communityNames.json';
 import { generateResident } from './generateResident';

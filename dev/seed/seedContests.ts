@@ -3,7 +3,7 @@ import {
   getContestsCollection,
   getTeamsCollection,
 } from '../../functions/src/contests/contestDocuments';
-import { writeInBatches } from '../../functions/src/rankings/writeInBatches';
+import { writeInBatches } from '../../functions/src/firestore/writeInBatches';
 import type { ServerContext } from '../../functions/src/runtime/serverContext';
 import type { Contest } from '../../src/domain/contests/contest';
 import { addDays, DAY_MS, getDayStart, toDateKey } from '../../src/domain/dates';

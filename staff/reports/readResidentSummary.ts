@@ -1,7 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { getRecordsCollection } from '../../functions/src/firestore/collections';
 import type { UserDocument } from '../../functions/src/firestore/userDocument';
-import { readPointsByFiscalYear } from '../../functions/src/points/writePointChanges';
+import { readPointsByFiscalYear } from '../../functions/src/points/readPointsByFiscalYear';
 import type { ServerContext } from '../../functions/src/runtime/serverContext';
 import type { Sex } from '../../src/domain/account/profile';
 import { isTierReached, type Tier } from '../../src/domain/benefits/tier';

@@ -2,7 +2,7 @@ import type { Auth } from 'firebase-admin/auth';
 import { getUserRef, getUsersCollection } from '../../functions/src/firestore/collections';
 import { countDocuments } from '../../functions/src/firestore/countDocuments';
 import type { UserDocument } from '../../functions/src/firestore/userDocument';
-import { writeInBatches } from '../../functions/src/rankings/writeInBatches';
+import { writeInBatches } from '../../functions/src/firestore/writeInBatches';
 import { writeAuditEntry } from '../runtime/auditLog';
 import { CommandError } from '../runtime/CommandError';
 import { createProgressCounter } from '../runtime/createProgressCounter';

@@ -5,7 +5,7 @@ import {
   getRecordsCollection,
 } from '../../functions/src/firestore/collections';
 import type { UserDocument } from '../../functions/src/firestore/userDocument';
-import { readPointsByFiscalYear } from '../../functions/src/points/writePointChanges';
+import { readPointsByFiscalYear } from '../../functions/src/points/readPointsByFiscalYear';
 import { getTierStatus } from '../../src/domain/benefits/tier';
 import {
   getDayStart,

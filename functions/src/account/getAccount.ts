@@ -2,7 +2,6 @@ import type { GetAccountResult } from '../../../src/domain/api/account';
 import { toUser } from '../firestore/userDocument';
 import { findCurrentUser } from '../runtime/currentUser';
 import type { CallerContext } from '../runtime/serverContext';
-import { confirmRedemption } from '../transfer/confirmRedemption';
 
 /**
  * Distinguishes a missing account from a revoked session. A direct read of the user document
@@ -10,5 +9,5 @@ import { confirmRedemption } from '../transfer/confirmRedemption';
  */
 export async function handleGetAccount(context: CallerContext): Promise<GetAccountResult> {
   const user = await findCurrentUser(context);
-  return { user: user === null ? null : toUser(await confirmRedemption(context, user)) };
+  return { user: user === null ? null : toUser(user) };
 }

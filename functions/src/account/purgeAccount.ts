@@ -1,8 +1,8 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { getUserRef, getUsersCollection } from '../firestore/collections';
+import { deleteQueryResults } from '../firestore/writeInBatches';
 import { removeUserFromGroup } from '../groups/leaveGroup';
 import { removeUserFromRankings } from '../rankings/removeUserFromRankings';
-import { deleteQueryResults } from '../rankings/writeInBatches';
 import { ignoreMissingAuthUser } from '../runtime/authErrors';
 import type { Caller, ServerContext } from '../runtime/serverContext';
 import { getUserCodesQuery } from '../transfer/transferCodes';

@@ -1,5 +1,5 @@
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
-import { writeInBatches } from '../rankings/writeInBatches';
+import { writeInBatches } from '../firestore/writeInBatches';
 
 /** Removes the card number and free text. The operator, the time and the command remain. */
 export async function redactStaffLog(firestore: Firestore, userId: string): Promise<void> {

@@ -4,11 +4,11 @@ import { CONTEST_HISTORY_DAY_COUNT, type Contest } from '../../../src/domain/con
 import { getDayStart, getTrailingRange, HOUR_MS, toDateKey } from '../../../src/domain/dates';
 import { getLastUploadDate } from '../../../src/domain/periods';
 import { getContestRankingId } from '../../../src/domain/rankings/ranking';
+import { writeInBatches } from '../firestore/writeInBatches';
 import type { Population } from '../rankings/population';
 import { stageRanking, type StagedRanking } from '../rankings/publishRanking';
 import type { PublishedRanking } from '../rankings/rankingDocuments';
 import { readRosters, type Rosters } from '../rankings/rosters';
-import { writeInBatches } from '../rankings/writeInBatches';
 import type { ServerContext } from '../runtime/serverContext';
 import { calculateContest } from './calculateContest';
 import {

@@ -26,14 +26,8 @@ export function storeCheckIn(
     eventId: id,
     checkedInAt: Timestamp.fromMillis(context.now),
   });
-  return addPointEntry(context, transaction, user, {
-    id: `event_${id}`,
-    reason: 'event',
-    refId: id,
-    points,
-    title,
-    titleEn,
-  });
+  const entry = { id: `event_${id}`, reason: 'event', refId: id, points, title, titleEn } as const;
+  return addPointEntry(context, transaction, user, entry);
 }
 
 export function handleCheckIn(

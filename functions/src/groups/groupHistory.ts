@@ -4,7 +4,7 @@ import { DAY_MS, toDateKey } from '../../../src/domain/dates';
 import type { ModerationFlags } from '../../../src/domain/publicNames/publicNames';
 import { getCollection, type Collection } from '../firestore/collections';
 import type { UserDocument } from '../firestore/userDocument';
-import { deleteQueryResults, writeInBatches } from '../rankings/writeInBatches';
+import { deleteQueryResults, writeInBatches } from '../firestore/writeInBatches';
 import type { ServerContext } from '../runtime/serverContext';
 import type { GroupDocument } from './groupDocuments';
 

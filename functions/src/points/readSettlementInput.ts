@@ -31,7 +31,7 @@ import type { CallerContext } from '../runtime/serverContext';
 interface SettlementInput {
   /** In ascending order. */
   days: StoredDay[];
-  claims: CheckupClaims;
+  assignedClaims: CheckupClaims;
 }
 
 async function readRecords(
@@ -99,7 +99,7 @@ async function readPaymentDates(
   return snapshots.flatMap(({ docs }) => docs.map((entry) => entry.data().date));
 }
 
-/** Reads `dates`, assigns the check-up claims, and adds the days on which a released claim paid. */
+/** Reads `dates` up to today, assigns the claims, and adds the days on which a released one paid. */
 export async function readSettlementInput(
   context: CallerContext,
   transaction: Transaction,
@@ -107,7 +107,9 @@ export async function readSettlementInput(
   dates: DateKey[],
 ): Promise<SettlementInput> {
   const { firestore, userId, now } = context;
-  const days = await readDays(context, transaction, dates);
+  const today = toDateKey(now);
+  const dueDates = dates.filter((date) => date <= today);
+  const days = await readDays(context, transaction, dueDates);
 
   // An outdated claim frees its kind for a check-up that can be on any date.
   const dayRecords = days.flatMap(({ records }) => records);
@@ -115,14 +117,15 @@ export async function readSettlementInput(
   const records = hasOutdatedClaim(storedClaims, dayRecords)
     ? await readRecords(transaction, checkupQuery)
     : dayRecords;
-  const claims = assignClaims(storedClaims, records, {
-    today: toDateKey(now),
+  const assignedClaims = assignClaims(storedClaims, records, {
+    today,
     firstEntryDate: getFirstEntryDate(createdAt.toMillis()),
   });
 
-  const releasedRecordIds = listReleasedRecordIds(storedClaims, claims);
+  const releasedRecordIds = listReleasedRecordIds(storedClaims, assignedClaims);
   const paymentDates = await readPaymentDates(context, transaction, releasedRecordIds);
-  const unreadDates = paymentDates.filter((date) => !dates.includes(date));
+  const unreadDates = paymentDates.filter((date) => !dueDates.includes(date));
   days.push(...(await readDays(context, transaction, unreadDates)));
-  return { days: days.sort((first, second) => first.date.localeCompare(second.date)), claims };
+  days.sort((first, second) => first.date.localeCompare(second.date));
+  return { days, assignedClaims };
 }

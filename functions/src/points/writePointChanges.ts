@@ -2,13 +2,11 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
 import { toDateKey } from '../../../src/domain/dates';
 import { sumPoints, type PointEntry } from '../../../src/domain/points/pointEntry';
-import {
-  addPointsByFiscalYear,
-  type PointsByFiscalYear,
-} from '../../../src/domain/points/pointTotals';
+import { addPointsByFiscalYear } from '../../../src/domain/points/pointTotals';
 import { getPointsCollection, getUserRef } from '../firestore/collections';
 import type { UserDocument } from '../firestore/userDocument';
 import type { ServerContext } from '../runtime/serverContext';
+import { readPointsByFiscalYear } from './readPointsByFiscalYear';
 
 type PointsContext = Pick<ServerContext, 'firestore' | 'now'>;
 
@@ -18,17 +16,6 @@ interface PointChanges {
   entries: PointEntry[];
   /** Other fields to store in the same write of the user document. */
   userFields?: Partial<UserDocument>;
-}
-
-/** Sums the entries of an account whose document has no `pointsByFiscalYear` yet. */
-export async function readPointsByFiscalYear(
-  { firestore }: PointsContext,
-  user: Pick<UserDocument, 'id' | 'pointsByFiscalYear'>,
-): Promise<PointsByFiscalYear> {
-  if (user.pointsByFiscalYear !== undefined) return user.pointsByFiscalYear;
-  const { docs } = await getPointsCollection(firestore, user.id).get();
-  const entries = docs.map((snapshot) => snapshot.data());
-  return addPointsByFiscalYear({}, entries);
 }
 
 /**
@@ -53,10 +40,8 @@ export async function writePointChanges(
   for (const { id } of removedEntries) transaction.delete(collection.doc(id));
   for (const entry of changedEntries) transaction.set(collection.doc(entry.id), entry);
 
-  const differences = [
-    ...entries,
-    ...storedEntries.map(({ date, points }) => ({ date, points: -points })),
-  ];
+  const reversals = storedEntries.map(({ date, points }) => ({ date, points: -points }));
+  const differences = [...entries, ...reversals];
   const changedDates = [...removedEntries, ...changedEntries].map(({ date }) => date);
   const changes = {
     ...userFields,

@@ -3,6 +3,7 @@ import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 import type { EpochMs } from '../../../src/domain/dates';
 import type { RankedEntry } from '../../../src/domain/rankings/rankEntries';
 import { getRankingId, type RankingKey } from '../../../src/domain/rankings/ranking';
+import { deleteQueryResults, writeInBatches } from '../firestore/writeInBatches';
 import type { ServerContext } from '../runtime/serverContext';
 import {
   getPagesCollection,
@@ -10,7 +11,6 @@ import {
   type RankingDocument,
 } from './rankingDocuments';
 import { getPageId, paginateRows } from './rankingPages';
-import { deleteQueryResults, writeInBatches } from './writeInBatches';
 
 /** A ranking whose pages are all stored, but to which no reader is directed yet. */
 export interface StagedRanking {

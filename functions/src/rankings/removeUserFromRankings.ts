@@ -1,9 +1,9 @@
 import { Timestamp } from 'firebase-admin/firestore';
+import { deleteQueryResults } from '../firestore/writeInBatches';
 import { removeUserFromDepartures } from '../groups/groupHistory';
 import { getNameRemovalsCollection, redactDeletedUser } from '../publicNames/nameRemovals';
 import { getNameReportsCollection } from '../publicNames/reportName';
 import type { ServerContext } from '../runtime/serverContext';
-import { deleteQueryResults } from './writeInBatches';
 
 /**
  * Removes the name and id of a user, who must already be marked `deleted`, from every stored

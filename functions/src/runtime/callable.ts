@@ -8,6 +8,7 @@ import type { AnyObjectSchema, InferType } from 'yup';
 import { FUNCTIONS_REGION } from '../../../src/domain/api/callables';
 import type { EpochMs } from '../../../src/domain/dates';
 import type { UserDocument } from '../firestore/userDocument';
+import { confirmRedemption } from '../transfer/confirmRedemption';
 import { readCurrentUser } from './currentUser';
 import { isMalformedPayload, MALFORMED_PAYLOAD_MESSAGE, parseInput } from './parseInput';
 import { RateLimiter } from './RateLimiter';
@@ -90,7 +91,9 @@ export function defineSignedInCallable<Schema extends AnyObjectSchema, Result>(
     if (!rateLimiter.tryConsumeTokens(caller.userId, estimateCost(input), context.now)) {
       throw createRefusal('rate_limited', 'the caller exceeded the call rate of this function');
     }
-    return handler({ ...context, ...caller }, input);
+    const callerContext = { ...context, ...caller };
+    await confirmRedemption(callerContext);
+    return handler(callerContext, input);
   });
 }
 

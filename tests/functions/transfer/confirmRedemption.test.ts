@@ -11,6 +11,7 @@ import { expectCustomToken, transferAccount } from '../../support/transfer/trans
 const CONFIRMING_CALLS = [
   ['getAccount', {}],
   ['awardPoints', { dates: [] }],
+  ['listNotices', {}],
 ];
 
 let owner;
@@ -38,4 +39,11 @@ it('accepts a replay after a call from the old phone', async () => {
 it.each(CONFIRMING_CALLS)('%s stores the tokenVersion of a newer token', async (name, input) => {
   await callFunction(name, input, await createIdToken(owner.userId, { tokenVersion: 2 }));
   expect((await readUser(owner)).tokenVersion).toBe(2);
+});
+
+it('leaves the document of a deleted account unchanged', async () => {
+  const deletedUser = await createTestUser(createTestContext(), { deleted: true });
+  const idToken = await createIdToken(deletedUser.userId, { tokenVersion: 2 });
+  await expectRefusal(callFunction('getAccount', {}, idToken), 'session_revoked');
+  expect((await readUser(deletedUser)).tokenVersion).toBe(0);
 });
