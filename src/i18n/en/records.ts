@@ -126,7 +126,7 @@ export const recordValidation = {
 export const highPressureAdvice = {
   title: '{{value}} is a very high reading',
   message:
-    'Rest for five minutes and measure again. If it stays this high or you feel unwell, contact a doctor straight away.',
+    'Rest for five minutes and measure again. If it stays this high or you feel unwell, contact a doctor straight away. With chest pain, shortness of breath, numbness or difficulty speaking, call 119.',
 };
 
 export const saveOutcome = {

@@ -110,7 +110,7 @@ export const recordValidation = {
 export const highPressureAdvice = {
   title: '{{value}} はかなり高い値です',
   message:
-    '5分ほど安静にして、もう一度測ってください。高い値が続くときや体調が悪いときは、すぐ医師にご相談ください。',
+    '5分ほど安静にして、もう一度測ってください。高い値が続くときや体調が悪いときは、すぐ医師にご相談ください。胸の痛み、息切れ、しびれ、話しにくさがあるときは、119番に電話してください。',
 };
 
 export const saveOutcome = {
