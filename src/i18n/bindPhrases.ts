@@ -4,8 +4,10 @@ export const WORD_JOINER = '\u2060';
 const NO_BREAK_SPACE = '\u00a0';
 /** Longer text is prose, which Japanese typesetting breaks at any character. */
 export const MAX_BOUND_TEXT_LENGTH = 120;
-/** Half of a small phone. Measuring each line instead would render every text twice. */
-const MIN_LINE_WIDTH = 160;
+/** A name in a small phone's list row. Measuring each line would render every text twice. */
+const MIN_LINE_WIDTH = 120;
+/** With large text, rows stack and lines get wider. */
+const MIN_LINE_WIDTH_EM = 5;
 
 const JAPANESE = '[\\u3001-\\u3098\\u30a0-\\u30ff\\u4e00-\\u9fff\\uff01-\\uff5e]';
 const JAPANESE_OR_ASCII = `(?:${JAPANESE}|[!-~])`;
@@ -23,7 +25,7 @@ const SPACE_BEFORE_UNIT = /(\d) (?=(?:pt|km|kg|cm|kcal|mmHg)\b)/g;
 export function bindPhrases(text: string, fontSize: number): string {
   if (text.length > MAX_BOUND_TEXT_LENGTH) return text;
   const textWithBoundUnits = text.replace(SPACE_BEFORE_UNIT, `$1${NO_BREAK_SPACE}`);
-  return splitPhrases(textWithBoundUnits, MIN_LINE_WIDTH / fontSize)
+  return splitPhrases(textWithBoundUnits, Math.max(MIN_LINE_WIDTH / fontSize, MIN_LINE_WIDTH_EM))
     .map((phrase) => phrase.replace(CHARACTER_BEFORE_BREAK, `$&${WORD_JOINER}`))
     .join('');
 }
