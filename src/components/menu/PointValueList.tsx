@@ -22,7 +22,7 @@ function PointValueRow({ reason, points, ...textProps }: PointValueRowProps): Re
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
   const label = t('units.pointAmount', { points });
-  if (isLargeText) return <ListRow {...textProps} highlight={label} />;
+  if (isLargeText) return <ListRow {...textProps} highlight={label} highlightColor="points" />;
   return (
     <ListRow
       {...textProps}

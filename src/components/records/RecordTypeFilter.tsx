@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RECORD_TYPES, type RecordType } from '../../domain/records/healthRecord';
 import { SPACING } from '../../theme/dimensions';
 import { Chip } from '../ui/Chip';
@@ -14,13 +14,7 @@ interface RecordTypeFilterProps {
 export function RecordTypeFilter({ value, onChange }: RecordTypeFilterProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={t('records.type')}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
-    >
+    <View role="radiogroup" aria-label={t('records.type')} style={styles.chips}>
       <Chip
         label={t('records.allTypes')}
         isSelected={value === null}
@@ -35,10 +29,10 @@ export function RecordTypeFilter({ value, onChange }: RecordTypeFilterProps): Re
           onPress={() => onChange(type)}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, rowGap: SPACING.sm },
 });

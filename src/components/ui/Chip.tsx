@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorToken } from '../../theme/colors';
-import { BORDER_WIDTH, CONTROL_HEIGHT, RADIUS, SPACING } from '../../theme/dimensions';
+import { BORDER_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
@@ -16,7 +16,7 @@ interface ChipProps {
   icon?: LucideIcon;
   iconColor?: ColorToken;
   trailingIcon?: LucideIcon;
-  /** When defined, the chip is one choice of a radio group. */
+  /** When defined, the chip is one choice of a radio group, and shares its row's spare width. */
   isSelected?: boolean;
 }
 
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
     borderWidth: BORDER_WIDTH,
   },
-  choice: { minWidth: CONTROL_HEIGHT, paddingHorizontal: SPACING.md },
+  choice: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm },
 });

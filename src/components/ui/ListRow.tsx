@@ -11,8 +11,9 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   titleColor?: ColorToken;
-  /** A line in the primary colour, between `title` and `subtitle`. */
+  /** A coloured line between `title` and `subtitle`. */
   highlight?: string;
+  highlightColor?: ColorToken;
   subtitle?: string;
   subtitleVariant?: 'caption' | 'body';
   /** A decorative tile or avatar. It is omitted when the text is large. */
@@ -26,6 +27,7 @@ export function ListRow({
   title,
   titleColor,
   highlight,
+  highlightColor = 'primary',
   subtitle,
   subtitleVariant = 'caption',
   leading,
@@ -41,7 +43,7 @@ export function ListRow({
           {title}
         </AppText>
         {highlight !== undefined && (
-          <AppText variant="bodyStrong" color="primary">
+          <AppText variant="bodyStrong" color={highlightColor}>
             {highlight}
           </AppText>
         )}

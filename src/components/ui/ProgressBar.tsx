@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedNumber } from '../../hooks/ui/useAnimatedNumber';
-import { applyOpacity, OPACITY, type ColorToken } from '../../theme/colors';
+import type { ColorToken } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 
@@ -16,10 +16,7 @@ export function ProgressBar({ progress, color = 'primary' }: ProgressBarProps): 
   const { colors } = useTheme();
   const percent = useAnimatedNumber(Math.min(progress, 1) * 100);
   return (
-    <View
-      aria-hidden
-      style={[styles.bar, { backgroundColor: applyOpacity(colors[color], OPACITY.track) }]}
-    >
+    <View aria-hidden style={[styles.bar, { backgroundColor: colors.outlineVariant }]}>
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
     </View>
   );

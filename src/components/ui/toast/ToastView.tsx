@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { useMountTransition } from '../../../hooks/ui/useMountTransition';
 import type { Toast } from '../../../hooks/ui/useToast';
 import type { ColorToken } from '../../../theme/colors';
@@ -40,13 +41,15 @@ export function ToastView({
 }: ToastViewProps): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const { progress } = useMountTransition();
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SPACING.md, 0] });
   const { color, tint, icon } = TONE_STYLES[tone];
   const actionButton = action && (
     <Button
-      variant="secondary"
+      variant="text"
       label={action.label}
+      maxScale={FIXED_TEXT_MAX_SCALE}
       onPress={() => {
         onDismiss();
         action.onPress();
@@ -61,7 +64,7 @@ export function ToastView({
     >
       <Card tint={tint} style={styles.card}>
         <View style={styles.row}>
-          {!isLargeText && (
+          {!isNarrowWindow && (
             <View style={styles.icon}>
               <Icon icon={icon} color={color} size="lg" />
             </View>
@@ -77,7 +80,7 @@ export function ToastView({
             onPress={onDismiss}
           />
         </View>
-        {isLargeText && actionButton}
+        {isLargeText && <View style={styles.row}>{actionButton}</View>}
       </Card>
     </Animated.View>
   );
