@@ -7,6 +7,7 @@ import { useTheme } from '../../theme/Theme';
 
 const REGULAR_SIZE = { width: 200, height: 140 };
 const LARGE_TEXT_SIZE = { width: 130, height: 91 };
+const BANNER_ASPECT_RATIO = 360 / 140;
 
 /** A decorative picture. It is smaller with large text, which needs the space. */
 export function Illustration({ name }: { name: IllustrationName }): ReactNode {
@@ -18,6 +19,17 @@ export function Illustration({ name }: { name: IllustrationName }): ReactNode {
   );
 }
 
+/** A decorative picture at the full width. Renders nothing with large text. */
+export function IllustrationBanner({ name }: { name: IllustrationName }): ReactNode {
+  if (useTheme().isLargeText) return null;
+  return (
+    <View aria-hidden style={styles.banner}>
+      <SvgXml xml={ILLUSTRATIONS[name]} width="100%" height="100%" />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   frame: { alignSelf: 'center', borderRadius: RADIUS.pill, overflow: 'hidden' },
+  banner: { aspectRatio: BANNER_ASPECT_RATIO, borderRadius: RADIUS.card, overflow: 'hidden' },
 });

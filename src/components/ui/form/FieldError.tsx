@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { SPACING } from '../../../theme/dimensions';
+import { useTheme } from '../../../theme/Theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
@@ -13,11 +14,12 @@ interface FieldErrorProps {
 
 /** Renders nothing without a `message`. */
 export function FieldError({ message, maxScale }: FieldErrorProps): ReactNode {
+  const { isLargeText } = useTheme();
   useAnnouncement(message);
   if (message === undefined) return null;
   return (
     <View role="alert" style={styles.row}>
-      <Icon icon={CircleAlert} color="error" />
+      {!isLargeText && <Icon icon={CircleAlert} color="error" />}
       <AppText variant="bodyStrong" color="error" maxScale={maxScale}>
         {message}
       </AppText>

@@ -25,7 +25,7 @@ export function SegmentedControl<Value>({
   onChange,
   variant = 'primary',
 }: SegmentedControlProps<Value>): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { platform } = useServices();
   const isFilled = variant === 'primary';
   const selectedTextColor = isFilled ? 'onPrimary' : 'primary';
@@ -33,6 +33,9 @@ export function SegmentedControl<Value>({
     backgroundColor: isFilled ? colors.primary : applyOpacity(colors.primary, OPACITY.tintFill),
     borderColor: colors.primary,
   };
+  // Without a selection, or on several lines, unfilled segments look like plain text.
+  const hasSegmentFill = value === null || isLargeText;
+  const unselectedStyle = hasSegmentFill && { backgroundColor: colors.surfaceVariant };
   return (
     <View
       role="radiogroup"
@@ -54,7 +57,7 @@ export function SegmentedControl<Value>({
               platform.playHaptic('selection');
               onChange(option.value);
             }}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[styles.segment, isSelected ? selectedStyle : unselectedStyle]}
           >
             <AppText
               variant="bodyStrong"
@@ -74,6 +77,7 @@ const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    gap: SPACING.xs / 2,
     padding: SPACING.xs / 2,
     borderRadius: RADIUS.card,
     borderWidth: BORDER_WIDTH,

@@ -15,6 +15,8 @@ export interface TextFieldProps
   /** A unit or a counter at the end of the box. */
   suffix?: string;
   variant?: 'heading' | 'title';
+  /** Lowers the font scale limit, for a long value that must stay in view. */
+  maxScale?: number;
   /** Marks the box when the message is shown elsewhere. Defaults to whether `error` is set. */
   isInvalid?: boolean;
   /** Centres the text and hides `label`, for an input below a column heading. */
@@ -28,6 +30,7 @@ export function TextField({
   error,
   suffix,
   variant = 'heading',
+  maxScale,
   isInvalid = error !== undefined,
   isTableCell = false,
   ref,
@@ -35,7 +38,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
-  const textStyle = useTypography(variant);
+  const textStyle = useTypography(variant, maxScale);
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useScrollIntoView(isFocused, error);
   const inputRef = useRef<TextInput>(null);
