@@ -56,6 +56,13 @@ export class Formatter {
     return this.t('common.dateRange', { start, end });
   }
 
+  /** States the year once if both dates are in the same year. */
+  formatDateRangeWithYear(range: DateRange): string {
+    const year = getYear(range.startDate);
+    if (year !== getYear(range.endDate)) return this.formatDateRange(range, 'yearMonthDay');
+    return this.t('common.datesInYear', { year, dates: this.formatDateRange(range, 'monthDay') });
+  }
+
   /** Returns "Today", "Yesterday", or the date, with its year if that is not the current one. */
   formatRelativeDate(
     date: DateKey,

@@ -11,7 +11,7 @@ function isSingleDay(event: EventWindow): boolean {
 export function formatEventDates(event: EventWindow, formatter: Formatter): string {
   const range = getEventDateRange(event);
   return isSingleDay(event)
-    ? formatter.formatDate(range.startDate, 'monthDayWeekday')
+    ? formatter.formatDate(range.startDate, 'shortMonthDayWeekday')
     : formatter.formatDateRange(range, 'monthDay');
 }
 

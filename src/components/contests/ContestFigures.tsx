@@ -44,7 +44,7 @@ export function ContestFigures({ contest }: { contest: Contest }): ReactNode {
   ];
   return (
     <Card style={styles.card}>
-      <MetricRow metrics={metrics} />
+      <MetricRow metrics={metrics} isFirstInCard />
     </Card>
   );
 }

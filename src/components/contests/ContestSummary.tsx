@@ -35,7 +35,9 @@ export function ContestSummary({ status }: { status: ContestStatus }): ReactNode
     useParticipationMessage(status),
   ].filter(Boolean);
   const captionParts = [
-    formatter.formatDateRange(contest, phase === 'final' ? 'yearMonthDay' : 'monthDay'),
+    phase === 'final'
+      ? formatter.formatDateRangeWithYear(contest)
+      : formatter.formatDateRange(contest, 'monthDay'),
     teamCount && t('contests.teamCount', { count: teamCount }),
   ];
   // With large text the figures would fill the screen above the ranking. The rules repeat them.

@@ -29,10 +29,24 @@ function CheckInHint({ event, status }: { event: HealthEvent; status: EventStatu
   const isConnected = useIsConnected();
 
   if (status === 'checkedIn') {
-    return <StatusLine icon={CircleCheck} color="primary" message={t('checkIn.hints.checkedIn')} />;
+    return (
+      <StatusLine
+        icon={CircleCheck}
+        color="primary"
+        message={t('checkIn.hints.checkedIn')}
+        maxScale={FIXED_TEXT_MAX_SCALE}
+      />
+    );
   }
   if (status === 'running' && !isConnected) {
-    return <StatusLine icon={CloudOff} color="warning" message={t('checkIn.hints.offline')} />;
+    return (
+      <StatusLine
+        icon={CloudOff}
+        color="warning"
+        message={t('checkIn.hints.offline')}
+        maxScale={FIXED_TEXT_MAX_SCALE}
+      />
+    );
   }
   return (
     <AppText

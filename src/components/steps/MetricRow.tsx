@@ -18,22 +18,28 @@ export interface Metric {
   color?: ColorToken;
 }
 
+interface MetricRowProps {
+  metrics: Metric[];
+  /** Omits the divider above the first of the stacked figures. */
+  isFirstInCard?: boolean;
+}
+
 /** Up to three labelled figures across a card. Long figures use smaller text instead of wrapping. */
-export function MetricRow({ metrics }: { metrics: Metric[] }): ReactNode {
+export function MetricRow({ metrics, isFirstInCard = false }: MetricRowProps): ReactNode {
   const { colors, isLargeText } = useTheme();
   const width = useScaledWindowWidth();
   const characterCount = metrics.map(({ value }) => value).join('').length;
   const requiredWidth = characterCount * WINDOW_WIDTH_PER_CHARACTER;
   const variant = isLargeText || requiredWidth <= width ? 'value' : 'heading';
-  const dividerColor = { borderColor: colors.outlineVariant };
+  const divider = [styles.divider, { borderColor: colors.outlineVariant }];
 
   return (
     <View style={isLargeText ? styles.stack : styles.row}>
-      {metrics.map(({ label, value, unit, color }) => (
+      {metrics.map(({ label, value, unit, color }, index) => (
         <View
           key={label}
           accessible
-          style={isLargeText ? [styles.stackedItem, dividerColor] : styles.column}
+          style={isLargeText ? (index > 0 || !isFirstInCard) && divider : styles.column}
         >
           <Quantity variant={variant} value={value} unit={unit} color={color} />
           <AppText
@@ -52,6 +58,6 @@ export function MetricRow({ metrics }: { metrics: Metric[] }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -SPACING.md },
   stack: { gap: SPACING.sm },
-  stackedItem: { borderTopWidth: BORDER_WIDTH, paddingTop: SPACING.sm },
+  divider: { borderTopWidth: BORDER_WIDTH, paddingTop: SPACING.sm },
   column: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
 });

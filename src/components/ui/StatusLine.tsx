@@ -10,17 +10,19 @@ interface StatusLineProps {
   icon: LucideIcon;
   message: string;
   color?: ColorToken;
+  maxScale?: number;
 }
 
 export function StatusLine({
   icon,
   message,
   color = 'onSurfaceVariant',
+  maxScale,
 }: StatusLineProps): ReactNode {
   return (
     <View style={styles.line}>
       <Icon icon={icon} color={color} size="sm" />
-      <AppText variant="caption" color={color}>
+      <AppText variant="caption" color={color} maxScale={maxScale}>
         {message}
       </AppText>
     </View>

@@ -17,7 +17,7 @@ export const reminders = {
   municipalityEventsHint: '前日の {{time}} ごろに通知',
   markEvent: '前日に通知する',
   markEventHint: 'ほかの地域のイベントも、イベントの画面から1件ずつ通知を設定できます。',
-  approximateTime: '{{date}} {{time}} ごろ',
+  approximateTime: '{{date}} {{time}}\u00a0ごろ',
   remindedEvents: '通知するイベント',
   deniedTitle: '通知が許可されていません',
   deniedMessage: 'スマホの設定で、さんポイントの通知を許可してください。',

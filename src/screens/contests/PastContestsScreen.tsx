@@ -29,7 +29,7 @@ export function PastContestsScreen({ navigation }: ScreenProps<'PastContests'>):
                 key={contest.id}
                 leading={<IconTile icon={Trophy} color="purple" />}
                 title={getContestTitle(contest, formatter.language)}
-                subtitle={formatter.formatDateRange(contest, 'yearMonthDay')}
+                subtitle={formatter.formatDateRangeWithYear(contest)}
                 onPress={() => navigation.navigate('Contest', { contestId: contest.id })}
               />
             ))}

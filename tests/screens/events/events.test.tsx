@@ -64,7 +64,7 @@ describe('the calendar', () => {
 
   it('lists a coming event of the next month', async () => {
     await openCalendar(getTwoHourWindow('2027-02-14T09:00'));
-    await expectText('Sunday, 14 February · Central Park');
+    await expectText('Sun 14 Feb · Central Park');
   });
 
   it('opens on the resident’s municipality and prefecture-wide events', async () => {
@@ -89,7 +89,7 @@ describe('the calendar', () => {
   it('offers all areas when the municipality has no event', async () => {
     await openCalendar(UBE_EVENT);
     await pressControl('Show all areas');
-    await expectText('Wednesday, 20 January · Central Park, Ube City');
+    await expectText('Wed 20 Jan · Central Park, Ube City');
   });
 
   it('replaces the empty state with an added event after a pull to refresh', async () => {
