@@ -5,5 +5,5 @@ import { PHONE_QUERY } from './preview/PreviewControls';
 import { startPreviewPhone } from './preview/startPreviewPhone';
 
 // The shell loads this same entry in a phone-sized iframe, so that modals and window sizes are right.
-if (location.search === PHONE_QUERY) startPreviewPhone();
+if (location.search.startsWith(PHONE_QUERY)) void startPreviewPhone();
 else registerRootComponent(PreviewShell);

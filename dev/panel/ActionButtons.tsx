@@ -12,9 +12,9 @@ interface PanelAction {
 const ACTIONS: PanelAction[] = [
   {
     label: 'Sign in as the demo resident',
-    run: (controls) => controls.reinstallApp(DEMO_RESIDENT_ID),
+    run: async (controls) => controls.reinstallApp(DEMO_RESIDENT_ID),
   },
-  { label: 'Start a new install', run: (controls) => controls.reinstallApp(null) },
+  { label: 'Start a new install', run: async (controls) => controls.reinstallApp() },
   {
     label: 'Open an invitation link',
     run: async (controls) => controls.openLink(createAppInvitationUrl(DEMO_JOIN_CODE)),

@@ -8,6 +8,8 @@ import { PROJECT_ID } from '../emulators/addresses';
 
 /** The query string that loads the app alone, without the panel. */
 export const PHONE_QUERY = '?phone';
+/** Erases the app's data before it starts. A user id after it is signed in. */
+export const REINSTALL_QUERY = `${PHONE_QUERY}&reinstall=`;
 export const SIMULATOR_STORAGE_KEY = 'simulator';
 
 /** The simulated phone's state outside the app. It survives a reload and a new install. */
@@ -38,7 +40,7 @@ export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
 export interface PreviewControls {
   updateSimulator(changes: Partial<SimulatorState>): void;
   /** Erases the app's data, signs in as `userId` if given, and reloads. */
-  reinstallApp(userId: string | null): Promise<void>;
+  reinstallApp(userId?: string): void;
   /** Acts as a tap on a link with the app's own scheme. */
   openLink(url: string): void;
   listReminders(): LocalNotification[];

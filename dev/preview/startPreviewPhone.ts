@@ -18,7 +18,12 @@ import { generateSteps } from '../seed/generateSteps';
 import { DEMO_RESIDENT_ID } from '../seed/testLogins';
 import { browserLinks, browserSharing } from './browserServices';
 import { PhoneFrame } from './PhoneFrame';
-import { SIMULATOR_STORAGE_KEY, type SimulatorState } from './PreviewControls';
+import {
+  PHONE_QUERY,
+  REINSTALL_QUERY,
+  SIMULATOR_STORAGE_KEY,
+  type SimulatorState,
+} from './PreviewControls';
 import { readSimulatorState, writeSimulatorState } from './simulatorStorage';
 import { browserViews } from './views/browserViews';
 
@@ -69,19 +74,20 @@ function applySimulatorState(state: SimulatorState): void {
   network.setConnected(state.network !== 'offline');
 }
 
-async function reinstallApp(auth: Auth, userId: string | null): Promise<void> {
+async function resetInstallation(auth: Auth, userId: string): Promise<void> {
   await signOut(auth);
   // The Auth emulator accepts plain JSON as a custom token.
-  if (userId !== null) await signInWithCustomToken(auth, JSON.stringify({ uid: userId }));
+  if (userId !== '') await signInWithCustomToken(auth, JSON.stringify({ uid: userId }));
 
   for (const key of Object.keys(localStorage)) {
     const isKept = key.startsWith('firebase:') || KEYS_KEPT_ON_REINSTALL.includes(key);
     if (!isKept) localStorage.removeItem(key);
   }
-  location.reload();
+  // A reload must keep the data.
+  history.replaceState(null, '', PHONE_QUERY);
 }
 
-export function startPreviewPhone(): void {
+export async function startPreviewPhone(): Promise<void> {
   network.install();
   const initialState = readSimulatorState();
   applySimulatorState(initialState);
@@ -95,10 +101,13 @@ export function startPreviewPhone(): void {
       // On a phone, these things change while the resident is outside the app.
       lifecycle.enterForeground();
     },
-    reinstallApp: (userId) => reinstallApp(firebase.auth, userId),
+    reinstallApp: (userId = '') => location.replace(REINSTALL_QUERY + userId),
     openLink: (url) => incomingLinks.emit(url),
     listReminders: () => [...notifications.scheduled.values()],
     tapReminder: (target) => notifications.tapNotification(target),
   };
+  if (location.search.startsWith(REINSTALL_QUERY)) {
+    await resetInstallation(firebase.auth, location.search.slice(REINSTALL_QUERY.length));
+  }
   startApp({ config: EMULATOR_APP_CONFIG, platform, firebase }, PhoneFrame);
 }

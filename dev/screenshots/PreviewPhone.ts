@@ -10,6 +10,7 @@ import { isCallableUrl } from '../emulators/inProcessCallables';
 import { FakeStorage } from '../fakes/FakeStorage';
 import {
   PHONE_QUERY,
+  REINSTALL_QUERY,
   SIMULATOR_STORAGE_KEY,
   type SimulatorState,
 } from '../preview/PreviewControls';
@@ -46,6 +47,7 @@ export class PreviewPhone {
     const localStorage = [...storage.items].map(([name, value]) => ({ name, value }));
 
     const page = await browser.newPage({
+      baseURL: url,
       viewport: { width, height },
       timezoneId: 'Asia/Tokyo',
       reducedMotion: 'reduce',
@@ -53,14 +55,16 @@ export class PreviewPhone {
       storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
     });
     await page.route(({ href }) => isCallableUrl(href), fulfillCallable);
-    await page.goto(url + PHONE_QUERY);
     return new PreviewPhone(page, variant);
   }
 
+  async launchApp(): Promise<void> {
+    await this.page.goto(PHONE_QUERY);
+  }
+
+  /** Launches a new installation that is signed in as `userId`. */
   async signIn(userId: string): Promise<void> {
-    const reload = this.page.waitForEvent('load');
-    await this.page.evaluate((id) => void window.previewControls?.reinstallApp(id), userId);
-    await reload;
+    await this.page.goto(REINSTALL_QUERY + userId);
     await this.waitForSync();
   }
 

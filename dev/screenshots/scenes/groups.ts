@@ -13,6 +13,7 @@ function openInvitationLink({ page }: PreviewPhone): Promise<void> {
 
 export const showGroup: Scene = async (phone, capture) => {
   const { t } = phone;
+  await phone.launchApp();
   await phone.waitForText(t('welcome.start'));
   await openInvitationLink(phone);
   await phone.waitForText(t('groups.invited.pendingTitle'));

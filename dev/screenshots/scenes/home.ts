@@ -61,6 +61,7 @@ export const showHomeTiles: Scene = async (phone, capture) => {
 };
 
 export const showHomeWithLargeFigures: Scene = async (phone, capture) => {
+  await phone.launchApp();
   await phone.updateSimulator({ todaySteps: 123_456 });
   await phone.signInAsNewResident({ pointsBalance: 123_456, nickname: 'やまぐちのさんぽだいすき' });
   await capture('home-large-figures');
@@ -68,6 +69,7 @@ export const showHomeWithLargeFigures: Scene = async (phone, capture) => {
 
 export const showHealthBanners: Scene = async (phone, capture) => {
   const { t } = phone;
+  await phone.launchApp();
   await phone.updateSimulator({ healthReadResult: 'empty', healthProvider: 'healthKit' });
   await phone.signInAsNewResident();
   await capture('home-health-noData');
@@ -85,6 +87,7 @@ export const showHealthBanners: Scene = async (phone, capture) => {
 
 export const showManualSteps: Scene = async (phone, capture) => {
   const { t } = phone;
+  await phone.launchApp();
   await phone.updateSimulator({ healthAccess: 'denied' });
   await phone.signInAsNewResident();
   await phone.updateSimulator({ network: 'offline' });

@@ -5,6 +5,7 @@ import type { Scene } from '../Scene';
 
 export const showOnboarding: Scene = async (phone, capture) => {
   const { t } = phone;
+  await phone.launchApp();
   await phone.waitForText(t('welcome.start'));
   await capture('onboarding-welcome');
   await phone.pressControl(t('welcome.start'));

@@ -90,6 +90,7 @@ export const showBenefitCardOffline: Scene = async (phone, capture) => {
   const fiscalYear = getFiscalYear(toDateKey(server.now));
   await seedYearlyTiers(server, fiscalYear + 3);
   await seedYearlyTiers(server, fiscalYear + 4);
+  await phone.launchApp();
   await phone.updateSimulator({ healthReadResult: 'empty' });
   await phone.signInAsNewResident({
     nickname: 'あいうえおかきくけこさし',

@@ -76,6 +76,7 @@ export const showRankings: Scene = async (phone, capture) => {
 
 export const showPublicName: Scene = async (phone, capture) => {
   const { t } = phone;
+  await phone.launchApp();
   await phone.updateSimulator({ healthAccess: 'denied' });
   await phone.signInAsNewResident({ nickname: LONG_NICKNAME, isNameHidden: true });
   await phone.pressControl(t('tabs.Ranking'), 'tab');

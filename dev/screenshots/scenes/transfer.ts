@@ -72,6 +72,7 @@ export const showRestore: Scene = async (phone, capture) => {
   });
   const codeRef = await getTransferCodeRef(server.firestore, code);
 
+  await phone.launchApp();
   await phone.pressControl(t('restore.link'));
   await phone.fillField(t('restore.code'), code);
   await phone.fillField(t('transfer.pin'), '0000');
@@ -113,6 +114,7 @@ export const showRestore: Scene = async (phone, capture) => {
 /** A launch waits for the server when the outcome of a restore is unknown. */
 export const showSessionStates: Scene = async (phone, capture) => {
   const { t, page } = phone;
+  await phone.launchApp();
   await phone.pressControl(t('restore.link'));
   await phone.updateSimulator({ network: 'offline' });
   await phone.fillField(t('restore.code'), '7KQ4 M9XD 3HTB');

@@ -24,8 +24,8 @@ function removeCharacter(character: string) {
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
   if (await page.evaluate(() => window.axe === undefined)) await page.evaluate(axe.source);
   await page.evaluate(removeCharacter, WORD_JOINER);
-  const { violations } = await page.evaluate<axe.AxeResults>(
-    `axe.run({ iframes: false, resultTypes: ['violations'] })`,
+  const violations = await page.evaluate<axe.Result[]>(
+    `axe.run({ iframes: false, resultTypes: ['violations'] }).then((result) => result.violations)`,
   );
   const lines: string[] = [];
   for (const { id, impact, nodes } of violations) {
