@@ -18,14 +18,15 @@ function openContest(phone: PreviewPhone, contest: DemoContest): Promise<void> {
   return phone.pressControl(getContestTitle(contest, phone.variant.language));
 }
 
-/** Returns the status of a 30-day contest that ends `endOffsetDays` after today. */
+/** Returns the status of `contest`, moved so that it ends `endOffsetDays` after today. */
 function createStatus(
   contest: DemoContest,
   endOffsetDays: number,
   fields: Pick<ContestStatus, 'participation' | 'ownRank'>,
 ): ContestStatus {
   const endDate = addDays(toDateKey(Date.now()), endOffsetDays);
-  const rules = { startDate: addDays(endDate, -29), maxMemberCount: 25, dailyStepCap: 10_000 };
+  const startDate = addDays(endDate, 1 - contest.dayCount);
+  const rules = { startDate, maxMemberCount: 25, dailyStepCap: 10_000 };
   return { contest: { ...contest, ...rules, endDate }, teamSize: 2, teamCount: 2000, ...fields };
 }
 
@@ -71,7 +72,7 @@ export const showContestStates: Scene = async (phone, capture) => {
   const result: ListContestsResult = { current, past };
   await phone.page.route('**/listContests', (route) => route.fulfill({ json: { result } }));
 
-  await phone.signInAsNewResident();
+  await phone.signIn(DEMO_RESIDENT_ID);
   await openGroupScreen(phone);
   await phone.waitForText(t('contests.pastTitle'));
   await capture('contest-states');

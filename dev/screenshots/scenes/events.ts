@@ -65,6 +65,8 @@ export const showMissingEvents: Scene = async (phone, capture) => {
   await selectDay(phone, 27);
   await phone.waitForText(t('events.emptyArea.action'));
   await capture('events-empty-area');
+  await phone.pressControl(`${t('common.area')},`);
+  await capture('events-area-filter');
 };
 
 export const showEventCheckIn: Scene = async (phone, capture) => {

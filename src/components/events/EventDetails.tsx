@@ -30,14 +30,6 @@ export function EventDetails({ event }: { event: HealthEvent }): ReactNode {
 
   return (
     <>
-      {event.cancelledAt !== undefined && (
-        <Banner
-          icon={CalendarX}
-          color="error"
-          title={t('events.cancelled.title')}
-          message={event.cancellationReason || t('events.cancelled.message')}
-        />
-      )}
       {!isLargeText && <EventPicture event={event} variant="banner" />}
       <BadgeRow>
         {points > 0 && status !== 'cancelled' && (
@@ -51,6 +43,14 @@ export function EventDetails({ event }: { event: HealthEvent }): ReactNode {
       <AppText role="heading" variant="title">
         {getEventText(event, 'title', language)}
       </AppText>
+      {event.cancelledAt !== undefined && (
+        <Banner
+          icon={CalendarX}
+          color="error"
+          title={t('events.cancelled.title')}
+          message={event.cancellationReason || t('events.cancelled.message')}
+        />
+      )}
       <EventFacts event={event} />
       {description !== '' && <AppText selectable>{description}</AppText>}
       {url ? (

@@ -38,6 +38,7 @@ export function EventFacts({ event }: { event: HealthEvent }): ReactNode {
         <ListRow
           leading={<IconTile icon={Clock} color="blue" />}
           {...formatEventSchedule(event, formatter, t)}
+          subtitleVariant="body"
         />
         <ListRow
           leading={<IconTile icon={MapPin} color="pink" />}

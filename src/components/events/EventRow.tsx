@@ -11,18 +11,15 @@ import {
 import { useEventLocation } from '../../hooks/events/useEvents';
 import { canAttend, useEventStatus } from '../../hooks/events/useEventStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
-import { useScaledWindowWidth } from '../../hooks/ui/useScaledWindowWidth';
+import { useIsNarrowWindow } from '../../hooks/ui/useIsNarrowWindow';
 import { formatEventDates, formatEventRange } from '../../i18n/eventSchedule';
 import { SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 import { AppText } from '../ui/AppText';
-import { Badge, BadgeRow } from '../ui/Badge';
+import { Badge } from '../ui/Badge';
 import { Touchable } from '../ui/Touchable';
 import { EventPicture } from './EventPicture';
 import { EventStatusBadge } from './EventStatusBadge';
-
-/** In a narrower window, the badge goes below the text. */
-const MIN_TRAILING_BADGE_WIDTH = 350;
 
 interface EventRowProps {
   event: HealthEvent;
@@ -31,10 +28,11 @@ interface EventRowProps {
   showsMunicipality: boolean;
 }
 
+/** In a narrow window, the badge is above the title instead of beside it. */
 export function EventRow({ event, selectedDate, showsMunicipality }: EventRowProps): ReactNode {
   const { t } = useTranslation();
   const { isLargeText, language } = useTheme();
-  const isStacked = useScaledWindowWidth() < MIN_TRAILING_BADGE_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const formatter = useFormatter();
   const navigation = useNavigation();
   const status = useEventStatus(event);
@@ -53,41 +51,45 @@ export function EventRow({ event, selectedDate, showsMunicipality }: EventRowPro
     status === 'upcoming' && requiresApplication(event) && t('events.applicationRequired');
   const overline = status === 'running' ? statusLabel : applicationLabel;
   const pointsLabel = event.points > 0 && t('units.pointGain', { points: event.points });
+  const pointsText = `+${formatter.formatNumber(event.points)}`;
   const badge = canAttend(status) ? (
-    pointsLabel && <Badge color="points" label={`+${formatter.formatNumber(event.points)}`} />
+    pointsLabel && <Badge color="points" label={isNarrow ? pointsLabel : pointsText} />
   ) : (
     <EventStatusBadge status={status} />
   );
+  const badgeLabel = canAttend(status) ? pointsLabel : statusLabel;
+  const labelParts = isNarrow
+    ? [badgeLabel, overline, title, subtitle]
+    : [overline, title, subtitle, badgeLabel];
 
   return (
     <Touchable
-      label={[overline, title, subtitle, canAttend(status) ? pointsLabel : statusLabel]
-        .filter(Boolean)
-        .join(', ')}
+      label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Event', { eventId: event.id, month })}
       style={styles.row}
     >
       {!isLargeText && <EventPicture event={event} variant="thumbnail" />}
       <View style={styles.content}>
-        <View>
+        <View style={styles.overline}>
+          {isNarrow && badge}
           {overline && (
             <AppText variant="captionStrong" color={status === 'running' ? 'primary' : 'blue'}>
               {overline}
             </AppText>
           )}
-          <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="caption" color="onSurfaceVariant">
-            {subtitle}
-          </AppText>
         </View>
-        {isStacked && badge && <BadgeRow>{badge}</BadgeRow>}
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {subtitle}
+        </AppText>
       </View>
-      {!isStacked && badge}
+      {!isNarrow && badge}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
-  content: { flex: 1, gap: SPACING.xs },
+  content: { flex: 1 },
+  overline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
 });

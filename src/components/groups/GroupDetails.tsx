@@ -63,12 +63,10 @@ export function GroupDetails({ group }: { group: Group }): ReactNode {
           onChange={setPeriodType}
         />
       </HeaderRow>
+      <QueryView query={membersQuery} skeleton={<Skeleton blocks={['row', 'row', 'row']} />}>
+        {({ computedAt }) => <RankingCaption computedAt={computedAt} />}
+      </QueryView>
     </>
-  );
-  const footer = (
-    <QueryView query={membersQuery} skeleton={<Skeleton blocks={['row', 'row', 'row']} />}>
-      {({ computedAt }) => <RankingCaption computedAt={computedAt} />}
-    </QueryView>
   );
 
   return (
@@ -83,7 +81,6 @@ export function GroupDetails({ group }: { group: Group }): ReactNode {
         })}
         getSectionLabel={({ status }) => sectionLabels[status]}
         header={header}
-        footer={footer}
         onRefresh={() => Promise.all([invalidateGroup(account), invalidateRankings(account)])}
       />
       {sheet}

@@ -8,6 +8,7 @@ import { useRanking } from '../../hooks/rankings/useRanking';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { InvitationButton, InvitationCard } from './Invitation';
 
@@ -18,7 +19,7 @@ function GroupRank(): ReactNode {
   if (ranking === undefined) return null;
 
   return (
-    <AppText variant="caption" color="onSurfaceVariant">
+    <AppText variant="caption" color="onSurfaceVariant" maxScale={FIXED_TEXT_MAX_SCALE}>
       {ranking?.ownRank
         ? t('groups.weekRank', {
             rank: ranking.ownRank.rank,
@@ -50,7 +51,7 @@ export function GroupHeading({ group, memberCount }: GroupHeadingProps): ReactNo
           <AppText role="heading" variant="value">
             {group.name}
           </AppText>
-          <AppText variant="caption" color="onSurfaceVariant">
+          <AppText variant="caption" color="onSurfaceVariant" maxScale={FIXED_TEXT_MAX_SCALE}>
             {t('groups.memberCount', { count: memberCount })}
             {isOwner && ` · ${t('groups.ownerNote')}`}
           </AppText>

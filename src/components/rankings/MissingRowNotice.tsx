@@ -12,7 +12,7 @@ import { SPACING } from '../../theme/dimensions';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { PINNED_MAX_TEXT_SCALE } from './RankedRow';
+import { PINNED_MAX_TEXT_SCALE } from './PinnedRow';
 
 /** Replaces the pinned row when the resident has no row. */
 export function MissingRowNotice({ rankingKey }: { rankingKey: PeriodRankingKey }): ReactNode {

@@ -98,6 +98,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
+    // Fits seven full-width characters on a line at 320 dp.
+    marginHorizontal: -SPACING.xs / 2,
     paddingVertical: SPACING.xs,
   },
   base: {

@@ -9,7 +9,7 @@ interface RowTextProps {
   texts: (string | undefined)[];
   onPress?: () => void;
   /** Extends the touch area over the row's rank and avatar. */
-  hitSlop: Insets;
+  hitSlop?: Insets;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }

@@ -37,7 +37,7 @@ export const events = {
   emptyDay: 'No events on this day',
   emptyMonth: 'No events this month',
   emptyArea: {
-    title: 'Nothing in {{municipality}} for the following weeks',
+    title: 'Nothing is planned in {{municipality}} for the weeks ahead',
     message: 'Have a look at the events in other areas.',
     action: 'Show all areas',
   },

@@ -22,7 +22,7 @@ export const publicNames = {
   report: 'Report this name',
   reportDetail: 'Staff will review it',
   reportQuestion:
-    'We will tell staff that this name is inappropriate and hide it on this phone. Its owner is not told who reported it.',
+    'Report this name as inappropriate? It will be hidden on this phone. Its owner is not told who reported it.',
   confirmReport: 'Report',
   reported: 'Reported. Thank you for telling us.',
 };

@@ -34,7 +34,7 @@ export const rankings = {
     fewer: 'Fewer',
     more: 'More',
     hint: 'Tap a municipality for its figures',
-    figures: '{{name}}: no. {{rank}} · {{avgSteps, number}} steps a day',
+    figures: '{{name}}: no.\u00a0{{rank}} · {{avgSteps, number}}\u00a0steps a day',
     unranked: 'No steps from {{name}}',
   },
   unpublished: {

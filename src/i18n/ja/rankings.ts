@@ -29,7 +29,7 @@ export const rankings = {
     fewer: '少ない',
     more: '多い',
     hint: '市町村を押すと、順位と歩数が出ます',
-    figures: '{{name}} {{rank}}位 · 1日{{avgSteps, number}}歩',
+    figures: '{{name}} {{rank}}位 · 平均\u00a0{{avgSteps, number}}歩',
     unranked: '{{name}}の歩数は届いていません',
   },
   unpublished: {

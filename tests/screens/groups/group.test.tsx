@@ -139,7 +139,7 @@ describe('as a member', () => {
   });
 
   it('offers no removal of another member', async () => {
-    await pressControl(/^Mika, Not sent yet/);
+    await pressControl(/^Mika, Organiser, Not sent yet/);
     await expectText('Report this name');
     expect(screen.queryByText('Remove from the group')).toBeNull();
   });

@@ -148,7 +148,7 @@ it('switches to the previous month of municipalities, with translated names', as
   await pressControl('Municipality', 'radio');
   await selectPeriod('Last month');
 
-  const label = 'Rank 1, Hagi City, 6,500, In the lead';
+  const label = 'Rank 1, Hagi City, In the lead, 6,500 steps';
   expect(await screen.findByLabelText(label)).toBeVisible();
 });
 
