@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { EpochMs } from '../../domain/dates';
 import { useIsConnected } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 import { StatusLine } from './StatusLine';
 
 interface CachedCopyNoticeProps {
@@ -19,5 +20,7 @@ export function CachedCopyNotice({ query }: CachedCopyNoticeProps): ReactNode {
 
   const time = formatter.formatTimestamp(query.dataUpdatedAt);
   const message = t(isConnected ? 'common.cachedAfterFailure' : 'common.cachedOffline', { time });
-  return <StatusLine icon={CloudOff} color="warning" message={message} />;
+  return (
+    <StatusLine icon={CloudOff} color="warning" message={message} maxScale={FIXED_TEXT_MAX_SCALE} />
+  );
 }
