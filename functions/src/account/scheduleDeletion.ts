@@ -16,7 +16,7 @@ function formatJapanDate(time: EpochMs, locale: string): string {
 function createDeletionMessage(dueAt: EpochMs): NoticeContent {
   return {
     title: 'アカウント削除のご依頼を受け付けました',
-    body: `このアカウントを削除するご依頼を、メールで受け付けました。${formatJapanDate(dueAt, 'ja-JP')}に、すべての記録とポイントを削除します。お心当たりがない場合は、その前日までに取り消しをお願いします。`,
+    body: `メールで、アカウント削除のご依頼がありました。${formatJapanDate(dueAt, 'ja-JP')}に、すべての記録とポイントを削除します。お心当たりがない場合は、その前日までに取り消しをお願いします。`,
     titleEn: 'We were asked to delete your account',
     bodyEn: `We received an email asking us to delete this account. All your records and points will be deleted on ${formatJapanDate(dueAt, 'en-GB')}. If you did not ask for this, cancel it before that day.`,
     action: 'cancelDeletion',

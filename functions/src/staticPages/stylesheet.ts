@@ -32,7 +32,7 @@ export function renderStylesheet({ colorScheme, textScale }: PageOptions): strin
     background: var(--background); color: var(--text);
     font: ${textScale}rem/1.6 -apple-system, Roboto, system-ui, sans-serif; overflow-wrap: anywhere;
   }
-  main, section, ol { display: grid; gap: 12px; align-content: start; }
+  main, section, ol, .introduction { display: grid; gap: 12px; align-content: start; }
   section { padding: 16px; border: 1px solid var(--outline); border-radius: 16px; background: var(--surface); }
   h1 { font-size: min(1.5em, 36px); font-weight: 800; line-height: 1.35; }
   main { word-break: auto-phrase; line-break: strict; }
@@ -40,7 +40,7 @@ export function renderStylesheet({ colorScheme, textScale }: PageOptions): strin
   h2 { font-size: min(1.125em, 32px); line-height: 1.45; }
   p { color: var(--secondary-text); }
   a { display: inline-block; padding: 12px 0; color: var(--primary); font-weight: 700; }
-  svg { width: 100%; max-height: 140px; }
+  svg { display: block; width: 100%; border-radius: 16px; }
   ul { padding-left: 1.2em; }
   ul ::marker { color: var(--primary); }
   ol { padding: 0; counter-reset: step; }

@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useUser } from '../../hooks/account/useAccount';
 import { useToast } from '../../hooks/ui/useToast';
 import { cancelDeletion } from '../../services/account/accountActions';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { StatusLine } from '../ui/StatusLine';
 
 /** Becomes a confirmation once no deletion is scheduled. */
 export function CancelDeletionButton(): ReactNode {
@@ -22,11 +21,9 @@ export function CancelDeletionButton(): ReactNode {
 
   if (!deletionDueAt) {
     return (
-      <StatusLine
-        icon={CircleCheck}
-        color="primary"
-        message={t('scheduledDeletion.notScheduled')}
-      />
+      <AppText variant="bodyStrong" color="primary">
+        {t('scheduledDeletion.notScheduled')}
+      </AppText>
     );
   }
   return (

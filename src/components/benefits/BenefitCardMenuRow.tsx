@@ -10,12 +10,13 @@ import { ListRow } from '../ui/ListRow';
 export function BenefitCardMenuRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { cardNumber } = useUser();
+  // No-break spaces keep the number on one line.
+  const cardNumber = formatCode(useUser().cardNumber).replaceAll(' ', '\u00a0');
   return (
     <ListRow
       leading={<IconTile icon={WalletCards} color="points" />}
       title={t('benefitCard.title')}
-      subtitle={t('menu.cardNumber', { cardNumber: formatCode(cardNumber) })}
+      subtitle={t('menu.cardNumber', { cardNumber })}
       onPress={() => navigation.navigate('BenefitCard')}
     />
   );

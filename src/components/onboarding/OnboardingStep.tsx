@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ONBOARDING_STEPS, type OnboardingStepName } from '../../navigation/routes';
 import { SCREEN_GUTTER, SPACING } from '../../theme/dimensions';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -36,7 +37,7 @@ export function OnboardingStep({
       <View style={styles.progress}>
         <ProgressBar progress={stepNumber / stepCount} />
       </View>
-      <AppText variant="caption" color="onSurfaceVariant">
+      <AppText variant="caption" color="onSurfaceVariant" maxScale={FIXED_TEXT_MAX_SCALE}>
         {t('onboarding.progress', { stepNumber, stepCount })}
       </AppText>
     </View>

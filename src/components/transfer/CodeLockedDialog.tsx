@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_PIN_ATTEMPT_COUNT } from '../../domain/transfer/transfer';
-import { useServices } from '../../hooks/ui/useServices';
+import { useContactAction } from '../menu/useContactAction';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Illustration } from '../ui/Illustration';
@@ -13,11 +13,12 @@ interface CodeLockedDialogProps {
 
 export function CodeLockedDialog({ onClose, onOpenHelp }: CodeLockedDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { contactEmail: email } = useServices().config;
+  const contactAction = useContactAction();
   return (
     <Dialog
       title={t('failure.code_locked')}
-      message={t('restore.lockedMessage', { attemptCount: MAX_PIN_ATTEMPT_COUNT, email })}
+      message={t('restore.lockedMessage', { attemptCount: MAX_PIN_ATTEMPT_COUNT })}
+      details={<Button {...contactAction} />}
       illustration={<Illustration name="locked" />}
       onClose={onClose}
     >

@@ -9,6 +9,9 @@ import {
 import { CODE_INPUT_PROPS } from '../ui/form/codeInputProps';
 import { TextField, type TextFieldProps } from '../ui/form/TextField';
 
+/** A whole code with its spaces fits a 320 dp phone up to this scale. */
+const CODE_MAX_SCALE = 1.4;
+
 type CredentialName = 'code' | 'pin' | 'pinConfirmation';
 
 interface CredentialFieldProps extends Omit<
@@ -61,6 +64,7 @@ export function TransferCodeField(): ReactNode {
       nextName="pin"
       label={t('restore.code')}
       hint={t('restore.codeHint', { codeLength: TRANSFER_CODE_LENGTH })}
+      maxScale={CODE_MAX_SCALE}
       {...CODE_INPUT_PROPS}
     />
   );

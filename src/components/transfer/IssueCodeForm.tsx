@@ -12,11 +12,10 @@ import {
 import { useAccount } from '../../hooks/account/useAccount';
 import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
 import { issueCode } from '../../services/transfer/issueCode';
-import { AppText } from '../ui/AppText';
 import { SubmitFooter } from '../ui/form/SubmitFooter';
 import { PinField } from './CredentialFields';
 import { RecoveryCodeStatusBanner } from './RecoveryCodeStatusBanner';
-import { TransferCard } from './TransferCard';
+import { TransferIntroduction } from './TransferIntroduction';
 import { TransferLayout, type TransferHeader } from './TransferLayout';
 
 interface IssueCodeFormProps {
@@ -51,14 +50,13 @@ export function IssueCodeForm({ kind, header, onIssued }: IssueCodeFormProps): R
       }
     >
       {kind === 'recovery' && <RecoveryCodeStatusBanner />}
-      <TransferCard kind={kind}>
-        <AppText role="heading" variant="heading" align="center">
-          {t(`transfer.kinds.${kind}.title`)}
-        </AppText>
-        <AppText color="onSurfaceVariant">
-          {t(`transfer.kinds.${kind}.description`, { dayCount: TRANSFER_CODE_LIFETIME_DAYS })}
-        </AppText>
-      </TransferCard>
+      <TransferIntroduction
+        kind={kind}
+        title={t(`transfer.kinds.${kind}.title`)}
+        description={t(`transfer.kinds.${kind}.description`, {
+          dayCount: TRANSFER_CODE_LIFETIME_DAYS,
+        })}
+      />
       <FormProvider {...form}>
         <PinField
           name="pin"

@@ -9,23 +9,42 @@ import { formatCode } from '../../domain/input';
 import { useLocalData } from '../../hooks/sync/useLocalData';
 import { useRevocationPolling } from '../../hooks/transfer/useRevocationPolling';
 import { useFormatter } from '../../hooks/ui/useFormatter';
+import { useTheme } from '../../theme/Theme';
 import { SyncStatusLine } from '../sync/SyncStatusLine';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Banner } from '../ui/Banner';
+import { Card } from '../ui/Card';
 import { CodeButtons } from '../ui/CodeButtons';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
 import { StatusLine } from '../ui/StatusLine';
-import { TransferCard } from './TransferCard';
 
 /** Below a code, the usual "Uploaded at" line would read as if the code had been sent somewhere. */
 function UploadStatusLine(): ReactNode {
   const { t } = useTranslation();
   if (useLocalData().outbox.length > 0) return <SyncStatusLine />;
   return <StatusLine icon={CloudCheck} message={t('transfer.allUploaded')} />;
+}
+
+interface InstructionRowProps {
+  stepNumber: number;
+  title: string;
+  subtitle?: string;
+}
+
+/** With large text `ListRow` omits `leading`, so `stepNumber` moves into the title. */
+function InstructionRow({ stepNumber, title, subtitle }: InstructionRowProps): ReactNode {
+  const { isLargeText } = useTheme();
+  return (
+    <ListRow
+      leading={<Avatar name={String(stepNumber)} />}
+      title={isLargeText ? `${stepNumber}. ${title}` : title}
+      subtitle={subtitle}
+    />
+  );
 }
 
 /** A new transfer or recovery code, and how to use it. */
@@ -47,7 +66,7 @@ export function IssuedCodeView({ code, expiresAt }: IssuedCode): ReactNode {
 
   return (
     <>
-      <TransferCard kind={kind}>
+      <Card tint="primary" hasGradient style={styles.card}>
         <AppText color="onSurfaceVariant" align="center">
           {t(`transfer.kinds.${kind}.codeLabel`)}
         </AppText>
@@ -65,13 +84,13 @@ export function IssuedCodeView({ code, expiresAt }: IssuedCode): ReactNode {
         <View style={styles.actions}>
           <CodeButtons code={formattedCode} share={kind === 'recovery' ? share : undefined} />
         </View>
-      </TransferCard>
+      </Card>
       <SectionLabel>{t(`transfer.kinds.${kind}.stepsTitle`)}</SectionLabel>
       <ListGroup>
-        <ListRow leading={<Avatar name="1" />} title={t(`transfer.kinds.${kind}.firstStep`)} />
-        <ListRow leading={<Avatar name="2" />} title={t(`transfer.kinds.${kind}.secondStep`)} />
-        <ListRow
-          leading={<Avatar name="3" />}
+        <InstructionRow stepNumber={1} title={t(`transfer.kinds.${kind}.firstStep`)} />
+        <InstructionRow stepNumber={2} title={t(`transfer.kinds.${kind}.secondStep`)} />
+        <InstructionRow
+          stepNumber={3}
           title={t(`transfer.kinds.${kind}.thirdStep`)}
           subtitle={t(`transfer.kinds.${kind}.thirdStepDetail`)}
         />
@@ -86,4 +105,7 @@ export function IssuedCodeView({ code, expiresAt }: IssuedCode): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ actions: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  card: { alignItems: 'center' },
+  actions: { alignSelf: 'stretch' },
+});

@@ -11,14 +11,13 @@ import {
 import { useSchemaForm } from '../../hooks/ui/useSchemaForm';
 import { useServices } from '../../hooks/ui/useServices';
 import { getFailureReason, isConnectionFailure } from '../../services/backend/failure';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { SubmitFooter } from '../ui/form/SubmitFooter';
 import { UnsavedChangesGuard } from '../ui/form/UnsavedChangesGuard';
 import { CodeLockedDialog } from './CodeLockedDialog';
 import { PinField, TransferCodeField } from './CredentialFields';
 import { RefusedCodeBanner } from './RefusedCodeBanner';
-import { TransferCard } from './TransferCard';
+import { TransferIntroduction } from './TransferIntroduction';
 import { TransferLayout, type TransferHeader } from './TransferLayout';
 
 /** A whole screen. When the restore succeeds, the session replaces the navigator. */
@@ -50,9 +49,11 @@ export function RedeemCodeForm({ header }: { header: TransferHeader }): ReactNod
         />
       }
     >
-      <TransferCard kind="transfer">
-        <AppText color="onSurfaceVariant">{t('restore.description')}</AppText>
-      </TransferCard>
+      <TransferIntroduction
+        kind="transfer"
+        title={t('restore.title')}
+        description={t('restore.description')}
+      />
       <FormProvider {...form}>
         <TransferCodeField />
         <PinField

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TRANSFER_CODE_LIFETIME_DAYS } from '../../domain/transfer/transfer';
 import { useScrollIntoView } from '../../hooks/ui/useScrollIntoView';
-import { useServices } from '../../hooks/ui/useServices';
+import { useContactAction } from '../menu/useContactAction';
 import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 
 /** Lists the other causes of `invalid_credentials`, which the server does not distinguish. */
 export function RefusedCodeBanner(): ReactNode {
   const { t } = useTranslation();
-  const { contactEmail: email } = useServices().config;
+  const contactAction = useContactAction();
   const bannerRef = useScrollIntoView(true, undefined);
   return (
     <View ref={bannerRef}>
@@ -18,8 +19,10 @@ export function RefusedCodeBanner(): ReactNode {
         icon={Info}
         color="info"
         title={t('restore.refusedTitle')}
-        message={t('restore.refusedMessage', { dayCount: TRANSFER_CODE_LIFETIME_DAYS, email })}
-      />
+        message={t('restore.refusedMessage', { dayCount: TRANSFER_CODE_LIFETIME_DAYS })}
+      >
+        <Button {...contactAction} />
+      </Banner>
     </View>
   );
 }

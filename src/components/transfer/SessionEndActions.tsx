@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +51,14 @@ export function SessionEndActions({ cause, unsentLines }: SessionEndActionsProps
           onPress={() => void shareLoadedHistory(account, t, formatter).catch(showError)}
         />
       )}
+      {(cause === 'tokenRevoked' || cause === 'unknown') && (
+        <Button
+          variant="secondary"
+          icon={KeyRound}
+          label={t('sessionEnd.restore')}
+          onPress={() => navigation.navigate('Restore')}
+        />
+      )}
       {cause === 'missing' ? (
         <>
           <Button
@@ -65,13 +74,6 @@ export function SessionEndActions({ cause, unsentLines }: SessionEndActionsProps
         </>
       ) : (
         <Button variant="destructive" label={t('sessionEnd.erase')} onPress={eraseAccount} />
-      )}
-      {(cause === 'tokenRevoked' || cause === 'unknown') && (
-        <Button
-          variant="text"
-          label={t('sessionEnd.restore')}
-          onPress={() => navigation.navigate('Restore')}
-        />
       )}
       {isConfirming && (
         <Dialog

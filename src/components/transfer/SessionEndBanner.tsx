@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useServices } from '../../hooks/ui/useServices';
+import { useContactAction } from '../menu/useContactAction';
 import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 
 /** Explains why the phone has just returned to onboarding. Renders nothing on a new install. */
 export function SessionEndBanner(): ReactNode {
   const { t } = useTranslation();
-  const { session, config } = useServices();
+  const { session } = useServices();
+  const contactAction = useContactAction();
   const endCause = useStore(session.store, (state) =>
     state.status === 'signedOut' ? state.endCause : undefined,
   );
@@ -21,7 +24,9 @@ export function SessionEndBanner(): ReactNode {
       icon={Info}
       color="info"
       title={t(`sessionEnd.${endCause}.title`)}
-      message={t(`sessionEnd.${endCause}.message`, { email: config.contactEmail })}
-    />
+      message={t(`sessionEnd.${endCause}.message`)}
+    >
+      <Button {...contactAction} />
+    </Banner>
   );
 }

@@ -32,7 +32,7 @@ export const help = {
     },
     records: {
       title: 'Blood pressure and weight',
-      summary: 'Morning and evening, High marks and the report',
+      summary: 'What “High” means, and the doctor’s report',
       sections: [
         {
           heading: 'Save everything at once',

@@ -22,7 +22,7 @@ export const sources = {
     bloodPressureAdvice: {
       heading: 'A very high reading',
       summary:
-        'Wait a little and measure again. If it stays high, contact a doctor straight away. With symptoms such as chest pain, shortness of breath, numbness or difficulty speaking, call an ambulance without waiting.',
+        'Wait a little and measure again. If it stays high, contact a doctor straight away. With symptoms such as chest pain, shortness of breath, numbness or difficulty speaking, call 119 for an ambulance without waiting.',
       title: 'When To Call 911 About High Blood Pressure',
       publisher: 'American Heart Association. In Japan, call 119',
     },

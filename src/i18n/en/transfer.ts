@@ -74,6 +74,7 @@ export const recoveryCode = {
 
 export const restore = {
   link: 'Restore from old phone',
+  title: 'Move to this phone',
   description: 'Enter the code from Menu → Transfer on your old phone, or your recovery code.',
   code: 'Transfer or recovery code',
   codeHint: '{{codeLength}} letters and numbers. Lower case is fine.',
@@ -81,10 +82,10 @@ export const restore = {
   submit: 'Restore my account',
   help: 'No code?',
   lockedMessage:
-    'A wrong PIN was entered {{attemptCount}} times. Your records are safe. Issue a new code on your old phone. If you no longer have that phone, contact {{email}} to unlock a recovery code.',
+    'A wrong PIN was entered {{attemptCount}} times. Your records are safe. Issue a new code on your old phone. If you no longer have that phone, email us to unlock a recovery code.',
   refusedTitle: 'If you typed both correctly',
   refusedMessage:
-    'The code may be used, replaced or expired: a transfer code lasts {{dayCount}} days. Get a new one on your old phone. If you no longer have it, enter your recovery code or contact {{email}}.',
+    'The code may be used, replaced or expired: a transfer code lasts {{dayCount}} days. Get a new one on your old phone. If you no longer have it, enter your recovery code or email us.',
   openHelp: 'Open Help',
   unavailable: 'Could not check your account',
   welcomeBack: 'Welcome back',
@@ -93,7 +94,7 @@ export const restore = {
   downloadingTitle: 'Downloading your records',
   downloadingMessage: '{{nickname}}, you can continue while they download.',
   downloadFailedTitle: 'Your records are not downloaded yet',
-  downloadFailedMessage: 'They are safe on the server. {{reason}}',
+  downloadFailedMessage: '{{reason}} Your records are safe on the server.',
   remindersTitle: 'Set your reminders again',
   remindersDetail: 'Reminders and display settings do not move between phones',
   stepsTitle: 'Today, the higher step count is kept',
@@ -115,28 +116,27 @@ export const replaceAccount = {
 export const sessionEnd = {
   transferred: {
     title: 'Your account moved to another phone',
-    message:
-      'Your points and uploaded records moved with it. If this was not you, contact {{email}}.',
+    message: 'Your points and uploaded records moved with it. If this was not you, email us.',
   },
   deleted: {
     title: 'Your account has been deleted',
     message:
-      'Thank you for walking with us. You can start again at any time. If you did not ask for this, contact {{email}}.',
+      'Thank you for walking with us. You can start again at any time. If you did not ask for this, email us.',
   },
   tokenRevoked: {
     title: 'Your account was moved or deleted',
     message:
-      'This phone is signed out. If you did not expect this, enter your recovery code or contact {{email}}.',
+      'This phone is signed out. If you did not expect this, enter your recovery code or email us.',
   },
   unknown: {
     title: 'Your account was moved or deleted',
     message:
-      'This phone is signed out, but still holds your records. If you did not expect this, enter your recovery code or contact {{email}} before you erase them.',
+      'This phone is signed out, but still holds your records. If you did not expect this, enter your recovery code or email us before you erase them.',
   },
   missing: {
     title: 'Your account was not found',
     message:
-      'The records on this phone may be the only copy. Export them before you start again, or contact {{email}}.',
+      'The records on this phone may be the only copy. Export them before you start again, or email us.',
   },
   unsentTitle: 'Only on this phone',
   unsentMessage:

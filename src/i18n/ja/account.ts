@@ -59,7 +59,7 @@ export const profile = {
   nicknameHint: '本名は使わないでください。',
   birthYear: '生まれた年',
   birthYearWithEra: '{{year}}年（{{eras}}）',
-  eraYear: '{{era}}{{eraYear}}年',
+  eraYear: '{{era}}\u2060{{eraYear}}年',
   firstEraYear: '{{era}}元年',
   eras: { meiji: '明治', taisho: '大正', showa: '昭和', heisei: '平成', reiwa: '令和' },
   sex: '性別',

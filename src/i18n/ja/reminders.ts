@@ -7,9 +7,9 @@ export const reminders = {
     evening: { title: '晩の通知', hint: '寝る前がおすすめです', time: '晩に通知する時刻' },
   },
   delayHint:
-    'その朝・晩の血圧を記録済みなら、通知しません。スマホの状態により、通知が少し遅れることがあります。',
+    'すでに血圧を記録した朝や晩は、通知しません。スマホの状態により、通知が少し遅れることがあります。',
   walking: '歩数',
-  weeklySummary: '1週間のふりかえり',
+  weeklySummary: '先週のまとめ',
   weeklySummaryHint: '月曜日の {{time}} ごろに通知',
   weeklySummaryTitle: '先週をふりかえりましょう',
   weeklySummaryBody: '先週の歩数と、歩いた距離を確認できます。',

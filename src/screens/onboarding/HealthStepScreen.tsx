@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { HealthAccessExplanation } from '../../components/onboarding/HealthAccessExplanation';
 import { HealthAccessFooter } from '../../components/onboarding/HealthAccessFooter';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
-import { Illustration } from '../../components/ui/Illustration';
+import { IllustrationBanner } from '../../components/ui/Illustration';
 import { useHealthAccess } from '../../hooks/steps/useHealthAccess';
 import { useServices } from '../../hooks/ui/useServices';
 import { useToast } from '../../hooks/ui/useToast';
@@ -46,12 +45,8 @@ export function HealthStepScreen(): ReactNode {
         />
       }
     >
-      <View style={styles.illustration}>
-        <Illustration name="steps" />
-      </View>
+      <IllustrationBanner name="steps" />
       <HealthAccessExplanation />
     </OnboardingStep>
   );
 }
-
-const styles = StyleSheet.create({ illustration: { flexGrow: 1, justifyContent: 'center' } });

@@ -14,7 +14,7 @@ import { Chip } from '../../components/ui/Chip';
 import { HeaderRow } from '../../components/ui/HeaderRow';
 import { Icon } from '../../components/ui/Icon';
 import { IconTile } from '../../components/ui/IconTile';
-import { Landscape } from '../../components/ui/Landscape';
+import { IllustrationBanner } from '../../components/ui/Illustration';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { getLocalizedName } from '../../domain/language';
@@ -24,15 +24,11 @@ import { useServices } from '../../hooks/ui/useServices';
 import { useToast } from '../../hooks/ui/useToast';
 import type { ScreenProps } from '../../navigation/routes';
 import { SCREEN_GUTTER, SPACING } from '../../theme/dimensions';
-import { useTheme } from '../../theme/Theme';
-
-const LANDSCAPE_HEIGHT = 150;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
   const { preferences, config } = useServices();
   const { language } = usePreferences();
-  const { isLargeText } = useTheme();
   const { showError } = useToast();
   const otherLanguage = language === 'ja' ? 'en' : 'ja';
 
@@ -65,7 +61,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       <SessionEndBanner />
       <PendingInvitationBanner />
       <TextSizeField />
-      {!isLargeText && <Landscape height={LANDSCAPE_HEIGHT} />}
+      <IllustrationBanner name="walk" />
       <View style={styles.headline}>
         <AppText variant="captionStrong" color="primary">
           {t('welcome.operator', { prefecture: getLocalizedName(config.prefecture, language) })}

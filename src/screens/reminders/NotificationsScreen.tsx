@@ -37,7 +37,7 @@ export function NotificationsScreen(): ReactNode {
       <SectionLabel>{t('reminders.walking')}</SectionLabel>
       <ListGroup>
         <ReminderSwitchRow
-          leading={<IconTile icon={Footprints} color="cyan" />}
+          leading={<IconTile icon={Footprints} color="primary" />}
           title={t('reminders.weeklySummary')}
           subtitle={t('reminders.weeklySummaryHint', {
             time: formatter.formatTimeOfDay(WEEKLY_SUMMARY_TIME),
@@ -50,7 +50,7 @@ export function NotificationsScreen(): ReactNode {
       <SectionLabel>{t('tabs.Events')}</SectionLabel>
       <ListGroup>
         <ReminderSwitchRow
-          leading={<IconTile icon={CalendarDays} color="primary" />}
+          leading={<IconTile icon={CalendarDays} color="cyan" />}
           title={t('reminders.municipalityEvents')}
           subtitle={t('reminders.municipalityEventsHint', {
             time: formatter.formatTimeOfDay(EVENT_REMINDER_TIME),

@@ -10,6 +10,7 @@ import { IconTile } from '../../components/ui/IconTile';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
+import { SectionLabel } from '../../components/ui/SectionLabel';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { useAccount, useUser } from '../../hooks/account/useAccount';
 import { useHealthAccess } from '../../hooks/steps/useHealthAccess';
@@ -48,6 +49,7 @@ export function RestoreCompleteScreen(): ReactNode {
           subtitle={t('restore.stepsDetail')}
         />
       </ListGroup>
+      <SectionLabel>{t('onboarding.health.title')}</SectionLabel>
       <AppText>
         {healthAccess.canRequestAccess
           ? t('restore.healthAccess', { provider })

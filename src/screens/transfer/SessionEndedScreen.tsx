@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useContactAction } from '../../components/menu/useContactAction';
 import { describeUnsentEntry } from '../../components/transfer/describeUnsentEntry';
 import { SessionEndActions } from '../../components/transfer/SessionEndActions';
 import { Banner } from '../../components/ui/Banner';
@@ -11,7 +12,6 @@ import { Screen } from '../../components/ui/Screen';
 import { useLocalData } from '../../hooks/sync/useLocalData';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useFormatter } from '../../hooks/ui/useFormatter';
-import { useServices } from '../../hooks/ui/useServices';
 import type { ScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme/dimensions';
 
@@ -19,7 +19,7 @@ import { SPACING } from '../../theme/dimensions';
 export function SessionEndedScreen({ route }: ScreenProps<'SessionEnded'>): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { config } = useServices();
+  const contactAction = useContactAction();
   const { cause } = route.params;
   const rows = useLocalData().outbox.map((entry) => describeUnsentEntry(entry, t, formatter));
   const title = t(`sessionEnd.${cause}.title`);
@@ -30,7 +30,8 @@ export function SessionEndedScreen({ route }: ScreenProps<'SessionEnded'>): Reac
       <EmptyState
         illustration={cause === 'deleted' || cause === 'missing' ? 'records' : 'transfer'}
         title={title}
-        message={t(`sessionEnd.${cause}.message`, { email: config.contactEmail })}
+        message={t(`sessionEnd.${cause}.message`)}
+        action={contactAction}
       />
       {rows.length > 0 && (
         <View style={styles.notice}>

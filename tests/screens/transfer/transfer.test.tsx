@@ -118,7 +118,15 @@ describe('Restore from old phone', () => {
   it('names the other causes after a used code', async () => {
     await redeemTestCode(phone.server, credentials);
     await submitCredentials(credentials);
-    await expectText(/^The code may be used, replaced or expired.*sanpoint@pref\.example/);
+    await expectText(/^The code may be used, replaced or expired/);
+  });
+
+  it('opens an email to the contact address after a refused code', async () => {
+    await submitCredentials({ ...credentials, pin: WRONG_PIN });
+    await pressControl('sanpoint@pref.example');
+    expect(newPhone.links.openUrl).toHaveBeenCalledWith(
+      expect.stringContaining('mailto:sanpoint@pref.example?subject='),
+    );
   });
 
   it('says that the records are on this phone only after their download', async () => {
