@@ -12,7 +12,7 @@ import {
   stallRequests,
   waitForIdleNetwork,
 } from '../../support/phone/network';
-import { expectText, launchApp, pressControl } from '../../support/phone/screens';
+import { expectButton, expectText, launchApp, pressControl } from '../../support/phone/screens';
 import { createSignedInPhone, type TestPhone } from '../../support/phone/TestPhone';
 import { savePendingWeight } from '../../support/records/phoneRecords';
 import { readRecords } from '../../support/records/storedRecords';
@@ -144,7 +144,8 @@ describe('Restore from old phone', () => {
   it('gives the contact address and opens Help after a locked code', async () => {
     await enterWrongPins(phone.server, credentials, 5);
     await submitCredentials(credentials);
-    await expectText(/contact sanpoint@pref\.example to unlock/);
+    await expectText(/email us to unlock/);
+    await expectButton('sanpoint@pref.example');
     await pressControl('Open Help');
     await expectText('If a code is refused');
   });
