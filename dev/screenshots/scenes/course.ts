@@ -16,7 +16,9 @@ export const showCourse: Scene = async (phone, capture) => {
   await phone.signInAsNewResident({ historyDayCount: 33, seenStampCount: 3 });
   await phone.waitForText(t('newStamp.openStampBook'));
   await capture('course-new-stamps');
-  await phone.pressControl(t('common.close'));
+  await phone.pressControl(new RegExp(t('newStamp.openShops', { name: '.+' })));
+  await capture('shop-list');
+  await phone.pressControl(t('common.back'));
   await phone.pressControl(COURSE_NAME);
   await capture('course');
   await phone.pressControl(t('stampBook.seeAll'));

@@ -68,6 +68,7 @@ export const showFirstRecords: Scene = async (phone, capture) => {
   await phone.pressControl(t('records.addFirst'));
   await phone.pressControl(t('recordTypes.weight'), 'radio');
   await phone.fillField(t('recordForm.weightKg'), '56.3');
+  await phone.pressControl(t('recordForm.changeTime'));
   await capture('record-form-weight');
 
   await phone.pressControl(t('recordTypes.bp'), 'radio');

@@ -47,14 +47,10 @@ export function BenefitCard(): ReactNode {
     );
   }
   return (
-    <Card>
-      <EmptyState
-        illustration="points"
-        title={expiryNotice?.title ?? t('benefitCard.notReachedTitle')}
-        message={[expiryNotice?.message, t('benefitCard.noTiersMessage')]
-          .filter(Boolean)
-          .join('\n')}
-      />
-    </Card>
+    <EmptyState
+      illustration="points"
+      title={expiryNotice?.title ?? t('benefitCard.notReachedTitle')}
+      message={[expiryNotice?.message, t('benefitCard.noTiersMessage')].filter(Boolean).join('\n')}
+    />
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Shop } from '../../domain/benefits/shop';
 import { getLocalizedName } from '../../domain/language';
 import { useShopBenefit } from '../../hooks/benefits/useShopBenefit';
+import { useIsNarrowWindow } from '../../hooks/ui/useIsNarrowWindow';
 import { usePreferences } from '../../hooks/ui/usePreferences';
 import { useMunicipalityName } from '../../hooks/useMunicipalities';
-import { useTheme } from '../../theme/Theme';
 import { ListRow } from '../ui/ListRow';
 import { ShopIcon } from './ShopIcon';
 
@@ -22,7 +22,7 @@ export const ShopRow = memo(function ShopRow({
   onPress,
 }: ShopRowProps): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText } = useTheme();
+  const separator = useIsNarrowWindow() ? '\n' : ' · ';
   const name = getLocalizedName(shop, usePreferences().language);
   const { benefit, upgrade } = useShopBenefit(shop);
   const municipalityName = useMunicipalityName(shop.municipalityId ?? null);
@@ -35,7 +35,7 @@ export const ShopRow = memo(function ShopRow({
       leading={<ShopIcon shop={shop} />}
       title={name}
       highlight={benefit}
-      subtitle={details.filter(Boolean).join(isLargeText ? '\n' : ' · ') || undefined}
+      subtitle={details.filter(Boolean).join(separator) || undefined}
       onPress={() => onPress(shop)}
     />
   );

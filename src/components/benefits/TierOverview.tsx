@@ -14,6 +14,9 @@ import { HeaderRow } from '../ui/HeaderRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { TierGradient } from './TierGradient';
 
+/** Keeps a gap between a tier's name and its state in one row of a small phone. */
+const MAX_TILE_TEXT_SCALE = 1.75;
+
 function TierTile({ tier, isNext }: { tier: Tier; isNext: boolean }): ReactNode {
   const { t } = useTranslation();
   const { colors, isLargeText } = useTheme();
@@ -34,10 +37,10 @@ function TierTile({ tier, isNext }: { tier: Tier; isNext: boolean }): ReactNode 
       ]}
     >
       {isReached && <TierGradient tier={tier} />}
-      <AppText variant="bodyStrong" style={textStyle}>
+      <AppText variant="bodyStrong" maxScale={MAX_TILE_TEXT_SCALE} style={textStyle}>
         {name}
       </AppText>
-      <AppText variant="caption" style={textStyle}>
+      <AppText variant="caption" maxScale={MAX_TILE_TEXT_SCALE} style={textStyle}>
         {isReached ? t('tiers.reached') : threshold}
       </AppText>
     </View>
@@ -73,7 +76,13 @@ export function TierOverview({ balance }: { balance: ReactNode }): ReactNode {
     <>
       <HeaderRow>
         {balance}
-        {!yearlyTier && <RemainingPoints />}
+        {yearlyTier ? (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('tiers.totalPoints')}
+          </AppText>
+        ) : (
+          <RemainingPoints />
+        )}
       </HeaderRow>
       {yearlyTier && (
         <View accessible>
@@ -126,7 +135,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.md,
   },
   unreachedTile: { borderWidth: BORDER_WIDTH, borderStyle: 'dashed' },
   reachedText: { color: CARD_TEXT_COLOR },

@@ -10,6 +10,7 @@ import { useUser } from '../../hooks/account/useAccount';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { formatSignedPoints } from '../../i18n/describePointEntry';
 import { SPACING } from '../../theme/dimensions';
+import { useTheme } from '../../theme/Theme';
 import { DayHeading } from '../sync/DayHeading';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -24,9 +25,10 @@ interface PointDayCardProps {
 
 function CapNote(): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <View style={styles.note}>
-      <Icon icon={Info} color="onSurfaceVariant" />
+      {!isLargeText && <Icon icon={Info} color="onSurfaceVariant" />}
       <AppText variant="caption" color="onSurfaceVariant">
         {t('points.capReached', { cap: DAILY_POINT_CAP })}
       </AppText>
@@ -36,9 +38,10 @@ function CapNote(): ReactNode {
 
 function DeferredPointsNote({ points }: { points: number }): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   return (
     <View accessible style={styles.note}>
-      <Icon icon={Hourglass} color="checkup" />
+      {!isLargeText && <Icon icon={Hourglass} color="checkup" />}
       <View style={styles.noteText}>
         <AppText variant="captionStrong">{t('points.deferredTitle', { points })}</AppText>
         <AppText variant="caption" color="onSurfaceVariant">

@@ -8,29 +8,30 @@ import { usePastEvent } from '../../hooks/events/useEvents';
 import { useSteps } from '../../hooks/sync/useLocalData';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { describePointEntry, formatSignedPoints } from '../../i18n/describePointEntry';
+import { useTheme } from '../../theme/Theme';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Quantity } from '../ui/Quantity';
 import { POINT_REASON_STYLES } from './pointReasonStyles';
 
+/** With large text, the points move below the title, which needs the full width. */
 function EntryRow({ entry }: { entry: PointEntry }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { isLargeText } = useTheme();
   const { date, reason, points } = entry;
   const claims = useUser().checkupClaims;
   const stepCount = useSteps(getDayRange(date)).get(date)?.steps ?? 0;
+  const amount = formatSignedPoints(points, formatter);
+  const amountColor = points < 0 ? 'onSurface' : 'points';
   return (
     <View accessible>
       <ListRow
         {...describePointEntry(entry, { t, language: formatter.language, claims, stepCount })}
         leading={<IconTile {...(POINT_REASON_STYLES[reason] ?? POINT_REASON_STYLES.adjustment)} />}
-        trailing={
-          <Quantity
-            variant="heading"
-            color={points < 0 ? 'onSurface' : 'points'}
-            value={formatSignedPoints(points, formatter)}
-          />
-        }
+        highlight={isLargeText ? `${amount} ${t('units.points')}` : undefined}
+        highlightColor={amountColor}
+        trailing={!isLargeText && <Quantity variant="heading" color={amountColor} value={amount} />}
       />
     </View>
   );

@@ -5,6 +5,7 @@ export const tiers = {
   allReached: 'You have reached every card',
   reached: 'Reached',
   notReached: 'Not reached',
+  totalPoints: 'All-time total',
   yearPoints: 'Points since April {{year}}',
   earlierCard: 'Your {{year}} {{name}} card is valid until {{date}}.',
 };
@@ -45,7 +46,7 @@ export const shops = {
   emptyTitle: 'No partner shops yet',
   emptyMessage: 'Shops will appear here as they join.',
   noMatchTitle: 'No shops found',
-  noMatchMessage: 'Try a different word.',
+  noMatchMessage: 'Try a different word or area.',
   showAllAreas: 'Show all areas',
   showAll: 'Show all shops',
 };

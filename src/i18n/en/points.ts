@@ -16,6 +16,7 @@ export const points = {
   deferredMessage:
     'The rest of your check-up points: up to {{limit}} pt on each day that you open the app.',
   emptyTitle: 'No history yet',
+  noRecentTitle: 'No recent history',
   emptyMessage: 'Take a walk or add a record to earn points.',
   entryDetails: {
     steps: '{{steps, number}} steps or more',

@@ -95,7 +95,7 @@ export const recordForm = {
   checkupQuestion: 'Which check-up did you have?',
   checkupHint: 'Each kind earns {{points}} pt, once a fiscal year.',
   checkupCapHint:
-    'Earning them fills today’s limit of {{cap}} pt. Save today’s blood pressure, weight and diet first, or together with it.',
+    'These points fill today’s limit of {{cap}} pt, so enter today’s blood pressure, weight and diet before you save.',
   changeTime: 'Change the date or time',
   timeSummaries: {
     bp: '{{date}} {{time}} ({{slot}})',
@@ -126,7 +126,9 @@ export const recordValidation = {
 export const highPressureAdvice = {
   title: '{{value}} is a very high reading',
   message:
-    'Rest for five minutes and measure again. If it stays this high or you feel unwell, contact a doctor straight away. With chest pain, shortness of breath, numbness or difficulty speaking, call 119.',
+    'Rest for five minutes and measure again. If it stays this high or you feel unwell, contact a doctor straight away.',
+  emergencyMessage:
+    'Call 119 if you have chest pain, shortness of breath, numbness or difficulty speaking.',
 };
 
 export const saveOutcome = {
@@ -178,7 +180,7 @@ export const recordChart = {
   latest: 'Latest ({{date}})',
   change: '{{days}}-day change',
   bmi: 'BMI',
-  weightNote: 'A day with several weights counts its first.',
+  weightNote: 'The chart uses the first weight of each day.',
   bmiNote:
     'BMI uses the height in your profile. From 18.5 to under 25 is the standard range: a guide, not a diagnosis.',
   childBmiNote:
@@ -207,7 +209,7 @@ export const highAverage = {
 
 export const bloodPressureTarget = {
   open: { guide: 'Set doctor’s target', target: 'Change' },
-  title: 'Your doctor’s target',
+  title: 'Doctor’s target',
   introduction: 'Enter the target that your doctor gave you for readings at home, in mmHg.',
   note: 'It replaces the guide of {{guide}} mmHg in the High marks, the chart’s dashed lines and the report. It can differ from the target for readings at the clinic. If you are unsure, ask your doctor.',
   remove: 'Go back to the guide, {{guide}}',

@@ -5,6 +5,7 @@ export const tiers = {
   allReached: 'すべてのカードを獲得しました',
   reached: '獲得済み',
   notReached: '未獲得',
+  totalPoints: 'これまでの合計',
   yearPoints: '{{year}}年度のポイント',
   earlierCard: '{{year}}年度の{{name}}カードは、{{date}}まで使えます。',
 };
@@ -45,7 +46,7 @@ export const shops = {
   emptyTitle: '協力店はまだありません',
   emptyMessage: 'お店が加わると、ここに表示されます。',
   noMatchTitle: 'お店が見つかりません',
-  noMatchMessage: '別のことばでお試しください。',
+  noMatchMessage: 'ことばや地域を変えて、お試しください。',
   showAllAreas: '全地域を見る',
   showAll: 'すべてのお店を見る',
 };

@@ -16,6 +16,7 @@ export const points = {
   deferredMessage:
     '健診のポイントの残りです。アプリを開いた日に、1日最大{{limit}}ポイントずつ加算されます。',
   emptyTitle: 'まだ履歴がありません',
+  noRecentTitle: '最近の履歴はありません',
   emptyMessage: '歩いたり、記録をつけたりすると、ポイントがたまります。',
   entryDetails: {
     steps: '{{steps, number}}歩以上',

@@ -79,13 +79,13 @@ export const recordForm = {
   checkupQuestion: '受けた健診を選んでください',
   checkupHint: '種類ごとに年度に1回、{{points}}ポイントがたまります。',
   checkupCapHint:
-    'このポイントが付くと、今日の上限（{{cap}}ポイント）に達します。今日の血圧・体重・食事は、先に、または一緒に保存してください。',
+    'このポイントで今日の上限（{{cap}}ポイント）に達します。今日の血圧・体重・食事がまだなら、一緒に保存してください。',
   changeTime: '日時を変更',
   timeSummaries: {
     bp: '{{date}} {{time}}（{{slot}}）',
     weight: '{{date}} {{time}}',
     diet: '{{date}} {{time}}',
-    checkup: '受けた日 {{date}}',
+    checkup: '受けた日：{{date}}',
   },
   date: '日付',
   checkupDate: '受けた日',
@@ -110,13 +110,14 @@ export const recordValidation = {
 export const highPressureAdvice = {
   title: '{{value}} はかなり高い値です',
   message:
-    '5分ほど安静にして、もう一度測ってください。高い値が続くときや体調が悪いときは、すぐ医師にご相談ください。胸の痛み、息切れ、しびれ、話しにくさがあるときは、119番に電話してください。',
+    '5分ほど安静にして、もう一度測ってください。高い値が続くときや体調が悪いときは、すぐ医師にご相談ください。',
+  emergencyMessage: '胸の痛み、息切れ、しびれ、話しにくさがあるときは、119番に電話してください。',
 };
 
 export const saveOutcome = {
   saved: '保存しました',
   pending: 'このスマホに保存しました。あとで自動で送信します。',
-  pendingPoints: 'このスマホに保存しました。ポイントは送信後に加算されます。',
+  pendingPoints: 'このスマホに保存しました。送信後にポイントが付きます。',
   failed: 'このスマホに保存しましたが、送信できませんでした。{{reason}}',
   earned: '保存しました。+{{points}}\u00a0pt',
   earnedInPart:

@@ -45,7 +45,7 @@ export function PointsScreen(): ReactNode {
         emptyState={
           <EmptyState
             illustration="points"
-            title={t('points.emptyTitle')}
+            title={t(pages.hasEarlierPage ? 'points.noRecentTitle' : 'points.emptyTitle')}
             message={t('points.emptyMessage')}
             action={{ variant: 'secondary', ...guideAction }}
           />

@@ -67,7 +67,7 @@ export function BloodPressureTargetScreen(): ReactNode {
       <SourcesLink topic="bloodPressure" />
       {storedTarget && (
         <Button
-          variant="text"
+          variant="secondary"
           label={t('bloodPressureTarget.remove', { guide })}
           isDisabled={save.isPending}
           onPress={() => save.mutate(null)}

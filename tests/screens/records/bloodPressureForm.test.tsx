@@ -82,6 +82,7 @@ it('advises after a very high reading', async () => {
   await pressControl('Save');
   await expectButton(/180\/95, High, .*Uploaded/);
   await expectText('180/95 is a very high reading');
+  await expectText(/^Call 119 if you have chest pain/);
 });
 
 describe('a half-filled pressure with a valid weight', () => {

@@ -8,7 +8,7 @@ import { expectText, fillField, pressControl } from '../../support/phone/screens
 import { createSignedInPhone } from '../../support/phone/TestPhone';
 import { uploadRecord } from '../../support/records/phoneRecords';
 import { launchOnRecords } from '../../support/records/recordScreens';
-import { WEIGHT } from '../../support/records/testRecords';
+import { BLOOD_PRESSURE, WEIGHT } from '../../support/records/testRecords';
 
 /** Each record may have a `dayOffset` from today. */
 async function openChart(cardLabel, records, profile = {}) {
@@ -85,6 +85,11 @@ describe('the weight chart', () => {
     await openChart(/^Weight chart/, [WEIGHT], { birthYear: new Date().getFullYear() - 10 });
     await expectText(/The range for adults does not apply/);
   });
+});
+
+it('headlines only the time slot that has a reading', async () => {
+  await openChart(/^Blood pressure chart/, [BLOOD_PRESSURE]);
+  expect(await screen.findAllByText(/^(Morning|Evening|Daytime) average$/)).toHaveLength(1);
 });
 
 describe('the blood pressure chart, with mornings at 143/86 and evenings at 120/73', () => {

@@ -13,11 +13,14 @@ import {
 import { DAY_PARTS } from '../../../domain/records/recordTime';
 import { useRecordPeriod } from '../../../hooks/records/useRecordPeriod';
 import { useThreshold } from '../../../hooks/records/useThreshold';
+import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { describePressure, describeThreshold } from '../../../i18n/describeRecord';
 import { SourcesLink } from '../../menu/SourcesLink';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { HeaderRow } from '../../ui/HeaderRow';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
 import { TextLink } from '../../ui/TextLink';
 import { PressureValue } from '../PressureValue';
 import { ChartEmptyState } from './ChartEmptyState';
@@ -27,9 +30,10 @@ import { TrendChart } from './TrendChart';
 
 function SlotAverage({ days, slot }: { days: RecordDay[]; slot: TimeSlot }): ReactNode {
   const { t } = useTranslation();
+  const variant = useIsNarrowWindow() ? 'value' : 'title';
   return (
     <SeriesFigure name={slot} label={t(`recordChart.slotAverages.${slot}`)}>
-      <PressureValue pressure={calculateSlotAverage(days, slot)} variant="title" />
+      <PressureValue pressure={calculateSlotAverage(days, slot)} variant={variant} />
     </SeriesFigure>
   );
 }
@@ -60,26 +64,24 @@ export function BloodPressureTrend({ dayCount }: { dayCount: ChartDayCount }): R
   const threshold = useThreshold();
   const period = useRecordPeriod(dayCount);
   const series = listBloodPressureSeries(period);
-  const thresholdRow = (
-    <HeaderRow>
-      <LegendItem name="threshold" label={describeThreshold(threshold, t)} />
-      <TextLink
-        label={t(`bloodPressureTarget.open.${threshold.source}`)}
-        onPress={() => navigation.navigate('BloodPressureTarget')}
-      />
-    </HeaderRow>
-  );
+  const thresholdText = describeThreshold(threshold, t);
+  const targetLabel = t(`bloodPressureTarget.open.${threshold.source}`);
+  const openTargetForm = (): void => navigation.navigate('BloodPressureTarget');
   if (series.length === 0) {
     return (
       <>
         <ChartEmptyState type="bp" dayCount={dayCount} />
-        {thresholdRow}
+        <ListGroup>
+          <ListRow title={thresholdText} highlight={targetLabel} onPress={openTargetForm} />
+        </ListGroup>
         <SourcesLink topic="bloodPressure" />
       </>
     );
   }
 
-  const slots = listDisplayedSlots(period.days);
+  const slots = listDisplayedSlots(period.days).filter((slot) =>
+    series.some(({ name }) => name === slot),
+  );
   const averageTexts = slots.flatMap((slot) => {
     const average = calculateSlotAverage(period.days, slot);
     return average ? `${t(`seriesNames.${slot}`)} ${describePressure(average, threshold, t)}` : [];
@@ -98,13 +100,16 @@ export function BloodPressureTrend({ dayCount }: { dayCount: ChartDayCount }): R
           slots.map((slot) => <SlotAverage key={slot} days={(bucket ?? period).days} slot={slot} />)
         }
       >
-        {thresholdRow}
+        <HeaderRow>
+          <LegendItem name="threshold" label={thresholdText} />
+          <TextLink label={targetLabel} onPress={openTargetForm} />
+        </HeaderRow>
       </TrendChart>
       <HighAverageNotice days={period.days} />
-      <SourcesLink topic="bloodPressure" />
       <AppText variant="caption" color="onSurfaceVariant">
         {t('recordChart.dayPartNote')}
       </AppText>
+      <SourcesLink topic="bloodPressure" />
     </>
   );
 }

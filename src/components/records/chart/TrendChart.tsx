@@ -57,7 +57,7 @@ export function TrendChart({
           ? t('recordChart.selection', { date: formatDates(selectedBucket.range) })
           : t('recordChart.tapHint')}
       </AppText>
-      <View accessible role="img" aria-label={summary}>
+      <View accessible role="img" aria-label={summary} style={styles.plot}>
         <TrendPlot
           series={series}
           thresholdValues={thresholdValues}
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: SPACING.sm,
   },
+  plot: { paddingVertical: SPACING.xs },
   card: { gap: SPACING.xs },
   cardWithFooter: { paddingBottom: SPACING.xs },
 });

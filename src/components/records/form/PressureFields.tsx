@@ -31,8 +31,14 @@ interface PressureFieldsProps {
   autoFocus?: boolean;
 }
 
+interface NumberFieldProps extends PressureFieldsProps {
+  name: FieldName;
+  /** Marks the field before a submit, as the error below it is shown. */
+  isSwapped: boolean;
+}
+
 /** A complete value moves the focus to the next field, and Backspace in an empty one moves it back. */
-function NumberField(props: PressureFieldsProps & { name: FieldName }): ReactNode {
+function NumberField(props: NumberFieldProps): ReactNode {
   const { name, focusOrder, labelPrefix, hasColumnHeadings = false, autoFocus = false } = props;
   const { t } = useTranslation();
   const { getValues, setFocus } = useFormContext();
@@ -63,7 +69,7 @@ function NumberField(props: PressureFieldsProps & { name: FieldName }): ReactNod
       variant="title"
       keyboardType="number-pad"
       autoFocus={autoFocus && index === 0}
-      isInvalid={fieldState.invalid}
+      isInvalid={fieldState.invalid || props.isSwapped}
       value={value}
       onChangeText={changeText}
       onKeyPress={({ nativeEvent }) => {
@@ -91,6 +97,7 @@ export function PressureFields(props: PressureFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { setValue } = useFormContext();
   const { systolic, diastolic } = useWatch({ name: path }) as PressureInput;
+  const isSwapped = isSwappedPressure({ systolic, diastolic });
 
   function swapValues(): void {
     setValue(`${path}.systolic`, diastolic, { shouldDirty: true });
@@ -101,10 +108,15 @@ export function PressureFields(props: PressureFieldsProps): ReactNode {
     <>
       <Columns>
         {names.map((name) => (
-          <NumberField key={name} name={name} {...props} />
+          <NumberField
+            key={name}
+            name={name}
+            isSwapped={isSwapped && name !== 'pulse'}
+            {...props}
+          />
         ))}
       </Columns>
-      {isSwappedPressure({ systolic, diastolic }) ? (
+      {isSwapped ? (
         <RowError message={t('recordValidation.systolicNotAboveDiastolic')}>
           <Button
             variant="secondary"

@@ -13,6 +13,7 @@ import { SPACING } from '../../../theme/dimensions';
 import { useTheme } from '../../../theme/Theme';
 import { AppText } from '../../ui/AppText';
 import { Badge } from '../../ui/Badge';
+import { HeaderRow } from '../../ui/HeaderRow';
 import { IconTile } from '../../ui/IconTile';
 import { Quantity } from '../../ui/Quantity';
 import { Touchable } from '../../ui/Touchable';
@@ -51,46 +52,48 @@ export function EntryButton({ record, points, iconStyle }: EntryButtonProps): Re
   const { isLargeText } = useTheme();
   const { label, details, deferredText, stateText } = useEntryText(record, points);
   const { value, unit } = describeRecord(record, t);
-  const isRow = iconStyle !== undefined && !isLargeText;
 
   return (
     <Touchable
       label={label}
       onPress={() => navigation.navigate('EditRecord', { record })}
-      style={[isRow ? styles.row : styles.stack, iconStyle ? styles.rowEntry : styles.columnEntry]}
+      style={[styles.entry, iconStyle ? styles.rowEntry : styles.columnEntry]}
     >
-      {isRow && <IconTile {...iconStyle} />}
-      <View style={isRow ? styles.rowText : styles.stackedText}>
-        {isBloodPressureRecord(record) ? (
-          <PressureValue pressure={record} variant="heading" />
-        ) : (
-          <Quantity variant="heading" value={value} unit={unit} />
-        )}
-        <DetailLine parts={details} />
-        {Boolean(record.note) && (
-          <AppText variant="caption" numberOfLines={3}>
-            {record.note}
-          </AppText>
-        )}
-        {deferredText !== null && (
-          <AppText variant="caption" color="points">
-            {deferredText}
-          </AppText>
-        )}
+      {iconStyle && !isLargeText && <IconTile {...iconStyle} />}
+      <View style={styles.content}>
+        <HeaderRow>
+          <View style={styles.text}>
+            {isBloodPressureRecord(record) ? (
+              <PressureValue pressure={record} variant="heading" />
+            ) : (
+              <Quantity variant="heading" value={value} unit={unit} />
+            )}
+            <DetailLine parts={details} />
+            {Boolean(record.note) && (
+              <AppText variant="caption" numberOfLines={3}>
+                {record.note}
+              </AppText>
+            )}
+            {deferredText !== null && (
+              <AppText variant="caption" color="points">
+                {deferredText}
+              </AppText>
+            )}
+          </View>
+          {record.syncState !== 'uploaded' && (
+            <Badge label={stateText} {...SYNC_BADGE_STYLES[record.syncState]} />
+          )}
+        </HeaderRow>
       </View>
-      {record.syncState !== 'uploaded' && (
-        <Badge label={stateText} {...SYNC_BADGE_STYLES[record.syncState]} />
-      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   rowEntry: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   columnEntry: { paddingVertical: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  stack: { alignItems: 'flex-start', gap: SPACING.xs },
-  rowText: { flex: 1 },
-  stackedText: { alignSelf: 'stretch' },
+  content: { flex: 1 },
+  text: { flexGrow: 1, maxWidth: '100%' },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
 });

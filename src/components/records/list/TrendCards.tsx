@@ -15,8 +15,10 @@ import { formatWeightChange, summarizeWeights } from '../../../domain/records/we
 import { useRecordPeriod } from '../../../hooks/records/useRecordPeriod';
 import { useThreshold } from '../../../hooks/records/useThreshold';
 import { useFormatter } from '../../../hooks/ui/useFormatter';
+import { useIsNarrowWindow } from '../../../hooks/ui/useIsNarrowWindow';
 import { describePressure } from '../../../i18n/describeRecord';
 import { SPACING } from '../../../theme/dimensions';
+import { useTheme } from '../../../theme/Theme';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Columns } from '../../ui/Columns';
@@ -42,25 +44,37 @@ interface TrendCardProps {
 function TrendCard({ type, title, valueText, series, children }: TrendCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
+  // In half of a narrow window, the title and the value need the width of the chevron and padding.
+  const isCompact = useIsNarrowWindow() && !isLargeText;
+  const chevron = <Icon icon={ChevronRight} color="onSurfaceVariant" size="sm" />;
   const emptyText = t('recordTrends.empty');
   const label = [t(`recordTrends.open.${type}`), title, valueText ?? emptyText].join(', ');
   const openChart = (): void => navigation.navigate('RecordChart', { type });
   return (
-    <Card style={styles.card} action={{ label, onPress: openChart }}>
-      <View style={styles.title}>
+    <Card
+      style={[styles.card, isCompact && styles.compactCard]}
+      action={{ label, onPress: openChart }}
+    >
+      <View style={styles.row}>
         <AppText variant="caption" color="onSurfaceVariant">
           {title}
         </AppText>
-        <Icon icon={ChevronRight} color="onSurfaceVariant" size="sm" />
+        {!isCompact && chevron}
       </View>
       <View style={styles.value}>{children}</View>
-      {series ? (
-        <Sparkline series={series} minSpan={MIN_SPARKLINE_SPANS[type]} />
-      ) : (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {emptyText}
-        </AppText>
-      )}
+      <View style={styles.row}>
+        <View style={styles.trend}>
+          {series ? (
+            <Sparkline series={series} minSpan={MIN_SPARKLINE_SPANS[type]} />
+          ) : (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {emptyText}
+            </AppText>
+          )}
+        </View>
+        {isCompact && chevron}
+      </View>
     </Card>
   );
 }
@@ -122,6 +136,8 @@ export function TrendCards(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, padding: SPACING.md },
+  compactCard: { paddingHorizontal: SPACING.sm },
   value: { flexGrow: 1 },
-  title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  trend: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });
