@@ -74,16 +74,17 @@ export function TierOverview({ balance }: { balance: ReactNode }): ReactNode {
 
   return (
     <>
-      <HeaderRow>
-        {balance}
-        {yearlyTier ? (
-          <AppText variant="caption" color="onSurfaceVariant">
-            {t('tiers.totalPoints')}
-          </AppText>
-        ) : (
+      {yearlyTier ? (
+        <View>
+          <AppText color="onSurfaceVariant">{t('tiers.totalPoints')}</AppText>
+          {balance}
+        </View>
+      ) : (
+        <HeaderRow>
+          {balance}
           <RemainingPoints />
-        )}
-      </HeaderRow>
+        </HeaderRow>
+      )}
       {yearlyTier && (
         <View accessible>
           <HeaderRow>

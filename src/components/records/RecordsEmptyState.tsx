@@ -7,12 +7,18 @@ import { EmptyState } from '../ui/EmptyState';
 
 interface RecordsEmptyStateProps {
   typeFilter: RecordType | null;
+  /** Months that are not downloaded may hold records. */
+  hasEarlierPage: boolean;
   onAdd: () => void;
 }
 
-export function RecordsEmptyState({ typeFilter, onAdd }: RecordsEmptyStateProps): ReactNode {
+export function RecordsEmptyState({
+  typeFilter,
+  hasEarlierPage,
+  onAdd,
+}: RecordsEmptyStateProps): ReactNode {
   const { t } = useTranslation();
-  if (typeFilter === null) {
+  if (typeFilter === null && !hasEarlierPage) {
     return (
       <EmptyState
         illustration="records"
@@ -22,10 +28,13 @@ export function RecordsEmptyState({ typeFilter, onAdd }: RecordsEmptyStateProps)
       />
     );
   }
+  const title = typeFilter
+    ? t('records.emptyTypeTitle', { type: t(`recordTypes.${typeFilter}`) })
+    : t('records.noRecentTitle');
   return (
     <EmptyState
       illustration="records"
-      title={t('records.emptyTypeTitle', { type: t(`recordTypes.${typeFilter}`) })}
+      title={title}
       message={t('records.emptyTypeMessage')}
       action={{ label: t('recordForm.addTitle'), icon: Plus, onPress: onAdd }}
     />

@@ -30,19 +30,20 @@ export function Chip({
   trailingIcon,
   isSelected,
 }: ChipProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const isChoice = isSelected !== undefined;
   const contentColor = isSelected ? 'onPrimary' : 'onSurface';
   const surfaceStyle = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  const choiceStyle = [styles.choice, { paddingHorizontal: isLargeText ? SPACING.md : SPACING.sm }];
   return (
     <Touchable
       label={accessibilityLabel}
       role={isChoice ? 'radio' : 'button'}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, isChoice && styles.choice, surfaceStyle]}
+      style={[styles.chip, isChoice && choiceStyle, surfaceStyle]}
     >
       {icon && <Icon icon={icon} color={iconColor ?? contentColor} />}
       <AppText variant="bodyStrong" color={contentColor} maxScale={FIXED_TEXT_MAX_SCALE}>
@@ -64,5 +65,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
     borderWidth: BORDER_WIDTH,
   },
-  choice: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm },
+  choice: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE },
 });

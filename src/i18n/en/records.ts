@@ -58,6 +58,7 @@ export const records = {
   emptyTitle: 'No records yet',
   emptyMessage: 'Log your blood pressure, weight and diet to earn up to {{points}} points a day.',
   addFirst: 'Add your first record',
+  noRecentTitle: 'No recent records',
   emptyTypeTitle: '{{type}}: no records',
   emptyTypeMessage: 'Add one and it will appear here.',
   showEarlier: 'Show before {{month}}',

@@ -46,6 +46,7 @@ export const records = {
   emptyTitle: 'まだ記録がありません',
   emptyMessage: '血圧・体重・食事を記録すると、1日最大{{points}}ポイントたまります。',
   addFirst: '記録をはじめる',
+  noRecentTitle: '最近の記録はありません',
   emptyTypeTitle: '{{type}}の記録はありません',
   emptyTypeMessage: '記録をつけると、ここに表示されます。',
   showEarlier: '{{month}}より前を見る',

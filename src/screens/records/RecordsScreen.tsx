@@ -85,7 +85,13 @@ export function RecordsScreen({ route }: { route: RouteProp<TabParams, 'Records'
           />
         )}
         header={records.length > 0 || typeFilter !== null ? listHeader : null}
-        emptyState={<RecordsEmptyState typeFilter={typeFilter} onAdd={openForm} />}
+        emptyState={
+          <RecordsEmptyState
+            typeFilter={typeFilter}
+            hasEarlierPage={pages.hasEarlierPage}
+            onAdd={openForm}
+          />
+        }
         scrollToTopTrigger={addedTypes}
         onRefresh={account.refresh}
       />

@@ -20,6 +20,9 @@ import { Touchable } from '../../ui/Touchable';
 import { PressureValue } from '../PressureValue';
 import type { IconStyle } from '../recordTypeStyles';
 
+/** The badge moves below the text when it would leave less than this, at a text scale of 1. */
+const MIN_TEXT_WIDTH = 130;
+
 const SYNC_BADGE_STYLES = {
   pending: { icon: CloudOff, color: 'warning' },
   failed: { icon: CloudAlert, color: 'error' },
@@ -49,7 +52,7 @@ interface EntryButtonProps {
 export function EntryButton({ record, points, iconStyle }: EntryButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isLargeText } = useTheme();
+  const { isLargeText, textScale } = useTheme();
   const { label, details, deferredText, stateText } = useEntryText(record, points);
   const { value, unit } = describeRecord(record, t);
 
@@ -62,7 +65,7 @@ export function EntryButton({ record, points, iconStyle }: EntryButtonProps): Re
       {iconStyle && !isLargeText && <IconTile {...iconStyle} />}
       <View style={styles.content}>
         <HeaderRow>
-          <View style={styles.text}>
+          <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * textScale }]}>
             {isBloodPressureRecord(record) ? (
               <PressureValue pressure={record} variant="heading" />
             ) : (
