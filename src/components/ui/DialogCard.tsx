@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useScaledWindowWidth } from '../../hooks/ui/useScaledWindowWidth';
+import { useIsNarrowWindow } from '../../hooks/ui/useIsNarrowWindow';
 import type { ColorToken } from '../../theme/colors';
 import { SPACING } from '../../theme/dimensions';
 import { Card } from './Card';
-
-const MIN_FULL_SPACING_WIDTH = 360;
 
 interface DialogCardProps {
   tint?: ColorToken;
@@ -17,7 +15,7 @@ interface DialogCardProps {
 
 /** The card of a dialog, for content that `Dialog` cannot lay out. Its parent is an `Overlay`. */
 export function DialogCard({ tint, actions, children }: DialogCardProps): ReactNode {
-  const spacing = useScaledWindowWidth() < MIN_FULL_SPACING_WIDTH ? SPACING.md : SPACING.xl;
+  const spacing = useIsNarrowWindow() ? SPACING.md : SPACING.xl;
   const marginBottom = useSafeAreaInsets().bottom + spacing;
   return (
     <Card

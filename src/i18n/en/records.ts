@@ -96,7 +96,7 @@ export const recordForm = {
   checkupQuestion: 'Which check-up did you have?',
   checkupHint: 'Each kind earns {{points}} pt, once a fiscal year.',
   checkupCapHint:
-    'These points fill today’s limit of {{cap}} pt, so enter today’s blood pressure, weight and diet before you save.',
+    'Earning them fills today’s limit of {{cap}} pt, so enter today’s blood pressure, weight and diet before you save.',
   changeTime: 'Change the date or time',
   timeSummaries: {
     bp: '{{date}} {{time}} ({{slot}})',

@@ -80,13 +80,13 @@ export const recordForm = {
   checkupQuestion: '受けた健診を選んでください',
   checkupHint: '種類ごとに年度に1回、{{points}}ポイントがたまります。',
   checkupCapHint:
-    'このポイントで今日の上限（{{cap}}ポイント）に達します。今日の血圧・体重・食事がまだなら、一緒に保存してください。',
+    'このポイントが付くと、今日の上限（{{cap}}ポイント）に達します。今日の血圧・体重・食事がまだなら、一緒に保存してください。',
   changeTime: '日時を変更',
   timeSummaries: {
     bp: '{{date}} {{time}}（{{slot}}）',
     weight: '{{date}} {{time}}',
     diet: '{{date}} {{time}}',
-    checkup: '受けた日：{{date}}',
+    checkup: '受けた日 {{date}}',
   },
   date: '日付',
   checkupDate: '受けた日',

@@ -146,6 +146,7 @@ it('downloads records from before the retained months on request', async () => {
   await storeRecord(phone.server, { ...BLOOD_PRESSURE, recordedAt });
   await phone.account.user.update({ createdAt: recordedAt });
   await launchOnRecords(phone);
+  await expectText('No recent records');
 
   await pressControl(/^Show before/);
 
