@@ -1,6 +1,7 @@
 import { DAY_MS } from '../../../src/domain/dates';
 import { getUserPrefix, USER_KEYS } from '../../../src/services/storage/storageKeys';
 import type { Scene } from '../Scene';
+import { scrollToText } from './scrollToText';
 
 export const showSyncWarnings: Scene = async (phone, capture) => {
   const { t, page } = phone;
@@ -19,6 +20,6 @@ export const showSyncWarnings: Scene = async (phone, capture) => {
   await phone.updateSimulator({ network: 'offline', todaySteps: 9000 });
   await page.clock.setSystemTime(Date.now() + 22 * DAY_MS);
   await phone.updateSimulator({ todaySteps: 3200 });
-  await phone.waitForText(t('sync.pointsExpiring', { days: 30 }));
+  await scrollToText(phone, t('sync.pointsExpiring.title'));
   await capture('sync-points-expiring');
 };

@@ -47,8 +47,9 @@ export function CourseCard(): ReactNode {
   const { nextStamp, nextWaypoint, nextWaypointKm, segmentFraction } = progress;
   const caption = t('course.nextStamp', { name: getWaypointName(nextStamp.waypoint) });
   const title = t('course.cardTitle', { name: getWaypointName(nextWaypoint) });
+  const distancePrefix = t('course.distancePrefix');
   const distance = formatRemainingKm(nextWaypointKm);
-  const label = `${courseName}, ${caption}, ${title} ${distance} ${t('units.km')}`;
+  const label = `${courseName}, ${caption}, ${title} ${distancePrefix} ${distance} ${t('units.km')}`;
   return (
     <Card action={{ label, onPress: openCourse }} style={styles.card}>
       {!isLargeText && <StampPicture stamp={nextStamp} size={STAMP_SIZE} isColored={false} />}
@@ -61,9 +62,12 @@ export function CourseCard(): ReactNode {
             {caption}
           </AppText>
         </View>
-        <View style={styles.title}>
+        <View style={[styles.phrase, styles.title]}>
           <AppText variant="bodyStrong">{title}</AppText>
-          <Quantity value={distance} unit={t('units.km')} />
+          <View style={styles.phrase}>
+            <AppText variant="bodyStrong">{distancePrefix}</AppText>
+            <Quantity value={distance} unit={t('units.km')} />
+          </View>
         </View>
         <ProgressBar progress={segmentFraction} />
       </View>
@@ -76,11 +80,12 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
   text: { flex: 1, paddingLeft: SPACING.xs },
   caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  title: {
+  title: { paddingBottom: SPACING.xs },
+  phrase: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: SPACING.xs,
-    paddingBottom: SPACING.xs,
+    maxWidth: '100%',
   },
 });

@@ -9,6 +9,7 @@ import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { DialogCard } from '../ui/DialogCard';
@@ -51,12 +52,14 @@ export function NewStampCard({ stamp, otherStamps, onClose }: NewStampCardProps)
   const navigation = useNavigation();
   const formatter = useFormatter();
   const { height } = useWindowDimensions();
-  const isCompact = useTheme().isLargeText || height < MIN_FULL_SIZE_WINDOW_HEIGHT;
+  const { isLargeText } = useTheme();
+  const isCompact = isLargeText || height < MIN_FULL_SIZE_WINDOW_HEIGHT;
   const { waypoint, index, lapCount, ordinal, lastDate } = stamp;
   const name = useCourseText().getWaypointName(waypoint);
   const title =
     index === 0 ? t('newStamp.lapTitle', { lap: lapCount - 1 }) : t('newStamp.title', { name });
   const date = lastDate && formatter.formatRelativeDate(lastDate, 'monthDay');
+  const captionParts = [t('newStamp.ordinal', { number: ordinal }), date].filter(Boolean);
   useAnnouncement(title);
 
   function openStampBook(): void {
@@ -73,8 +76,17 @@ export function NewStampCard({ stamp, otherStamps, onClose }: NewStampCardProps)
     <DialogCard
       actions={
         <>
-          <Button label={t('newStamp.openStampBook')} onPress={openStampBook} />
-          <Button variant="text" label={t('newStamp.openShops', { name })} onPress={openShops} />
+          <Button
+            label={t('newStamp.openStampBook')}
+            maxScale={FIXED_TEXT_MAX_SCALE}
+            onPress={openStampBook}
+          />
+          <Button
+            variant="text"
+            label={t('newStamp.openShops', { name })}
+            maxScale={FIXED_TEXT_MAX_SCALE}
+            onPress={openShops}
+          />
         </>
       }
     >
@@ -85,7 +97,7 @@ export function NewStampCard({ stamp, otherStamps, onClose }: NewStampCardProps)
       />
       <View>
         <AppText variant="caption" color="onSurfaceVariant" align="center">
-          {[t('newStamp.ordinal', { number: ordinal }), date].filter(Boolean).join(' · ')}
+          {captionParts.join(isLargeText ? '\n' : ' · ')}
         </AppText>
         <AppText role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
           {title}

@@ -24,6 +24,10 @@ export function NextWaypointRows({ progress }: { progress: CourseProgress }): Re
   const { getWaypointName, formatRemainingKm } = useCourseText();
   const { nextWaypoint, nextWaypointKm, nextStamp } = progress;
   const { waypoint, remainingKm } = nextStamp;
+  const isStampNext = nextWaypointKm === remainingKm;
+  const stepEstimate = t('course.stepEstimate', {
+    steps: estimateStepCount(nextWaypointKm, heightCm),
+  });
 
   function describePace(): string {
     if (recentSteps === null || recentSteps.dayCount < MIN_PACE_DAY_COUNT)
@@ -34,21 +38,23 @@ export function NextWaypointRows({ progress }: { progress: CourseProgress }): Re
 
   return (
     <ListGroup>
-      <ListRow
-        leading={<IconTile icon={MapPin} color="primary" />}
-        title={t('course.nextWaypoint', {
-          name: getWaypointName(nextWaypoint),
-          distance: formatRemainingKm(nextWaypointKm),
-        })}
-        subtitle={t('course.stepEstimate', { steps: estimateStepCount(nextWaypointKm, heightCm) })}
-      />
+      {!isStampNext && (
+        <ListRow
+          leading={<IconTile icon={MapPin} color="primary" />}
+          title={t('course.nextWaypoint', {
+            name: getWaypointName(nextWaypoint),
+            distance: formatRemainingKm(nextWaypointKm),
+          })}
+          subtitle={stepEstimate}
+        />
+      )}
       <ListRow
         leading={<StampPicture stamp={nextStamp} size={STAMP_SIZE} isColored={false} />}
         title={t('course.nextStampDistance', {
           name: getWaypointName(waypoint),
           distance: formatRemainingKm(remainingKm),
         })}
-        subtitle={describePace()}
+        subtitle={isStampNext ? `${stepEstimate}\n${describePace()}` : describePace()}
         onPress={() => navigation.navigate('Stamp', { municipalityId: waypoint.municipalityId })}
       />
     </ListGroup>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isStampReached, type Stamp } from '../../domain/course/courseProgress';
 import { useCourseText } from '../../hooks/course/useCourseText';
+import { useIsNarrowWindow } from '../../hooks/ui/useIsNarrowWindow';
 import { SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
@@ -12,12 +13,14 @@ import { Touchable } from '../ui/Touchable';
 import { getStampColor, StampPicture } from './StampPicture';
 
 const STAMP_SIZE = 88;
+const NARROW_STAMP_SIZE = 76;
 
 export function StampGrid({ stamps }: { stamps: Stamp[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
   const { getWaypointName } = useCourseText();
+  const stampSize = useIsNarrowWindow() && !isLargeText ? NARROW_STAMP_SIZE : STAMP_SIZE;
 
   function renderStamp(stamp: Stamp): ReactNode {
     const { municipalityId } = stamp.waypoint;
@@ -32,7 +35,7 @@ export function StampGrid({ stamps }: { stamps: Stamp[] }): ReactNode {
         onPress={() => navigation.navigate('Stamp', { municipalityId })}
         style={[styles.cell, isLargeText && styles.wideCell]}
       >
-        <StampPicture stamp={stamp} size={STAMP_SIZE} isColored={isReached} />
+        <StampPicture stamp={stamp} size={stampSize} isColored={isReached} />
         <AppText
           variant="captionStrong"
           color={isReached ? 'onSurface' : 'onSurfaceVariant'}

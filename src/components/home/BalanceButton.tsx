@@ -4,16 +4,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/account/useAccount';
 import { useAnimatedNumber } from '../../hooks/ui/useAnimatedNumber';
-import { useScaledWindowWidth } from '../../hooks/ui/useScaledWindowWidth';
+import { useIsNarrowWindow } from '../../hooks/ui/useIsNarrowWindow';
+import { useTheme } from '../../theme/Theme';
 import { Chip } from '../ui/Chip';
-
-/** Below this scaled window width, the icon would make the header's date wrap. */
-const MIN_ICON_WINDOW_WIDTH = 360;
 
 export function BalanceButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasIcon = useScaledWindowWidth() >= MIN_ICON_WINDOW_WIDTH;
+  const { isLargeText } = useTheme();
+  // In a narrow window the icon would make the date wrap, unless the date has its own row.
+  const hasIcon = !useIsNarrowWindow() || isLargeText;
   const points = useUser().pointsBalance;
   const animatedPoints = useAnimatedNumber(points, points);
   return (

@@ -28,7 +28,7 @@ export function GoalPrompt(): ReactNode {
       message={t('goalPrompt.message', { averageSteps, currentGoal })}
     >
       <Button
-        label={t('stepGoal.useSuggestion', { goal })}
+        label={t('goalPrompt.accept')}
         isBusy={save.isPending}
         onPress={() => save.mutate(goal)}
       />

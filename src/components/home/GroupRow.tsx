@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/account/useAccount';
 import { usePhaseLabel } from '../../hooks/contests/usePhaseLabel';
 import { useOverview } from '../../hooks/home/useOverview';
+import { useIsNarrowWindow } from '../../hooks/ui/useIsNarrowWindow';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
@@ -15,6 +16,7 @@ export function GroupRow(): ReactNode {
   const { groupId } = useUser();
   const { group, contest } = useOverview();
   const getPhaseLabel = usePhaseLabel();
+  const separator = useIsNarrowWindow() ? '\n' : ' · ';
 
   function getTitle(): string {
     if (groupId === null) return t('contests.home.joinTitle');
@@ -26,7 +28,7 @@ export function GroupRow(): ReactNode {
     if (contest?.groupId !== groupId) return t('contests.home.noContest');
     const { rank } = contest;
     const name = rank === null ? t('contests.title') : t('contests.home.rank', { rank });
-    return `${name} · ${getPhaseLabel(contest)}`;
+    return [name, getPhaseLabel(contest)].join(separator);
   }
 
   return (

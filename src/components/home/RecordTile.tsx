@@ -13,7 +13,6 @@ import { useTodayPoints } from '../../hooks/points/useTodayPoints';
 import { useRecordedDayParts } from '../../hooks/records/useRecordedDayParts';
 import { usePointEntries, useRecords } from '../../hooks/sync/useLocalData';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
-import { usePreferences } from '../../hooks/ui/usePreferences';
 import { describeRecord } from '../../i18n/describeRecord';
 import { applyOpacity, OPACITY } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/dimensions';
@@ -23,8 +22,6 @@ import { RECORD_TYPE_STYLES } from '../records/recordTypeStyles';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-
-const STATUS_WIDTH = 48;
 
 function EarnedPoints({ points }: { points: number }): ReactNode {
   const backgroundColor = applyOpacity(useTheme().colors.primary, OPACITY.tintFill);
@@ -47,8 +44,10 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
   const points = useTodayPoints(type);
   const isCapReached = sumCappedPoints(usePointEntries(todayRange)) >= DAILY_POINT_CAP;
   const recordedDayParts = useRecordedDayParts();
-  // Only the two-character Japanese titles leave room for the status in their row.
-  const isStatusBesideTitle = usePreferences().language === 'ja';
+  const { isLargeText, language } = useTheme();
+  // "Blood pressure" fills the title row of a half-width tile.
+  const isStatusBesideTitle = language === 'ja' || isLargeText;
+  const iconSize = isLargeText ? 'lg' : 'md';
   const { icon, color } = RECORD_TYPE_STYLES[type];
 
   function getDetailText(): string {
@@ -71,50 +70,45 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
   const detail = getDetailText();
   const labelParts = [t('recordTiles.label', { type: title }), detail];
   if (points > 0) labelParts.push(t('units.pointGain', { points }));
+  const status =
+    points > 0 ? (
+      <EarnedPoints points={points} />
+    ) : (
+      <Icon icon={latestRecord ? Check : Plus} color="onSurfaceVariant" size={iconSize} />
+    );
 
   return (
     <Card
       tint={color}
-      style={styles.tile}
+      style={[styles.tile, isLargeText && styles.wideTile]}
       action={{
         label: labelParts.join(', '),
         onPress: () => navigation.navigate('AddRecord', { type }),
       }}
     >
-      <View style={styles.titleRow}>
-        <Icon icon={icon} color={color} />
-        <AppText variant="bodyStrong">{title}</AppText>
+      <View style={styles.row}>
+        <Icon icon={icon} color={color} size={iconSize} />
+        <AppText variant="bodyStrong" style={styles.title}>
+          {title}
+        </AppText>
+        {isStatusBesideTitle && status}
       </View>
-      <AppText
-        variant="caption"
-        color="onSurfaceVariant"
-        style={!isStatusBesideTitle && styles.detailBesideStatus}
-      >
-        {detail}
-      </AppText>
-      <View style={[styles.status, isStatusBesideTitle ? styles.top : styles.bottom]}>
-        {points > 0 ? (
-          <EarnedPoints points={points} />
-        ) : (
-          <Icon icon={latestRecord ? Check : Plus} color="onSurfaceVariant" />
-        )}
+      <View style={styles.row}>
+        <AppText variant="caption" color="onSurfaceVariant" style={styles.detail}>
+          {detail}
+        </AppText>
+        {!isStatusBesideTitle && status}
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.md },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  detailBesideStatus: { paddingRight: STATUS_WIDTH },
-  status: {
-    position: 'absolute',
-    right: SPACING.sm,
-    justifyContent: 'center',
-    minHeight: SPACING.xl,
-  },
-  top: { top: SPACING.md },
-  bottom: { bottom: SPACING.sm },
+  tile: { flexGrow: 1, gap: SPACING.xs, padding: SPACING.md, paddingRight: SPACING.sm },
+  wideTile: { paddingLeft: SPACING.lg, paddingRight: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, marginLeft: SPACING.sm },
+  detail: { flex: 1 },
   earnedPoints: {
     flexDirection: 'row',
     alignItems: 'center',

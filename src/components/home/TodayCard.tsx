@@ -38,7 +38,7 @@ export function TodayCard(): ReactNode {
 
   return (
     <Card tint="primary" hasGradient style={styles.card}>
-      <View style={[styles.ringSection, isLargeText && styles.tallRingSection]}>
+      <View style={[styles.ringSection, (isLargeText || !day) && styles.tallRingSection]}>
         <SeasonPicture season={season} />
         <Touchable label={label} onPress={() => navigation.navigate('StepHistory')}>
           <GoalCelebration isGoalMet={day !== undefined && day.steps >= goal}>
@@ -51,7 +51,13 @@ export function TodayCard(): ReactNode {
           </View>
         )}
       </View>
-      <View style={[styles.metrics, !offersManualEntry && styles.metricsWithoutButton]}>
+      <View
+        style={[
+          styles.metrics,
+          isLargeText && styles.stackedMetrics,
+          !offersManualEntry && styles.metricsWithoutButton,
+        ]}
+      >
         <View>
           <StepMetrics metrics={day} />
           <SourcesLink topic="estimates" />
@@ -80,5 +86,7 @@ const styles = StyleSheet.create({
   // The badge is translucent, and a long one covers the picture's trees.
   badgeBackground: { maxWidth: '100%', borderRadius: RADIUS.pill },
   metrics: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  // The first metric's divider lies on the picture's edge.
+  stackedMetrics: { paddingTop: 0 },
   metricsWithoutButton: { paddingBottom: SPACING.xs },
 });

@@ -3,7 +3,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getTrailingRange, listDates } from '../../domain/dates';
+import { getTrailingRange, listDates, type DateRange } from '../../domain/dates';
 import { changeGoal, countGoalDays, getGoalOnDate, isGoalDay } from '../../domain/steps/stepGoal';
 import { useUser } from '../../hooks/account/useAccount';
 import { useSteps } from '../../hooks/sync/useLocalData';
@@ -21,22 +21,25 @@ import { Touchable } from '../ui/Touchable';
 const DAY_COUNT = 7;
 
 interface WeekChartCardProps {
+  /** Defaults to the seven days that end today. */
+  week?: DateRange;
   /** Previews the chart as it would be after saving this goal. */
   draftGoal?: number;
   onOpenHistory?: () => void;
 }
 
-export function WeekChartCard({ draftGoal, onOpenHistory }: WeekChartCardProps): ReactNode {
+export function WeekChartCard({ week, draftGoal, onOpenHistory }: WeekChartCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const user = useUser();
   const today = useToday();
-  const range = getTrailingRange(today, DAY_COUNT);
+  const range = week ?? getTrailingRange(today, DAY_COUNT);
   const storedDays = useSteps(range);
 
   const days = listDates(range).map((date) => ({ date, steps: storedDays.get(date)?.steps ?? 0 }));
   const owner = draftGoal === undefined ? user : { ...user, ...changeGoal(user, draftGoal, today) };
-  const goal = getGoalOnDate(owner, today);
+  const goal = getGoalOnDate(owner, range.endDate);
+  const hasGoalChanged = days.some(({ date }) => getGoalOnDate(owner, date) !== goal);
   const goalDayCount = countGoalDays(days, owner);
   const goalDaysText = t('home.goalDays', { count: goalDayCount });
   const summary = days
@@ -56,7 +59,7 @@ export function WeekChartCard({ draftGoal, onOpenHistory }: WeekChartCardProps):
     <Card>
       <HeaderRow>
         <AppText role="heading" variant="heading">
-          {t('home.lastSevenDays')}
+          {t(week ? 'weeklySummary.chartTitle' : 'home.lastSevenDays')}
         </AppText>
         {goalDayCount > 0 && <Badge icon={Flame} color="primary" label={goalDaysText} />}
       </HeaderRow>
@@ -71,7 +74,7 @@ export function WeekChartCard({ draftGoal, onOpenHistory }: WeekChartCardProps):
       )}
       <HeaderRow>
         <AppText variant="caption" color="onSurfaceVariant">
-          {t('home.goalLine', { goal })}
+          {t(hasGoalChanged ? 'home.newGoalLine' : 'home.goalLine', { goal })}
         </AppText>
         {onOpenHistory && (
           <Touchable

@@ -67,16 +67,24 @@ export function WeeklySummaryCard({ week, onDismiss }: WeeklySummaryCardProps): 
         {onDismiss && <DismissButton label={t('weeklySummary.dismiss')} onPress={onDismiss} />}
       </View>
       <View>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('weeklySummary.distance')}
+        </AppText>
         <Quantity
+          variant="title"
           value={formatter.formatNumber(totals.distanceKm, 1)}
-          unit={t('weeklySummary.distanceUnit')}
+          unit={t('units.km')}
         />
         <PassedWaypoints period={period} />
       </View>
       <View>
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('weeklySummary.average')}
+        </AppText>
         <Quantity
+          variant="title"
           value={formatter.formatNumber(averageSteps)}
-          unit={t('weeklySummary.stepsPerDay')}
+          unit={t('units.steps')}
         />
         <AppText>{describeTrend()}</AppText>
       </View>

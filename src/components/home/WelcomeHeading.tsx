@@ -5,6 +5,7 @@ import { getLocalizedName } from '../../domain/language';
 import { useAccount, useUser } from '../../hooks/account/useAccount';
 import { useCourseProgress } from '../../hooks/course/useCourseProgress';
 import { useCourseText } from '../../hooks/course/useCourseText';
+import { useIsNarrowWindow } from '../../hooks/ui/useIsNarrowWindow';
 import { usePreferences } from '../../hooks/ui/usePreferences';
 import { useToast } from '../../hooks/ui/useToast';
 import { dismissWelcome } from '../../services/home/promptSettings';
@@ -23,37 +24,50 @@ export function WelcomeHeading(): ReactNode {
   const { nickname } = useUser();
   const { language } = usePreferences();
   const { isLargeText } = useTheme();
+  const isNarrowWindow = useIsNarrowWindow();
   const { showError } = useToast();
   const { getWaypointName } = useCourseText();
   const firstStamp = useCourseProgress()?.stamps[0];
+  const isTitleBesideButton = !isLargeText || firstStamp === undefined;
   const message = firstStamp
     ? t('welcomeCard.courseMessage', {
         start: getWaypointName(firstStamp.waypoint),
         prefecture: getLocalizedName(account.config.prefecture, language),
       })
     : t('welcomeCard.message');
+  const messageText = <AppText color="onSurfaceVariant">{message}</AppText>;
 
   return (
-    <View style={[styles.heading, !isLargeText && styles.row]}>
-      {firstStamp && <StampPicture stamp={firstStamp} size={STAMP_SIZE} isColored />}
-      <View style={!isLargeText && styles.fill}>
-        <View style={styles.row}>
-          <AppText role="heading" variant="heading" style={styles.fill}>
+    <View style={styles.heading}>
+      <View style={isLargeText ? styles.stack : styles.row}>
+        {firstStamp && <StampPicture stamp={firstStamp} size={STAMP_SIZE} isColored />}
+        <View style={!isLargeText && styles.fill}>
+          <AppText
+            role="heading"
+            variant="heading"
+            style={isTitleBesideButton && styles.titleBesideButton}
+          >
             {t('welcomeCard.title', { nickname })}
           </AppText>
-          <DismissButton
-            label={t('welcomeCard.dismiss')}
-            onPress={() => void dismissWelcome(account).catch(showError)}
-          />
+          {!isNarrowWindow && messageText}
         </View>
-        <AppText color="onSurfaceVariant">{message}</AppText>
+      </View>
+      {isNarrowWindow && messageText}
+      <View style={styles.button}>
+        <DismissButton
+          label={t('welcomeCard.dismiss')}
+          onPress={() => void dismissWelcome(account).catch(showError)}
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACING.md, padding: SPACING.lg },
-  row: { flexDirection: 'row', gap: SPACING.md },
+  heading: { gap: SPACING.sm, padding: SPACING.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stack: { gap: SPACING.md },
   fill: { flex: 1 },
+  titleBesideButton: { marginRight: SPACING.xl },
+  button: { position: 'absolute', top: SPACING.lg, right: SPACING.lg },
 });

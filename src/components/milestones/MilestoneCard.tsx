@@ -3,39 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Milestone } from '../../domain/milestones/milestones';
-import { useAnimatedNumber } from '../../hooks/ui/useAnimatedNumber';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { usePreferences } from '../../hooks/ui/usePreferences';
-import { SPACING } from '../../theme/dimensions';
 import { useTheme } from '../../theme/Theme';
 import { CardFace } from '../benefits/CardFace';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { CenteredMessage } from '../ui/CenteredMessage';
 import { DialogCard } from '../ui/DialogCard';
-import { Icon } from '../ui/Icon';
-import { ProgressRing } from '../ui/ProgressRing';
+import { Illustration } from '../ui/Illustration';
 import { describeMilestone, MILESTONE_STYLES } from './describeMilestone';
 
-const RING_DIAMETER = 120;
-const RING_STROKE_WIDTH = 14;
-
-function MilestoneRing({ kind }: Pick<Milestone, 'kind'>): ReactNode {
-  const progress = useAnimatedNumber(1);
-  if (useTheme().isLargeText) return null;
-  return (
-    <View style={styles.ring}>
-      <ProgressRing
-        progress={progress}
-        diameter={RING_DIAMETER}
-        strokeWidth={RING_STROKE_WIDTH}
-        hasGlow
-      >
-        <Icon icon={MILESTONE_STYLES[kind].icon} size="xl" />
-      </ProgressRing>
-    </View>
-  );
-}
+const MILESTONE_ILLUSTRATIONS = { bloodPressureDays: 'records', firstGoalDay: 'steps' } as const;
 
 interface MilestoneCardProps {
   milestone: Milestone;
@@ -52,7 +30,7 @@ export function MilestoneCard({
 }: MilestoneCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { language } = usePreferences();
+  const { isLargeText, language } = useTheme();
   const { title, message } = describeMilestone(milestone, t, language);
   useAnnouncement(title);
 
@@ -72,9 +50,11 @@ export function MilestoneCard({
     );
   return (
     <DialogCard tint="primary" actions={actions}>
-      {milestone.kind !== 'tier' && <MilestoneRing kind={milestone.kind} />}
+      {!isLargeText && milestone.kind !== 'tier' && (
+        <Illustration name={MILESTONE_ILLUSTRATIONS[milestone.kind]} />
+      )}
       <CenteredMessage title={title} message={message} />
-      {milestone.kind === 'tier' && <CardFace tier={milestone.tier} />}
+      {!isLargeText && milestone.kind === 'tier' && <CardFace tier={milestone.tier} />}
       {otherMilestones.map((otherMilestone) => (
         <View key={otherMilestone.id} style={styles.otherMilestone}>
           <Badge
@@ -88,8 +68,4 @@ export function MilestoneCard({
   );
 }
 
-const styles = StyleSheet.create({
-  // Without the padding, the scroll view would clip the ring's glow.
-  ring: { alignItems: 'center', paddingTop: SPACING.md },
-  otherMilestone: { alignItems: 'center' },
-});
+const styles = StyleSheet.create({ otherMilestone: { alignItems: 'center' } });

@@ -17,9 +17,15 @@ import { StepMetrics } from './StepMetrics';
 interface MonthSummaryProps {
   summary: StepSummary;
   goalDayCount: number;
+  /** True when `summary` counts today in its totals but not in its average. */
+  isTodayExcluded: boolean;
 }
 
-export function MonthSummary({ summary, goalDayCount }: MonthSummaryProps): ReactNode {
+export function MonthSummary({
+  summary,
+  goalDayCount,
+  isTodayExcluded,
+}: MonthSummaryProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { totals, averageSteps, bestDay } = summary;
@@ -46,7 +52,7 @@ export function MonthSummary({ summary, goalDayCount }: MonthSummaryProps): Reac
         <ListRow
           leading={<IconTile icon={Footprints} color="primary" />}
           title={t('units.stepCount', { count: averageSteps })}
-          subtitle={t('stepHistory.average')}
+          subtitle={t(isTodayExcluded ? 'stepHistory.averageBeforeToday' : 'stepHistory.average')}
         />
         <ListRow
           leading={<IconTile icon={Crown} color="points" />}

@@ -8,7 +8,7 @@ import { AppText } from '../ui/AppText';
 const CHARACTER_WIDTH = 7;
 
 interface StepBarLabelsProps {
-  /** The last one is the current period. */
+  /** The last one is the latest period. */
   bars: { label: string; steps: number }[];
   columnWidth: number;
 }

@@ -16,6 +16,7 @@ import { useFormatter } from '../../hooks/ui/useFormatter';
 import { hasExpiringPoints } from '../../services/sync/hasExpiringPoints';
 import { LAST_SYNCED_AT } from '../../services/sync/SyncEngine';
 import { SPACING } from '../../theme/dimensions';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { StatusLine } from '../ui/StatusLine';
 
@@ -68,10 +69,10 @@ export function SyncStatusLine(): ReactNode {
     <View style={styles.lines}>
       <UploadStatusLine />
       {!isSyncing && hasExpiringPoints(outbox, today) && (
-        <StatusLine
+        <Banner
           icon={Hourglass}
-          color="warning"
-          message={t('sync.pointsExpiring', { days: MAX_ENTRY_AGE_DAYS })}
+          title={t('sync.pointsExpiring.title')}
+          message={t('sync.pointsExpiring.message', { days: MAX_ENTRY_AGE_DAYS })}
         />
       )}
       {hasFailedEntry && isConnected && (
@@ -88,5 +89,5 @@ export function SyncStatusLine(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lines: { gap: SPACING.sm },
+  lines: { gap: SPACING.md },
 });

@@ -1,6 +1,7 @@
 export const course = {
   nextStamp: 'Next stamp: {{name}}',
-  cardTitle: '{{name}} in',
+  cardTitle: '{{name}}',
+  distancePrefix: 'in',
   lengthUnit: 'km / {{lengthKm, number}}\u00a0km',
   lap: 'Lap {{lap}}',
   start: 'Start: {{name}}',

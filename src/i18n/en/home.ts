@@ -12,11 +12,12 @@ export const home = {
   balanceLabel: 'Points balance {{points, number}} pt',
   goal: 'of {{goal, number}} steps',
   goalLine: 'Goal line: {{goal, number}}',
+  newGoalLine: 'New goal line: {{goal, number}}',
   ringLabel: 'Today: {{steps, number}} of {{goal, number}} steps',
   ringEmptyLabel: 'No steps yet today, of {{goal, number}} steps',
   nextAward_one: '{{count, number}} more step for +{{points}} pt',
   nextAward_other: '{{count, number}} more steps for +{{points}} pt',
-  maxAward: 'All {{points}} step points reached today',
+  maxAward: '+{{points}}\u00a0pt for today’s steps',
   manualSteps: 'Typed in, so no points',
   distance: 'Distance',
   calories: 'Calories',
@@ -34,7 +35,7 @@ export const home = {
 export const weeklySummary = {
   title: 'Your week in review',
   dismiss: 'Dismiss last week’s summary',
-  stepsPerDay: 'steps a day',
+  average: 'Daily average',
   trends: {
     up: 'That is {{change, number}} more a day than the week before. Well done.',
     steady: 'About the same as the week before. You are keeping a steady pace.',
@@ -44,7 +45,8 @@ export const weeklySummary = {
   screenTitle: 'Last week',
   emptyTitle: 'No summary for last week',
   emptyMessage: 'This week’s walks will be here next Monday.',
-  distanceUnit: 'km walked',
+  chartTitle: 'Day by day',
+  distance: 'Distance walked',
   places: 'You passed {{names}}.',
   placeSeparator: ', ',
   manyPlaces: 'You passed {{placeCount}} places, from {{first}} to {{last}}.',
@@ -74,7 +76,7 @@ export const welcomeCard = {
     guideline: 'The national guide for your age',
     minimum: 'A gentle start',
   },
-  reminder: 'Remind me to measure my blood pressure',
+  reminder: 'Blood pressure reminder',
   reminderOn: 'On',
   reminderOff: 'Off',
 };
@@ -83,5 +85,6 @@ export const goalPrompt = {
   title: 'Try a goal of {{goal, number}} steps?',
   message:
     'You have averaged {{averageSteps, number}} steps a day lately. Your goal is {{currentGoal, number}}.',
+  accept: 'Use this goal',
   dismiss: 'Keep my goal',
 };

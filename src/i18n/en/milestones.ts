@@ -6,7 +6,7 @@ export const milestones = {
     message: 'You reached {{points, number}} points. Your points stay yours when you use the card.',
   },
   bloodPressureDays: {
-    title: 'Blood pressure logged on {{days}} days',
+    title: 'Blood pressure logged on {{days}}\u00a0days',
     message: 'Well done. You can make a report for your doctor from the chart.',
   },
   firstGoalDay: {

@@ -35,6 +35,7 @@ export const stepHistory = {
   lifetimeTitle: 'Total so far',
   lifetimeCaption: 'Since you joined on {{date}}',
   average: 'Average of days with steps',
+  averageBeforeToday: 'Average of days with steps, before today',
   bestDay: 'Best day ({{date}})',
 };
 
@@ -46,7 +47,7 @@ export const cohortComparison = {
     f: 'Women aged {{ages}}',
     other: 'Aged {{ages}}, sex “Other”',
   },
-  ageBand: '{{minAge}}–{{maxAge}}',
+  ageBand: '{{minAge}}\u00a0to\u00a0{{maxAge}}',
   oldestBand: '{{minAge}} or over',
   results: {
     up: 'You are {{steps, number}} steps a day above the average.',
@@ -62,11 +63,12 @@ export const health = {
   install: 'Open the store',
   notRequested: {
     title: 'Count your steps automatically',
-    message: 'Let us read your steps from {{provider}} to earn up to {{points}} pt a day.',
+    message: 'Let us read your steps from {{provider}} to earn up to {{points}}\u00a0pt a day.',
   },
   denied: {
     title: 'We can’t read your steps',
-    message: 'Allow access to earn up to {{points}} pt a day. Steps you type in earn no points.',
+    message:
+      'Allow access to earn up to {{points}}\u00a0pt a day. Steps you type in earn no points.',
   },
   needsInstall: {
     title: 'Health Connect is needed',
@@ -74,7 +76,7 @@ export const health = {
   },
   unsupported: {
     title: 'This phone can’t share its steps',
-    message: 'You can type steps in, for no points. Health records and events still earn points.',
+    message: 'You can type steps in, but they earn no points. Health records and events still do.',
   },
   readFailed: {
     title: 'Your steps could not be updated',

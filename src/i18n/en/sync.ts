@@ -9,8 +9,11 @@ export const sync = {
   pendingEntries_other: '{{count}} entries are waiting. We will try again shortly.',
   failedEntries_one: '{{count}} entry was not uploaded. {{reason}}',
   failedEntries_other: '{{count}} entries were not uploaded. {{reason}}',
-  pointsExpiring:
-    'Entries from over three weeks ago are not uploaded. They earn no points once they are over {{days}} days old.',
+  pointsExpiring: {
+    title: 'Entries from over three weeks ago are still unsent',
+    message:
+      'Open the app where you have a connection to send them. They earn no points once they are over {{days}} days old.',
+  },
   wrongClock: {
     title: 'Your phone’s clock is wrong',
     message:

@@ -1,12 +1,13 @@
 export const course = {
   nextStamp: '次のスタンプは{{name}}',
-  cardTitle: '{{name}}まで あと',
+  cardTitle: '{{name}}まで',
+  distancePrefix: 'あと',
   lengthUnit: 'km / {{lengthKm, number}}\u00a0km',
   lap: '{{lap}}周目',
   start: 'スタート {{name}}',
   mapSummary:
     'コースの地図。{{start}}を出発して、いまは{{last}}から{{next}}へ向かっています。{{stampCount}}個のスタンプのうち{{reachedCount}}個を集めました。',
-  nextWaypoint: '{{name}}まで あと{{distance}}\u00a0km',
+  nextWaypoint: '{{name}}まで あと\u00a0{{distance}}\u00a0km',
   stepEstimate: '約{{steps, number}}歩',
   nextStampDistance: '{{name}}のスタンプまで {{distance}}\u00a0km',
   dayEstimate_one: 'いまのペースで あと{{count, number}}日ほど',

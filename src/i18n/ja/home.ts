@@ -4,7 +4,7 @@ export const home = {
     daytime: 'こんにちは、{{nickname}}さん',
     evening: 'こんばんは、{{nickname}}さん',
   },
-  weekday: '（{{weekday}}）',
+  weekday: '\u00a0({{weekday}})',
   ringTitle: '今日の歩数',
   dayParts: '朝\u00a0{{morning}}・晩\u00a0{{evening}}',
   dayPartDone: '済み',
@@ -12,6 +12,7 @@ export const home = {
   balanceLabel: 'ポイント残高 {{points, number}} pt',
   goal: '目標 {{goal, number}}歩',
   goalLine: '点線は目標 {{goal, number}}歩',
+  newGoalLine: '点線は新しい目標 {{goal, number}}歩',
   ringLabel: '今日の歩数 {{steps, number}}、目標 {{goal, number}}歩',
   ringEmptyLabel: '今日の歩数、目標 {{goal, number}}歩。歩数はまだありません',
   nextAward_one: 'あと{{count, number}}歩で +{{points}}\u00a0pt',
@@ -34,7 +35,7 @@ export const home = {
 export const weeklySummary = {
   title: '先週のまとめ',
   dismiss: '先週のまとめを非表示にする',
-  stepsPerDay: '歩（1日平均）',
+  average: '1日の平均',
   trends: {
     up: '前の週より、1日あたり{{change, number}}歩多く歩きました。その調子です。',
     steady: '前の週とほぼ同じ歩数です。よいペースで続いています。',
@@ -44,7 +45,8 @@ export const weeklySummary = {
   screenTitle: '週のふり返り',
   emptyTitle: '先週のまとめはありません',
   emptyMessage: '今週歩いた分は、来週の月曜日にここでふり返れます。',
-  distanceUnit: 'km 歩きました',
+  chartTitle: '毎日の歩数',
+  distance: '歩いた距離',
   places: '{{names}}を通りました。',
   placeSeparator: '、',
   manyPlaces: '{{first}}から{{last}}まで、{{placeCount}}か所を通りました。',
@@ -82,5 +84,6 @@ export const goalPrompt = {
   title: '目標は{{goal, number}}歩がおすすめです',
   message:
     '最近は1日平均{{averageSteps, number}}歩です。いまの目標は{{currentGoal, number}}歩です。',
+  accept: '目標を変える',
   dismiss: '変えない',
 };

@@ -34,6 +34,7 @@ export const stepHistory = {
   lifetimeTitle: 'これまでの合計',
   lifetimeCaption: '{{date}}の登録から',
   average: '歩いた日の平均',
+  averageBeforeToday: '歩いた日の平均（昨日まで）',
   bestDay: 'いちばん歩いた日（{{date}}）',
 };
 
@@ -70,7 +71,8 @@ export const health = {
   },
   unsupported: {
     title: 'このスマホでは歩数を読み取れません',
-    message: '歩数は手入力できます（ポイント対象外）。健康記録やイベントではポイントがたまります。',
+    message:
+      '歩数は手入力できますが、ポイントは付きません。ポイントは健康記録やイベントでたまります。',
   },
   readFailed: {
     title: '歩数を更新できませんでした',
@@ -92,7 +94,7 @@ export const manualSteps = {
   totalHint: 'その日の合計を入力してください。',
   replacesStored: 'その日の合計を入力してください。入力済みの{{steps, number}}歩と置き換わります。',
   notice: '手入力の歩数は、ポイントとランキングの対象外です',
-  replacementHint: 'あとでスマホから歩数を読み取れた日は、その歩数に置き換わります。',
+  replacementHint: 'あとでスマホから歩数を読み取れた日は、その歩数に変わります。',
   saved: '歩数を保存しました',
   remove: '入力した{{steps, number}}歩を削除',
   removed: '歩数を削除しました',

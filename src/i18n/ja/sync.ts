@@ -9,8 +9,11 @@ export const sync = {
   pendingEntries_other: '{{count}}件が送信待ちです。自動で再送します。',
   failedEntries_one: '{{count}}件を送信できませんでした。{{reason}}',
   failedEntries_other: '{{count}}件を送信できませんでした。{{reason}}',
-  pointsExpiring:
-    '3週間以上前の記録が未送信です。記録の日付から{{days}}日を過ぎると、ポイントが付きません。',
+  pointsExpiring: {
+    title: '3週間以上前の記録が未送信です',
+    message:
+      '通信できる場所でアプリを開いてください。記録の日付から{{days}}日を過ぎると、ポイントが付きません。',
+  },
   wrongClock: {
     title: 'スマホの日付と時刻がずれています',
     message: '記録の日時が正しく残りません。スマホの設定で「日付と時刻」を自動設定にしてください。',

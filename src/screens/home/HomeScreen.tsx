@@ -12,6 +12,7 @@ import { Screen } from '../../components/ui/Screen';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useTodaySteps } from '../../hooks/steps/useTodaySteps';
+import { useTheme } from '../../theme/Theme';
 
 /** Shown until the first sync on this phone has filled the local store. */
 function HistoryDownloadState({ hasTodayCard }: { hasTodayCard: boolean }): ReactNode {
@@ -25,10 +26,12 @@ function HistoryDownloadState({ hasTodayCard }: { hasTodayCard: boolean }): Reac
 
 export function HomeScreen(): ReactNode {
   const account = useAccount();
+  const { isLargeText } = useTheme();
   const hasHistory = useStore(account.localStore.store, ({ manifest }) => manifest !== null);
   const hasTodayCard = useTodaySteps()?.source === 'health' || hasHistory;
   return (
-    <Screen header={<HomeHeader />} onRefresh={account.refresh}>
+    <Screen header={!isLargeText && <HomeHeader />} onRefresh={account.refresh}>
+      {isLargeText && <HomeHeader />}
       <ScheduledDeletionBanner />
       <UrgentNoticeBanner />
       <SyncBanners />

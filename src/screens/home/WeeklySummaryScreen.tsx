@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CourseCard } from '../../components/course/CourseCard';
+import { WeekChartCard } from '../../components/home/WeekChartCard';
 import { WeeklySummaryCard } from '../../components/home/WeeklySummaryCard';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
@@ -22,7 +23,10 @@ export function WeeklySummaryScreen(): ReactNode {
           message={t('weeklySummary.emptyMessage')}
         />
       ) : (
-        <WeeklySummaryCard week={week} />
+        <>
+          <WeeklySummaryCard week={week} />
+          <WeekChartCard week={week.period} />
+        </>
       )}
       <CourseCard />
     </Screen>

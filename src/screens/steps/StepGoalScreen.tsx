@@ -33,6 +33,7 @@ export function StepGoalScreen(): ReactNode {
   const form = useSchemaForm(stepGoalSchema, { dailyStepGoal: String(currentGoal) });
   const typedGoal = parseInteger(useWatch({ control: form.control, name: 'dailyStepGoal' }));
   const draftGoal = Number.isNaN(typedGoal) ? currentGoal : clampGoal(typedGoal);
+  const isTypedGoalValid = typedGoal === draftGoal;
   const save = useSaveStepGoal();
   const submitForm = form.handleSubmit(({ dailyStepGoal }) => save.mutate(dailyStepGoal));
 
@@ -81,7 +82,7 @@ export function StepGoalScreen(): ReactNode {
       </Columns>
       <GoalSuggestion draftGoal={typedGoal} onSelect={setDraftGoal} />
       <SourcesLink topic="stepGoal" />
-      <WeekChartCard draftGoal={draftGoal} />
+      <WeekChartCard draftGoal={isTypedGoalValid ? typedGoal : undefined} />
       <UnsavedChangesGuard isDirty={form.formState.isDirty} isSaved={save.isSuccess} />
     </Screen>
   );

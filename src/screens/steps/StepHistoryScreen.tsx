@@ -27,10 +27,11 @@ import { useToday } from '../../hooks/ui/useDeviceStatus';
 function MonthDetails({ selectedDate }: { selectedDate: DateKey }): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
+  const today = useToday();
   const month = toMonthKey(selectedDate);
   const daysByDate = useSteps(getMonthRange(month));
   const days = [...daysByDate.values()];
-  const summary = summarizeSteps(days, useToday());
+  const summary = summarizeSteps(days, today);
   if (summary === null) {
     return (
       <EmptyState
@@ -40,6 +41,7 @@ function MonthDetails({ selectedDate }: { selectedDate: DateKey }): ReactNode {
       />
     );
   }
+  const hasStepsToday = days.some(({ date, steps }) => date === today && steps > 0);
   return (
     <>
       <SelectedDayCard
@@ -47,7 +49,11 @@ function MonthDetails({ selectedDate }: { selectedDate: DateKey }): ReactNode {
         day={daysByDate.get(selectedDate)}
         goal={getGoalOnDate(user, selectedDate)}
       />
-      <MonthSummary summary={summary} goalDayCount={countGoalDays(days, user)} />
+      <MonthSummary
+        summary={summary}
+        goalDayCount={countGoalDays(days, user)}
+        isTodayExcluded={hasStepsToday && summary.dayCount > 1}
+      />
       <CohortComparisonCard month={month} days={days} />
     </>
   );

@@ -51,6 +51,15 @@ it('shows the next waypoint in km and steps, and the next stamp at the residentâ
   await expectButton(/^Nagato City stamp in 15.6.km, About 6 days at your pace$/);
 });
 
+it('shows the distance once when the next waypoint has the stamp', async () => {
+  await launchWithSteps([13_000, 13_000]);
+
+  await pressControl(/^Around Yamaguchi/);
+
+  await expectButton(/^Nagato City stamp in 1.1.km, About 1,400 steps\sAbout 1 day at your pace$/);
+  expect(screen.queryByText(/^Nagato City in/)).toBeNull();
+});
+
 it('summarises the map for screen readers', async () => {
   await launchWithSteps([10_000]);
 

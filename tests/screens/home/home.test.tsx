@@ -59,7 +59,7 @@ describe('a goal that is far above the recent average', () => {
   });
 
   it('is replaced from the prompt', async () => {
-    await pressControl('Use 4,000 steps');
+    await pressControl('Use this goal');
 
     await expectText('Goal saved');
     expect((await readUser(phone.server)).dailyStepGoal).toBe(4000);
