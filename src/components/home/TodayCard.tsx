@@ -51,15 +51,9 @@ export function TodayCard(): ReactNode {
           </View>
         )}
       </View>
-      <View
-        style={[
-          styles.metrics,
-          isLargeText && styles.stackedMetrics,
-          !offersManualEntry && styles.metricsWithoutButton,
-        ]}
-      >
+      <View style={[styles.metrics, !offersManualEntry && styles.metricsWithoutButton]}>
         <View>
-          <StepMetrics metrics={day} />
+          <StepMetrics metrics={day} isFirstInCard />
           <SourcesLink topic="estimates" />
         </View>
         {offersManualEntry && (
@@ -86,7 +80,5 @@ const styles = StyleSheet.create({
   // The badge is translucent, and a long one covers the picture's trees.
   badgeBackground: { maxWidth: '100%', borderRadius: RADIUS.pill },
   metrics: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  // The first metric's divider lies on the picture's edge.
-  stackedMetrics: { paddingTop: 0 },
   metricsWithoutButton: { paddingBottom: SPACING.xs },
 });

@@ -10,7 +10,7 @@ import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { CenteredMessage } from '../ui/CenteredMessage';
 import { DialogCard } from '../ui/DialogCard';
-import { Illustration } from '../ui/Illustration';
+import { IllustrationBanner } from '../ui/Illustration';
 import { describeMilestone, MILESTONE_STYLES } from './describeMilestone';
 
 const MILESTONE_ILLUSTRATIONS = { bloodPressureDays: 'records', firstGoalDay: 'steps' } as const;
@@ -50,8 +50,8 @@ export function MilestoneCard({
     );
   return (
     <DialogCard tint="primary" actions={actions}>
-      {!isLargeText && milestone.kind !== 'tier' && (
-        <Illustration name={MILESTONE_ILLUSTRATIONS[milestone.kind]} />
+      {milestone.kind !== 'tier' && (
+        <IllustrationBanner name={MILESTONE_ILLUSTRATIONS[milestone.kind]} />
       )}
       <CenteredMessage title={title} message={message} />
       {!isLargeText && milestone.kind === 'tier' && <CardFace tier={milestone.tier} />}

@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -SPACING.md },
   stack: { gap: SPACING.sm },
   divider: { borderTopWidth: BORDER_WIDTH, paddingTop: SPACING.sm },
-  column: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+  column: { flex: 1, alignItems: 'center' },
 });

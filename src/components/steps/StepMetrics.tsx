@@ -10,10 +10,11 @@ const MIN_WHOLE_DISTANCE_KM = 100;
 interface StepMetricsProps {
   /** Undefined shows dashes. */
   metrics: Pick<DailySteps, 'distanceKm' | 'kcal' | 'yenSaved'> | undefined;
+  isFirstInCard?: boolean;
 }
 
 /** Distance, calories and the estimated saving. */
-export function StepMetrics({ metrics }: StepMetricsProps): ReactNode {
+export function StepMetrics({ metrics, isFirstInCard }: StepMetricsProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const formatDistance = (distanceKm: number): string =>
@@ -21,6 +22,7 @@ export function StepMetrics({ metrics }: StepMetricsProps): ReactNode {
 
   return (
     <MetricRow
+      isFirstInCard={isFirstInCard}
       metrics={[
         {
           label: t('home.distance'),
