@@ -50,6 +50,7 @@ export function CourseCard(): ReactNode {
   const distancePrefix = t('course.distancePrefix');
   const distance = formatRemainingKm(nextWaypointKm);
   const label = `${courseName}, ${caption}, ${title} ${distancePrefix} ${distance} ${t('units.km')}`;
+  const phraseStyle = [styles.phrase, { columnGap: isLargeText ? SPACING.sm : SPACING.xs }];
   return (
     <Card action={{ label, onPress: openCourse }} style={styles.card}>
       {!isLargeText && <StampPicture stamp={nextStamp} size={STAMP_SIZE} isColored={false} />}
@@ -62,9 +63,9 @@ export function CourseCard(): ReactNode {
             {caption}
           </AppText>
         </View>
-        <View style={[styles.phrase, styles.title]}>
+        <View style={[phraseStyle, styles.title]}>
           <AppText variant="bodyStrong">{title}</AppText>
-          <View style={styles.phrase}>
+          <View style={phraseStyle}>
             <AppText variant="bodyStrong">{distancePrefix}</AppText>
             <Quantity value={distance} unit={t('units.km')} />
           </View>
@@ -81,11 +82,5 @@ const styles = StyleSheet.create({
   text: { flex: 1, paddingLeft: SPACING.xs },
   caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   title: { paddingBottom: SPACING.xs },
-  phrase: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: SPACING.xs,
-    maxWidth: '100%',
-  },
+  phrase: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', maxWidth: '100%' },
 });

@@ -93,7 +93,7 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
         </AppText>
         {isStatusBesideTitle && status}
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.detailRow]}>
         <AppText variant="caption" color="onSurfaceVariant" style={styles.detail}>
           {detail}
         </AppText>
@@ -108,12 +108,14 @@ const styles = StyleSheet.create({
   wideTile: { paddingLeft: SPACING.lg, paddingRight: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, marginLeft: SPACING.sm },
-  detail: { flex: 1 },
+  detailRow: { flexGrow: 1 },
+  detail: { flex: 1, alignSelf: 'flex-start' },
   earnedPoints: {
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: SPACING.xl,
-    paddingHorizontal: SPACING.sm,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.sm,
     borderRadius: RADIUS.pill,
   },
 });

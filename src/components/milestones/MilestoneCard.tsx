@@ -48,8 +48,9 @@ export function MilestoneCard({
     ) : (
       <Button label={t('milestones.dismiss')} onPress={onClose} />
     );
+  const tint = milestone.kind === 'bloodPressureDays' ? 'bloodPressure' : 'primary';
   return (
-    <DialogCard tint="primary" actions={actions}>
+    <DialogCard tint={tint} actions={actions}>
       {milestone.kind !== 'tier' && (
         <IllustrationBanner name={MILESTONE_ILLUSTRATIONS[milestone.kind]} />
       )}

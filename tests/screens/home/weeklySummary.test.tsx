@@ -132,6 +132,7 @@ it('opens from the Monday reminder after a dismissal', async () => {
 
   await expectText('Last week');
   await expectText(TITLE);
+  await expectText('Goal met on 3 of 7 days');
 });
 
 it('is shown again in the week after a dismissal', async () => {

@@ -41,6 +41,7 @@ it('applies the chosen goal to today, but not to past days or the points', async
   await saveGoal('4000');
 
   expect(await screen.findByLabelText('Today: 3,000 of 4,000 steps')).toBeVisible();
+  await expectText('New goal line: 4,000');
   await expectText('Goal met on 1 of 7 days');
   await expectText('2,000 more steps for +5 pt');
 });
@@ -94,6 +95,15 @@ it('states the range when the goal is outside it', async () => {
   await saveGoal('500');
 
   await expectText('Enter a value from 1,000 to 30,000');
+});
+
+it('charts the saved goal while the typed one is outside the range', async () => {
+  await launchApp(await createSignedInPhone());
+  await pressControl(/^Daily goal/);
+
+  await fillField('Steps a day', '500');
+
+  expect(screen.getByText(/goal line/i)).toHaveTextContent('Goal line: 8,000');
 });
 
 it('keeps the typed goal when the save fails offline', async () => {
