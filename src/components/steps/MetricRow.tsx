@@ -7,8 +7,8 @@ import { useTheme } from '../../theme/Theme';
 import { AppText } from '../ui/AppText';
 import { Quantity } from '../ui/Quantity';
 
-/** The window width that each character of a value needs in the `value` text variant. */
-const WINDOW_WIDTH_PER_CHARACTER = 30;
+/** The mean character widths of a `Quantity` in the `value` variant. */
+const CHARACTER_WIDTHS = { value: 13, unit: 7 };
 
 export interface Metric {
   label: string;
@@ -16,6 +16,10 @@ export interface Metric {
   value: string | undefined;
   unit?: string;
   color?: ColorToken;
+}
+
+function estimateQuantityWidth({ value = '', unit = '' }: Metric): number {
+  return value.length * CHARACTER_WIDTHS.value + unit.length * CHARACTER_WIDTHS.unit;
 }
 
 interface MetricRowProps {
@@ -28,8 +32,8 @@ interface MetricRowProps {
 export function MetricRow({ metrics, isFirstInCard = false }: MetricRowProps): ReactNode {
   const { colors, isLargeText } = useTheme();
   const width = useScaledWindowWidth();
-  const characterCount = metrics.map(({ value }) => value).join('').length;
-  const requiredWidth = characterCount * WINDOW_WIDTH_PER_CHARACTER;
+  // The columns are equal. The gutters and the gaps between figures take about one more.
+  const requiredWidth = Math.max(...metrics.map(estimateQuantityWidth)) * (metrics.length + 1);
   const variant = isLargeText || requiredWidth <= width ? 'value' : 'heading';
   const divider = [styles.divider, { borderColor: colors.outlineVariant }];
 
