@@ -75,6 +75,7 @@ export const showContestStates: Scene = async (phone, capture) => {
   await phone.signIn(DEMO_RESIDENT_ID);
   await openGroupScreen(phone);
   await phone.waitForText(t('contests.pastTitle'));
+  await phone.waitForText(t('rankings.metric'));
   await capture('contest-states');
   await phone.pressControl(t('contests.pastTitle'));
   await capture('contest-past');

@@ -45,7 +45,7 @@ export function EventRow({ event, selectedDate, showsMunicipality }: EventRowPro
   const subtitle = [
     isLater ? formatEventDates(event, formatter) : formatEventRange(event, formatter, t),
     showsMunicipality ? location : getEventText(event, 'venue', language),
-  ].join(' · ');
+  ].join(isLargeText ? '\n' : ' · ');
   const statusLabel = t(`events.statuses.${status}`);
   const applicationLabel =
     status === 'upcoming' && requiresApplication(event) && t('events.applicationRequired');

@@ -8,11 +8,13 @@ import { useAccount, useUser } from '../../hooks/account/useAccount';
 import { getGroupMembersQuery, invalidateGroup } from '../../services/groups/groupQueries';
 import { invalidateRankings } from '../../services/rankings/rankingQueries';
 import { ContestCards } from '../contests/ContestCards';
+import { useContactAction } from '../menu/useContactAction';
 import { RankedList } from '../rankings/RankedList';
 import { RankingCaption } from '../rankings/RankingCaption';
 import { useRankingRows } from '../rankings/useRankingRows';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
 import { CachedCopyNotice } from '../ui/CachedCopyNotice';
 import { ChipSelect } from '../ui/form/ChipSelect';
 import { HeaderRow } from '../ui/HeaderRow';
@@ -25,6 +27,7 @@ const RELATIVE_PERIODS_BY_TYPE = { week: 'thisWeek', month: 'thisMonth' } as con
 export function GroupDetails({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
+  const contactAction = useContactAction();
   const [periodType, setPeriodType] = useState<PeriodType>('week');
   const membersQuery = useQuery(getGroupMembersQuery(account, group.id, periodType));
   const members = membersQuery.data?.members;
@@ -46,10 +49,9 @@ export function GroupDetails({ group }: { group: Group }): ReactNode {
       {/* `group` is fetched separately, so its `memberCount` can differ from the list's length. */}
       <GroupHeading group={group} memberCount={members?.length ?? group.memberCount} />
       {group.isNameHidden && (
-        <Banner
-          title={t('groups.nameHiddenTitle')}
-          message={t('publicNames.hiddenByStaff', { contactEmail: account.config.contactEmail })}
-        />
+        <Banner title={t('groups.nameHiddenTitle')} message={t('publicNames.hiddenByStaff')}>
+          <Button {...contactAction} />
+        </Banner>
       )}
       <ContestCards />
       <HeaderRow>

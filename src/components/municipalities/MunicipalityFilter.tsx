@@ -35,6 +35,7 @@ export function MunicipalityFilter({
           options={options}
           value={municipalityId}
           onChange={onChange}
+          opensAtTop
           onClose={() => setIsOpen(false)}
         />
       )}

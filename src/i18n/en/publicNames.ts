@@ -10,7 +10,7 @@ export const publicNames = {
   anonymityOn: 'You are now anonymous',
   anonymityOff: 'Your nickname will appear from the next update',
   blockedTitle: 'Your nickname is not shown',
-  hiddenByStaff: 'Staff have hidden it. Change the name, then write to {{contactEmail}}.',
+  hiddenByStaff: 'Staff have hidden it. Change the name, then write to the address below.',
   filtered: 'It contains a blocked word or character, or contact details.',
   changeNickname: 'Change nickname',
   otherSection: 'Other people and groups',

@@ -10,7 +10,7 @@ export const publicNames = {
   anonymityOn: '匿名にしました',
   anonymityOff: '次の更新からニックネームが表示されます',
   blockedTitle: 'ニックネームは表示されていません',
-  hiddenByStaff: '運営が非表示にしました。名前を変更してから、{{contactEmail}} へご連絡ください。',
+  hiddenByStaff: '運営が非表示にしました。名前を変更してから、下のアドレスへご連絡ください。',
   filtered: '使えない言葉や文字、連絡先が含まれています。',
   changeNickname: 'ニックネームを変更',
   otherSection: 'ほかの人やグループの名前',

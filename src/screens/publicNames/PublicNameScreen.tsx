@@ -2,6 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useContactAction } from '../../components/menu/useContactAction';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
@@ -25,6 +27,7 @@ export function PublicNameScreen({ navigation }: ScreenProps<'PublicName'>): Rea
   const { t } = useTranslation();
   const account = useAccount();
   const user = useUser();
+  const contactAction = useContactAction();
   const { showToast, showError } = useToast();
   const hiddenNameCount = useSetting(HIDDEN_NAME_IDS).length;
   const save = useMutation({
@@ -38,18 +41,21 @@ export function PublicNameScreen({ navigation }: ScreenProps<'PublicName'>): Rea
     scope: { id: 'setAnonymity' },
   });
   const isAnonymous = save.isPending ? save.variables : user.isAnonymous;
-  const blockedMessage = user.isNameHidden
-    ? t('publicNames.hiddenByStaff', { contactEmail: account.config.contactEmail })
-    : t('publicNames.filtered');
+  const blockedMessage = t(
+    user.isNameHidden ? 'publicNames.hiddenByStaff' : 'publicNames.filtered',
+  );
 
   return (
     <Screen header={<StackHeader title={t('publicNames.title')} />}>
       {(user.isNameHidden || !isNameAllowed(user.nickname)) && (
         <Banner title={t('publicNames.blockedTitle')} message={blockedMessage}>
-          <Button
-            label={t('publicNames.changeNickname')}
-            onPress={() => navigation.navigate('Profile')}
-          />
+          <View>
+            <Button
+              label={t('publicNames.changeNickname')}
+              onPress={() => navigation.navigate('Profile')}
+            />
+            {user.isNameHidden && <Button {...contactAction} />}
+          </View>
         </Banner>
       )}
       <SectionLabel>{t('publicNames.ownSection')}</SectionLabel>

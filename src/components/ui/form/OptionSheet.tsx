@@ -17,6 +17,8 @@ export interface OptionListProps<Value> {
 
 interface OptionSheetProps<Value> extends OptionListProps<Value> {
   title: string;
+  /** Opens the list at its first option instead of at the selected one. */
+  opensAtTop?: boolean;
   onClose: () => void;
 }
 
@@ -27,10 +29,11 @@ export function OptionSheet<Value>({
   value,
   onChange,
   initialScrollValue,
+  opensAtTop = false,
   onClose,
 }: OptionSheetProps<Value>): ReactNode {
   const targetIndex = options.findIndex((option) => option.value === (value ?? initialScrollValue));
-  const initialScrollIndex = targetIndex - LEADING_OPTION_COUNT;
+  const initialScrollIndex = opensAtTop ? 0 : targetIndex - LEADING_OPTION_COUNT;
   return (
     <Sheet title={title} onClose={onClose} hasList>
       <FlashList
