@@ -96,7 +96,7 @@ export const restore = {
   completeMessage: '{{nickname}}さんの記録と{{points, number}}ポイントを、このスマホで使えます。',
   downloadingTitle: '記録を受信しています',
   downloadingMessage: '{{nickname}}さん、受信中でも先へ進めます。',
-  downloadFailedTitle: '記録を受信できませんでした',
+  downloadFailedTitle: '記録がまだ届いていません',
   downloadFailedMessage: '{{reason}}記録はサーバーに残っています。',
   remindersTitle: '通知は再設定が必要です',
   remindersDetail: '通知と画面の設定は引き継がれません',
@@ -128,12 +128,12 @@ export const sessionEnd = {
       'ご利用ありがとうございました。いつでも新しく始められます。お心当たりがない場合は、下記へご連絡ください。',
   },
   tokenRevoked: {
-    title: 'アカウントは引き継ぎ済みか、削除済みです',
+    title: 'アカウントは引き継ぎ済みか、削除\u2060済みです',
     message:
       'このスマホでは使えなくなりました。お心当たりがない場合は、復旧コードを入力するか、下記へご連絡ください。',
   },
   unknown: {
-    title: 'アカウントは引き継ぎ済みか、削除済みです',
+    title: 'アカウントは引き継ぎ済みか、削除\u2060済みです',
     message:
       'このスマホには記録が残っています。お心当たりがない場合は、消去せずに復旧コードを入力するか、下記へご連絡ください。',
   },
