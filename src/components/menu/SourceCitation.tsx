@@ -30,7 +30,7 @@ export function SourceCitation({ sourceId }: { sourceId: SourceId }): ReactNode 
     <>
       <SectionLabel>{t(`sources.entries.${sourceId}.heading`)}</SectionLabel>
       <ListGroup>
-        <AppText selectable style={styles.summary}>
+        <AppText style={styles.summary}>
           {t(`sources.entries.${sourceId}.summary`, FIGURES)}
         </AppText>
         <ListRow
