@@ -1,9 +1,9 @@
 import { bindPhrases, WORD_JOINER } from './bindPhrases';
 
-const FONT_SIZE = 16;
+const LINE_WIDTH_EM = 12;
 
 function showJoiners(text) {
-  return bindPhrases(text, FONT_SIZE).replaceAll(WORD_JOINER, '-').replaceAll('\u00a0', '_');
+  return bindPhrases(text, LINE_WIDTH_EM).replaceAll(WORD_JOINER, '-').replaceAll('\u00a0', '_');
 }
 
 it.each([
@@ -15,8 +15,8 @@ it.each([
   expect(showJoiners(text)).toBe(expected);
 });
 
-it('lets a long phrase wrap between its words at a large font size', () => {
-  expect(bindPhrases('お越しください。', 32).replaceAll(WORD_JOINER, '-')).toBe(
+it('lets a phrase that is wider than the line wrap between its words', () => {
+  expect(bindPhrases('お越しください。', 6).replaceAll(WORD_JOINER, '-')).toBe(
     'お-越-しく-だ-さ-い-。',
   );
 });
@@ -28,5 +28,5 @@ it.each([
   ['a kana with a combining mark', 'か\u3099'],
   ['prose of 121 characters', 'あ'.repeat(121)],
 ])('leaves %s unchanged', (_, text) => {
-  expect(bindPhrases(text, FONT_SIZE)).toBe(text);
+  expect(bindPhrases(text, LINE_WIDTH_EM)).toBe(text);
 });

@@ -54,6 +54,7 @@ function PodiumColumn({ row, name, isOwn, onPress }: RankedRowProps): ReactNode 
           color={isOwn ? 'primary' : 'onSurface'}
           align="center"
           numberOfLines={3}
+          isInColumn
         >
           {name}
         </AppText>

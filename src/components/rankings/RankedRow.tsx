@@ -113,7 +113,9 @@ function StackedRow(props: RankedRowProps): ReactNode {
 function RowName({ name, caption }: Pick<RankedRowProps, 'name' | 'caption'>): ReactNode {
   return (
     <>
-      <AppText variant="bodyStrong">{name}</AppText>
+      <AppText variant="bodyStrong" isInColumn>
+        {name}
+      </AppText>
       {caption !== undefined && (
         <AppText variant="caption" color="onSurfaceVariant">
           {caption}

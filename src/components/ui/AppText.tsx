@@ -6,12 +6,18 @@ import type { ColorToken } from '../../theme/colors';
 import { useTheme } from '../../theme/Theme';
 import type { TextVariant } from '../../theme/typography';
 
+/** A list row on a small phone. Measuring each line instead would render every text twice. */
+const MIN_LINE_WIDTH = 192;
+const MIN_COLUMN_WIDTH = 112;
+
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
   align?: 'center' | 'right';
   /** Lowers the variant's font scale limit, for text in a grid or a chart. */
   maxScale?: number;
+  /** Lets a shorter Japanese phrase wrap between its words, for a name in a narrow column. */
+  isInColumn?: boolean;
 }
 
 export function AppText({
@@ -19,6 +25,7 @@ export function AppText({
   color = 'onSurface',
   align,
   maxScale,
+  isInColumn = false,
   style,
   children,
   ...textProps
@@ -27,12 +34,13 @@ export function AppText({
   const textStyle = useTypography(variant, maxScale);
   // Selectable text is prose, and a copy of it must not contain word joiners.
   const hasPhraseBreaks = language === 'ja' && !textProps.selectable;
+  const lineWidthEm = (isInColumn ? MIN_COLUMN_WIDTH : MIN_LINE_WIDTH) / textStyle.fontSize;
   const content = useMemo(
     () =>
       hasPhraseBreaks && typeof children === 'string'
-        ? bindPhrases(children, textStyle.fontSize)
+        ? bindPhrases(children, lineWidthEm)
         : children,
-    [children, hasPhraseBreaks, textStyle.fontSize],
+    [children, hasPhraseBreaks, lineWidthEm],
   );
   return (
     <Text
