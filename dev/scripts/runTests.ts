@@ -5,43 +5,24 @@ import { runProcess, runScript } from './processes';
 /** These share the one project that the Functions emulator serves, so their files run serially. */
 const HTTP_PROJECTS = ['http', 'acceptance-ios', 'acceptance-android'];
 
-type Stage = () => Promise<void>;
-
 function runJest(workerCount: number, jestArguments: string[]): Promise<void> {
   return runProcess('jest', [`--maxWorkers=${workerCount}`, ...jestArguments]);
 }
 
-/** Runs every stage, also after a failure, and returns the errors. */
-async function runStages(stages: Stage[]): Promise<unknown[]> {
-  const errors: unknown[] = [];
-  for (const stage of stages) await stage().catch((error: unknown) => errors.push(error));
-  return errors;
-}
-
 runScript(async () => {
-  const staticChecks = runStages([
-    () => runProcess('npm', ['run', 'typecheck']),
-    () => runProcess('npm', ['run', 'lint']),
-  ]);
+  const staticChecks = ['typecheck', 'lint'].map((script) => runProcess('npm', ['run', script]));
+  const staticResults = Promise.allSettled(staticChecks);
 
   // The optimising compiler and concurrent collector would take cores from the tests.
   process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xmn512m';
   await startEmulators({ hasSharedFunctionProcess: true, hasDefaultRules: false });
 
-  const errorLists = await Promise.all([
-    staticChecks,
-    staticChecks.then(() => runStages([() => runJest(1, ['--selectProjects', ...HTTP_PROJECTS])])),
-    runStages([() => runJest(1, ['--selectProjects', 'browser'])]),
-    runStages([
-      () =>
-        runJest(availableParallelism(), [
-          '--ignoreProjects',
-          'benchmark',
-          'browser',
-          ...HTTP_PROJECTS,
-        ]),
-    ]),
+  const results = await Promise.allSettled([
+    ...staticChecks,
+    staticResults.then(() => runJest(1, ['--selectProjects', ...HTTP_PROJECTS])),
+    runJest(1, ['--selectProjects', 'browser']),
+    runJest(availableParallelism(), ['--ignoreProjects', 'benchmark', 'browser', ...HTTP_PROJECTS]),
   ]);
-  const errors = errorLists.flat();
+  const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
   if (errors.length > 0) throw new AggregateError(errors, `${errors.length} stages failed`);
 });
