@@ -1,5 +1,7 @@
-import type { Page } from 'playwright-core';
 import { MAX_BOUND_TEXT_LENGTH, WORD_JOINER } from '../../src/i18n/bindPhrases';
+import type { PreviewPhone } from './PreviewPhone';
+
+const JAPANESE_CHARACTER = /[\u3041-\u9fff]/;
 
 /** Runs in the browser. Returns the lines of each text on the screen, except selectable prose. */
 function readTextLines(): string[][] {
@@ -40,11 +42,15 @@ function isSplitWord(line: string, nextLine: string): boolean {
   return wordSegmenter.segment(text).containing(line.length)?.index !== line.length;
 }
 
-/** Returns each line break inside a word, or between a number and its unit, as `line／nextLine`. */
-export async function listSplitWords(page: Page): Promise<string[]> {
+/**
+ * Returns each line break inside a word, or between a number and its unit, as `line／nextLine`.
+ * Skips what may wrap anywhere: prose, and Japanese text on an English screen.
+ */
+export async function listSplitWords({ page, variant }: PreviewPhone): Promise<string[]> {
   const texts = await page.evaluate(readTextLines);
   return texts
     .filter((lines) => lines.join('').replaceAll(WORD_JOINER, '').length <= MAX_BOUND_TEXT_LENGTH)
+    .filter((lines) => variant.language === 'ja' || !JAPANESE_CHARACTER.test(lines.join('')))
     .flatMap((lines) => lines.slice(1).map((nextLine, index) => [lines[index] ?? '', nextLine]))
     .filter(([line = '', nextLine = '']) => isSplitWord(line, nextLine))
     .map((linePair) => linePair.join('／').replaceAll(WORD_JOINER, ''));

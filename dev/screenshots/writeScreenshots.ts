@@ -22,7 +22,7 @@ async function captureScene(phone: PreviewPhone, scene: Scene): Promise<Map<stri
   try {
     await scene(phone, async (name) => {
       images.set(name, await captureScreen(phone, `${directory}/${name}.png`));
-      for (const word of await listSplitWords(phone.page)) {
+      for (const word of await listSplitWords(phone)) {
         console.warn(`${directory}/${name}.png splits a word: ${word}`);
       }
     });

@@ -7,7 +7,7 @@ import { useTheme } from '../../theme/Theme';
 import type { TextVariant } from '../../theme/typography';
 
 /** A list row on a small phone. Measuring each line instead would render every text twice. */
-const MIN_LINE_WIDTH = 192;
+const MIN_LINE_WIDTH = 176;
 const MIN_COLUMN_WIDTH = 112;
 
 interface AppTextProps extends TextProps {

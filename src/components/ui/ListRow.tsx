@@ -39,7 +39,7 @@ export function ListRow({
     <>
       {!isLargeText && leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor}>
+        <AppText variant="bodyStrong" color={titleColor} isInColumn={Boolean(trailing)}>
           {title}
         </AppText>
         {highlight !== undefined && (
