@@ -21,6 +21,9 @@ const UNTRANSPILED_PACKAGES = [
 /** Reading a global through Jest's sandbox is slow, and React reads these for every element. */
 const INJECTED_GLOBALS = ['Array', 'Error', 'JSON', 'Math', 'Object', 'Reflect'];
 
+/** Without these, every project indexes all of node_modules. */
+const SOURCE_DIRECTORIES = ['benchmarks', 'dev', 'functions/src', 'src', 'staff', 'tests'];
+
 const SERVER_SETUP = ['failOnUnindexedQuery', 'retryClosedTransactions'];
 const PHONE_SETUP = [...SERVER_SETUP, 'runCallablesInProcess', 'setupPhones'];
 
@@ -44,6 +47,7 @@ function createTransform(platform) {
 function createProject(displayName, testPatterns, setupNames = []) {
   return {
     displayName,
+    roots: SOURCE_DIRECTORIES.map((directory) => `<rootDir>/${directory}`),
     testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
     transform: createTransform('node'),
     sandboxInjectedGlobals: INJECTED_GLOBALS,
