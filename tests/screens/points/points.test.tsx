@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { seedBenefits } from '../../../dev/seed/seedBenefits';
 import { storeEvent } from '../../support/events/storeEvent';
+import { parseJapanTime } from '../../support/parseJapanTime';
 import { expectText, launchApp, pressControl, expectButton } from '../../support/phone/screens';
 import { createSignedInPhone } from '../../support/phone/TestPhone';
 import { launchWithBalance } from '../../support/points/pointScreens';
@@ -19,6 +20,8 @@ beforeEach(async () => {
 
 describe('Home', () => {
   it('shows what each type has earned today', async () => {
+    // In the morning or the evening, the tile shows the day parts instead of the value.
+    phone.clock.setTime(parseJapanTime(`${phone.getDate()}T14:00`));
     await uploadRecord(phone, BLOOD_PRESSURE);
     await launchApp(phone);
     await expectButton('Log: Blood pressure, 128/82 mmHg, +3 pt');

@@ -45,7 +45,7 @@ async function openReport() {
 describe.each([
   ['Home', () => pressControl('Home', 'tab'), 'Today’s points'],
   ['Records', () => pressControl('Records', 'tab'), '128/82'],
-  ['the chart', openChart, 'Morning average'],
+  ['the chart', openChart, /^(Morning|Daytime|Evening) average$/],
   ['the report', openReport, '1 reading'],
   ['Points', () => pressControl(/^Points balance/), 'First reading of the day'],
 ])('%s, on a phone without local history,', (_name, openScreen, expectedText) => {
