@@ -92,7 +92,7 @@ describe('with a team in second place', () => {
     await launchApp(phone);
     await pressControl('Morning Walkers, No. 2 in the contest · 2 days left');
     await expectButton(
-      'Autumn Cup, 2 days left, 2 of 2 teams, 100 more steps a day each for no. 1',
+      'Autumn Cup, 2 days left, 2 of 2 teams, 100 more steps a day each to reach no. 1',
     );
   });
 

@@ -20,7 +20,7 @@ async function serveSixDigitRanks(phone: PreviewPhone, userId: string): Promise<
     label: LONG_NICKNAME,
     rank: index < 3 ? index + 1 : 234_501 + index,
     avgSteps: 100_000 - 1234 * index,
-    nextHigher: { rank: 234_500 + index, avgSteps: 100_000 },
+    nextHigher: { rank: 234_500 + index, avgSteps: 100_000 - 1234 * (index - 1) },
   }));
   const ranking: RankingView = {
     computedAt: Date.now(),

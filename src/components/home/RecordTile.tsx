@@ -68,8 +68,11 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
 
   const title = t(type === 'checkup' ? 'home.checkupTile' : `recordTypes.${type}`);
   const detail = getDetailText();
-  const labelParts = [t('recordTiles.label', { type: title }), detail];
-  if (points > 0) labelParts.push(t('units.pointGain', { points }));
+  const pointsLabel = points > 0 && t('units.pointGain', { points });
+  const labelParts = [
+    t('recordTiles.label', { type: title }),
+    ...(isStatusBesideTitle ? [pointsLabel, detail] : [detail, pointsLabel]),
+  ];
   const status =
     points > 0 ? (
       <EarnedPoints points={points} />
@@ -82,7 +85,7 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
       tint={color}
       style={[styles.tile, isLargeText && styles.wideTile]}
       action={{
-        label: labelParts.join(', '),
+        label: labelParts.filter(Boolean).join(', '),
         onPress: () => navigation.navigate('AddRecord', { type }),
       }}
     >
@@ -108,8 +111,8 @@ const styles = StyleSheet.create({
   wideTile: { paddingLeft: SPACING.lg, paddingRight: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, marginLeft: SPACING.sm },
-  detailRow: { flexGrow: 1 },
-  detail: { flex: 1, alignSelf: 'flex-start' },
+  detailRow: { alignItems: 'flex-start' },
+  detail: { flex: 1 },
   earnedPoints: {
     flexDirection: 'row',
     alignItems: 'center',

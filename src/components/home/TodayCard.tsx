@@ -38,7 +38,13 @@ export function TodayCard(): ReactNode {
 
   return (
     <Card tint="primary" hasGradient style={styles.card}>
-      <View style={[styles.ringSection, (isLargeText || !day) && styles.tallRingSection]}>
+      <View
+        style={[
+          styles.ringSection,
+          !day && styles.tallRingSection,
+          isLargeText && styles.largeTextRingSection,
+        ]}
+      >
         <SeasonPicture season={season} />
         <Touchable label={label} onPress={() => navigation.navigate('StepHistory')}>
           <GoalCelebration isGoalMet={day !== undefined && day.steps >= goal}>
@@ -76,6 +82,8 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     paddingTop: SPACING.lg,
   },
+  // A hint of two lines would cover the picture's mountains.
+  largeTextRingSection: { paddingBottom: 2 * SPACING.xxl + SPACING.xl },
   tallRingSection: { paddingBottom: SPACING.xxl + SPACING.lg },
   // The badge is translucent, and a long one covers the picture's trees.
   badgeBackground: { maxWidth: '100%', borderRadius: RADIUS.pill },

@@ -12,6 +12,7 @@ import { STEP_GOAL_INCREMENT } from '../../domain/steps/stepGoal';
 import { HEALTH_READ_DAY_COUNT } from '../../domain/steps/stepImport';
 import { useUser } from '../../hooks/account/useAccount';
 import { useReminders } from '../../hooks/reminders/useReminders';
+import { useHealthStatus } from '../../hooks/steps/useHealthStatus';
 import { useGoalSuggestion } from '../../hooks/steps/useStepGoal';
 import { usePointEntries } from '../../hooks/sync/useLocalData';
 import { GoalMenuRow } from '../steps/GoalMenuRow';
@@ -70,10 +71,11 @@ function ReminderRow(): ReactNode {
 
 export function WelcomeCard(): ReactNode {
   const hasChosenGoal = useUser().dailyStepGoal !== null;
+  const canEarnStepPoints = useHealthStatus() !== 'unsupported';
   return (
     <ListGroup>
       <WelcomeHeading />
-      <InitialPointsRow />
+      {canEarnStepPoints && <InitialPointsRow />}
       {hasChosenGoal ? <GoalMenuRow /> : <SuggestedGoalRow />}
       <ReminderRow />
     </ListGroup>

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Milestone } from '../../domain/milestones/milestones';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useIsNarrowWindow } from '../../hooks/ui/useIsNarrowWindow';
 import { useTheme } from '../../theme/Theme';
+import { FIXED_TEXT_MAX_SCALE } from '../../theme/typography';
 import { CardFace } from '../benefits/CardFace';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -32,6 +34,9 @@ export function MilestoneCard({
   const navigation = useNavigation();
   const { isLargeText, language } = useTheme();
   const { title, message } = describeMilestone(milestone, t, language);
+  const isNarrowWindow = useIsNarrowWindow();
+  // The dialog would otherwise scroll.
+  const hasCardFace = otherMilestones.length > 0 ? !isNarrowWindow : !isLargeText;
   useAnnouncement(title);
 
   function openBenefitCard(): void {
@@ -54,8 +59,7 @@ export function MilestoneCard({
       {milestone.kind !== 'tier' && (
         <IllustrationBanner name={MILESTONE_ILLUSTRATIONS[milestone.kind]} />
       )}
-      <CenteredMessage title={title} message={message} />
-      {!isLargeText && milestone.kind === 'tier' && <CardFace tier={milestone.tier} />}
+      <CenteredMessage title={title} message={message} maxScale={FIXED_TEXT_MAX_SCALE} />
       {otherMilestones.map((otherMilestone) => (
         <View key={otherMilestone.id} style={styles.otherMilestone}>
           <Badge
@@ -65,6 +69,7 @@ export function MilestoneCard({
           />
         </View>
       ))}
+      {hasCardFace && milestone.kind === 'tier' && <CardFace tier={milestone.tier} />}
     </DialogCard>
   );
 }

@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMunicipalityName, useMunicipalityOptions } from '../../hooks/useMunicipalities';
+import { useTheme } from '../../theme/Theme';
 import { Chip } from '../ui/Chip';
 import { OptionSheet } from '../ui/form/OptionSheet';
 
@@ -17,6 +18,7 @@ export function MunicipalityFilter({
   onChange,
 }: MunicipalityFilterProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const options = [{ value: null, label: t('common.allAreas') }, ...useMunicipalityOptions()];
   const label = useMunicipalityName(municipalityId) ?? t('common.allAreas');
@@ -35,7 +37,7 @@ export function MunicipalityFilter({
           options={options}
           value={municipalityId}
           onChange={onChange}
-          opensAtTop
+          opensAtTop={!isLargeText}
           onClose={() => setIsOpen(false)}
         />
       )}

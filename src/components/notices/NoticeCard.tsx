@@ -1,9 +1,11 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { toDateKey } from '../../domain/dates';
 import { getNoticeText, type Notice } from '../../domain/notices/notice';
+import { useUser } from '../../hooks/account/useAccount';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
 import { useFormatter } from '../../hooks/ui/useFormatter';
 import { useServices } from '../../hooks/ui/useServices';
@@ -33,6 +35,8 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactNode {
   const { startsAt, url } = notice;
   const date = formatter.formatRelativeDate(toDateKey(startsAt), 'monthDay');
   const isToday = toDateKey(startsAt) === useToday();
+  const { deletionDueAt } = useUser();
+  const isDeletionNotice = notice.action === 'cancelDeletion';
 
   return (
     <Card>
@@ -45,6 +49,11 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactNode {
           {isToday ? `${date} ${formatter.formatTime(startsAt)}` : date}
         </AppText>
       </HeaderRow>
+      {isDeletionNotice && !deletionDueAt && (
+        <BadgeRow>
+          <Badge icon={CircleCheck} color="primary" label={t('scheduledDeletion.notScheduled')} />
+        </BadgeRow>
+      )}
       <View style={styles.text}>
         <AppText role="heading" variant="bodyStrong">
           {getNoticeText(notice, 'title', formatter.language)}
@@ -61,7 +70,7 @@ export function NoticeCard({ notice }: { notice: Notice }): ReactNode {
           onPress={() => void links.openUrl(url).catch(showError)}
         />
       ) : null}
-      {notice.action === 'cancelDeletion' && <CancelDeletionButton />}
+      {isDeletionNotice && Boolean(deletionDueAt) && <CancelDeletionButton />}
     </Card>
   );
 }

@@ -53,7 +53,6 @@ export function SessionEndActions({ cause, unsentLines }: SessionEndActionsProps
       )}
       {(cause === 'tokenRevoked' || cause === 'unknown') && (
         <Button
-          variant="secondary"
           icon={KeyRound}
           label={t('sessionEnd.restore')}
           onPress={() => navigation.navigate('Restore')}

@@ -30,9 +30,9 @@ export function Banner({
   const { isLargeText } = useTheme();
   return (
     <Card tint={color === 'warning' ? undefined : color}>
-      <View style={styles.row}>
-        {!isLargeText && <Icon icon={icon} color={color} size="lg" />}
-        <View style={styles.text}>
+      <View style={isLargeText ? styles.stack : styles.row}>
+        <Icon icon={icon} color={color} size="lg" />
+        <View style={!isLargeText && styles.text}>
           <AppText role="heading" variant="bodyStrong">
             {title}
           </AppText>
@@ -46,5 +46,6 @@ export function Banner({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
+  stack: { gap: SPACING.xs },
   text: { flex: 1 },
 });

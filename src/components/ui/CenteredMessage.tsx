@@ -7,19 +7,22 @@ interface CenteredMessageProps {
   title: string;
   titleVariant?: 'value' | 'heading';
   message: string;
+  /** Lowers the font scale limit of `message`. */
+  maxScale?: number;
 }
 
 export function CenteredMessage({
   title,
   titleVariant = 'value',
   message,
+  maxScale,
 }: CenteredMessageProps): ReactNode {
   return (
     <View style={styles.container}>
       <AppText role="heading" variant={titleVariant} align="center">
         {title}
       </AppText>
-      <AppText color="onSurfaceVariant" align="center">
+      <AppText color="onSurfaceVariant" align="center" maxScale={maxScale}>
         {message}
       </AppText>
     </View>

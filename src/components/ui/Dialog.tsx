@@ -7,6 +7,9 @@ import { CenteredMessage } from './CenteredMessage';
 import { DialogCard } from './DialogCard';
 import { Overlay } from './Overlay';
 
+/** Keeps a warning's consequence in view above the buttons on a small phone. */
+const MESSAGE_MAX_SCALE = 1.6;
+
 interface DialogProps {
   title: string;
   message: string;
@@ -34,7 +37,7 @@ export function Dialog({
     <Overlay label={title} justifyContent="center" onClose={onClose}>
       <DialogCard tint={tint} actions={children}>
         {illustration && !isLargeText && <View style={styles.illustration}>{illustration}</View>}
-        <CenteredMessage title={title} message={message} />
+        <CenteredMessage title={title} message={message} maxScale={MESSAGE_MAX_SCALE} />
         {details}
       </DialogCard>
     </Overlay>

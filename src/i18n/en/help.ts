@@ -198,7 +198,7 @@ export const help = {
         },
         {
           heading: 'What stays on the old phone',
-          body: 'Open Sanpoint on the old phone once more. It lists any entries that were never uploaded, so that you can enter them again, and erases its copy of your records.',
+          body: 'Open Sanpoint on the old phone once more. It lists any entries that were never uploaded, so that you can enter them again, and then lets you erase its copy of your records.',
         },
         {
           heading: 'Before you remove the app',

@@ -14,7 +14,7 @@ export const points = {
   capReached: 'The daily limit of {{cap}} pt was reached.',
   deferredTitle: '{{points}} pt still to come',
   deferredMessage:
-    'The rest of your check-up points: up to {{limit}} pt on each day that you open the app.',
+    'The rest of your check-up points: up to {{limit}} pt on each later day that you open the app.',
   emptyTitle: 'No history yet',
   noRecentTitle: 'No recent history',
   emptyMessage: 'Take a walk or add a record to earn points.',

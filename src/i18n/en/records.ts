@@ -213,5 +213,5 @@ export const bloodPressureTarget = {
   title: 'Doctor’s target',
   introduction: 'Enter the target that your doctor gave you for readings at home, in mmHg.',
   note: 'It replaces the guide of {{guide}} mmHg in the High marks, the chart’s dashed lines and the report. It can differ from the target for readings at the clinic. If you are unsure, ask your doctor.',
-  remove: 'Go back to the guide, {{guide}}',
+  remove: 'Reset to the guide, {{guide}}',
 };

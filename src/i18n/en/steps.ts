@@ -55,7 +55,7 @@ export const cohortComparison = {
     down: 'The average is {{steps, number}} more steps a day. Go at your own pace.',
   },
   method:
-    'Averaged as in the rankings: today is included, and a day without steps counts as 0. Typed steps do not count.',
+    'Averaged as in the rankings: every day of the month so far is included, and a day without steps counts as 0. Typed steps do not count.',
 };
 
 export const health = {

@@ -85,7 +85,7 @@ export const restore = {
     'A wrong PIN was entered {{attemptCount}} times. Your records are safe. Issue a new code on your old phone. If you no longer have that phone, email us to unlock a recovery code.',
   refusedTitle: 'If you typed both correctly',
   refusedMessage:
-    'The code may be used, replaced or expired: a transfer code lasts {{dayCount}} days. Get a new one on your old phone. If you no longer have it, enter your recovery code or email us.',
+    'The code may have been used or replaced, or have expired: a transfer code lasts {{dayCount}} days. Get a new one on your old phone. If you no longer have it, enter your recovery code or email us.',
   openHelp: 'Open Help',
   unavailable: 'Could not check your account',
   welcomeBack: 'Welcome back',

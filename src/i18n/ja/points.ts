@@ -14,7 +14,7 @@ export const points = {
   capReached: '1日の上限 {{cap}} pt に達しました。',
   deferredTitle: 'あと{{points}}ポイント加算されます',
   deferredMessage:
-    '健診のポイントの残りです。アプリを開いた日に、1日最大{{limit}}ポイントずつ加算されます。',
+    '健診のポイントの残りです。明日以降、アプリを開いた日に、1日最大{{limit}}ポイントずつ加算されます。',
   emptyTitle: 'まだ履歴がありません',
   noRecentTitle: '最近の履歴はありません',
   emptyMessage: '歩いたり、記録をつけたりすると、ポイントがたまります。',

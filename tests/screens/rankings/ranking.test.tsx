@@ -51,7 +51,7 @@ describe('with the resident at rank 201 of 250', () => {
 
   it('pins the own row with the gap to the next rank', async () => {
     await openRankingTab(phone);
-    await expectText('12 more steps a day for no. 200');
+    await expectText('12 more steps a day to reach no. 200');
   });
 
   it('pins the own row without the nickname when the text is large', async () => {
@@ -118,7 +118,7 @@ describe('with the resident at rank 201 of 250', () => {
       phone.clock.setTime(phone.clock.getTime() + HOUR_MS);
       await publishEntries(phone, createEntries(phone, 250, 140));
       scrollToEnd();
-      await expectText('12 more steps a day for no. 139');
+      await expectText('12 more steps a day to reach no. 139');
     });
 
     it('shows the cached copy and its time after an offline restart', async () => {

@@ -136,7 +136,7 @@ describe('the blood pressure chart, with mornings at 143/86 and evenings at 120/
     await saveTarget('145', '90');
     await pressControl('Change');
 
-    await pressControl('Go back to the guide, 135/85');
+    await pressControl('Reset to the guide, 135/85');
 
     await expectText('Guide 135/85 mmHg');
     expect((await readUser(phone.server)).bloodPressureTarget).toBeNull();

@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import {
   isAuthRequest,
   network,

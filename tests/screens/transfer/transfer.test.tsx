@@ -113,7 +113,7 @@ describe('Restore from old phone', () => {
   it('names the other causes after a used code', async () => {
     await redeemTestCode(phone.server, credentials);
     await submitCredentials(credentials);
-    await expectText(/^The code may be used, replaced or expired/);
+    await expectText(/^The code may have been used or replaced, or have expired/);
   });
 
   it('opens an email to the contact address after a refused code', async () => {

@@ -25,7 +25,7 @@ const READING_NAMES = ['first', 'second'] as const;
 
 const READING_TITLE_STYLES = {
   table: { variant: 'caption', color: 'onSurfaceVariant' },
-  stacked: { variant: 'heading', color: 'bloodPressure', style: { paddingTop: SPACING.md } },
+  stacked: { variant: 'heading', color: 'onSurfaceVariant', style: { paddingTop: SPACING.md } },
 } as const;
 
 /** Each field has its own label for screen readers. */
