@@ -4,7 +4,7 @@ export const course = {
   distancePrefix: 'in',
   lengthUnit: 'km / {{lengthKm, number}}\u00a0km',
   lap: 'Lap {{lap}}',
-  start: 'Start',
+  start: 'Start: {{name}}',
   mapSummary:
     'Course map. You started in {{start}} and are between {{last}} and {{next}}, with {{reachedCount}} of {{stampCount}} stamps.',
   nextWaypoint: '{{name}} in {{distance}}\u00a0km',
