@@ -66,7 +66,8 @@ export const showTransfer: Scene = async (phone, capture) => {
 export const showRestore: Scene = async (phone, capture) => {
   const { t, server } = phone;
   const userId = randomUUID();
-  await seedResident(server, { id: userId, historyDayCount: 3 });
+  // With 8 days, Home's first prompt is the weekly summary on every day of the week.
+  await seedResident(server, { id: userId, historyDayCount: 8 });
   const { code } = await handleIssueCode({ ...server, userId, tokenVersion: 0 }, 'recovery', {
     pin: PIN,
   });
@@ -99,7 +100,7 @@ export const showRestore: Scene = async (phone, capture) => {
 
   await phone.pressControl(t('common.continue'));
   await phone.waitForSync();
-  await phone.pressControl(t('welcomeCard.dismiss'));
+  await phone.pressControl(t('weeklySummary.dismiss'));
   await phone.waitForText(t('recoveryCode.setUp'));
   await capture('recovery-suggestion');
   await phone.pressControl(t('recoveryCode.setUp'));
