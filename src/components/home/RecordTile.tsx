@@ -13,6 +13,7 @@ import { useTodayPoints } from '../../hooks/points/useTodayPoints';
 import { useRecordedDayParts } from '../../hooks/records/useRecordedDayParts';
 import { usePointEntries, useRecords } from '../../hooks/sync/useLocalData';
 import { useToday } from '../../hooks/ui/useDeviceStatus';
+import { useTypography } from '../../hooks/ui/useTypography';
 import { describeRecord } from '../../i18n/describeRecord';
 import { applyOpacity, OPACITY } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/dimensions';
@@ -45,8 +46,9 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
   const isCapReached = sumCappedPoints(usePointEntries(todayRange)) >= DAILY_POINT_CAP;
   const recordedDayParts = useRecordedDayParts();
   const { isLargeText, language } = useTheme();
-  // "Blood pressure" fills the title row of a half-width tile.
-  const isStatusBesideTitle = language === 'ja' || isLargeText;
+  // "Blood pressure" fills the title row, whereas each Japanese title has two characters.
+  const isStatusBesideTitle = language === 'ja';
+  const { lineHeight } = useTypography('bodyStrong');
   const iconSize = isLargeText ? 'lg' : 'md';
   const { icon, color } = RECORD_TYPE_STYLES[type];
 
@@ -68,11 +70,8 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
 
   const title = t(type === 'checkup' ? 'home.checkupTile' : `recordTypes.${type}`);
   const detail = getDetailText();
-  const pointsLabel = points > 0 && t('units.pointGain', { points });
-  const labelParts = [
-    t('recordTiles.label', { type: title }),
-    ...(isStatusBesideTitle ? [pointsLabel, detail] : [detail, pointsLabel]),
-  ];
+  const labelParts = [t('recordTiles.label', { type: title }), detail];
+  if (points > 0) labelParts.push(t('units.pointGain', { points }));
   const status =
     points > 0 ? (
       <EarnedPoints points={points} />
@@ -85,7 +84,7 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
       tint={color}
       style={[styles.tile, isLargeText && styles.wideTile]}
       action={{
-        label: labelParts.filter(Boolean).join(', '),
+        label: labelParts.join(', '),
         onPress: () => navigation.navigate('AddRecord', { type }),
       }}
     >
@@ -94,14 +93,17 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
         <AppText variant="bodyStrong" style={styles.title}>
           {title}
         </AppText>
-        {isStatusBesideTitle && status}
       </View>
-      <View style={[styles.row, styles.detailRow]}>
+      <View style={styles.detailRow}>
         <AppText variant="caption" color="onSurfaceVariant" style={styles.detail}>
           {detail}
         </AppText>
         {!isStatusBesideTitle && status}
       </View>
+      {/* It follows the detail in the tree, as it does in the label. */}
+      {isStatusBesideTitle && (
+        <View style={[styles.titleStatus, { height: lineHeight }]}>{status}</View>
+      )}
     </Card>
   );
 }
@@ -111,7 +113,13 @@ const styles = StyleSheet.create({
   wideTile: { paddingLeft: SPACING.lg, paddingRight: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, marginLeft: SPACING.sm },
-  detailRow: { alignItems: 'flex-start' },
+  titleStatus: {
+    position: 'absolute',
+    top: SPACING.md,
+    right: SPACING.sm,
+    justifyContent: 'center',
+  },
+  detailRow: { flexDirection: 'row', alignItems: 'flex-start' },
   detail: { flex: 1 },
   earnedPoints: {
     flexDirection: 'row',

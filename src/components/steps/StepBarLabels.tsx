@@ -6,7 +6,6 @@ import { AppText } from '../ui/AppText';
 
 /** The mean width of a formatted number's characters in the `caption` text variant. */
 const CHARACTER_WIDTH = 7;
-const MIN_GAP = SPACING.xs;
 
 interface StepBarLabelsProps {
   /** The last one is the latest period. */
@@ -18,7 +17,7 @@ interface StepBarLabelsProps {
 export function StepBarLabels({ bars, columnWidth }: StepBarLabelsProps): ReactNode {
   const formatter = useFormatter();
   const showsStepCounts = bars.every(
-    ({ steps }) => formatter.formatNumber(steps).length * CHARACTER_WIDTH + MIN_GAP <= columnWidth,
+    ({ steps }) => formatter.formatNumber(steps).length * CHARACTER_WIDTH <= columnWidth,
   );
 
   return (
