@@ -7,21 +7,12 @@ const HIRAGANA = '[ぁ-ん]';
 const KATAKANA = '[ァ-ヺー]';
 const KANJI = '[\\u4e00-\\u9fff々]';
 
-/** Words of this app that BudouX or `WORD_BOUNDARIES` would split. A test finds missing ones. */
+/** Patterns for words that must stay whole. A test finds those of the translations that BudouX splits. */
 const UNBREAKABLE_WORDS = [
-  ...[
-    'さんポイント',
-    'さんぽ',
-    'やまぐち',
-    'おはよう',
-    'こんにちは',
-    'おすすめ',
-    'しくみ',
-    'ちょうちん',
-  ],
-  ...['あと', 'まま', 'できるだけ', 'もう一度', 'さが[すせ]', 'ふりかえ', 'その[日他]'],
-  ...['問い合わせ', '引き継', '切り替', '置き換', '測り忘れ', 'がいない', 'QRコード'],
-  'に(?:して|ついて|つき|おける|よ[りるっ])|として',
+  'さんポイント|さんぽ|やまぐち|ちょうちん|おすすめ|しくみ|QRコード',
+  'おはよう|こんにちは|あと|まま|できるだけ|もう一度|その[日他]',
+  'さが[すせ]|ふりかえ|問い合わせ|引き継|切り替|置き換|測り忘れ',
+  'にして|について|につき|における|によ[りるっ]|として|がいない',
 ];
 const NUMBER_AND_UNIT = '[\\d,.:]*\\d\\u00a0?(?:か月|.)';
 const UNBREAKABLE_TEXT = new RegExp([NUMBER_AND_UNIT, ...UNBREAKABLE_WORDS].join('|'), 'g');

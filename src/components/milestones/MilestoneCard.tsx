@@ -35,8 +35,7 @@ export function MilestoneCard({
   const { isLargeText, language } = useTheme();
   const { title, message } = describeMilestone(milestone, t, language);
   const isNarrowWindow = useIsNarrowWindow();
-  // The dialog would otherwise scroll.
-  const hasCardFace = otherMilestones.length > 0 ? !isNarrowWindow : !isLargeText;
+  const isCompact = isLargeText || (isNarrowWindow && otherMilestones.length > 0);
   useAnnouncement(title);
 
   function openBenefitCard(): void {
@@ -69,7 +68,7 @@ export function MilestoneCard({
           />
         </View>
       ))}
-      {hasCardFace && milestone.kind === 'tier' && <CardFace tier={milestone.tier} />}
+      {!isCompact && milestone.kind === 'tier' && <CardFace tier={milestone.tier} />}
     </DialogCard>
   );
 }
