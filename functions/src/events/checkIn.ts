@@ -16,7 +16,7 @@ import {
 
 /** Returns the updated user. `transaction` must have read `user`, and fails on a repeated check-in. */
 export function storeCheckIn(
-  context: Pick<ServerContext, 'firestore' | 'now'>,
+  context: ServerContext,
   transaction: Transaction,
   user: UserDocument,
   { id, points, title, titleEn }: HealthEvent,

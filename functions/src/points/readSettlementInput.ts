@@ -104,7 +104,7 @@ export async function readSettlementInput(
   context: CallerContext,
   transaction: Transaction,
   { checkupClaims: storedClaims, createdAt }: UserDocument,
-  dates: DateKey[],
+  { dates, includesAllCheckups }: { dates: DateKey[]; includesAllCheckups: boolean },
 ): Promise<SettlementInput> {
   const { firestore, userId, now } = context;
   const today = toDateKey(now);
@@ -114,9 +114,8 @@ export async function readSettlementInput(
   // An outdated claim frees its kind for a check-up that can be on any date.
   const dayRecords = days.flatMap(({ records }) => records);
   const checkupQuery = getRecordsCollection(firestore, userId).where('type', '==', 'checkup');
-  const records = hasOutdatedClaim(storedClaims, dayRecords)
-    ? await readRecords(transaction, checkupQuery)
-    : dayRecords;
+  const needsAllCheckups = includesAllCheckups || hasOutdatedClaim(storedClaims, dayRecords);
+  const records = needsAllCheckups ? await readRecords(transaction, checkupQuery) : dayRecords;
   const assignedClaims = assignClaims(storedClaims, records, {
     today,
     firstEntryDate: getFirstEntryDate(createdAt.toMillis()),

@@ -8,8 +8,6 @@ import type { UserDocument } from '../firestore/userDocument';
 import type { ServerContext } from '../runtime/serverContext';
 import { readPointsByFiscalYear } from './readPointsByFiscalYear';
 
-type PointsContext = Pick<ServerContext, 'firestore' | 'now'>;
-
 interface PointChanges {
   /** The entries that `entries` replaces. */
   storedEntries: PointEntry[];
@@ -24,7 +22,7 @@ interface PointChanges {
  * that lock also protects the entries, because every change to them writes the user document.
  */
 export async function writePointChanges(
-  context: PointsContext,
+  context: ServerContext,
   transaction: Transaction,
   user: UserDocument,
   { storedEntries, entries, userFields }: PointChanges,
@@ -59,15 +57,15 @@ export async function writePointChanges(
   return updatedUser;
 }
 
-/** Adds an entry outside the daily cap. Its `id` must be unused. `date` defaults to today. */
+/** Adds an entry for today, outside the daily cap. Its `id` must be unused. */
 export function addPointEntry(
-  context: PointsContext,
+  context: ServerContext,
   transaction: Transaction,
   user: UserDocument,
-  fields: Omit<PointEntry, 'userId' | 'date' | 'awardedOn'> & Partial<Pick<PointEntry, 'date'>>,
+  fields: Omit<PointEntry, 'userId' | 'date' | 'awardedOn'>,
 ): Promise<UserDocument> {
   const today = toDateKey(context.now);
-  const entry = { date: today, ...fields, userId: user.id, awardedOn: today };
+  const entry = { ...fields, userId: user.id, date: today, awardedOn: today };
   const entries = entry.points === 0 ? [] : [entry];
   return writePointChanges(context, transaction, user, { storedEntries: [], entries });
 }

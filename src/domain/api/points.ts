@@ -7,8 +7,11 @@ export const MAX_AWARD_DATE_COUNT = 31;
 
 export interface AwardPointsInput {
   dates: DateKey[];
-  /** The `pointsRevision` of the last result that the client stored. */
-  confirmedRevision?: number;
+  /**
+   * The `pointsRevision` of the last result that the client stored. Null after a download of the
+   * history: the server then also settles the last 30 days and every check-up.
+   */
+  confirmedRevision?: number | null;
   /** The `claimsVersion` of the client's copy of the user. */
   knownClaimsVersion?: string | null;
 }

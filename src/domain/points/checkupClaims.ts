@@ -27,11 +27,6 @@ export function findClaim(claims: CheckupClaims, recordId: string): CheckupClaim
   return Object.values(claims).find(({ refId }) => refId === recordId);
 }
 
-/** Returns whether `checkup` holds the claim of its present kind and fiscal year. */
-export function hasCurrentClaim(claims: CheckupClaims, checkup: HealthRecord): boolean {
-  return claims[getClaimKey(checkup)]?.refId === checkup.id;
-}
-
 /** A claim whose record is not in `records` counts as unchanged. */
 function isClaimOutdated(key: string, claim: CheckupClaim, records: HealthRecord[]): boolean {
   const record = records.find(({ id }) => id === claim.refId);

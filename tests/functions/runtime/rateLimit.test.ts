@@ -35,6 +35,11 @@ it('allows 119 awardPoints calls with 31 dates at once, where a 90-day backlog n
   expect(await countCallsUntilLimit('awardPoints', { dates })).toBe(119);
 });
 
+it('allows 62 such calls when each also requests the last 30 days', async () => {
+  const dates = listDates(getTrailingRange(toDateKey(clock.getTime()), 31));
+  expect(await countCallsUntilLimit('awardPoints', { dates, confirmedRevision: null })).toBe(62);
+});
+
 describe('after 20 setAnonymity calls', () => {
   const INPUT = { isAnonymous: false };
   let callCount;

@@ -4,7 +4,7 @@ import { handleAwardPoints } from '../../../functions/src/points/awardPoints';
 import { addPointEntry } from '../../../functions/src/points/writePointChanges';
 import { readCurrentUser } from '../../../functions/src/runtime/currentUser';
 import type { CallerContext } from '../../../functions/src/runtime/serverContext';
-import { DAY_MS, toDateKey } from '../../../src/domain/dates';
+import { DAY_MS, getDayStart, toDateKey } from '../../../src/domain/dates';
 import { getRecordDate, toDeletedRecord } from '../../../src/domain/records/healthRecord';
 import { createTestUser } from '../account/testUsers';
 import { parseJapanTime } from '../parseJapanTime';
@@ -24,6 +24,7 @@ export function storePointEntry(context: CallerContext, fields) {
 /** Writes documents as a phone does, and calls `awardPoints` in-process at a controlled time. */
 export class TestResident {
   readonly context: CallerContext;
+  private pointsRevision = 0;
 
   private constructor(context: CallerContext) {
     this.context = context;
@@ -43,8 +44,10 @@ export class TestResident {
     this.context.now = this.getTime(dayCount);
   }
 
-  awardPoints(dates = [], confirmedRevision?) {
-    return handleAwardPoints(this.context, { dates, confirmedRevision });
+  async awardPoints(dates = [], confirmedRevision = this.pointsRevision) {
+    const result = await handleAwardPoints(this.context, { dates, confirmedRevision });
+    this.pointsRevision = result.pointsRevision;
+    return result;
   }
 
   async syncDaily(dayCount: number) {
@@ -55,7 +58,8 @@ export class TestResident {
   }
 
   addAdjustment(points: number, date = toDateKey(this.getTime())) {
-    return storePointEntry(this.context, { reason: 'adjustment', points, date });
+    const context = { ...this.context, now: getDayStart(date) };
+    return storePointEntry(context, { reason: 'adjustment', points });
   }
 
   async syncSteps(steps: number, dayOffset = 0, source?) {
