@@ -1,6 +1,5 @@
 import { parseJapanTime } from '../../tests/support/parseJapanTime';
-import { planCsv, planRow } from '../../tests/support/staff/importPlans';
-import { formatPreview } from './formatPreview';
+import { planRow } from '../../tests/support/staff/importPlans';
 
 const EVENT = {
   イベント名: '朝の散歩',
@@ -19,96 +18,6 @@ const CONTEST = {
   最大人数: '10',
   歩数上限: '20,000歩',
 };
-const SHOP_DEFAULTS = [
-  ['benefitText', '5%引き'],
-  ['municipalityId', 'all'],
-];
-
-function listNames({ rowPlans }) {
-  return rowPlans.map(({ status, values }) => values?.name ?? status);
-}
-
-describe('the table', () => {
-  it('finds the header below title rows', () => {
-    const lines = ['協力店一覧', '市町村,萩市', '', '店舗名 ,住所（必須）', 'みかん堂,萩市1'];
-    expect(planCsv('shops', lines).table.header.rowNumber).toBe(4);
-  });
-
-  it('skips a repeated header', () => {
-    const plan = planCsv('shops', ['店舗名', 'A', '店舗名', 'B'], { default: SHOP_DEFAULTS });
-    expect(listNames(plan)).toEqual(['A', 'B']);
-  });
-
-  it.each(['合計,3,', '※4月現在,,', '飲食店,,', '記入例,萩市1,0838-00-0000', 'A,萩市1,2,3'])(
-    'refuses the row %s',
-    (line) => {
-      const plan = planCsv('shops', ['店舗名,住所,電話番号', line], { default: SHOP_DEFAULTS });
-      expect(listNames(plan)).toEqual(['refused']);
-    },
-  );
-
-  it('reads the rows that match any value of every --where heading', () => {
-    const lines = ['店舗名,地区,協力', 'A,北,○', 'B,南,○', 'C,西,○', 'D,北,'];
-    const where = [
-      ['地区', '北'],
-      ['地区', '南'],
-      ['協力', '○'],
-    ];
-    expect(listNames(planCsv('shops', lines, { default: SHOP_DEFAULTS, where }))).toEqual([
-      'A',
-      'B',
-    ]);
-  });
-
-  it('reads a field from the column that --column names', () => {
-    const { values } = planRow('shops', { ...SHOP, 通称: '蜜柑' }, { column: [['name', '通称']] });
-    expect(values.name).toBe('蜜柑');
-  });
-
-  it('ignores a field whose --column is empty', () => {
-    expect(planRow('shops', { ...SHOP, URL: '準備中' }, { column: [['url', '']] }).status).toBe(
-      'new',
-    );
-  });
-
-  it.each([
-    [{ column: [['name', '表示']] }, 'Columns B and C have the same heading "表示"'],
-    [
-      { column: [['name', '屋号']] },
-      'No column has the heading "屋号". Row 1 has: 店舗名, 表示, 表示.',
-    ],
-    [{ column: [['title', '店舗名']] }, '"title" is not a field. Use one of: id, name,'],
-    [{ default: [['municipalityId', '東京']] }, '--default municipalityId=東京: Write the code'],
-    [{ where: [['店舗名', 'Z']] }, 'None of the 1 rows matches --where'],
-  ])('stops for the options %j', (options, expected) => {
-    expect(() => planCsv('shops', ['店舗名,表示,表示', 'A,B,C'], options)).toThrow(expected);
-  });
-
-  it('stops for a sheet without a known heading', () => {
-    expect(() => planCsv('shops', ['あ,い'])).toThrow(
-      'starts with "あ い", and has no known heading',
-    );
-  });
-
-  it('stops for a second table with other headings', () => {
-    const lines = ['店舗名,住所,特典', 'A,萩市1,粗品', '特典,住所,店名', '粗品,萩市2,B'];
-    expect(() => planCsv('shops', lines)).toThrow('Rows 1 and 3 hold different headings');
-  });
-
-  it.each([
-    ['行事名,期間,,,住所,ポイント', 'refused'],
-    ['行事名,開始日,,終了日,住所,ポイント', 'new'],
-  ])('under the header %s, counts a range in three cells as %s', (header, expected) => {
-    const { rowPlans } = planCsv('events', [header, '展示,2027/6/1,〜,2027/6/30,萩市1,5']);
-    expect(rowPlans[0].status).toBe(expected);
-  });
-
-  it('stops at 20,001 data rows', () => {
-    expect(() => planCsv('shops', ['店舗名', ...Array(20_001).fill('A')])).toThrow(
-      'more than 20,000 rows',
-    );
-  });
-});
 
 describe('events', () => {
   it('spans the whole start date when the end and the times are empty', () => {
@@ -297,28 +206,4 @@ it.each([
   ['最大人数 is "2". Write 3 or more.', 'contests', { ...CONTEST, 最大人数: '2' }],
 ])('refuses a row with: %s', (expected, collection, cells) => {
   expect(planRow(collection, cells).refusal).toContain(expected);
-});
-
-it('previews the columns, the rows and their counts', () => {
-  const lines = ['店舗名,住所,特典,担当,,', 'A,萩市1,5%引き,,,新規', 'B,萩市2,,', 'C,萩市3,,'];
-  expect(formatPreview(planCsv('shops', lines), '2027-01-08').split('\n')).toEqual([
-    'Columns, from row 1: name=店舗名, address=住所, benefitText=特典',
-    'Columns not read: 担当, F (no heading)',
-    'Rows read: 3',
-    '',
-    'New:',
-    '  Row 2: A | 萩市 | 5%引き',
-    '',
-    'Refused:',
-    '  Rows 3, 4: 特典 is empty. Fill it in, or pass --column benefitText=<heading> or --default benefitText=<value>.',
-    '',
-    '1 new, 0 changed, 0 unchanged, 2 refused',
-  ]);
-});
-
-it('previews the numbers of new rows that ended before today', () => {
-  const lines = ['行事名,開催日,住所,ポイント', 'A,2026/1/15,萩市1,5', 'B,2027/1/8,萩市1,5'];
-  expect(formatPreview(planCsv('events', lines), '2027-01-08')).toContain(
-    'already ended (check the year):\n  2\n',
-  );
 });

@@ -105,4 +105,14 @@ describe('with a second transfer', () => {
     await confirmRedemption({ ...owner, tokenVersion: 1 });
     await expectCustomToken(redeemTestCode(owner, secondRequest));
   });
+
+  it('its replay succeeds when it commits between the two reads of confirmRedemption', async () => {
+    const { firestore } = owner;
+    jest.spyOn(firestore, 'runTransaction').mockImplementationOnce(async (updateFunction) => {
+      await redeemTestCode(owner, secondRequest);
+      return firestore.runTransaction(updateFunction);
+    });
+    await confirmRedemption({ ...owner, tokenVersion: 1 });
+    await expectCustomToken(redeemTestCode(owner, secondRequest));
+  });
 });

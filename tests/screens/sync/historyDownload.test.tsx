@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { parseJapanTime } from '../../support/parseJapanTime';
 import {
   dropRequests,
   network,
@@ -17,6 +18,7 @@ let phone;
 
 beforeEach(async () => {
   phone = await createSignedInPhone();
+  phone.clock.setTime(parseJapanTime(`${phone.getDate()}T14:00`));
   await uploadRecord(phone, BLOOD_PRESSURE);
   await eraseLocalData(phone);
 });
@@ -45,7 +47,7 @@ async function openReport() {
 describe.each([
   ['Home', () => pressControl('Home', 'tab'), 'Today’s points'],
   ['Records', () => pressControl('Records', 'tab'), '128/82'],
-  ['the chart', openChart, /^(Morning|Daytime|Evening) average$/],
+  ['the chart', openChart, 'Daytime average'],
   ['the report', openReport, '1 reading'],
   ['Points', () => pressControl(/^Points balance/), 'First reading of the day'],
 ])('%s, on a phone without local history,', (_name, openScreen, expectedText) => {
