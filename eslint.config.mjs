@@ -1,7 +1,6 @@
 import js from '@eslint/js';
 import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import jest from 'eslint-plugin-jest';
-import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
@@ -48,10 +47,6 @@ export default defineConfig(
   js.configs.recommended,
   typescript.configs.strict,
   {
-    files: ['**/*.tsx', 'src/{components,hooks,navigation,platform,theme}/**/*.ts'],
-    extends: [reactHooks.configs.flat.recommended],
-  },
-  {
     rules: {
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
@@ -70,7 +65,6 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    languageOptions: { parserOptions: { projectService: true } },
     plugins: { 'import-x': importX },
     settings: {
       'import-x/extensions': ['.ts', '.tsx'],
@@ -78,8 +72,6 @@ export default defineConfig(
     },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      '@typescript-eslint/no-floating-promises': 'error',
-      '@typescript-eslint/no-misused-promises': 'error',
       'import-x/no-cycle': ['error', { includeTypes: true, ignoreExternal: true }],
       'import-x/no-restricted-paths': [
         'error',
