@@ -5,8 +5,10 @@ import { chromium, type Browser } from 'playwright-core';
 /** The headless shell comes first: it opens a page without also rendering a browser window. */
 const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium'];
 
-/** Lets Chromium run without a GPU or internet access. */
 const CHROMIUM_FLAGS = [
+  // A page is open for seconds, so the optimising compilers cost more CPU than they save.
+  '--js-flags=--max-opt=1',
+  // These let Chromium run without a GPU or internet access.
   '--disable-gpu',
   '--disable-quic',
   '--no-first-run',

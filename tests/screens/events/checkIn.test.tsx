@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HOUR_MS } from '../../../src/domain/dates';
+import { clearEventsAndNotices } from '../../support/events/eventPhone';
 import { openRunningEvent, sendCheckInCode } from '../../support/events/eventScreens';
 import { dropReplies, isCallTo, network, waitForIdleNetwork } from '../../support/phone/network';
 import { expectText, fillField, launchApp, pressControl } from '../../support/phone/screens';
@@ -20,6 +21,8 @@ async function returnToHome() {
   await pressControl('Back');
   await pressControl('Home', 'tab');
 }
+
+beforeEach(clearEventsAndNotices);
 
 describe('a typed code', () => {
   it('updates the balance and today’s points on Home', async () => {

@@ -20,17 +20,21 @@ function emptyServerCaches() {
   });
 }
 
+export async function clearEventsAndNotices() {
+  for (const collectionName of ['events', 'notices']) {
+    const { docs } = await createTestContext().firestore.collection(collectionName).get();
+    await Promise.all(docs.map(({ ref }) => ref.delete()));
+  }
+  emptyServerCaches();
+}
+
 /**
  * Returns a phone whose clock, which the server follows, shows 12:00 on Friday 8 January 2027. The
  * events and notices of earlier tests are deleted.
  */
 export async function createPhoneWithIsolatedEvents() {
   const staff = { ...createTestContext(), now: parseJapanTime('2027-01-08T12:00') };
-  for (const collectionName of ['events', 'notices']) {
-    const { docs } = await staff.firestore.collection(collectionName).get();
-    await Promise.all(docs.map(({ ref }) => ref.delete()));
-  }
-  emptyServerCaches();
+  await clearEventsAndNotices();
   const phone = await createSignedInPhone();
   emptyServerCaches();
   phone.clock.setTime(staff.now);

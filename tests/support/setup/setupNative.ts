@@ -18,6 +18,9 @@ configure({ asyncUtilTimeout: 30_000 });
 // React records a stack trace for each element, and Jest raises their depth to 100 frames.
 Error.stackTraceLimit = 8;
 
+// React calls it for every fiber, and the preset's mock would keep each call in memory.
+performance.now = Date.now;
+
 beforeEach(() => {
   // Replies from the emulators update the screens at any time, which `act` cannot enclose.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
