@@ -7,7 +7,7 @@ interface Timer {
   callback: () => void;
 }
 
-/** A clock that moves, and fires timers, only when it is told to. */
+/** A clock that changes only through `setTime` and `advanceTime`. */
 export class FakeClock implements Clock {
   /** Japan time, unless a test assigns another offset. */
   utcOffsetMinutes = 540;

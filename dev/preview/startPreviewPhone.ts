@@ -98,7 +98,7 @@ export async function startPreviewPhone(): Promise<void> {
       const state = { ...readSimulatorState(), ...changes };
       writeSimulatorState(state);
       applySimulatorState(state);
-      // On a phone, these things change while the resident is outside the app.
+      // On a phone, permissions and steps change while the app is in the background.
       lifecycle.enterForeground();
     },
     reinstallApp: (userId = '') => location.replace(REINSTALL_QUERY + userId),

@@ -78,7 +78,7 @@ export async function seedResident(
   const remainingDates = listDates(getTrailingRange(addDays(today, -1), historyDayCount));
   while (remainingDates.length > 0) {
     const dates = remainingDates.splice(0, SYNC_INTERVAL_DAYS);
-    // Each sync takes place on its last date.
+    // `now` is on the last date of this batch.
     const now = context.now - (remainingDates.length + 1) * DAY_MS;
     const caller = { ...context, now, userId: user.id, tokenVersion: user.tokenVersion };
     await syncDays(caller, dates, today);

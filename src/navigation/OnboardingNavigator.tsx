@@ -18,7 +18,7 @@ function countOpenSteps(state: NavigationState | undefined): number {
   return ONBOARDING_STEPS.filter((step) => state?.routes.some(({ name }) => name === step)).length;
 }
 
-/** Stores how far the resident has come, and reopens at that step after a restart. */
+/** Stores the current step, and reopens it after a restart. */
 export function OnboardingNavigator(): ReactNode {
   const [draft, updateDraft] = useOnboardingDraft();
   const [initialRoutes] = useState(() =>

@@ -8,7 +8,7 @@ import type { StaffContext } from '../runtime/StaffContext';
 import { findSubject } from './findSubject';
 
 const REVIEW_DAY_COUNT = 30;
-/** About 35 km. Days above 100,000 are not ranked, so a cheat gains only by staying below that. */
+/** About 35 km. It is below 100,000, because a falsified day above that is not ranked anyway. */
 const IMPLAUSIBLE_STEP_COUNT = 50_000;
 const MIN_IMPLAUSIBLE_DAY_COUNT = 3;
 

@@ -8,7 +8,7 @@ import type { CallerContext } from '../runtime/serverContext';
 import { getNameRemovalsCollection } from './nameRemovals';
 import { setRowLabels } from './updateRankingRows';
 
-/** The name leaves every ranking at once. It returns when a ranking is next computed. */
+/** True removes the name from every ranking at once. False takes effect at the next run. */
 export async function handleSetAnonymity(
   context: CallerContext,
   { isAnonymous }: SetAnonymityInput,

@@ -12,7 +12,7 @@ import { getPopulationAtEnd } from './population';
 const TODAY = '2027-01-08';
 const WEEK = getPeriod('week', TODAY);
 
-function createWalker(id, weekSteps, fields = {}) {
+function createResidentWithSteps(id, weekSteps, fields = {}) {
   return createResident(id, { 'week_2027-01-04': weekSteps }, fields);
 }
 
@@ -22,28 +22,33 @@ function calculateRows(scope, residents, groups = []) {
 
 describe('individual ranking', () => {
   it('divides the total by the elapsed days and rounds it', () => {
-    expect(calculateRows('individual', [createWalker('haru', 10_003)])).toEqual([
+    expect(calculateRows('individual', [createResidentWithSteps('haru', 10_003)])).toEqual([
       { targetId: 'haru', label: 'haru', avgSteps: 2001, rank: 1 },
     ]);
   });
 
   it('omits a resident without ranked steps', () => {
-    expect(calculateRows('individual', [createWalker('haru', 0)])).toEqual([]);
+    expect(calculateRows('individual', [createResidentWithSteps('haru', 0)])).toEqual([]);
   });
 
   it('gives equal rounded averages the same rank', () => {
-    const residents = [5001, 5000, 4000].map((steps) => createWalker(`id${steps}`, steps));
+    const residents = [5001, 5000, 4000].map((steps) =>
+      createResidentWithSteps(`id${steps}`, steps),
+    );
     expect(calculateRows('individual', residents).map(({ rank }) => rank)).toEqual([1, 1, 3]);
   });
 
   it('puts an unnamed row last among equal averages', () => {
-    const residents = [createWalker('a', 500, { label: null }), createWalker('b', 500)];
+    const residents = [
+      createResidentWithSteps('a', 500, { label: null }),
+      createResidentWithSteps('b', 500),
+    ];
     expect(calculateRows('individual', residents).map(({ label }) => label)).toEqual(['b', null]);
   });
 });
 
 describe('group ranking', () => {
-  const residents = [createWalker('haru', 15_000, { groupId: 'club' })];
+  const residents = [createResidentWithSteps('haru', 15_000, { groupId: 'club' })];
 
   it('averages over all members, including those who never synced', () => {
     expect(calculateRows('group', residents, [createGroup('club')])).toEqual([
@@ -66,7 +71,7 @@ describe('group ranking', () => {
 
 describe('municipality ranking', () => {
   it('counts a resident who synced without steps', () => {
-    const residents = [createWalker('haru', 10_000), createWalker('mika', 0)];
+    const residents = [createResidentWithSteps('haru', 10_000), createResidentWithSteps('mika', 0)];
     expect(calculateRows('municipality', residents)).toEqual([
       { targetId: '35204', label: '萩市', avgSteps: 1000, rank: 1 },
     ]);
@@ -74,7 +79,7 @@ describe('municipality ranking', () => {
 
   it('ignores a resident who last synced before the period', () => {
     const residents = [
-      createWalker('haru', 10_000),
+      createResidentWithSteps('haru', 10_000),
       createResident('mika', { 'week_2026-12-28': 500 }),
     ];
     expect(calculateRows('municipality', residents)).toMatchObject([{ avgSteps: 2000 }]);
@@ -106,13 +111,13 @@ describe('an ended week', () => {
     ['2027-01-10T23:59', 1],
     ['2027-01-11T00:00', 0],
   ])('with an account created at %s has %i rows', (dateTime, expectedRowCount) => {
-    const resident = createWalker('haru', 7000, { createdAt: parseJapanTime(dateTime) });
+    const resident = createResidentWithSteps('haru', 7000, { createdAt: parseJapanTime(dateTime) });
     expect(calculateEndedRows('individual', [resident])).toHaveLength(expectedRowCount);
   });
 
   it('uses the municipality that is stored for the period', () => {
     const municipalityIdsByPeriod = { 'week_2027-01-04': '35210' };
-    const resident = createWalker('haru', 7000, { municipalityIdsByPeriod });
+    const resident = createResidentWithSteps('haru', 7000, { municipalityIdsByPeriod });
     expect(calculateEndedRows('municipality', [resident])).toMatchObject([{ label: '光市' }]);
   });
 
@@ -122,7 +127,7 @@ describe('an ended week', () => {
     [['haru', 'mika', null], [1500]],
     [['haru', 'mika'], []],
   ])('with the roster %j has the group averages %j', (roster, expectedAverages) => {
-    const rows = calculateEndedRows('group', [createWalker('haru', 21_000)], roster);
+    const rows = calculateEndedRows('group', [createResidentWithSteps('haru', 21_000)], roster);
     expect(rows.map(({ avgSteps }) => avgSteps)).toEqual(expectedAverages);
   });
 });

@@ -20,7 +20,7 @@ export const computeRankings = onSchedule(
     timeZone: 'Asia/Tokyo',
     memory: '1GiB',
     timeoutSeconds: RANKING_JOB_TIMEOUT_SECONDS,
-    // The memory holds one run, so an overlapping run gets its own instance.
+    // `memory` is sized for one run, so an overlapping run needs another instance.
     concurrency: 1,
   },
   () => handleComputeRankings(createServerContext()),

@@ -1,6 +1,6 @@
 import { SECOND_MS, type EpochMs } from '../../../src/domain/dates';
 
-// A token stands for one Firestore read. docs/programme-rules.md derives the daily cost.
+// One token equals one Firestore read. docs/programme-rules.md derives the daily cost.
 const BUCKET_CAPACITY = 40_000;
 const REFILL_PER_SECOND = 1;
 const MAX_BUCKET_COUNT = 10_000;

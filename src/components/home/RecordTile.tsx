@@ -53,7 +53,7 @@ export function RecordTile({ type }: { type: RecordType }): ReactNode {
   const { icon, color } = RECORD_TYPE_STYLES[type];
 
   function getDetailText(): string {
-    // Last night's reading after midnight has today's date, and must not pass for the morning's.
+    // An evening reading after midnight has today's date, but must not be shown as the morning's.
     const isLatestInDayPart = latestRecord !== undefined && getDayPart(latestRecord) !== null;
     if (type === 'bp' && (recordedDayParts.length > 0 || isLatestInDayPart)) {
       const [morning, evening] = DAY_PARTS.map((dayPart) =>

@@ -40,7 +40,7 @@ export function hasOutdatedClaim(claims: CheckupClaims, records: HealthRecord[])
 
 /**
  * Gives each unclaimed kind and fiscal year to its earliest check-up. A check-up whose kind or
- * fiscal year was edited takes its claim along, with the points paid so far.
+ * fiscal year was edited keeps its claim and its `remainingPoints`.
  */
 export function assignClaims(
   storedClaims: CheckupClaims,

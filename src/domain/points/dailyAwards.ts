@@ -8,7 +8,7 @@ import { sumPoints, type PointEntry } from './pointEntry';
 import { POINTS_PER_DIET_ITEM, RECORD_POINTS } from './pointValues';
 import { isSameDayDeletion } from './sameDayDeletion';
 
-/** Something that earns points once a day. */
+/** A record type or diet item that earns points once a day. */
 interface DailyAward {
   type: 'bp' | 'weight' | 'diet';
   dietItem?: DietItem;
@@ -50,7 +50,7 @@ export function hasUnpaidAward(record: HealthRecord, dayEntries: PointEntry[]): 
   );
 }
 
-/** An award stays with the record that earned it, or else goes unpaid to the earliest eligible one. */
+/** Assigns `award` to the record that it paid, or else with 0 points to the earliest eligible one. */
 function assignAward(
   award: DailyAward,
   records: HealthRecord[],

@@ -95,7 +95,7 @@ export function getNoPointsReason(
     : 'alreadyEarned';
 }
 
-/** The claim is lost unless it moves with the record, or another check-up takes it over. */
+/** Returns 0 if `changedRecord` keeps its claim, or another check-up is assigned that claim. */
 function calculateCheckupLoss(changedRecord: HealthRecord, context: RecordPointContext): number {
   const { id } = changedRecord;
   const claims = projectClaims(applyRecord(context, changedRecord));
@@ -113,7 +113,7 @@ function calculateDailyLoss(changedRecord: HealthRecord, context: RecordPointCon
   const paidPoints = sumPoints(
     context.entries.filter((entry) => entry.date === date && entry.reason === reason),
   );
-  // A record without points can be about to take over those of a pending deletion.
+  // A record without points may be assigned those of a pending deletion at the next sync.
   const pointsBefore = paidDate
     ? paidPoints
     : projectDayPoints({ date, reason }, context, paidPoints);

@@ -19,7 +19,7 @@ import { useGoalSuggestion, useRecentSteps, useStepGoal } from '../steps/useStep
 import { useToday } from '../ui/useDeviceStatus';
 import { useLastWeek } from './useLastWeek';
 
-/** An average of fewer days with steps is too unreliable to question the goal. */
+/** With fewer days of steps, the average is too unreliable for a goal prompt. */
 const MIN_GOAL_REVIEW_DAY_COUNT = 5;
 
 export function useIsWelcomeDue(): boolean {

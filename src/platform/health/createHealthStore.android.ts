@@ -17,7 +17,7 @@ const READ_STEPS: Permission = { accessType: 'read', recordType: 'Steps' };
 const PLAY_STORE_URL =
   'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
 
-/** Health Connect cannot tell a refusal from a request never made, so the app remembers asking. */
+/** Distinguishes `denied` from `notRequested`, for which Health Connect returns the same result. */
 const HAS_PROMPTED_KEY = 'healthConnect/hasPrompted';
 /** Health Connect has read quotas. Within this interval, a repeated read reuses the last result. */
 const MIN_READ_INTERVAL_MS = 10 * SECOND_MS;

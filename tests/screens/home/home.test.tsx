@@ -133,11 +133,11 @@ it('animates the balance from its previous value unless Reduce Motion is on', as
   const phone = await createEstablishedPhone({ pointsBalance: 100 });
   await launchApp(phone);
   await waitForSync();
-  const startHalfway = (value, { toValue }) => ({
+  const createPausedAnimation = (value, { toValue }) => ({
     start: () => value.stopAnimation((fromValue) => value.setValue((fromValue + toValue) / 2)),
     stop: () => {},
   });
-  const timing = jest.spyOn(Animated, 'timing').mockImplementation(startHalfway);
+  const timing = jest.spyOn(Animated, 'timing').mockImplementation(createPausedAnimation);
 
   await phone.account.user.update({ pointsBalance: 110 });
 

@@ -73,7 +73,7 @@ describe.each([
 });
 
 describe('after the loss of the outbox', () => {
-  async function loseOutbox() {
+  async function corruptOutbox() {
     truncateValue(`users/${phone.server.userId}/outbox`);
     network.interceptor = null;
     await startAndRefresh();
@@ -85,7 +85,7 @@ describe('after the loss of the outbox', () => {
     dropRequests(isFirestoreWrite);
     await phone.account.refresh();
 
-    await loseOutbox();
+    await corruptOutbox();
 
     expect(getLocalSteps(-20)).toBe(8200);
   });
@@ -94,7 +94,7 @@ describe('after the loss of the outbox', () => {
     dropReplies(isFirestoreWrite);
     await startAndRefresh();
 
-    await loseOutbox();
+    await corruptOutbox();
 
     expect(getLocalSteps(-1)).toBe(3100);
   });

@@ -7,7 +7,7 @@ import { LegendItem } from './LegendItem';
 interface SeriesFigureProps {
   name: SeriesName;
   label: string;
-  /** The value. */
+  /** The formatted figure. */
   children: ReactNode;
 }
 
