@@ -13,16 +13,17 @@ import { writePointChanges } from './writePointChanges';
 
 function settlePoints(
   context: CallerContext,
-  { dates, confirmedRevision }: AwardPointsInput,
+  input: AwardPointsInput,
 ): Promise<{ user: UserDocument } & Pick<AwardPointsResult, 'settledDates' | 'pointEntries'>> {
   const { firestore, userId, now } = context;
   const today = toDateKey(now);
   // Before a download, the previous installation may have stopped between an upload and its call.
-  const isAfterDownload = confirmedRevision === null;
+  const isAfterDownload = input.confirmedRevision === null;
   const recentDates = isAfterDownload ? listDates(getEntryDateRange(today)) : [today];
 
   return firestore.runTransaction(async (transaction) => {
     const user = await readCurrentUser(context, transaction);
+    const { dates, confirmedRevision = user.pointsRevision } = input;
     if (confirmedRevision === user.pointsRevision) user.unconfirmedPointDates = [];
     // The rules accept an upload dated tomorrow, which the previous call could not settle.
     const skippedDate = addDays(user.lastActiveDate ?? today, 1);

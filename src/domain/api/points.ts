@@ -9,7 +9,8 @@ export interface AwardPointsInput {
   dates: DateKey[];
   /**
    * The `pointsRevision` of the last result that the client stored. Null after a download of the
-   * history: the server then also settles the last 30 days and every check-up.
+   * history: the server then also settles the last 30 days and every check-up. Defaults to the
+   * current revision.
    */
   confirmedRevision?: number | null;
   /** The `claimsVersion` of the client's copy of the user. */

@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { Transaction } from 'firebase-admin/firestore';
+import { handleAwardPoints } from '../../../functions/src/points/awardPoints';
 import { listDates } from '../../../src/domain/dates';
 import { readUser } from '../../support/account/testUsers';
 import { TestResident } from '../../support/points/TestResident';
@@ -150,6 +151,12 @@ it.each([
     expect((await resident.awardPoints([], confirmedRevision)).settledDates).toEqual(expected);
   },
 );
+
+it('repeats no changed date when confirmedRevision is absent', async () => {
+  await resident.addRecord(WEIGHT, -1);
+  const { settledDates } = await handleAwardPoints(resident.context, { dates: [] });
+  expect(settledDates).toEqual(['2027-01-08']);
+});
 
 describe('concurrent calls', () => {
   const START_INTERVAL_MS = 10;
