@@ -84,25 +84,3 @@ export const showHealthBanners: Scene = async (phone, capture) => {
     await capture(`home-health-${healthAccess}`);
   }
 };
-
-export const showManualSteps: Scene = async (phone, capture) => {
-  const { t } = phone;
-  await phone.launchApp();
-  await phone.updateSimulator({ healthAccess: 'denied' });
-  await phone.signInAsNewResident();
-  await phone.updateSimulator({ network: 'offline' });
-  await phone.pressControl(t('manualSteps.title'));
-  await phone.fillField(t('manualSteps.steps'), '200000');
-  await phone.pressControl(t('common.save'));
-  await capture('manual-steps-error');
-
-  await phone.pressControl(t('common.close'));
-  await capture('manual-steps-discard');
-  await phone.pressControl(t('exitPrompts.unsavedInput.keepEditing'));
-  await phone.fillField(t('manualSteps.steps'), '4,200');
-  await phone.pressControl(t('common.save'));
-  await phone.waitForText(t('manualSteps.saved'));
-  await capture('manual-steps-saved-offline');
-  await phone.pressControl(t('manualSteps.title'));
-  await capture('manual-steps-removable');
-};

@@ -8,7 +8,7 @@ import type { CallerContext } from '../runtime/serverContext';
 import { getNameRemovalsCollection } from './nameRemovals';
 import { setRowLabels } from './updateRankingRows';
 
-/** True removes the name from every ranking at once. False takes effect at the next run. */
+/** True removes the name from every ranking at once. False applies to each recomputed one. */
 export async function handleSetAnonymity(
   context: CallerContext,
   { isAnonymous }: SetAnonymityInput,

@@ -40,7 +40,7 @@ export function hasOutdatedClaim(claims: CheckupClaims, records: HealthRecord[])
 
 /**
  * Gives each unclaimed kind and fiscal year to its earliest check-up. A check-up whose kind or
- * fiscal year was edited keeps its claim and its `remainingPoints`.
+ * fiscal year was edited keeps its claim and `remainingPoints`, unless the new key is claimed.
  */
 export function assignClaims(
   storedClaims: CheckupClaims,

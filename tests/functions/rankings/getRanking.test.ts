@@ -4,7 +4,7 @@ import { handleSetAnonymity } from '../../../functions/src/publicNames/setAnonym
 import { handleGetRanking } from '../../../functions/src/rankings/getRanking';
 import { findCachedRank } from '../../../functions/src/rankings/rankOverview';
 import { createIsolatedUser, createTestUser } from '../../support/account/testUsers';
-import { createWalkerEntries, publishRankingEntries } from '../../support/rankings/storedRankings';
+import { createRankedEntries, publishRankingEntries } from '../../support/rankings/storedRankings';
 import { callAsOwner } from '../../support/server/callAsOwner';
 import { callFunction, createIdToken } from '../../support/server/callFunction';
 import { setContextTime } from '../../support/server/contexts';
@@ -20,7 +20,7 @@ async function getRanking(pageIndex, caller = resident, rankingId = RANKING_ID) 
 
 beforeEach(async () => {
   resident = await createIsolatedUser({ id: 'walker-201' });
-  await publishRankingEntries(resident, createWalkerEntries(240));
+  await publishRankingEntries(resident, createRankedEntries(240));
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -62,7 +62,7 @@ it('returns no nearby rows to a caller without a row', async () => {
 });
 
 it('returns every municipality in the first page', async () => {
-  await publishRankingEntries(resident, createWalkerEntries(179), { scope: 'municipality' });
+  await publishRankingEntries(resident, createRankedEntries(179), { scope: 'municipality' });
   expect((await getRanking(0, resident, 'municipality_week_2027-01-04')).rows).toHaveLength(179);
 });
 
@@ -105,7 +105,7 @@ describe("Home's rank", () => {
   it('follows a new run within a minute', async () => {
     await findCachedRank(resident, RANKING_ID, 'walker-201');
     const context = setContextTime(resident, '2027-01-08T12:01');
-    await publishRankingEntries(context, createWalkerEntries(240).slice(100));
+    await publishRankingEntries(context, createRankedEntries(240).slice(100));
     const position = await findCachedRank(context, RANKING_ID, 'walker-201');
     expect(position).toEqual({ rank: 101, rowCount: 140 });
   });

@@ -3,7 +3,7 @@ import { parseJapanTime } from '../parseJapanTime';
 import { launchApp, pressControl } from '../phone/screens';
 import { createSignedInPhone } from '../phone/TestPhone';
 import { setServerClock } from '../server/serverClock';
-import { createWalkerEntries, publishRankingEntries } from './storedRankings';
+import { createRankedEntries, publishRankingEntries } from './storedRankings';
 
 let usedWeekCount = 0;
 
@@ -18,7 +18,7 @@ export async function createPhoneInUnusedWeek() {
 /** Row N is named `Walker N` and has rank N. `ownRank` gives that row to the phone's user. */
 export function createEntries(phone, rowCount: number, ownRank?: number) {
   const ownFields = { targetId: phone.server.userId, label: 'Haru' };
-  return createWalkerEntries(rowCount).map((entry, index) =>
+  return createRankedEntries(rowCount).map((entry, index) =>
     index + 1 === ownRank ? { ...entry, ...ownFields } : entry,
   );
 }

@@ -26,7 +26,7 @@ export async function readAverages(context, rankingId: string) {
 }
 
 /** Entry N has rank N, the id `walker-N` and the label `Walker N`. */
-export function createWalkerEntries(rowCount: number) {
+export function createRankedEntries(rowCount: number) {
   return Array.from({ length: rowCount }, (_, index) => ({
     targetId: `walker-${index + 1}`,
     label: `Walker ${index + 1}`,

@@ -23,26 +23,6 @@ export const showStepHistoryAndGoal: Scene = async (phone, capture) => {
   await capture('step-goal-error');
 };
 
-export const showMilestones: Scene = async (phone, capture) => {
-  const { t } = phone;
-  await phone.signInAsNewResident({ pointsBalance: 1000, seenMilestoneIds: [] });
-  await phone.waitForText(t('milestones.openCard'));
-  await capture('milestone-tier');
-
-  await phone.updateSimulator({ todaySteps: 8400 });
-  await phone.waitForText(t('milestones.firstGoalDay.title'));
-  await capture('milestone-several');
-  await phone.pressControl(t('milestones.later'));
-  await capture('home-goal-met');
-
-  await phone.signInAsNewResident({
-    historyDayCount: 28,
-    seenMilestoneIds: ['firstGoalDay', 'tier_bronze'],
-  });
-  await phone.waitForText(t('milestones.bloodPressureDays.title', { days: 7 }));
-  await capture('milestone-blood-pressure');
-};
-
 export const showEvictedHistory: Scene = async (phone, capture) => {
   const { t } = phone;
   await phone.signInAsNewResident({ createdAt: Timestamp.fromMillis(Date.now() - 800 * DAY_MS) });
@@ -50,13 +30,26 @@ export const showEvictedHistory: Scene = async (phone, capture) => {
   await phone.pressControl(t('common.previousMonth'));
   await phone.pressControl(t('common.previousMonth'));
   await capture('step-history-empty');
+};
 
-  await phone.pressControl(t('common.back'));
-  await phone.pressControl(t('tabs.Menu'), 'tab');
-  await phone.pressControl(t('menu.exportData'));
-  await capture('data-export');
+export const showManualSteps: Scene = async (phone, capture) => {
+  const { t } = phone;
+  await phone.launchApp();
+  await phone.updateSimulator({ healthAccess: 'denied' });
+  await phone.signInAsNewResident();
   await phone.updateSimulator({ network: 'offline' });
-  await phone.pressControl(t('dataExport.exportAll'));
-  await phone.waitForText(t('dataExport.downloadFailed'));
-  await capture('data-export-offline');
+  await phone.pressControl(t('manualSteps.title'));
+  await phone.fillField(t('manualSteps.steps'), '200000');
+  await phone.pressControl(t('common.save'));
+  await capture('manual-steps-error');
+
+  await phone.pressControl(t('common.close'));
+  await capture('manual-steps-discard');
+  await phone.pressControl(t('exitPrompts.unsavedInput.keepEditing'));
+  await phone.fillField(t('manualSteps.steps'), '4,200');
+  await phone.pressControl(t('common.save'));
+  await phone.waitForText(t('manualSteps.saved'));
+  await capture('manual-steps-saved-offline');
+  await phone.pressControl(t('manualSteps.title'));
+  await capture('manual-steps-removable');
 };
