@@ -26,7 +26,11 @@ export interface RecordPoints {
 }
 
 export type NoPointsReason =
-  'checkupClaimed' | 'alreadyEarned' | 'capReached' | 'dateOutOfRange' | 'beforeSignUp';
+  | 'checkupClaimed'
+  | 'alreadyEarned'
+  | 'capReached'
+  | 'dateOutOfRange'
+  | 'beforeSignUp';
 
 export function sumRecordPoints(
   records: Pick<HealthRecord, 'id'>[],

@@ -3,7 +3,12 @@ import type { DailySteps } from '../steps/dailySteps';
 export type UnrankedStepsReason = 'noSteps' | 'manualSteps' | 'overStepLimit';
 
 export type MissingRowReason =
-  UnrankedStepsReason | 'excluded' | 'noGroup' | 'tooFewMembers' | 'awaitingUpdate' | 'notCounted';
+  | UnrankedStepsReason
+  | 'excluded'
+  | 'noGroup'
+  | 'tooFewMembers'
+  | 'awaitingUpdate'
+  | 'notCounted';
 
 /** Returns null when one of `days` counts in rankings. */
 export function findUnrankedStepsReason(days: DailySteps[]): UnrankedStepsReason | null {

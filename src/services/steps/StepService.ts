@@ -26,7 +26,11 @@ import type { LocalData } from '../storage/localData';
 import { selectLatestWeightKg, selectSteps } from '../storage/localDataSelectors';
 
 export type HealthStatus =
-  Exclude<HealthAccess, 'granted'> | 'unknown' | 'available' | 'noData' | 'readFailed';
+  | Exclude<HealthAccess, 'granted'>
+  | 'unknown'
+  | 'available'
+  | 'noData'
+  | 'readFailed';
 
 /** The last date on which a read of `getFullHealthReadRange` returned steps. */
 export const FULL_HEALTH_READ_DATE: Setting<DateKey | null> = {
