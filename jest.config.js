@@ -52,7 +52,7 @@ function createProject(displayName, testPatterns, setupNames = []) {
     transform: createTransform('node'),
     sandboxInjectedGlobals: INJECTED_GLOBALS,
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
-    setupFilesAfterEnv: [...setupNames, 'failOnConsole'].map(
+    setupFilesAfterEnv: [...setupNames, 'limitStackTraces', 'failOnConsole'].map(
       (name) => `<rootDir>/tests/support/setup/${name}.ts`,
     ),
   };

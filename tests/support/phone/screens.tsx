@@ -8,6 +8,9 @@ import { listUnwrappedStrings } from '../audits/listUnwrappedStrings';
 import { isCallTo, network } from './network';
 import type { TestPhone } from './TestPhone';
 
+/** A role query can take as long as the default interval of 50 ms. */
+const ROLE_POLLING = { interval: 150 };
+
 const renderedApps = new WeakMap<TestPhone, ReturnType<typeof render>>();
 
 /** The `awardPoints` request of the last sync before the latest `launchApp` or `waitForSync`. */
@@ -45,7 +48,7 @@ export async function pressControl(name: string | RegExp, androidRole = 'button'
   await setImmediate();
   let controls = screen.queryAllByRole(role, options);
   if (controls.length !== 1) {
-    await screen.findByRole(role, options);
+    await screen.findByRole(role, options, ROLE_POLLING);
     // Queried again, because a list can recycle the element for another row during the await.
     controls = screen.getAllByRole(role, options);
   }
@@ -63,7 +66,7 @@ export async function expectText(text: string | RegExp) {
 }
 
 export async function expectButton(name: string | RegExp) {
-  expect(await screen.findByRole('button', { name })).toBeVisible();
+  expect(await screen.findByRole('button', { name }, ROLE_POLLING)).toBeVisible();
 }
 
 /** Waits for a new sync to finish. The status line alone would also match an earlier one. */

@@ -15,9 +15,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// React records a stack trace for each element, and Jest raises their depth to 100 frames.
-Error.stackTraceLimit = 8;
-
 // React calls it for every fiber, and the preset's mock would keep each call in memory.
 performance.now = Date.now;
 
