@@ -33,3 +33,15 @@ it('reports a clipped row whose label lacks its text', async () => {
     expect.stringMatching(/^label-content-name-mismatch/),
   ]);
 });
+
+it('accepts a button whose text is rendered again with a word joiner during the audit', async () => {
+  const page = await browser.newPage();
+  await page.setContent(`
+    <html lang="ja"><title>Contests</title>
+    <button aria-label="対抗戦"></button>
+    <script>
+      setInterval(() => (document.querySelector('button').textContent = '対\u2060抗\u2060戦'));
+    </script>
+  `);
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+});

@@ -1,6 +1,6 @@
-import { WORD_JOINER } from '../../../src/i18n/bindPhrases';
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
+import { WORD_JOINER } from '../../../src/i18n/bindPhrases';
 
 const LABEL_RULE_ID = 'label-content-name-mismatch';
 
@@ -13,17 +13,26 @@ function passesLabelRuleInFullView(page: Page, selector: string): Promise<boolea
 }
 
 /** Runs in the browser. axe-core counts an invisible character as part of a control's visible text. */
-function removeCharacter(character: string) {
-  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
-  while (walker.nextNode()) {
-    walker.currentNode.nodeValue = walker.currentNode.nodeValue.replaceAll(character, '');
+function suppressCharacter(character: string) {
+  function removeCharacter() {
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const text = walker.currentNode.nodeValue;
+      if (text.includes(character)) walker.currentNode.nodeValue = text.replaceAll(character, '');
+    }
   }
+  removeCharacter();
+  // A reply can render more text before or during the audit.
+  const options = { characterData: true, childList: true, subtree: true };
+  new MutationObserver(removeCharacter).observe(document.body, options);
 }
 
 /** Returns the serious and critical axe-core violations on the page, one line per element. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  if (await page.evaluate(() => window.axe === undefined)) await page.evaluate(axe.source);
-  await page.evaluate(removeCharacter, WORD_JOINER);
+  if (await page.evaluate(() => window.axe === undefined)) {
+    await page.evaluate(axe.source);
+    await page.evaluate(suppressCharacter, WORD_JOINER);
+  }
   const violations = await page.evaluate<axe.Result[]>(
     `axe.run({ iframes: false, resultTypes: ['violations'] }).then((result) => result.violations)`,
   );
