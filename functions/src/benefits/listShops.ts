@@ -12,6 +12,7 @@ export const SHOP_CACHE_TIME_TO_LIVE_MS = 10 * MINUTE_MS;
 
 const shopCache = new InstanceCache<Shop[]>(SHOP_CACHE_TIME_TO_LIVE_MS);
 
+/** The count reveals an added or removed shop at once. An edit waits for the cache's expiry. */
 export async function handleListShops(
   context: ServerContext,
   input: VersionedInput,

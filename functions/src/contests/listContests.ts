@@ -16,6 +16,7 @@ import { readContestStatus } from './contestStatus';
 
 const contestCache = new InstanceCache<Contest[]>(MINUTE_MS);
 
+/** The count reveals an added or removed contest at once. An edit waits for the cache's expiry. */
 export async function handleListContests(context: OwnerContext): Promise<ListContestsResult> {
   const query = getContestsCollection(context.firestore);
   const count = await countDocuments(query);

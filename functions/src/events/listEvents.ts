@@ -11,6 +11,7 @@ import { getOverlapQuery, readEvents } from './eventQueries';
 
 const monthCache = new InstanceCache<HealthEvent[]>(MINUTE_MS);
 
+/** The count reveals an added or removed event at once. An edit waits for the cache's expiry. */
 export async function handleListEvents(
   context: ServerContext,
   { month, ...input }: ListEventsInput,

@@ -2,7 +2,11 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { EpochMs } from '../../../src/domain/dates';
 import type { ServerContext } from './serverContext';
 
-type CacheEntry<Value> = { value: Promise<Value>; loadedAt: EpochMs; version: number | string };
+interface CacheEntry<Value> {
+  value: Promise<Value>;
+  loadedAt: EpochMs;
+  version: number | string;
+}
 
 /** Shares loaded values, and loads in progress, between the calls that a function instance serves. */
 export class InstanceCache<Value> {
@@ -13,10 +17,7 @@ export class InstanceCache<Value> {
     this.timeToLiveMs = timeToLiveMs;
   }
 
-  /**
-   * A changed `version` reloads the value at once. With a document count as `version`, only an edit
-   * waits for the expiry.
-   */
+  /** A `version` that differs from the entry's, such as a document count, reloads it at once. */
   getValue(
     { firestore, now }: Pick<ServerContext, 'firestore' | 'now'>,
     key: string,
@@ -25,16 +26,24 @@ export class InstanceCache<Value> {
   ): Promise<Value> {
     const entries = this.entriesByDatabase.get(firestore) ?? new Map<string, CacheEntry<Value>>();
     this.entriesByDatabase.set(firestore, entries);
-    for (const [entryKey, { loadedAt }] of entries) {
-      // `now` precedes `loadedAt` in a call that started before the one that loaded the entry.
-      if (Math.abs(now - loadedAt) >= this.timeToLiveMs) entries.delete(entryKey);
+    const cachedEntry = entries.get(key);
+    if (cachedEntry?.version === version && !this.isExpired(cachedEntry, now)) {
+      return cachedEntry.value;
     }
-    const entry = entries.get(key);
-    if (entry?.version === version) return entry.value;
 
-    const value = loadValue();
-    entries.set(key, { value, loadedAt: now, version });
-    value.catch(() => entries.delete(key));
-    return value;
+    for (const [otherKey, otherEntry] of entries) {
+      if (this.isExpired(otherEntry, now)) entries.delete(otherKey);
+    }
+    const entry = { value: loadValue(), loadedAt: now, version };
+    entries.set(key, entry);
+    entry.value.catch(() => {
+      if (entries.get(key) === entry) entries.delete(key);
+    });
+    return entry.value;
+  }
+
+  /** `now` precedes `loadedAt` in a call that started before the one that loaded the entry. */
+  private isExpired({ loadedAt }: CacheEntry<Value>, now: EpochMs): boolean {
+    return Math.abs(now - loadedAt) >= this.timeToLiveMs;
   }
 }
