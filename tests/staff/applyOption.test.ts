@@ -1,6 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { dumpFirestore } from '../support/server/dumpFirestore';
-import { readCollection, runStaffOrThrow } from '../support/staff/staffCommands';
+import { applyCommand, readCollection, runStaffOrThrow } from '../support/staff/staffCommands';
 import { CARD_NUMBER, createStaffResident } from '../support/staff/staffResident';
 
 let resident;
@@ -8,10 +8,6 @@ let resident;
 beforeEach(async () => {
   resident = await createStaffResident();
 });
-
-function applyCommand(...commandArguments) {
-  return runStaffOrThrow(resident, ...commandArguments, '--apply');
-}
 
 describe.each([
   ['cancel-event', ['walk', '--reason', '台風'], { eventId: 'walk', reason: '台風' }],
@@ -37,7 +33,7 @@ describe.each([
   });
 
   it('logs who applied what and when', async () => {
-    await applyCommand(command, ...commandArguments);
+    await applyCommand(resident, command, ...commandArguments);
     expect(await readCollection(resident, 'staffLog')).toMatchObject([
       {
         operator: 'sato@office',

@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS } from '../../src/domain/dates';
 import { readUser } from '../support/account/testUsers';
 import { storeEvent } from '../support/events/storeEvent';
 import { readPointEntries } from '../support/points/readPointEntries';
-import { runStaffOrThrow } from '../support/staff/staffCommands';
+import { applyCommand } from '../support/staff/staffCommands';
 import { CARD_NUMBER, createStaffResident, readMessages } from '../support/staff/staffResident';
 
 let resident;
@@ -13,12 +13,15 @@ beforeEach(async () => {
   resident = await createStaffResident();
 });
 
-function applyCommand(...commandArguments) {
-  return runStaffOrThrow(resident, ...commandArguments, '--apply');
-}
-
 function adjustPoints(points, reason = '付与もれ') {
-  return applyCommand('adjust-points', CARD_NUMBER, `--points=${points}`, '--reason', reason);
+  return applyCommand(
+    resident,
+    'adjust-points',
+    CARD_NUMBER,
+    `--points=${points}`,
+    '--reason',
+    reason,
+  );
 }
 
 describe('adjust-points', () => {
@@ -58,14 +61,14 @@ describe('adjust-points', () => {
 describe('add-check-in', () => {
   it('awards the points of an event that has ended', async () => {
     resident.now += DAY_MS;
-    await applyCommand('add-check-in', CARD_NUMBER, 'walk');
+    await applyCommand(resident, 'add-check-in', CARD_NUMBER, 'walk');
     expect(await readPointEntries(resident)).toMatchObject([
       { reason: 'event', points: 20, title: 'Morning walk' },
     ]);
   });
 
   it('sends a message that names the event', async () => {
-    await applyCommand('add-check-in', CARD_NUMBER, 'walk');
+    await applyCommand(resident, 'add-check-in', CARD_NUMBER, 'walk');
     expect(await readMessages(resident)).toMatchObject([
       { body: '事務局が「Morning walk」への参加を登録し、20 pt を追加しました。' },
     ]);
@@ -73,7 +76,7 @@ describe('add-check-in', () => {
 
   it('refuses a resident who has checked in', async () => {
     await handleCheckIn(resident, { eventId: 'walk', code: 'WALK25' });
-    await expect(applyCommand('add-check-in', CARD_NUMBER, 'walk')).rejects.toThrow(
+    await expect(applyCommand(resident, 'add-check-in', CARD_NUMBER, 'walk')).rejects.toThrow(
       'already checked in',
     );
   });
@@ -85,6 +88,8 @@ describe('add-check-in', () => {
     ['No event has the id class', () => ({ id: 'other' })],
   ])('refuses with "%s"', async (expected, createFields) => {
     await storeEvent(resident, createFields(resident.now));
-    await expect(applyCommand('add-check-in', CARD_NUMBER, 'class')).rejects.toThrow(expected);
+    await expect(applyCommand(resident, 'add-check-in', CARD_NUMBER, 'class')).rejects.toThrow(
+      expected,
+    );
   });
 });

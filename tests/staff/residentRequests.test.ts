@@ -4,7 +4,7 @@ import { handleIssueCode } from '../../functions/src/transfer/issueCode';
 import { DAY_MS } from '../../src/domain/dates';
 import { readUser } from '../support/account/testUsers';
 import { expectRefusal } from '../support/server/expectRefusal';
-import { readCollection, runStaffOrThrow } from '../support/staff/staffCommands';
+import { applyCommand, readCollection } from '../support/staff/staffCommands';
 import { CARD_NUMBER, createStaffResident, readMessages } from '../support/staff/staffResident';
 
 let resident;
@@ -13,12 +13,8 @@ beforeEach(async () => {
   resident = await createStaffResident();
 });
 
-function applyCommand(...commandArguments) {
-  return runStaffOrThrow(resident, ...commandArguments, '--apply');
-}
-
 it('closes check-in with cancel-event', async () => {
-  await applyCommand('cancel-event', 'walk', '--reason', '台風');
+  await applyCommand(resident, 'cancel-event', 'walk', '--reason', '台風');
   await expectRefusal(
     handleCheckIn(resident, { eventId: 'walk', code: 'WALK25' }),
     'event_cancelled',
@@ -26,7 +22,15 @@ it('closes check-in with cancel-event', async () => {
 });
 
 it('stores a private message with send-message', async () => {
-  await applyCommand('send-message', CARD_NUMBER, '--title', '回答', '--body', '確認しました。');
+  await applyCommand(
+    resident,
+    'send-message',
+    CARD_NUMBER,
+    '--title',
+    '回答',
+    '--body',
+    '確認しました。',
+  );
   expect(await readMessages(resident)).toMatchObject([{ title: '回答', body: '確認しました。' }]);
 });
 
@@ -35,13 +39,13 @@ describe('schedule-deletion', () => {
     [13, false],
     [14, true],
   ])('after %d days leaves deleted as %s', async (dayCount, expected) => {
-    await applyCommand('schedule-deletion', CARD_NUMBER);
+    await applyCommand(resident, 'schedule-deletion', CARD_NUMBER);
     await handleFinishDeletions({ ...resident, now: resident.now + dayCount * DAY_MS });
     expect((await readUser(resident)).deleted).toBe(expected);
   });
 
   it('sends a message from which the resident can cancel', async () => {
-    await applyCommand('schedule-deletion', CARD_NUMBER);
+    await applyCommand(resident, 'schedule-deletion', CARD_NUMBER);
     expect(await readMessages(resident)).toMatchObject([{ action: 'cancelDeletion' }]);
   });
 });
@@ -52,7 +56,7 @@ describe('unlock-recovery-code', () => {
     const [{ id }] = await readCollection(resident, 'transferCodes');
     await resident.firestore.doc(`transferCodes/${id}`).update({ failedAttemptCount: 5 });
 
-    await applyCommand('unlock-recovery-code', CARD_NUMBER);
+    await applyCommand(resident, 'unlock-recovery-code', CARD_NUMBER);
 
     expect(await readCollection(resident, 'transferCodes')).toMatchObject([
       { failedAttemptCount: 0 },
@@ -60,7 +64,7 @@ describe('unlock-recovery-code', () => {
   });
 
   it('refuses a resident without a locked code', async () => {
-    await expect(applyCommand('unlock-recovery-code', CARD_NUMBER)).rejects.toThrow(
+    await expect(applyCommand(resident, 'unlock-recovery-code', CARD_NUMBER)).rejects.toThrow(
       'has no locked recovery code',
     );
   });

@@ -31,6 +31,10 @@ export async function runStaffOrThrow(context, ...commandArguments: string[]) {
   return output;
 }
 
+export function applyCommand(context, ...commandArguments: string[]) {
+  return runStaffOrThrow(context, ...commandArguments, '--apply');
+}
+
 export async function readCollection({ firestore }, path: string) {
   const { docs } = await firestore.collection(path).get();
   return docs.map((document) => ({ ...document.data(), id: document.id }));
